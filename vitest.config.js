@@ -1,0 +1,27 @@
+import { defineConfig } from 'vitest/config';
+
+const slow = { testTimeout: 120_000, hookTimeout: 120_000 };
+
+export default defineConfig({
+  test: {
+    projects: [
+      {
+        test: {
+          name: 'core',
+          include: ['core/tests/**/*.test.ts'],
+          setupFiles: 'core/tests/seed.ts',
+          ...slow,
+        },
+      },
+      {
+        test: {
+          name: 'backend',
+          include: ['backend/tests/**/*.test.ts'],
+          setupFiles: 'core/tests/seed.ts',
+          ...slow,
+        },
+      },
+      { test: { name: 'e2e', include: ['e2e/**/*.test.ts'], ...slow } },
+    ],
+  },
+});
