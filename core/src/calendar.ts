@@ -1,0 +1,62 @@
+/** `YYYY-MM-DD`. Days and months compare correctly as strings. */
+export type Day = string;
+/** `YYYY-MM` */
+export type Month = string;
+
+export const DAY_MS = 86_400_000;
+
+export function monthOf(day: Day): Month {
+  return day.slice(0, 7);
+}
+
+export function dayOfMonth(day: Day): number {
+  return Number(day.slice(8));
+}
+
+export function dayIn(month: Month, number: number): Day {
+  return `${month}-${number < 10 ? '0' : ''}${number}`;
+}
+
+export function daysInMonth(month: Month): number {
+  const year = Number(month.slice(0, 4));
+  const number = Number(month.slice(5));
+  return (Date.UTC(year, number) - Date.UTC(year, number - 1)) / DAY_MS;
+}
+
+export function firstDayOf(month: Month): Day {
+  return dayIn(month, 1);
+}
+
+export function lastDayOf(month: Month): Day {
+  return dayIn(month, daysInMonth(month));
+}
+
+/** The UTC day of an instant given in milliseconds. */
+export function utcDay(instant: number): Day {
+  return new Date(instant).toISOString().slice(0, 10);
+}
+
+export function addDays(day: Day, count: number): Day {
+  return utcDay(Date.parse(day) + count * DAY_MS);
+}
+
+export function addMonths(month: Month, count: number): Month {
+  return monthOf(utcDay(Date.UTC(Number(month.slice(0, 4)), Number(month.slice(5)) - 1 + count)));
+}
+
+/** Negative when `to` is before `from`. */
+export function daysBetween(from: Day, to: Day): number {
+  return (Date.parse(to) - Date.parse(from)) / DAY_MS;
+}
+
+/** Both ends included. */
+export function daysFrom(first: Day, last: Day): Day[] {
+  return Array.from({ length: daysBetween(first, last) + 1 }, (_, offset) => addDays(first, offset));
+}
+
+/** Both ends included. */
+export function monthsFrom(first: Month, last: Month): Month[] {
+  const months: Month[] = [];
+  for (let month = first; month <= last; month = addMonths(month, 1)) months.push(month);
+  return months;
+}
