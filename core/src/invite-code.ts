@@ -1,0 +1,28 @@
+/** Letters and digits that survive being read aloud or retyped: no 0, O, 1, I or L. */
+const ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
+
+export const INVITE_CODE_LENGTH = 8;
+
+/** `randomInt(n)` must give a whole number from 0 to n − 1, from a source that cannot be predicted. */
+export function newInviteCode(randomInt: (below: number) => number): string {
+  return Array.from({ length: INVITE_CODE_LENGTH }, () => ALPHABET.charAt(randomInt(ALPHABET.length))).join(
+    '',
+  );
+}
+
+/**
+ * Drops case, spaces, dashes and the invisible direction marks that messengers add, and reads
+ * full-width characters and Arabic or Persian digits as their plain forms.
+ */
+export function normaliseInviteCode(typed: string): string {
+  return typed
+    .normalize('NFKC')
+    .replace(/[\s\u00ad\u200b-\u200f\u202a-\u202e\u2066-\u2069\u2010-\u2015\u2212\u30fc\u0640-]/g, '')
+    .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16))
+    .toUpperCase();
+}
+
+/** Two groups of four, which are easier to read out and to check. */
+export function spacedInviteCode(code: string): string {
+  return `${code.slice(0, 4)}-${code.slice(4)}`;
+}
