@@ -1,0 +1,81 @@
+import type { Language } from './languages';
+
+/** The marks are a table because Hermes on iOS cannot take a formatted number apart. */
+interface Marks {
+  decimal: '.' | ',';
+  /** Besides spaces and apostrophes, which group digits in any language. */
+  group: '.' | ',' | ' ';
+}
+
+const POINT: Marks = { decimal: '.', group: ',' };
+const COMMA: Marks = { decimal: ',', group: '.' };
+const SPACED: Marks = { decimal: ',', group: ' ' };
+
+const MARKS: Record<Language, Marks> = {
+  en: POINT,
+  ar: POINT,
+  zh: POINT,
+  de: COMMA,
+  es: COMMA,
+  id: COMMA,
+  pt: COMMA,
+  tr: COMMA,
+  fr: SPACED,
+  ru: SPACED,
+};
+
+/** Arabic, Persian and full-width digits. Each run starts at a multiple of 16. */
+const OTHER_DIGITS = /[\u0660-\u0669\u06f0-\u06f9\uff10-\uff19]/g;
+const INVISIBLE = /[\u061c\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g;
+const WHOLE_PART = /^(\d+|[1-9]\d{0,2}([ .,])\d{3}(?:\2\d{3})*)$/;
+
+function inAscii(text: string, marks: Marks): string {
+  return text
+    .replace(INVISIBLE, '')
+    .trim()
+    .replace(OTHER_DIGITS, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace(/[\u00a0\u2009\u202f'\u2019\u066c]/g, ' ')
+    .replace(/[\u060c\uff0c]/g, ',')
+    .replace(/\uff0e/g, '.')
+    .replace(/\u066b/g, marks.decimal);
+}
+
+/** The digits before and after the decimal mark, if the text is a number in these marks. */
+function digitsOf(ascii: string, marks: Marks): { whole: string; fraction: string } | null {
+  const [before = '', fraction = '', ...more] = ascii.split(marks.decimal);
+  const match = WHOLE_PART.exec(before === '' && fraction !== '' ? '0' : before);
+  if (!match || more.length > 0 || !/^\d*$/.test(fraction)) return null;
+  const [written, , group = ' '] = match;
+  if (group !== ' ' && group !== marks.group) return null;
+  return { whole: written.replace(/\D/g, '').replace(/^0+(?=\d)/, ''), fraction };
+}
+
+/**
+ * A whole number of 0 or more as a user of `language` types it, or `null`.
+ * `30.000` is thirty thousand in Turkish. In English it is refused, since it may mean either that or thirty.
+ */
+export function readWhole(text: string, language: Language): number | null {
+  const marks = MARKS[language];
+  const digits = digitsOf(inAscii(text, marks), marks);
+  if (!digits || !/^0{0,2}$/.test(digits.fraction)) return null;
+  const value = Number(digits.whole);
+  return Number.isSafeInteger(value) ? value : null;
+}
+
+/** A number of 0 or more as typed, in exact plain form such as `"0.005"`, or `null`. */
+export function readDecimal(text: string, language: Language): string | null {
+  const marks = MARKS[language];
+  // A phone's keypad may offer only the other mark. It is taken where it cannot be grouping digits.
+  const ascii = inAscii(text, marks).replace(/^0[.,]\d+$|^\d+[.,]\d{1,2}$/, (number) =>
+    number.replace(/[.,]/, marks.decimal),
+  );
+  const digits = digitsOf(ascii, marks);
+  if (!digits) return null;
+  const fraction = digits.fraction.replace(/0+$/, '');
+  return fraction === '' ? digits.whole : `${digits.whole}.${fraction}`;
+}
+
+/** A stored number as the text to start an input with. Both readers give it back unchanged. */
+export function asTyped(value: number | string, language: Language): string {
+  return String(value).replace('.', MARKS[language].decimal);
+}
