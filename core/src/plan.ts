@@ -79,3 +79,9 @@ const ALLOWED: Record<PlanNeed, readonly PlanState[]> = {
 export function planAllows(state: PlanState, need: PlanNeed): boolean {
   return ALLOWED[need].includes(state);
 }
+
+/** Whole days of reading that a lapsed agency has left, counting the one that is running. */
+export function readOnlyDaysLeft(locksAt: string, now: Date): number {
+  const days = Math.ceil((Date.parse(locksAt) - now.getTime()) / DAY_MS);
+  return Math.min(Math.max(days, 1), READ_ONLY_DAYS);
+}
