@@ -1,5 +1,31 @@
 import type { Endpoints, Refusals } from './endpoint';
+import { language, monthQuery } from './fields';
 
-export const reportsApi = {} as const satisfies Endpoints;
+/** `locale` defaults to the user's. */
+const query = monthQuery.extend({ locale: language.optional() });
+
+export const reportsApi = {
+  getCreatorsCsv: {
+    method: 'GET',
+    path: '/reports/creators.csv',
+    summary: "The caller's creators for a month",
+    query,
+    reply: 'file',
+  },
+  getAgentsCsv: {
+    method: 'GET',
+    path: '/reports/agents.csv',
+    summary: "A month's totals by agent. An agent gets their own row",
+    query,
+    reply: 'file',
+  },
+  getMonthWorkbook: {
+    method: 'GET',
+    path: '/reports/month.xlsx',
+    summary: 'Both reports, as the sheets of one workbook',
+    query,
+    reply: 'file',
+  },
+} as const satisfies Endpoints;
 
 export const reportsRefusals = {} as const satisfies Refusals;
