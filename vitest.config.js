@@ -17,6 +17,7 @@ export default defineConfig({
         test: {
           name: 'backend',
           include: ['backend/tests/**/*.test.ts'],
+          globalSetup: 'backend/tests/support/cluster-setup.ts',
           setupFiles: 'core/tests/seed.ts',
           ...slow,
         },

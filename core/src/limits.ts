@@ -1,6 +1,7 @@
 /** Every stated limit. Past one, the answer is a refusal that names it. */
 export const LIMITS = {
   creators: 10_000,
+  recruits: 5_000,
   uploadBytes: 10 * 1024 * 1024,
   unpackedBytes: 100 * 1024 * 1024,
   jsonBytes: 2 * 1024 * 1024,

@@ -1,0 +1,70 @@
+import type {
+  DeleteQueryBuilder,
+  DeleteResult,
+  Insertable,
+  Kysely,
+  SelectQueryBuilder,
+  UpdateQueryBuilder,
+  UpdateResult,
+} from 'kysely';
+import { inBatches } from '../db/batches';
+import type { Tables } from '../db/tables';
+import type { CreatorRow, CreatorsTable } from '../figures/tables';
+import { notFound } from '../refusal';
+import type { Scope, WriteScope } from './scope';
+
+// Feature code's handle has no `creators` table. These functions are the way to it, and each applies the scope.
+
+export type CreatorsQuery = SelectQueryBuilder<Tables, 'creators', object>;
+export type NewCreator = Omit<Insertable<CreatorsTable>, 'agencyId' | 'wentLive'>;
+
+function unguarded(scope: Scope): Kysely<Tables> {
+  return scope.db as Kysely<Tables>;
+}
+
+function limits({ agency, agentId }: Scope): { 'creators.agencyId': string; 'creators.agentId'?: string } {
+  return { 'creators.agencyId': agency.id, ...(agentId !== null && { 'creators.agentId': agentId }) };
+}
+
+/** The creators that the caller may see. Join and select from here, or use it as a subquery. */
+export function visibleCreators(scope: Scope): CreatorsQuery {
+  return unguarded(scope)
+    .selectFrom('creators')
+    .where((row) => row.and(limits(scope)));
+}
+
+/** The creators with these ids, each once. One that is foreign or missing makes the whole call a 404. */
+export async function requireCreators(scope: Scope, ids: readonly string[]): Promise<CreatorRow[]> {
+  const wanted = [...new Set(ids)];
+  const batches = await inBatches(wanted, (batch) =>
+    visibleCreators(scope).selectAll().where('id', 'in', batch).execute(),
+  );
+  const found = batches.flat();
+  return found.length === wanted.length ? found : notFound();
+}
+
+export async function requireCreator(scope: Scope, id: string): Promise<CreatorRow> {
+  const [creator] = await requireCreators(scope, [id]);
+  return creator ?? notFound();
+}
+
+// After any of the writes below, call `touchRoster`, or `refreshStandings` if status or joinedOn changed.
+
+export async function insertCreators(scope: WriteScope, creators: readonly NewCreator[]): Promise<void> {
+  const rows = creators.map((creator) => ({ ...creator, agencyId: scope.agency.id }));
+  await inBatches(rows, (batch) => unguarded(scope).insertInto('creators').values(batch).execute());
+}
+
+export function updateCreators(
+  scope: WriteScope,
+): UpdateQueryBuilder<Tables, 'creators', 'creators', UpdateResult> {
+  return unguarded(scope)
+    .updateTable('creators')
+    .where((row) => row.and(limits(scope)));
+}
+
+export function deleteCreators(scope: WriteScope): DeleteQueryBuilder<Tables, 'creators', DeleteResult> {
+  return unguarded(scope)
+    .deleteFrom('creators')
+    .where((row) => row.and(limits(scope)));
+}

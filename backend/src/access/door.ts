@@ -1,0 +1,137 @@
+import { planAllows, type PlanNeed } from '@agency/core/plan';
+import type { MembershipRow } from '../agencies/tables';
+import { findSession, type Session } from '../auth/sessions';
+import type { Reader } from '../db/database';
+import { notFound, refuse } from '../refusal';
+import type { Services } from '../services';
+import { enterAgency, readAgency, type MemberScope, type Scope, type WriteScope } from './scope';
+import { once, transact, type RequestKey } from './transact';
+
+export interface MemberDoor {
+  who: 'member' | 'owner';
+  plan: PlanNeed;
+}
+
+/** For a program that holds a key instead of a session. It acts on the whole agency. */
+export interface KeyDoor {
+  who: 'key';
+  plan: PlanNeed;
+  /** The agency that a bearer key belongs to, if the key is good. */
+  agencyOf(db: Reader, key: string): Promise<string | undefined>;
+}
+
+export interface Credentials {
+  token: string | undefined;
+  membershipId?: string | undefined;
+  viewAs?: string | undefined;
+}
+
+/** What a caller holds once past the door. */
+export interface Admission<S extends Scope> {
+  scope: S;
+  /** One transaction. Access and plan are checked again once the agency's lock is held. */
+  write<T>(work: (scope: WriteScope<S>) => Promise<T>, request?: RequestKey | null): Promise<T>;
+}
+
+export function requirePlan(scope: Scope, need: PlanNeed): void {
+  const state = scope.plan.subscriptionState;
+  if (!planAllows(state, need)) {
+    if (state === 'locked') refuse('agency_locked', 'The agency is locked until its owner subscribes again');
+    refuse('plan_required', 'This needs an active plan', { state });
+  }
+  const isEdit = need === 'edit' || need === 'paid';
+  if (isEdit && scope.plan.mustChooseAgents && scope.member?.role === 'owner') {
+    const message = 'The plan has fewer seats than agents: remove agents or add seats first';
+    refuse('plan_required', message, { state, reason: 'choose_agents' });
+  }
+}
+
+async function namedMembership(db: Reader, userId: string, id: string | undefined): Promise<MembershipRow> {
+  const held = await db
+    .selectFrom('memberships')
+    .selectAll()
+    .where('userId', '=', userId)
+    .where('status', '=', 'active')
+    .execute();
+  if (id === undefined && held.length > 1) {
+    refuse('invalid_request', 'You belong to several agencies: name a membership in X-Membership');
+  }
+  const member = id === undefined ? held[0] : held.find((candidate) => candidate.id === id);
+  return member ?? refuse('no_membership', 'You are not a member of this agency');
+}
+
+async function viewedAgent(db: Reader, viewer: MembershipRow, agentId: string): Promise<MembershipRow> {
+  if (viewer.role !== 'owner') refuse('forbidden', 'Only the owner can view as an agent');
+  const agent = await db
+    .selectFrom('memberships')
+    .selectAll()
+    .where('id', '=', agentId)
+    .where('agencyId', '=', viewer.agencyId)
+    .where('role', '=', 'agent')
+    .where('status', '=', 'active')
+    .executeTakeFirst();
+  return agent ?? notFound();
+}
+
+/** The one way in for people: routes and socket events alike. */
+export async function admitMember(
+  services: Services,
+  { token, membershipId, viewAs }: Credentials,
+  door: MemberDoor,
+): Promise<Admission<MemberScope> & { session: Session }> {
+  const { reader } = services.database;
+  const session = await findSession(services, token);
+  const { user } = session;
+  const own = await namedMembership(reader, user.id, membershipId);
+  const viewingAs = viewAs !== undefined;
+
+  const narrow = <S extends Scope>(agency: S, member: MembershipRow): S & MemberScope => {
+    if (door.who === 'owner' && member.role !== 'owner') refuse('forbidden', 'Only the owner can do this');
+    const scope = { ...agency, member, user, viewingAs, agentId: member.role === 'agent' ? member.id : null };
+    requirePlan(scope, door.plan);
+    return scope;
+  };
+
+  return {
+    session,
+    scope: narrow(
+      await readAgency(services, own.agencyId),
+      viewingAs ? await viewedAgent(reader, own, viewAs) : own,
+    ),
+    write: async (work, request = null) => {
+      if (viewingAs) refuseWhileViewing();
+      return transact(services, async (writing) => {
+        const agency = await enterAgency(writing, own.agencyId);
+        return once(services, writing, request, async () =>
+          work(narrow(agency, await namedMembership(writing.db, user.id, own.id))),
+        );
+      });
+    },
+  };
+}
+
+export function refuseWhileViewing(): never {
+  refuse('view_only', 'Nothing can be changed while viewing as an agent');
+}
+
+export async function admitKey(
+  services: Services,
+  key: string | undefined,
+  door: KeyDoor,
+): Promise<Admission<Scope>> {
+  const agencyOfKey = async (db: Reader): Promise<string> =>
+    (key && (await door.agencyOf(db, key))) || refuse('unauthorized', 'This key is not valid');
+  const agencyId = await agencyOfKey(services.database.reader);
+  const scope = await readAgency(services, agencyId);
+  requirePlan(scope, door.plan);
+  return {
+    scope,
+    write: (work, request = null) =>
+      transact(services, async (writing) => {
+        const locked = await enterAgency(writing, agencyId);
+        await agencyOfKey(writing.db);
+        requirePlan(locked, door.plan);
+        return once(services, writing, request, () => work(locked));
+      }),
+  };
+}

@@ -1,0 +1,53 @@
+import { after, HOUR_MS } from '../clock';
+import type { Db } from '../db/database';
+import type { Services } from '../services';
+
+export interface Writing {
+  db: Db;
+  now: Date;
+  /** Runs in the background once the transaction has committed, and never if it fails. */
+  afterCommit(effect: () => unknown): void;
+}
+
+export async function transact<T>(services: Services, work: (writing: Writing) => Promise<T>): Promise<T> {
+  const effects: (() => unknown)[] = [];
+  const result = await services.database.transact((db) =>
+    work({ db, now: services.clock(), afterCommit: (effect) => void effects.push(effect) }),
+  );
+  for (const effect of effects) services.background(Promise.resolve().then(effect));
+  return result;
+}
+
+export interface RequestKey {
+  key: string;
+  userId: string | null;
+  agencyId: string | null;
+}
+
+/**
+ * Does `work` once per key. A repeat gets the first result, which must therefore survive JSON. The key is
+ * stored by the same transaction as the work, so neither can exist without the other.
+ */
+export async function once<T>(
+  services: Services,
+  { db, now }: Writing,
+  request: RequestKey | null,
+  work: () => Promise<T>,
+): Promise<T> {
+  if (!request) return work();
+  const claimed = await db
+    .insertInto('requestKeys')
+    .values({ ...request, expiresAt: after(now, HOUR_MS).toISOString() })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('key')
+    .executeTakeFirst();
+  if (!claimed) {
+    const first = db.selectFrom('requestKeys').select('result').where('key', '=', request.key);
+    const { result } = await first.executeTakeFirstOrThrow();
+    return (JSON.parse(await services.secrets.unseal(result ?? '')) as { value: T }).value;
+  }
+  const value = await work();
+  const result = await services.secrets.seal(JSON.stringify({ value }));
+  await db.updateTable('requestKeys').set({ result }).where('key', '=', request.key).execute();
+  return value;
+}

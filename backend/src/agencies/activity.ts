@@ -1,0 +1,21 @@
+import type { ActivityDetails, ActivityKind } from '@agency/core/activity';
+import type { WriteScope } from '../access/scope';
+
+/** Adds a line to the owner's activity log, in the name of the scope's member. */
+export async function logActivity(
+  scope: WriteScope,
+  kind: ActivityKind,
+  details: ActivityDetails = {},
+): Promise<void> {
+  const actorId = scope.member?.id ?? null;
+  await scope.db
+    .insertInto('activity')
+    .values({
+      agencyId: scope.agency.id,
+      actorId,
+      kind,
+      details: JSON.stringify(details),
+      at: scope.now.toISOString(),
+    })
+    .execute();
+}

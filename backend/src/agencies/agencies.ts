@@ -1,0 +1,93 @@
+import { randomInt, randomUUID } from 'node:crypto';
+import type { Agency } from '@agency/core/api/agency';
+import type { Role } from '@agency/core/api/auth';
+import { monthOf } from '@agency/core/calendar';
+import { newInviteCode } from '@agency/core/invite-code';
+import { defaultTierFloors } from '@agency/core/tiers';
+import type { Updateable } from 'kysely';
+import { enterAgency, type Scope, type WriteScope } from '../access/scope';
+import type { Writing } from '../access/transact';
+import { dayInZone } from '../clock';
+import type { Reader } from '../db/database';
+import { currencyOf } from './regions';
+import type { AgencyRow, MembershipRow } from './tables';
+
+export async function unusedInviteCode(db: Reader): Promise<string> {
+  const code = newInviteCode((below) => randomInt(below));
+  const taken = await db
+    .selectFrom('agencies')
+    .select('id')
+    .where('inviteCode', '=', code)
+    .executeTakeFirst();
+  return taken ? unusedInviteCode(db) : code;
+}
+
+/** Makes the user an active member, reviving their earlier membership if they had one. Checks no seat. */
+export function addMember(scope: WriteScope, userId: string, role: Role): Promise<MembershipRow> {
+  const state = { role, status: 'active', joinedAt: scope.now.toISOString(), endedAt: null } as const;
+  return scope.db
+    .insertInto('memberships')
+    .values({ ...state, id: randomUUID(), agencyId: scope.agency.id, userId })
+    .onConflict((conflict) => conflict.columns(['agencyId', 'userId']).doUpdateSet(state))
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+export async function createAgency(
+  writing: Writing,
+  ownerId: string,
+  details: Pick<AgencyRow, 'name' | 'country' | 'timeZone'>,
+): Promise<WriteScope & { member: MembershipRow }> {
+  const id = randomUUID();
+  await writing.db
+    .insertInto('agencies')
+    .values({
+      ...details,
+      id,
+      ownerId,
+      currency: currencyOf(details.country),
+      inviteCode: await unusedInviteCode(writing.db),
+      portalStatus: 'not_connected',
+      tierFloors: JSON.stringify(defaultTierFloors(details.country)),
+      carryTargets: 1,
+      openMonth: monthOf(dayInZone(writing.now, details.timeZone)),
+      rosterVersion: 0,
+      createdAt: writing.now.toISOString(),
+    })
+    .execute();
+  const scope = await enterAgency(writing, id);
+  return { ...scope, member: await addMember(scope, ownerId, 'owner') };
+}
+
+/** `scope.agency` keeps its old values; use `reloaded` for the new ones. */
+export async function updateAgency(scope: WriteScope, change: Updateable<AgencyRow>): Promise<void> {
+  await scope.db.updateTable('agencies').set(change).where('id', '=', scope.agency.id).execute();
+}
+
+/** Call after any change that a roster shows, so that cached copies are known to be stale. */
+export async function touchRoster(scope: WriteScope): Promise<void> {
+  await scope.db
+    .updateTable('agencies')
+    .set((row) => ({ rosterVersion: row('rosterVersion', '+', 1) }))
+    .where('id', '=', scope.agency.id)
+    .execute();
+}
+
+export function tierFloorsOf({ agency }: Scope): number[] {
+  return JSON.parse(agency.tierFloors) as number[];
+}
+
+export function agencyReply(scope: Scope & { member: MembershipRow }): Agency {
+  const { agency, member } = scope;
+  const { id, name, country, timeZone, currency, figuresThrough, portalStatus, lastSyncAt } = agency;
+  return {
+    ...{ id, name, country, timeZone, currency, figuresThrough, portalStatus, lastSyncAt },
+    ...scope.plan,
+    today: scope.today,
+    tierFloors: tierFloorsOf(scope),
+    carryTargets: agency.carryTargets === 1,
+    membershipId: member.id,
+    role: member.role,
+    ...(member.role === 'owner' && { inviteCode: agency.inviteCode }),
+  };
+}

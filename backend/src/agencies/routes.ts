@@ -1,0 +1,29 @@
+import { route, type Route } from '../access/route';
+import { reloaded } from '../access/scope';
+import { resetJobs } from '../jobs/job';
+import { agencyReply, createAgency, updateAgency } from './agencies';
+import { regionsIn, requireCurrency } from './regions';
+
+export const agenciesRoutes: Route[] = [
+  route('createAgency', { who: 'user' }, ({ body, session, write }) =>
+    write(async (writing) => agencyReply(await createAgency(writing, session.user.id, body))),
+  ),
+
+  route('getAgency', { who: 'member', plan: 'always' }, async ({ scope }) => agencyReply(scope)),
+
+  route('updateAgency', { who: 'owner', plan: 'edit' }, ({ body, write }) =>
+    write(async (scope) => {
+      const {
+        name = scope.agency.name,
+        timeZone = scope.agency.timeZone,
+        currency = scope.agency.currency,
+      } = body;
+      requireCurrency(currency);
+      await updateAgency(scope, { name, timeZone, currency });
+      if (timeZone !== scope.agency.timeZone) await resetJobs(scope);
+      return agencyReply(await reloaded(scope));
+    }),
+  ),
+
+  route('listRegions', { who: 'user' }, async ({ query }) => regionsIn(query.locale)),
+];

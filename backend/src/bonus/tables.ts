@@ -1,0 +1,1 @@
+export type BonusTables = Record<never, never>;

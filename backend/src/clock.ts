@@ -1,0 +1,33 @@
+import type { Day } from '@agency/core/calendar';
+import { Cron } from 'croner';
+import dayjs from 'dayjs';
+import timezone from 'dayjs/plugin/timezone.js';
+import utc from 'dayjs/plugin/utc.js';
+
+dayjs.extend(utc);
+dayjs.extend(timezone);
+
+/** The only source of the time. */
+export type Clock = () => Date;
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+
+export function systemClock(): Date {
+  return new Date();
+}
+
+export function after(instant: Date, milliseconds: number): Date {
+  return new Date(instant.getTime() + milliseconds);
+}
+
+export function dayInZone(instant: Date, timeZone: string): Day {
+  return dayjs(instant).tz(timeZone).format('YYYY-MM-DD');
+}
+
+/** The first time after `instant` that the zone's clocks show `hour` o'clock. */
+export function nextHourInZone(instant: Date, hour: number, timeZone: string): Date {
+  const next = new Cron(`0 ${hour} * * *`, { timezone: timeZone }).nextRun(instant);
+  if (!next) throw new Error(`No hour ${hour} follows ${instant.toISOString()} in ${timeZone}`);
+  return next;
+}

@@ -1,0 +1,1 @@
+export type CoachingTables = Record<never, never>;

@@ -1,0 +1,118 @@
+import type { Creator, Roster } from '@agency/core/api/creators';
+import type { Month } from '@agency/core/calendar';
+import type { Curve } from '@agency/core/curves';
+import { isAtRisk, requiredDailyOf } from '@agency/core/pace';
+import { tierOf } from '@agency/core/tiers';
+import { totalsOf } from '@agency/core/totals';
+import { visibleCreators, type CreatorsQuery } from '../access/creators';
+import { wholeAgency, type Scope } from '../access/scope';
+import { tierFloorsOf } from '../agencies/agencies';
+import { notFound } from '../refusal';
+
+/** Who each creator was with when a past month ended, as far as the caller may know. */
+async function creditedAgents(
+  scope: Scope,
+  month: Month,
+  creators: CreatorsQuery,
+): Promise<Map<string, string>> {
+  const rows = await creators
+    .innerJoin('closedAssignments as closed', 'closed.creatorId', 'creators.id')
+    .select(['closed.creatorId', 'closed.agentId'])
+    .where('closed.month', '=', month)
+    .$if(scope.agentId !== null, (query) => query.where('closed.agentId', '=', scope.agentId))
+    .execute();
+  return new Map(rows.map((row) => [row.creatorId, row.agentId]));
+}
+
+async function present(scope: Scope, month: Month, creators: CreatorsQuery): Promise<Creator[]> {
+  const { today } = scope;
+  const floors = tierFloorsOf(scope);
+  const credited = month < scope.month ? await creditedAgents(scope, month, creators) : null;
+  const rows = await creators
+    .leftJoin('standings', (join) => join.onRef('creatorId', '=', 'creators.id').on('month', '=', month))
+    .select(['id', 'portalCreatorId', 'handle', 'displayName', 'agentId', 'status', 'joinedOn', 'wentLive'])
+    .select(['diamonds', 'liveMinutes', 'liveDays', 'figuresThrough', 'finishedThrough', 'diamondsAtClose'])
+    .select(['lastMonthDiamonds', 'recentDaily', 'target', 'carried', 'projected', 'pace', 'silent'])
+    .select(['statedTier', 'tierMove'])
+    .execute();
+  return rows.map((row) => {
+    const creator: Creator = {
+      id: row.id,
+      portalCreatorId: row.portalCreatorId,
+      handle: row.handle,
+      displayName: row.displayName,
+      agentId: credited ? (credited.get(row.id) ?? null) : row.agentId,
+      status: row.status,
+      joinedOn: row.joinedOn,
+      tier: tierOf(row, floors),
+      tierMove: row.tierMove,
+      diamonds: row.diamonds,
+      liveMinutes: row.liveMinutes,
+      liveDays: row.liveDays,
+      figuresThrough: row.figuresThrough,
+      finishedThrough: row.finishedThrough,
+      diamondsAtClose: row.diamondsAtClose,
+      lastMonthDiamonds: row.lastMonthDiamonds,
+      recentDaily: row.recentDaily,
+      target: row.target,
+      carriedOver: row.carried === 1,
+      projected: row.projected,
+      requiredDaily: requiredDailyOf(row, month, today),
+      pace: row.pace ?? 'no_target',
+      silent: row.silent === 1 && month <= scope.month,
+      atRisk: false,
+      neverLive: row.wentLive === 0,
+    };
+    creator.atRisk = isAtRisk(creator, month, today);
+    return creator;
+  });
+}
+
+/** Everyone the caller may see, in no particular order. Every screen and report starts from this. */
+export function listCreators(scope: Scope, month: Month): Promise<Creator[]> {
+  return present(scope, month, visibleCreators(scope));
+}
+
+export async function getCreator(scope: Scope, month: Month, id: string): Promise<Creator> {
+  const [creator] = await present(scope, month, visibleCreators(scope).where('creators.id', '=', id));
+  return creator ?? notFound();
+}
+
+/** The creators whom a month credits to the caller: for an agent's past month, those it ended with. */
+function creditedTo(scope: Scope, month: Month): CreatorsQuery {
+  const { agentId } = scope;
+  if (agentId === null || month >= scope.month) return visibleCreators(scope);
+  const ended = scope.db
+    .selectFrom('closedAssignments')
+    .select('creatorId')
+    .where('agentId', '=', agentId)
+    .where('month', '=', month);
+  return visibleCreators(wholeAgency(scope)).where('creators.id', 'in', ended);
+}
+
+/** For totals only: an agent's result may include creators they must no longer be shown. */
+export function creditedCreators(scope: Scope, month: Month): Promise<Creator[]> {
+  return present(scope, month, creditedTo(scope, month));
+}
+
+/** The running totals of `creditedCreators`, for adding up. */
+export async function creditedCurves(scope: Scope, month: Month): Promise<Curve[]> {
+  const rows = await creditedTo(scope, month)
+    .innerJoin('standings', 'creatorId', 'creators.id')
+    .select('curve')
+    .where('month', '=', month)
+    .execute();
+  return rows.map((row) => JSON.parse(row.curve) as Curve);
+}
+
+async function movedAwayTotals(scope: Scope, month: Month, shown: Creator[]): Promise<Roster['movedAway']> {
+  if (scope.agentId === null || month >= scope.month) return null;
+  const kept = new Set(shown.map(({ id }) => id));
+  const moved = (await creditedCreators(scope, month)).filter(({ id }) => !kept.has(id));
+  return moved.length > 0 ? totalsOf(moved, month) : null;
+}
+
+export async function rosterOf(scope: Scope, month: Month): Promise<Roster> {
+  const creators = await listCreators(scope, month);
+  return { month, today: scope.today, movedAway: await movedAwayTotals(scope, month, creators), creators };
+}

@@ -1,0 +1,22 @@
+import type { Kysely } from 'kysely';
+import type { Pool } from 'pg';
+import type { Tables } from './tables';
+
+/** A transaction. `creators` is left out on purpose: access/creators.ts is the only way to it. */
+export type Db = Kysely<Omit<Tables, 'creators'>>;
+
+export type Reader = Pick<Db, 'selectFrom'>;
+
+export type DatabaseKind = 'sqlite' | 'postgres';
+
+export interface Database {
+  kind: DatabaseKind;
+  /** Sees committed data. Inside a transaction use that transaction instead, or it may wait forever. */
+  reader: Reader;
+  transact<T>(work: (db: Db) => Promise<T>): Promise<T>;
+  /** For migrations and operator commands. */
+  admin: Kysely<unknown>;
+  /** PostgreSQL's connections, for the Socket.IO adapter. */
+  pool?: Pool;
+  close(): Promise<void>;
+}

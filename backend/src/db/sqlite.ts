@@ -1,0 +1,77 @@
+import Sqlite from 'better-sqlite3';
+import {
+  CompiledQuery,
+  Kysely,
+  SqliteAdapter,
+  SqliteDialect,
+  SqliteDriver,
+  type DatabaseConnection,
+  type SqliteDatabase,
+} from 'kysely';
+import type { Database, Db } from './database';
+
+const KEPT_STATEMENTS = 300;
+
+/** Takes the write lock at the start, so an operator command beside the server waits instead of failing. */
+class ImmediateDriver extends SqliteDriver {
+  constructor(private readonly handle: SqliteDatabase & Pick<Sqlite.Database, 'inTransaction'>) {
+    super({ database: handle });
+  }
+
+  override async beginTransaction(connection: DatabaseConnection): Promise<void> {
+    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  }
+
+  /** On a full disk SQLite has rolled back by itself, and a second rollback would hide the cause. */
+  override async rollbackTransaction(connection: DatabaseConnection): Promise<void> {
+    if (this.handle.inTransaction) await super.rollbackTransaction(connection);
+  }
+}
+
+/** Makes Kysely run migrations in a transaction, so that a failed one leaves nothing behind. */
+class TransactionalAdapter extends SqliteAdapter {
+  override get supportsTransactionalDdl(): boolean {
+    return true;
+  }
+}
+
+function connect(connection: Sqlite.Database): Db {
+  const statements = new Map<string, Sqlite.Statement<unknown[]>>();
+  const handle = {
+    close: () => connection.close(),
+    get inTransaction(): boolean {
+      return connection.inTransaction;
+    },
+    prepare(text: string): Sqlite.Statement<unknown[]> {
+      if (statements.size >= KEPT_STATEMENTS) statements.clear();
+      const statement = statements.get(text) ?? connection.prepare(text);
+      statements.set(text, statement);
+      return statement;
+    },
+  };
+  const dialect = new SqliteDialect({ database: handle });
+  dialect.createDriver = () => new ImmediateDriver(handle);
+  dialect.createAdapter = () => new TransactionalAdapter();
+  return new Kysely({ dialect });
+}
+
+export function openSqlite(file: string): Database {
+  const connection = new Sqlite(file);
+  connection.pragma('journal_mode = WAL');
+  // What was acknowledged survives a power cut too.
+  connection.pragma('synchronous = FULL');
+  connection.pragma('foreign_keys = ON');
+  const writer = connect(connection);
+  // A second connection keeps reads going while a long write holds the first.
+  const reader = connection.memory ? writer : connect(new Sqlite(file, { readonly: true }));
+  return {
+    kind: 'sqlite',
+    reader,
+    transact: (work) => writer.transaction().execute(work),
+    admin: writer as Kysely<unknown>,
+    async close() {
+      if (reader !== writer) await reader.destroy();
+      await writer.destroy();
+    },
+  };
+}

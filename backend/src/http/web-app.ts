@@ -1,0 +1,26 @@
+import fastifyStatic from '@fastify/static';
+import type { FastifyInstance } from 'fastify';
+import { notFound } from '../refusal';
+
+/** Expo puts a hash of the content in the name of everything under these folders. */
+const HASHED = /[\\/](_expo[\\/]static|assets)[\\/]/;
+
+/** Serves the web build, if there is one, and answers every address that nothing else does. */
+export async function mountWebApp(app: FastifyInstance, webDir: string | undefined): Promise<void> {
+  if (webDir !== undefined) {
+    await app.register(fastifyStatic, {
+      root: webDir,
+      preCompressed: true,
+      cacheControl: false,
+      setHeaders(response, file) {
+        const lasting = HASHED.test(file.slice(webDir.length));
+        response.setHeader('cache-control', lasting ? 'public, max-age=31536000, immutable' : 'no-cache');
+      },
+    });
+  }
+  app.setNotFoundHandler((request, reply) => {
+    const isPage =
+      request.method === 'GET' && !/^\/(api|_expo|assets)(\/|\?|$)|^[^?]*\.\w+(\?|$)/.test(request.url);
+    return isPage && webDir !== undefined ? reply.sendFile('index.html') : notFound();
+  });
+}

@@ -1,0 +1,1 @@
+export type ImportsTables = Record<never, never>;

@@ -1,0 +1,57 @@
+import type { PlanNeed } from '@agency/core/plan';
+import type { WriteScope } from '../access/scope';
+import type { Services } from '../services';
+
+/** Runs on its own schedule in each agency. A thrown error is logged and the job tried again later. */
+export interface AgencyJob {
+  kind: string;
+  /** In other plan states its turns are skipped. */
+  plan: PlanNeed;
+  /** The first regular turn after an instant. Missed turns are caught up by a single run. */
+  next(after: Date, timeZone: string): Date;
+  /** May return the time of its next turn, in place of the regular one. */
+  run(services: Services, agencyId: string): Promise<Date | void>;
+}
+
+/** Runs once for the whole installation, first when the server first starts. */
+export interface ServerJob {
+  kind: string;
+  everyMs: number;
+  run(services: Services): Promise<void>;
+}
+
+export type Job = AgencyJob | ServerJob;
+
+export function jobId(kind: string, agencyId: string | null): string {
+  return `${kind}:${agencyId ?? ''}`;
+}
+
+/** Sets when an agency's job runs next. */
+export async function scheduleJob(scope: WriteScope, kind: string, due: Date): Promise<void> {
+  const agencyId = scope.agency.id;
+  const dueAt = due.toISOString();
+  await scope.db
+    .insertInto('jobs')
+    .values({ id: jobId(kind, agencyId), kind, agencyId, dueAt, failures: 0, skipped: 0 })
+    .onConflict((conflict) => conflict.column('id').doUpdateSet({ dueAt }))
+    .execute();
+}
+
+/** Makes due at once every job that the plan had held back. */
+export async function wakeSkippedJobs(scope: WriteScope): Promise<void> {
+  await scope.db
+    .updateTable('jobs')
+    .set({ dueAt: scope.now.toISOString() })
+    .where('agencyId', '=', scope.agency.id)
+    .where('skipped', '=', 1)
+    .execute();
+}
+
+/** Forgets the agency's due times, so that each job runs once and then follows its schedule afresh. */
+export async function resetJobs(scope: WriteScope): Promise<void> {
+  await scope.db
+    .deleteFrom('jobs')
+    .where('agencyId', '=', scope.agency.id)
+    .where('heldUntil', 'is', null)
+    .execute();
+}

@@ -1,0 +1,1 @@
+export type PortalTables = Record<never, never>;

@@ -1,0 +1,1 @@
+export type RecruitsTables = Record<never, never>;

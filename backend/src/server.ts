@@ -1,0 +1,48 @@
+import type { AddressInfo } from 'node:net';
+import type { FastifyInstance } from 'fastify';
+import { lanAddresses } from './access/local-guard';
+import { attachSockets } from './chat/sockets';
+import type { Config } from './config';
+import { buildApp } from './http/app';
+import { JOBS } from './jobs/all';
+import { jobRunner, type JobRunner } from './jobs/runner';
+import { openServices, type ServiceOptions, type Services } from './services';
+
+export interface ServerOptions extends Omit<ServiceOptions, 'stopping'> {
+  /** The exported web app. Without it only the API is served. */
+  webDir?: string;
+}
+
+export interface Server {
+  app: FastifyInstance;
+  services: Services;
+  /** Not started: call `jobs.start()` to run them on a timer. */
+  jobs: JobRunner;
+  /** The address to reach this instance at. */
+  url: string;
+  /** Finishes what is under way, then closes the database. */
+  close(): Promise<void>;
+}
+
+export async function startServer(config: Config, options: ServerOptions = {}): Promise<Server> {
+  const stopping = new AbortController();
+  const services = await openServices(config, { ...options, stopping: stopping.signal });
+  const app = await buildApp(services, options.webDir);
+  await attachSockets(app, services);
+  const close = async (): Promise<void> => {
+    stopping.abort();
+    await app.close();
+    await services.settled();
+    await services.database.close();
+  };
+  try {
+    await app.listen({ host: config.host, port: config.port });
+  } catch (error) {
+    await close();
+    throw error;
+  }
+  const { port } = app.server.address() as AddressInfo;
+  const url = `http://${(config.lan && lanAddresses()[0]) || 'localhost'}:${port}`;
+  services.publicUrl = config.publicUrl ?? url;
+  return { app, services, jobs: jobRunner(services, JOBS), url, close };
+}

@@ -1,0 +1,59 @@
+import { pino, type DestinationStream, type Logger } from 'pino';
+import { systemClock, type Clock } from './clock';
+import type { Config } from './config';
+import type { Database } from './db/database';
+import { openDatabase } from './db/open';
+import { mailFor, type SendMail } from './mail';
+import { secretsFrom, storedSecret, type Secrets } from './secrets';
+
+/** What one running instance shares between its routes, sockets and jobs. */
+export interface Services {
+  config: Config;
+  database: Database;
+  clock: Clock;
+  secrets: Secrets;
+  sendMail: SendMail;
+  log: Logger;
+  /** Where people open the app, with no trailing slash. Known for certain once the server listens. */
+  publicUrl: string;
+  /** Aborts when the server is stopping, so that outside calls end early. */
+  stopping: AbortSignal;
+  /** Work that outlives its request. A failure is logged, and shutdown waits for it. */
+  background(work: Promise<unknown>): void;
+  /** Resolves once no background work is left. */
+  settled(): Promise<void>;
+}
+
+export interface ServiceOptions {
+  clock?: Clock;
+  /** SQLite in memory instead of in the data folder. */
+  inMemory?: boolean;
+  logTo?: DestinationStream;
+  stopping?: AbortSignal;
+}
+
+export async function openServices(config: Config, options: ServiceOptions = {}): Promise<Services> {
+  const clock = options.clock ?? systemClock;
+  const log = pino({ level: config.logLevel }, options.logTo);
+  const database = await openDatabase(config, { clock, log, inMemory: options.inMemory });
+  const running = new Set<Promise<unknown>>();
+  return {
+    config,
+    database,
+    clock,
+    secrets: await secretsFrom(config.secret ?? (await storedSecret(database))),
+    sendMail: mailFor(config),
+    log,
+    publicUrl: config.publicUrl ?? `http://localhost:${config.port}`,
+    stopping: options.stopping ?? new AbortController().signal,
+    background(work) {
+      const tracked = work
+        .catch((error: unknown) => log.error({ err: error }, 'Background work failed'))
+        .finally(() => running.delete(tracked));
+      running.add(tracked);
+    },
+    async settled() {
+      while (running.size > 0) await Promise.all(running);
+    },
+  };
+}

@@ -1,0 +1,56 @@
+import { addMonths, type Month } from '@agency/core/calendar';
+import { visibleCreators } from '../access/creators';
+import type { WriteScope } from '../access/scope';
+import { flag } from '../db/schema';
+import { putMonthlyRows } from '../figures/monthly-rows';
+import { refreshStandings } from '../figures/standings';
+
+export interface NewTarget {
+  creatorId: string;
+  /** `null` clears the target, which also stops last month's from being carried over. */
+  diamonds: number | null;
+  carried?: boolean;
+}
+
+/** Stores targets, one per creator of this agency, with the standings that follow from them. */
+export async function putTargets(
+  scope: WriteScope,
+  month: Month,
+  targets: readonly NewTarget[],
+): Promise<void> {
+  const agencyId = scope.agency.id;
+  const rows = targets.map(({ creatorId, diamonds, carried = false }) => ({
+    agencyId,
+    creatorId,
+    month,
+    diamonds,
+    carried: flag(carried),
+  }));
+  await putMonthlyRows(scope.db, 'targets', rows);
+  await refreshStandings(
+    scope,
+    rows.map((row) => row.creatorId),
+    month,
+  );
+}
+
+/** Starts `month` with the month before's targets, for active creators with none set or cleared ahead. */
+export async function carryTargets(scope: WriteScope, month: Month): Promise<void> {
+  const carried = await visibleCreators(scope)
+    .innerJoin('targets as ended', (join) =>
+      join.onRef('ended.creatorId', '=', 'creators.id').on('ended.month', '=', addMonths(month, -1)),
+    )
+    .leftJoin('targets as ahead', (join) =>
+      join.onRef('ahead.creatorId', '=', 'creators.id').on('ahead.month', '=', month),
+    )
+    .select(['ended.creatorId', 'ended.diamonds'])
+    .where('creators.status', '=', 'active')
+    .where('ended.diamonds', 'is not', null)
+    .where('ahead.creatorId', 'is', null)
+    .execute();
+  await putTargets(
+    scope,
+    month,
+    carried.map((target) => ({ ...target, carried: true })),
+  );
+}

@@ -1,0 +1,1 @@
+export type TargetsTables = Record<never, never>;

@@ -1,0 +1,1 @@
+export type TodayTables = Record<never, never>;
