@@ -1,1 +1,20 @@
-export type RecruitsTables = Record<never, never>;
+import type { RecruitFields } from '@agency/core/api/recruits';
+import type { Flag } from '../db/schema';
+
+export interface RecruitRow extends Omit<RecruitFields, 'ageConfirmed' | 'noOtherAgency'> {
+  id: string;
+  agencyId: string;
+  /** The membership whose pipeline it is in. */
+  agentId: string;
+  ageConfirmed: Flag;
+  noOtherAgency: Flag;
+  /** JSON: the result of the last check. */
+  eligibility: string | null;
+  updatedAt: string;
+}
+
+export interface RecruitsTables {
+  recruits: RecruitRow;
+  /** `criteria` is JSON. An agency with no row has the defaults. */
+  eligibilityCriteria: { agencyId: string; criteria: string };
+}
