@@ -27,24 +27,30 @@ function bodyOf({ body, files }) {
   return { body: form, type: false };
 }
 
-/** Calls the API over real HTTP, as `identity`. `server.url` is read on each call, so it survives a restart. */
+/** The bare HTTP request for a call. */
+export function request(server: { url: string }, identity: Identity, name: keyof Api, input = {}) {
+  const endpoint = api[name];
+  const query = new URLSearchParams(
+    Object.entries(input.query ?? {}).filter(([, value]) => value !== undefined),
+  );
+  const { body, type } = bodyOf(input);
+  const headers = {
+    ...(type && { 'content-type': 'application/json' }),
+    ...(identity.token && { authorization: `Bearer ${identity.token}` }),
+    ...(identity.membershipId && { [HEADERS.membership]: identity.membershipId }),
+    ...(identity.viewAs && { [HEADERS.viewAs]: identity.viewAs }),
+    ...input.headers,
+  };
+  const url = `${server.url}/api${pathOf(endpoint, input.params)}${query.size > 0 ? `?${query}` : ''}`;
+  return fetch(url, { method: endpoint.method, headers, body });
+}
+
+/** Calls the API over real HTTP, as `identity`. */
 export function clientFor(server: { url: string }, identity: Identity = {}) {
   /** Any outcome: `{ status, body, text, bytes, headers }`. */
   async function send<Name extends keyof Api>(name: Name, input: Input<Name> = {}) {
     const endpoint = api[name];
-    const query = new URLSearchParams(
-      Object.entries(input.query ?? {}).filter(([, value]) => value !== undefined),
-    );
-    const { body, type } = bodyOf(input);
-    const headers = {
-      ...(type && { 'content-type': 'application/json' }),
-      ...(identity.token && { authorization: `Bearer ${identity.token}` }),
-      ...(identity.membershipId && { [HEADERS.membership]: identity.membershipId }),
-      ...(identity.viewAs && { [HEADERS.viewAs]: identity.viewAs }),
-      ...input.headers,
-    };
-    const url = `${server.url}/api${pathOf(endpoint, input.params)}${query.size > 0 ? `?${query}` : ''}`;
-    const response = await fetch(url, { method: endpoint.method, headers, body });
+    const response = await request(server, identity, name, input);
     const bytes = Buffer.from(await response.arrayBuffer());
     const text = bytes.toString();
     const isJson = text !== '' && response.headers.get('content-type')?.includes('json');
