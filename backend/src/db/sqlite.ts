@@ -7,6 +7,7 @@ import {
   SqliteDriver,
   type DatabaseConnection,
   type SqliteDatabase,
+  type SqliteStatement,
 } from 'kysely';
 import type { Database, Db } from './database';
 
@@ -35,16 +36,39 @@ class TransactionalAdapter extends SqliteAdapter {
   }
 }
 
+/** The driver builds wide rows at half the speed at which JavaScript builds them from its raw arrays. */
+function prepare(connection: Sqlite.Database, text: string): SqliteStatement {
+  const statement = connection.prepare<unknown[], unknown[]>(text);
+  if (!statement.reader) return statement;
+  const names = statement
+    .raw()
+    .columns()
+    .map(({ name }) => name);
+  const blank = Object.fromEntries<unknown>(names.map((name) => [name, null]));
+  const toRow = (values: unknown[]): object => {
+    const row = { ...blank };
+    names.forEach((name, index) => (row[name] = values[index]));
+    return row;
+  };
+  const all = (parameters: readonly unknown[]): object[] => statement.all(parameters).map(toRow);
+  return {
+    reader: true,
+    all,
+    iterate: (parameters) => all(parameters).values(),
+    run: (parameters) => statement.run(parameters),
+  };
+}
+
 function connect(connection: Sqlite.Database): Db {
-  const statements = new Map<string, Sqlite.Statement<unknown[]>>();
+  const statements = new Map<string, SqliteStatement>();
   const handle = {
     close: () => connection.close(),
     get inTransaction(): boolean {
       return connection.inTransaction;
     },
-    prepare(text: string): Sqlite.Statement<unknown[]> {
+    prepare(text: string): SqliteStatement {
       if (statements.size >= KEPT_STATEMENTS) statements.clear();
-      const statement = statements.get(text) ?? connection.prepare(text);
+      const statement = statements.get(text) ?? prepare(connection, text);
       statements.set(text, statement);
       return statement;
     },
