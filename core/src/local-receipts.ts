@@ -21,7 +21,8 @@ export function readLocalReceipt(receipt: string): LocalOrder | null {
 /** A local plan after every renewal that has come due. */
 export function renewLocally(purchase: Purchase, now: Date): Purchase {
   const instant = now.toISOString();
-  if (purchase.store !== 'local' || !purchase.renews || instant < purchase.periodEnd) return purchase;
+  const renews = purchase.store === 'local' && purchase.status === 'active' && purchase.renews;
+  if (!renews || instant < purchase.periodEnd) return purchase;
   let months = 1;
   while (monthsAfter(purchase.periodEnd, months) <= instant) months += 1;
   return {

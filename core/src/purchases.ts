@@ -43,13 +43,16 @@ export function isPaid(subscription: Subscription | null, now: Date): boolean {
   return planAllows(entitlementOf(subscription, 0, now).subscriptionState, 'paid');
 }
 
+/** A store dates an expiry from before its billing retry, but the read-only days count from losing access. */
+export function endPurchase(purchase: Purchase, now: Date): Purchase {
+  const periodEnd = entitlementOf(purchase, 0, now).lapsedAt ?? now.toISOString();
+  return { ...purchase, status: 'ended', seatsPending: null, renews: 0, periodEnd };
+}
+
 /** The agency's plan once a store has reported on a purchase, or null if the report changes nothing. */
 export function settle(current: Purchase | null, report: Purchase, now: Date): Purchase | null {
   if (current?.store === report.store && current.reference === report.reference) {
-    if (isPaid(report, now)) return report;
-    // A store dates an expiry from before its billing retry. The read-only days count from losing access.
-    const periodEnd = entitlementOf(current, 0, now).lapsedAt ?? now.toISOString();
-    return { ...report, status: 'ended', seatsPending: null, renews: 0, periodEnd };
+    return isPaid(report, now) ? report : endPurchase(current, now);
   }
   if (!isPaid(report, now)) return null;
   if (!current || !isPaid(current, now)) return report;
@@ -60,7 +63,7 @@ export function settle(current: Purchase | null, report: Purchase, now: Date): P
 /** When to ask about the purchase next: daily and when its period ends, until the agency is locked. */
 export function nextCheck(purchase: Purchase, now: Date): string | null {
   if (purchase.store === 'granted') return null;
-  if (purchase.store === 'local') return purchase.renews ? purchase.periodEnd : null;
+  if (purchase.store === 'local') return purchase.periodEnd > now.toISOString() ? purchase.periodEnd : null;
   const state = entitlementOf(purchase, 0, now).subscriptionState;
   if (state === 'locked') return null;
   const untilEnd = Date.parse(purchase.periodEnd) - now.getTime();

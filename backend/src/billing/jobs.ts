@@ -1,3 +1,37 @@
+import { isDeepStrictEqual } from 'node:util';
+import { DAY_MS } from '@agency/core/calendar';
+import { renewLocally } from '@agency/core/local-receipts';
+import { endPurchase, nextCheck } from '@agency/core/purchases';
+import { writeAgency } from '../access/scope';
+import { after } from '../clock';
 import type { Job } from '../jobs/job';
+import type { Services } from '../services';
+import { servesAnother } from './claims';
+import { applyStoreReport } from './receipts';
+import { currentPurchase, purchaseOf, RECHECK_JOB, savePurchase } from './subscriptions';
 
-export const billingJobs: Job[] = [];
+/** When the store cannot answer this throws, so the plan stays as it is and the runner tries again. */
+async function recheck(services: Services, agencyId: string): Promise<void> {
+  const held = await purchaseOf(services.database.reader, agencyId);
+  if (held?.store === 'local') {
+    return writeAgency(services, agencyId, async (scope) => {
+      const current = await currentPurchase(scope);
+      if (current) await savePurchase(scope, renewLocally(current, scope.now));
+    });
+  }
+  if (!held || held.store === 'granted' || !nextCheck(held, services.clock())) return;
+
+  const client = services.config.billing.clients[held.store];
+  if (!client) throw new Error(`A plan was bought in ${held.store}, whose settings are missing`);
+  const report = await client.recheck(held, services.clock());
+  await writeAgency(services, agencyId, async (scope) => {
+    // A purchase that was verified meanwhile is newer than this answer.
+    if (!isDeepStrictEqual(await currentPurchase(scope), held)) return;
+    if (!(await servesAnother(scope, report))) return applyStoreReport(scope, report);
+    await savePurchase(scope, endPurchase(held, scope.now));
+  });
+}
+
+export const billingJobs: Job[] = [
+  { kind: RECHECK_JOB, plan: 'always', next: (instant) => after(instant, DAY_MS), run: recheck },
+];
