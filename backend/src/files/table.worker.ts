@@ -1,0 +1,4 @@
+import { answerFiles } from './file-worker';
+import { sheetsOf } from './sheets';
+
+answerFiles(async (bytes: Uint8Array) => (await sheetsOf(bytes)).find((table) => table.length > 0) ?? []);
