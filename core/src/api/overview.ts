@@ -28,7 +28,7 @@ const overview = z.object({
   finishedThrough: day.nullable(),
   /** Of the creators with a target, so that it compares with the total target. Of everyone if none has one. */
   curve,
-  /** Of the same creators. */
+  /** Of the same creators. Just `[0]` when some of them have moved away. */
   lastMonthCurve: curve,
   paces: z.record(z.enum(SHOWN_PACES), count),
   atRisk: count,

@@ -1,0 +1,76 @@
+import type { Creator } from '@agency/core/api/creators';
+import type { Overview, OverviewAgent } from '@agency/core/api/overview';
+import { addMonths, type Month } from '@agency/core/calendar';
+import { sumCurves, type Curve } from '@agency/core/curves';
+import { countPaces, summaryOf } from '@agency/core/roster-summary';
+import { totalsOf } from '@agency/core/totals';
+import { visibleCreators } from '../access/creators';
+import { wholeAgency, type Scope } from '../access/scope';
+import { creditedCreators, rosterOf } from '../creators/roster';
+import { inBatches } from '../db/batches';
+
+async function groupCurve(scope: Scope, creators: readonly Creator[], month: Month): Promise<Curve> {
+  const ids = creators.map(({ id }) => id);
+  const sums = await inBatches(ids, async (batch) => {
+    const rows = await visibleCreators(scope)
+      .innerJoin('standings', 'creatorId', 'creators.id')
+      .select('curve')
+      .where('creators.id', 'in', batch)
+      .where('month', '=', month)
+      .execute();
+    return sumCurves(rows.map((row) => JSON.parse(row.curve) as Curve));
+  });
+  return sumCurves(sums);
+}
+
+function countAtRisk(creators: readonly Creator[]): number {
+  return creators.filter((creator) => creator.atRisk).length;
+}
+
+/** Most diamonds first, and those without an agent last. */
+async function agentRows(scope: Scope, creators: readonly Creator[], month: Month): Promise<OverviewAgent[]> {
+  const members = await scope.db
+    .selectFrom('memberships')
+    .innerJoin('users', 'users.id', 'memberships.userId')
+    .select(['memberships.id', 'displayName'])
+    .where('agencyId', '=', scope.agency.id)
+    .execute();
+  const names = new Map<string | null, string>(members.map(({ id, displayName }) => [id, displayName]));
+  const groups = new Map<string | null, Creator[]>();
+  for (const creator of creators) {
+    const group = groups.get(creator.agentId);
+    if (group) group.push(creator);
+    else groups.set(creator.agentId, [creator]);
+  }
+  const rank = (row: OverviewAgent): number => (row.agentId === null ? -1 : (row.totals.diamonds ?? 0));
+  return [...groups]
+    .map(([agentId, group]) => ({
+      agentId,
+      displayName: names.get(agentId) ?? null,
+      totals: totalsOf(group, month),
+      atRisk: countAtRisk(group),
+      reached: group.filter((creator) => creator.pace === 'reached').length,
+    }))
+    .sort((a, b) => rank(b) - rank(a));
+}
+
+export async function overviewOf(scope: Scope, month: Month): Promise<Overview> {
+  const roster = await rosterOf(scope, month);
+  const { today, creators, movedAway } = roster;
+  const isOwner = scope.agentId === null;
+  const credited = isOwner ? creators : await creditedCreators(scope, month);
+  const targeted = credited.filter((creator) => creator.target !== null);
+  const charted = targeted.length > 0 ? targeted : credited;
+  return {
+    month,
+    today,
+    movedAway,
+    ...summaryOf(roster, scope.agentId),
+    curve: await groupCurve(wholeAgency(scope), charted, month),
+    // An agent is owed this month of the creators who moved on, and no other month of theirs.
+    lastMonthCurve: await groupCurve(scope, movedAway ? [] : charted, addMonths(month, -1)),
+    paces: countPaces(creators, roster),
+    atRisk: countAtRisk(creators),
+    agents: isOwner ? await agentRows(scope, creators, month) : [],
+  };
+}
