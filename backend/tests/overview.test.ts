@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { updateCreators } from '../src/access/creators';
 import { freshServer } from './support/fresh-server';
 import { dailyReadings, reading, seedAgency, seedAgent, seedCreators, signInAgain } from './support/seed';
 
@@ -60,7 +61,9 @@ test('a past month credits the agent it ended with, without naming who has moved
   const { server, ids, ...people } = await agencyInApril();
   server.clock.set('2027-05-02T12:00:00Z');
   const [owner, ana, ben] = await Promise.all(Object.values(people).map((one) => signInAgain(server, one)));
-  await owner.call('assignCreators', { body: { creatorIds: [ids[0]], agentId: ben.membershipId } });
+  await server.write(owner.agencyId, (scope) =>
+    updateCreators(scope).set({ agentId: ben.membershipId }).where('id', '=', ids[0]).execute(),
+  );
   const query = { month: '2027-04' };
 
   const anas = await ana.send('getOverview', { query });
