@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { BONUS_TYPES, PERCENT_DECIMALS } from '../bonus';
 import type { Endpoints, Refusals } from './endpoint';
-import { count, day, id, idParams, month, monthQuery } from './fields';
+import { count, day, done, id, idParams, month, monthQuery } from './fields';
 
 const amount = z.string().describe('An exact decimal, such as "2500.00"');
 
@@ -81,7 +81,7 @@ export const bonusApi = {
     summary: "Set or clear an agent's rule from this month on. Past months keep theirs",
     params: idParams,
     body: z.object({ rule: bonusRule.nullable() }),
-    reply: bonus,
+    reply: done,
   },
 } as const satisfies Endpoints;
 

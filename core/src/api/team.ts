@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { ACTIVITY_KINDS, activityDetails, type ActivityKind } from '../activity';
 import { LIMITS } from '../limits';
 import { membership } from './auth';
 import { bonusSummary } from './bonus';
@@ -72,6 +73,35 @@ export const manager = z.object({
   suggestedAgentId: id.nullable(),
 });
 export type Manager = z.infer<typeof manager>;
+
+export const ACTIVITY_TOPICS = ['team', 'assignments', 'targets', 'imports'] as const;
+export type ActivityTopic = (typeof ACTIVITY_TOPICS)[number];
+
+export const TOPIC_OF: Record<ActivityKind, ActivityTopic> = {
+  joined: 'team',
+  left: 'team',
+  removed: 'team',
+  allowed_back: 'team',
+  code_changed: 'team',
+  assigned: 'assignments',
+  targets_changed: 'targets',
+  targets_undone: 'targets',
+  imported: 'imports',
+  import_undone: 'imports',
+};
+
+export const activityEntry = z.object({
+  id: count,
+  at: instant,
+  kind: z.enum(ACTIVITY_KINDS),
+  /** `null` for the server or an upload key. */
+  actor: person.nullable(),
+  details: activityDetails,
+  /** Who `details.memberId` and `details.creatorId` are now. */
+  member: person.nullable(),
+  handle: z.string().nullable(),
+});
+export type ActivityEntry = z.infer<typeof activityEntry>;
 
 export const teamApi = {
   previewInvite: {
@@ -165,6 +195,17 @@ export const teamApi = {
       matches: z.array(z.object({ name: text(1000).min(1), agentId: id.nullable() })).max(LIMITS.creators),
     }),
     reply: moved,
+  },
+  listActivity: {
+    method: 'GET',
+    path: '/activity',
+    summary:
+      "A page of the agency's activity log, newest first. Pass `next` as `before` for the following one",
+    query: z.object({
+      topic: z.enum(ACTIVITY_TOPICS).optional(),
+      before: z.coerce.number<number>().int().positive().optional(),
+    }),
+    reply: z.object({ entries: z.array(activityEntry), next: count.nullable() }),
   },
 } as const satisfies Endpoints;
 

@@ -1,0 +1,67 @@
+import type { Bonus, BonusRow, BonusSummary } from '@agency/core/api/bonus';
+import type { Creator } from '@agency/core/api/creators';
+import { bonusShares, minorDigitsOf, projectBonus, sumAmounts } from '@agency/core/bonus';
+import type { Month } from '@agency/core/calendar';
+import { projectedAtClose } from '@agency/core/pace';
+import { totalsOf } from '@agency/core/totals';
+import { visibleCreators } from '../access/creators';
+import type { Scope } from '../access/scope';
+import { creditedCreators } from '../creators/roster';
+import { bonusTermsIn, type BonusTerms } from './rules';
+
+function hasRunningDay({ status, figuresThrough, finishedThrough }: Creator): boolean {
+  return status === 'active' && finishedThrough !== null && finishedThrough !== figuresThrough;
+}
+
+export function summariseBonus(terms: BonusTerms, creators: readonly Creator[], month: Month): BonusSummary {
+  const { rule } = terms;
+  const minorDigits = minorDigitsOf(terms.currency);
+  const { projected } = totalsOf(creators, month);
+  const unknown = { ...terms, minorDigits, projected, counted: null, amount: null, amountAtClose: null };
+  if (rule === null || projected === null) return unknown;
+  const atClose = creators.map((creator) => ({
+    target: creator.target,
+    projected: projectedAtClose(creator, month),
+  }));
+  return {
+    ...unknown,
+    ...projectBonus(rule, creators, minorDigits),
+    amountAtClose: creators.some(hasRunningDay) ? projectBonus(rule, atClose, minorDigits).amount : null,
+  };
+}
+
+/** An agent's bonus as the caller may see it: creators outside the caller's scope are one unnamed row. */
+export async function bonusOf(scope: Scope, agentId: string, month: Month): Promise<Bonus> {
+  const creators = await creditedCreators({ ...scope, agentId }, month);
+  creators.sort((a, b) => (b.projected ?? -1) - (a.projected ?? -1) || (a.id < b.id ? -1 : 1));
+  const summary = summariseBonus((await bonusTermsIn(scope, month))(agentId), creators, month);
+  const { rule, amount, minorDigits } = summary;
+  const shares = rule && amount !== null ? bonusShares(rule, creators, minorDigits) : [];
+  const rows = creators.map(({ id, handle, displayName, projected, target }, index): BonusRow => ({
+    ...{ creatorId: id, handle, displayName, projected, target },
+    amount: shares[index] ?? null,
+  }));
+
+  const isVisible = await visibilityIn(scope, month);
+  const moved = creators.filter(({ id }) => !isVisible(id));
+  const movedShares = rows.flatMap((row) => (isVisible(row.creatorId) ? [] : (row.amount ?? [])));
+  const movedAway = {
+    creators: moved.length,
+    projected: totalsOf(moved, month).projected,
+    amount: amount === null ? null : sumAmounts(movedShares, minorDigits),
+  };
+  return {
+    ...summary,
+    month,
+    today: scope.today,
+    rows: rows.filter(({ creatorId }) => isVisible(creatorId)),
+    movedAway: moved.length > 0 ? movedAway : null,
+  };
+}
+
+/** Only an agent's past month can credit them with creators they may no longer see. */
+async function visibilityIn(scope: Scope, month: Month): Promise<(creatorId: string) => boolean> {
+  if (scope.agentId === null || month >= scope.month) return () => true;
+  const ids = new Set((await visibleCreators(scope).select('id').execute()).map(({ id }) => id));
+  return (creatorId) => ids.has(creatorId);
+}

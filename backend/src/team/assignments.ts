@@ -1,0 +1,93 @@
+import type { AssignmentCause, AssignmentChange } from '@agency/core/api/team';
+import { destinationsOf, handoutsOf, type Handout } from '@agency/core/assignment';
+import { requireCreator, requireCreators, updateCreators, visibleCreators } from '../access/creators';
+import type { Scope, WriteScope } from '../access/scope';
+import { logActivity } from '../agencies/activity';
+import { touchRoster } from '../agencies/agencies';
+import { inBatches } from '../db/batches';
+import { memberNames, requireAssignees } from './members';
+
+export interface Move {
+  creatorId: string;
+  fromId: string | null;
+  toId: string | null;
+}
+
+/** The one place where a creator's agent changes. */
+export async function moveCreators(
+  scope: WriteScope,
+  moves: readonly Move[],
+  cause: AssignmentCause,
+): Promise<void> {
+  if (moves.length === 0) return;
+  const handouts = handoutsOf(moves.map(({ creatorId, toId }) => ({ id: creatorId, agentId: toId })));
+  for (const { agentId, creatorIds } of handouts) {
+    await inBatches(creatorIds, (batch) =>
+      updateCreators(scope).set({ agentId, everAssigned: 1 }).where('id', 'in', batch).execute(),
+    );
+    // A departure has its own line in the log.
+    if (cause === 'removed' || cause === 'left') continue;
+    const count = creatorIds.length;
+    await logActivity(scope, 'assigned', {
+      count,
+      memberId: agentId,
+      ...(count === 1 && { creatorId: creatorIds[0] }),
+    });
+  }
+  const stamp = { agencyId: scope.agency.id, cause, at: scope.now.toISOString() };
+  await inBatches(moves, (batch) =>
+    scope.db
+      .insertInto('assignmentChanges')
+      .values(batch.map((move) => ({ ...move, ...stamp })))
+      .execute(),
+  );
+  await touchRoster(scope);
+}
+
+/** Returns how many creators changed hands. One unknown creator or agent makes it all a 404. */
+export async function assignCreators(scope: WriteScope, handouts: readonly Handout[]): Promise<number> {
+  await requireAssignees(
+    scope,
+    handouts.map(({ agentId }) => agentId),
+  );
+  const destinations = destinationsOf(handouts);
+  const creators = await requireCreators(scope, [...destinations.keys()]);
+  const moves = creators
+    .map(({ id, agentId }) => ({ creatorId: id, fromId: agentId, toId: destinations.get(id) ?? null }))
+    .filter(({ fromId, toId }) => fromId !== toId);
+  await moveCreators(scope, moves, 'owner');
+  return moves.length;
+}
+
+export async function assignmentHistory(scope: Scope, creatorId: string): Promise<AssignmentChange[]> {
+  await requireCreator(scope, creatorId);
+  const named = await memberNames(scope);
+  const changes = await scope.db
+    .selectFrom('assignmentChanges')
+    .selectAll()
+    .where('creatorId', '=', creatorId)
+    .orderBy('id', 'desc')
+    .execute();
+  return changes.map(({ at, cause, fromId, toId }) => ({ at, cause, from: named(fromId), to: named(toId) }));
+}
+
+/** By former agent: the creators whom their going unassigned, and who have not moved since. */
+export async function releasedCreators(scope: Scope): Promise<Map<string | null, string[]>> {
+  const released = await visibleCreators(scope)
+    .innerJoin('assignmentChanges as release', 'release.creatorId', 'creators.id')
+    .select(['creators.id', 'release.fromId as agentId'])
+    .where('release.agencyId', '=', scope.agency.id)
+    .where('release.cause', 'in', ['removed', 'left'])
+    .where(({ not, exists, selectFrom }) =>
+      not(
+        exists(
+          selectFrom('assignmentChanges as later')
+            .select('later.id')
+            .whereRef('later.creatorId', '=', 'release.creatorId')
+            .whereRef('later.id', '>', 'release.id'),
+        ),
+      ),
+    )
+    .execute();
+  return new Map(handoutsOf(released).map(({ agentId, creatorIds }) => [agentId, creatorIds]));
+}
