@@ -1,5 +1,5 @@
 import { buyLocally, readLocalReceipt } from '@agency/core/local-receipts';
-import { settle, STORE_RETRY_MS } from '@agency/core/purchases';
+import { isPaid, settle, STORE_RETRY_MS } from '@agency/core/purchases';
 import type { WriteScope } from '../access/scope';
 import { after } from '../clock';
 import { scheduleJob } from '../jobs/job';
@@ -22,12 +22,12 @@ export async function applyLocalReceipt(scope: WriteScope, receipt: string): Pro
 export async function applyStoreReport(scope: WriteScope, report: StoreReport): Promise<void> {
   const { purchase, boughtFor, replaces, acknowledge } = report;
   const { store, reference } = purchase;
-  if (await claimPurchase(scope, { store, reference, boughtFor })) return;
   const current = await currentPurchase(scope);
-  if (report.superseded) {
+  if (current?.reference !== reference && !isPaid(purchase, scope.now)) return;
+  if (await claimPurchase(scope, { store, reference, boughtFor })) return;
+  if (report.superseded && current?.reference === reference) {
     // Its successor has not been verified yet. What was paid for runs on meanwhile.
-    if (current?.reference === reference) await savePurchase(scope, { ...current, renews: 0 });
-    return;
+    return savePurchase(scope, { ...current, renews: 0 });
   }
   const settled = settle(current, purchase, scope.now);
   if (!settled) return;
