@@ -1,16 +1,15 @@
 import { once } from 'node:events';
 import { extname } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { parentPort, Worker } from 'node:worker_threads';
-import { FileRefusal, type FileProblem } from '@agency/core/table';
+import { Worker } from 'node:worker_threads';
 import pLimit from 'p-limit';
+import { refuse } from '../refusal';
+import type { Answer } from './answer-files';
 import { tooManyCells } from './table-limits';
 
 const HEAP_MB = 384;
 const LONGEST_READ_MS = 60_000;
 const IDLE_MS = 60_000;
-
-type Answer<Output> = { output: Output } | { problem: FileProblem };
 
 /** One file at a time in the whole process, which bounds the memory that uploads can take. */
 const inTurn = pLimit(1);
@@ -63,19 +62,6 @@ export function fileWorker<Input, Output>(
   return async (input) => {
     const answer = await inTurn(ask, input);
     if ('output' in answer) return answer.output;
-    throw new FileRefusal(answer.problem.code, answer.problem.message, answer.problem.details);
+    return refuse(answer.problem.code, answer.problem.message, answer.problem.details);
   };
-}
-
-/** The thread's side of `fileWorker`. Any error but a refusal ends the thread and reaches the caller. */
-export function answerFiles<Input, Output>(read: (input: Input) => Promise<Output>): void {
-  const answer = (message: Answer<Output>): void => parentPort?.postMessage(message);
-  parentPort?.on('message', async (input: Input) => {
-    try {
-      answer({ output: await read(input) });
-    } catch (error) {
-      if (!(error instanceof FileRefusal)) throw error;
-      answer({ problem: error.problem });
-    }
-  });
 }

@@ -13,6 +13,7 @@ function tooLargeUnpacked(): FileRefusal {
   return new FileRefusal('too_large', `The workbook unpacks to more than ${limit} MB.`, {
     what: 'unpacked',
     limit,
+    megabytes: limit,
   });
 }
 

@@ -1,3 +1,16 @@
+import { DAY_MS } from '@agency/core/calendar';
+import { after, HOUR_MS } from '../clock';
 import type { Job } from '../jobs/job';
 
-export const importsJobs: Job[] = [];
+export const importsJobs: Job[] = [
+  {
+    kind: 'drop-old-previews',
+    everyMs: HOUR_MS,
+    async run({ database, clock }) {
+      const dayAgo = after(clock(), -DAY_MS).toISOString();
+      await database.transact((db) =>
+        db.deleteFrom('previewFiles').where('createdAt', '<', dayAgo).execute(),
+      );
+    },
+  },
+];

@@ -1,3 +1,75 @@
-import type { Route } from '../access/route';
+import { randomUUID } from 'node:crypto';
+import { route, type Route } from '../access/route';
+import { refusalFor } from '../http/errors';
+import { download } from '../http/raw-reply';
+import { agencyOfUploadKey, noteKeyUse } from '../portal/upload-key';
+import { mayLoadFigures, requireMayLoadFigures } from './apply-figures';
+import { saveColumnChoices } from './column-choices';
+import { applyImport, importRecords, requireImport, undoImport } from './history';
+import { keepPreview, previewOf, takePreview } from './preview';
+import { readUploadedExports } from './read-files';
+import { sampleExport } from './sample-export';
 
-export const importsRoutes: Route[] = [];
+const WORKBOOK_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+
+export const importsRoutes: Route[] = [
+  route('previewImport', { who: 'owner', plan: 'edit' }, async ({ scope, request, write }) => {
+    requireMayLoadFigures(scope);
+    const files = await readUploadedExports(scope, request);
+    const preview = await previewOf(scope, files);
+    const id = await write(async (locked) => {
+      await keepPreview(locked, preview.id, files);
+      return preview.id;
+    });
+    // A repeated request is answered with the preview that was kept the first time.
+    return id === preview.id ? preview : previewOf(scope, files, id);
+  }),
+
+  route('applyImport', { who: 'owner', plan: 'edit' }, ({ params: { id }, body, write }) =>
+    write(async (scope) => {
+      const files = await takePreview(scope, id);
+      if (files.length === 0) return requireImport(scope, id);
+      return applyImport(scope, { id, files, appliedBy: scope.user.displayName, markLeft: body.markLeft });
+    }),
+  ),
+
+  route('undoImport', { who: 'owner', plan: 'edit' }, ({ params, write }) =>
+    write((scope) => undoImport(scope, params.id)),
+  ),
+
+  route('listImports', { who: 'owner', plan: 'read' }, async ({ scope }) => ({
+    imports: await importRecords(scope),
+    needsPlan: !mayLoadFigures(scope),
+  })),
+
+  route('saveColumnChoices', { who: 'owner', plan: 'edit' }, async ({ body, write }) => {
+    await write((scope) => saveColumnChoices(scope, body));
+    return {};
+  }),
+
+  route(
+    'importWithKey',
+    { who: 'key', plan: 'edit', agencyOf: agencyOfUploadKey },
+    async ({ scope, request, write }) => {
+      requireMayLoadFigures(scope);
+      try {
+        const files = await readUploadedExports(scope, request);
+        return await write(async (locked) => {
+          await noteKeyUse(locked, null);
+          return applyImport(locked, { id: randomUUID(), files, appliedBy: null });
+        });
+      } catch (error) {
+        // Nobody watches a scheduled upload, so the owner is told in the app.
+        const refusal = refusalFor(error, request.log);
+        if (refusal.status === 413 || refusal.status === 422)
+          await write((locked) => noteKeyUse(locked, refusal));
+        throw refusal;
+      }
+    },
+  ),
+
+  route('getSampleExport', { who: 'public', localOnly: true }, async ({ services }) => {
+    const { name, bytes } = await sampleExport(services.clock());
+    return download(name, WORKBOOK_TYPE, bytes);
+  }),
+];

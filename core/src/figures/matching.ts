@@ -17,6 +17,9 @@ export interface CreatorFacts {
   listedAt: string | null;
 }
 
+/** Makes a new creator's id. The seed tells them from everyone else in the same reports. */
+export type NewId = (seed: string) => string;
+
 /** Orders reports as text: by their last day, then by when they were taken. */
 export function stampOf(report: Pick<Report, 'through' | 'takenAt'>): string {
   return `${report.through} ${new Date(report.takenAt).toISOString()}`;
@@ -53,9 +56,9 @@ export class CreatorRegister {
   private readonly byPortalId = new Map<string, string>();
   /** A handle that was given up can be taken by someone else, so it may lead to several creators. */
   private readonly byHandle = new Map<string, Set<string>>();
-  private readonly newId: () => string;
+  private readonly newId: NewId;
 
-  constructor(known: readonly CreatorFacts[], newId: () => string) {
+  constructor(known: readonly CreatorFacts[], newId: NewId) {
     this.newId = newId;
     for (const creator of known) this.put(creator);
   }
@@ -77,7 +80,7 @@ export class CreatorRegister {
           ? listedHandles.get(key)
           : this.byPortalId.get(listing.portalCreatorId);
       const creator =
-        this.creators.get(id ?? '') ?? this.findByHandle(listing, matched) ?? this.create(listing);
+        this.creators.get(id ?? '') ?? this.findByHandle(listing, matched) ?? this.create(listing, stamp);
       const earlier = matched.get(creator.id);
       if (!earlier) {
         this.put(described(creator, listing, stamp));
@@ -104,10 +107,11 @@ export class CreatorRegister {
     return found;
   }
 
-  private create({ handle }: Listing): CreatorFacts {
+  private create({ handle, row, portalCreatorId }: Listing, stamp: string): CreatorFacts {
     if (this.creators.size >= LIMITS.creators) throw tooManyCreators();
     const unknown = { portalCreatorId: null, joinedOn: null, manager: null, listedAt: null };
-    return { id: this.newId(), handle, displayName: handle, status: 'active', ...unknown };
+    const id = this.newId([stamp, row, portalCreatorId, handle].join());
+    return { id, handle, displayName: handle, status: 'active', ...unknown };
   }
 
   private put(creator: CreatorFacts): void {

@@ -1,0 +1,31 @@
+import type { FastifyRequest } from 'fastify';
+import { refuse } from '../refusal';
+
+const LONGEST_FILE_NAME = 200;
+const MOST_MEGABYTES = 50;
+
+export interface Upload {
+  name: string;
+  bytes: Buffer;
+}
+
+/** The request's files: at least one, at most `most`. */
+export async function uploadedFiles(request: FastifyRequest, most: number): Promise<[Upload, ...Upload[]]> {
+  const files: Upload[] = [];
+  let total = 0;
+  for await (const part of request.isMultipart() ? request.files() : []) {
+    if (files.length === most) {
+      refuse('too_large', `Send at most ${most} files at once`, { what: 'files', limit: most });
+    }
+    const bytes = await part.toBuffer();
+    total += bytes.length;
+    if (total > MOST_MEGABYTES * 1024 * 1024) {
+      refuse('too_large', `Files sent together can be at most ${MOST_MEGABYTES} MB`, {
+        megabytes: MOST_MEGABYTES,
+      });
+    }
+    files.push({ name: (part.filename ?? '').replace(/\p{Cc}/gu, '').slice(-LONGEST_FILE_NAME), bytes });
+  }
+  const [first, ...rest] = files;
+  return first ? [first, ...rest] : refuse('invalid_request', 'Send the file as the multipart field "file"');
+}

@@ -1,0 +1,140 @@
+import { randomUUID } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
+import type { ImportPreview } from '@agency/core/api/imports';
+import type { Month } from '@agency/core/calendar';
+import type { Period } from '@agency/core/figures/cells';
+import type { FiguresPlan } from '@agency/core/figures/plan';
+import type { Report } from '@agency/core/figures/report';
+import { latestValue } from '@agency/core/readings';
+import type { Scope, WriteScope } from '../access/scope';
+import { inBatches } from '../db/batches';
+import { loadReadings } from '../figures/read-ledger';
+import { planFigures } from './apply-figures';
+import { rowsIn, type ReadFile, type ReportFile } from './read-files';
+
+const MOST_NAMED = 50;
+/** Per agency. Older ones make way, so that abandoned previews cannot fill the disk. */
+const MOST_WAITING = 10;
+
+export function periodOf(reports: readonly Report[]): Period {
+  const days = reports.flatMap(({ from, through }) => [from, through]).sort();
+  return { from: days[0] ?? '', through: days.at(-1) ?? '' };
+}
+
+function named<Name>(names: Name[]): { count: number; handles: Name[] } {
+  return { count: names.length, handles: names.slice(0, MOST_NAMED) };
+}
+
+async function totalsAround(
+  scope: Scope,
+  plan: FiguresPlan,
+  month: Month,
+): Promise<ImportPreview['months'][number]> {
+  const { before } = await scope.db
+    .selectFrom('standings')
+    .select((row) => row.cast<number | null>(row.fn.sum('diamonds'), 'bigint').as('before'))
+    .where('agencyId', '=', scope.agency.id)
+    .where('month', '=', month)
+    .executeTakeFirstOrThrow();
+  let after = before;
+  await inBatches(
+    plan.readings().filter((entry) => entry.month === month),
+    async (batch) => {
+      const stored = await loadReadings(
+        scope,
+        batch.map(({ creatorId }) => creatorId),
+        [month],
+      );
+      for (const { creatorId, readings } of batch) {
+        const old = stored(creatorId, month);
+        const total = latestValue([...old, ...readings], 'diamonds');
+        if (total !== null) after = (after ?? 0) + total - (latestValue(old, 'diamonds') ?? 0);
+      }
+    },
+  );
+  return { month, before, after };
+}
+
+/** What the files would change, as things stand now. */
+export async function previewOf(
+  scope: Scope,
+  files: readonly ReadFile[],
+  id: string = randomUUID(),
+): Promise<ImportPreview> {
+  const reports = files.flatMap((file) => file.reports);
+  const plan = await planFigures(scope, reports, { id, number: null });
+  const changes = plan.changes();
+  const moved = (from: string | undefined, to?: string): string[] =>
+    changes
+      .filter(({ before, after }) => before?.status === from && after.status === (to ?? after.status))
+      .map(({ after }) => after.handle);
+
+  const months: ImportPreview['months'] = [];
+  for (const month of [...new Set(plan.readings().map((entry) => entry.month))].sort().reverse()) {
+    months.push(await totalsAround(scope, plan, month));
+  }
+  return {
+    id,
+    ...periodOf(reports),
+    files: files.map(({ name, layout, reports }) => ({
+      name,
+      ...periodOf(reports),
+      rows: rowsIn(reports),
+      layout,
+    })),
+    creators: plan.listed.size,
+    added: named(moved(undefined)),
+    renamed: named(
+      changes.flatMap(({ before, after }) =>
+        before && before.handle !== after.handle ? [{ from: before.handle, to: after.handle }] : [],
+      ),
+    ),
+    departed: named(moved('active', 'left')),
+    returned: named(moved('left', 'active')),
+    missing: plan.missing().map((creator) => ({ id: creator.id, handle: creator.handle })),
+    months,
+  };
+}
+
+/** Keeps the files in the database, so that any instance can apply them. */
+export async function keepPreview(
+  { db, agency, now }: WriteScope,
+  importId: string,
+  files: readonly ReadFile[],
+): Promise<void> {
+  const agencyId = agency.id;
+  const newest = db
+    .selectFrom('previewFiles')
+    .select('importId')
+    .where('agencyId', '=', agencyId)
+    .where('position', '=', 0)
+    .orderBy('createdAt', 'desc')
+    .limit(MOST_WAITING - 1);
+  await db
+    .deleteFrom('previewFiles')
+    .where('agencyId', '=', agencyId)
+    .where('importId', 'not in', newest)
+    .execute();
+  for (const [position, { name, json }] of files.entries()) {
+    await db
+      .insertInto('previewFiles')
+      .values({ agencyId, importId, position, name, reports: json, createdAt: now.toISOString() })
+      .execute();
+    await setImmediate();
+  }
+}
+
+/** Removes a preview's files and hands them over; none when the agency has no such preview. */
+export async function takePreview({ db, agency }: WriteScope, importId: string): Promise<ReportFile[]> {
+  const files: ReportFile[] = [];
+  for (;;) {
+    const row = await db
+      .deleteFrom('previewFiles')
+      .where((file) => file.and({ agencyId: agency.id, importId, position: files.length }))
+      .returning(['name', 'reports'])
+      .executeTakeFirst();
+    if (!row) return files;
+    files.push({ name: row.name, reports: JSON.parse(row.reports) as Report[] });
+    await setImmediate();
+  }
+}
