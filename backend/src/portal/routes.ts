@@ -1,3 +1,52 @@
-import type { Route } from '../access/route';
+import { api } from '@agency/core/api';
+import { route, type Route } from '../access/route';
+import { RawReply } from '../http/raw-reply';
+import { beginAuthorization, claimAuthorization, redeemCode, returnAddress } from './authorization';
+import { connect, disconnect, figureSourcesOf, refresh } from './connection';
+import { clearRefusedUpload, createUploadKey, revokeUploadKey } from './upload-key';
 
-export const portalRoutes: Route[] = [];
+export const portalRoutes: Route[] = [
+  route('getFigureSources', { who: 'owner', plan: 'read' }, ({ services, scope }) =>
+    figureSourcesOf(services, scope),
+  ),
+
+  route('beginPortalConnection', { who: 'owner', plan: 'edit' }, async ({ services, body, write }) => ({
+    url: await write((scope) => beginAuthorization(services, scope, body.returnUrl)),
+  })),
+
+  route(
+    'returnFromPortal',
+    { who: 'public' },
+    async ({ services, query }) => new RawReply(303, { location: await returnAddress(services, query) }),
+  ),
+
+  route('finishPortalConnection', { who: 'owner', plan: 'edit' }, async ({ services, body, write }) => {
+    const verifier = await write((scope) => claimAuthorization(scope, body.state));
+    const tokens = await redeemCode(services, body.code, verifier);
+    return write((scope) => connect(services, scope, tokens));
+  }),
+
+  route('refreshPortal', { who: 'owner', plan: 'edit' }, ({ services, write }) =>
+    write((scope) => refresh(services, scope)),
+  ),
+
+  // Access can be withdrawn even while the agency is read-only.
+  route('disconnectPortal', { who: 'owner', plan: 'read' }, ({ services, write }) =>
+    write((scope) => disconnect(services, scope)),
+  ),
+
+  route('createUploadKey', { who: 'owner', plan: 'edit' }, async ({ services, write }) => ({
+    key: await write(createUploadKey),
+    url: `${services.publicUrl}/api${api.importWithKey.path}`,
+  })),
+
+  route('revokeUploadKey', { who: 'owner', plan: 'read' }, async ({ write }) => {
+    await write(revokeUploadKey);
+    return {};
+  }),
+
+  route('dismissRefusedUpload', { who: 'owner', plan: 'read' }, async ({ write }) => {
+    await write(clearRefusedUpload);
+    return {};
+  }),
+];

@@ -1,0 +1,77 @@
+import { expect, onTestFinished, test } from 'vitest';
+import { loadConfig } from '../../src/config';
+import { rosterOf } from '../imports/exports';
+import { freshServer } from '../support/fresh-server';
+import { seedAgency } from '../support/seed';
+import { connectPortal, consent, startWithPortal } from './test-portal';
+
+async function setUp() {
+  const lines = [];
+  const logTo = { write: (line) => lines.push(line) };
+  const { server, portal, close } = await startWithPortal({ logTo, env: { LOG_LEVEL: 'debug' } });
+  onTestFinished(close);
+  return { server, portal, lines, owner: await seedAgency(server) };
+}
+
+test('local mode connects to its own stand-in', async () => {
+  const server = await freshServer();
+  const owner = await seedAgency(server);
+  expect(await owner.call('getFigureSources')).toMatchObject({ portal: 'stand_in', status: 'not_connected' });
+  const connected = await owner.call('finishPortalConnection', { body: await consent(server, owner) });
+  expect(connected.status).toBe('syncing');
+  await server.services.settled();
+  expect(Object.keys(await rosterOf(owner))).toHaveLength(40);
+  expect((await owner.call('getAgency')).portalStatus).toBe('ok');
+});
+
+test('tokens, the code and the verifier are neither stored in the clear nor logged', async () => {
+  const { server, portal, owner, lines } = await setUp();
+  const secrets = [];
+  portal.edit = (body) => void (body.access_token && secrets.push(body.access_token, body.refresh_token));
+  await connectPortal(server, owner);
+  const { body } = portal.requests.find(({ path }) => path === '/token');
+  expect(body).toMatchObject({ client_id: 'agency-app', client_secret: 'client secret' });
+  secrets.push(body.code, body.code_verifier);
+  const rows = await server.services.database.reader.selectFrom('portalConnections').selectAll().execute();
+  const kept = JSON.stringify(rows) + lines.join();
+  expect(secrets).toHaveLength(4);
+  expect(secrets.filter((secret) => kept.includes(secret))).toEqual([]);
+});
+
+test('a state works once, for its own agency, for ten minutes, with its own code', async () => {
+  const { server, owner } = await setUp();
+  const finish = (body, as = owner) => as.outcome('finishPortalConnection', { body });
+  const [first, second, third, late] = await Promise.all([1, 2, 3, 4].map(() => consent(server, owner)));
+  expect(await finish(first, await seedAgency(server))).toBe('400 portal_refused');
+  expect(await finish({ state: second.state, code: third.code })).toBe('400 portal_refused');
+  expect(await finish(first)).toBe('200');
+  expect(await finish(first)).toBe('400 portal_refused');
+  server.clock.advance({ minutes: 10 });
+  expect(await finish(late)).toBe('400 portal_refused');
+});
+
+test('a denial reaches the app, and a portal that is down connects nothing', async () => {
+  const { server, portal, owner } = await setUp();
+  expect(await consent(server, owner, 'Deny')).toEqual({ error: 'access_denied', state: expect.any(String) });
+  const body = await consent(server, owner);
+  portal.fault = (_, reply) => reply.code(503).send();
+  expect(await owner.outcome('finishPortalConnection', { body })).toBe('502 portal_unreachable');
+  expect((await owner.call('getAgency')).portalStatus).toBe('not_connected');
+});
+
+test("the portal's answer is passed on to the app alone", async () => {
+  const { owner } = await setUp();
+  const begin = (returnUrl) => owner.outcome('beginPortalConnection', { body: { returnUrl } });
+  expect(await begin('liveagency://portal-return')).toBe('200');
+  expect(await begin('https://example.com/portal-return')).toBe('400 invalid_request');
+  expect(await begin('otherapp://portal-return')).toBe('400 invalid_request');
+});
+
+test('portal settings come all together, and over https in production', () => {
+  expect(() => loadConfig({ PORTAL_FEED_URL: 'https://portal.example/feed' })).toThrow(
+    /PORTAL_TOKEN_URL is required/,
+  );
+  expect(() => loadConfig({ APP_MODE: 'production', PORTAL_FEED_URL: 'http://portal.example/feed' })).toThrow(
+    /PORTAL_FEED_URL must start with https/,
+  );
+});
