@@ -11,6 +11,7 @@ import { addReadings } from '../figures/ledger';
 import { loadReadings } from '../figures/read-ledger';
 import { refreshStandings } from '../figures/standings';
 import { notFound, refuse } from '../refusal';
+import { assignByManager } from '../team/managers';
 import { loadFacts, rewriteFacts } from './creator-facts';
 
 /** The import that reports belong to. The feed and the demo have none. */
@@ -98,5 +99,9 @@ export async function applyFigures(
   await insertCreators(scope, added);
   await addReadings(scope, readings, identity.number ?? (await undoableNumber(scope)));
   await refreshStandings(scope, outdated);
+  await assignByManager(
+    scope,
+    added.map(({ id }) => id),
+  );
   return { listed: plan.listed.size, changes, months: [...new Set(readings.map(({ month }) => month))] };
 }

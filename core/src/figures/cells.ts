@@ -8,10 +8,10 @@ import { DURATION_UNITS, meaningsOf, wordKey } from './vocabulary';
 const LONGEST_VALUE = 80;
 const MINUTE_MS = 60_000;
 
-/** Without invisible marks, control characters or padding. */
+/** Without padding, control characters or invisible marks, except the one that joins emoji. */
 export function textOf(cell: Cell): string {
   return String(cell)
-    .replace(/\p{Cf}/gu, '')
+    .replace(/(?!\u200d)\p{Cf}/gu, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim();
 }
@@ -75,7 +75,8 @@ export function readDuration(cell: Cell): number | undefined {
 /** Whole minutes of decimal hours or of a duration. No month has 1,000 hours, so `1,250` is a fraction. */
 export function readHours(cell: Cell): number | undefined {
   const text = valueText(cell);
-  return /^\d+([.,]\d+)?$/.test(text) ? readDuration(`${text}h`) : readDuration(cell);
+  const isNumber = /^\d+([.,]\d+)?(E[+-]?\d\d?)?$/i.test(text);
+  return isNumber ? wholeMinutes(Number(text.replace(',', '.')) * SECONDS_IN.hours) : readDuration(cell);
 }
 
 const DATE = String.raw`(2\d{3})[-/._](\d\d?)[-/._](\d\d?)`;

@@ -1,0 +1,151 @@
+import { readFileSync } from 'node:fs';
+import { LIMITS } from '@agency/core/limits';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import writeWorkbook from 'write-excel-file/node';
+import { readTable } from '../../src/files/read-table';
+import { seedAgency } from '../support/seed';
+import { startTestServer } from '../support/server';
+import { exportOf, importFiles, rosterOf } from './exports';
+
+const workbook = readFileSync(new URL('fixtures/first-file-1.xlsx', import.meta.url));
+const SHEET = 'xl/worksheets/sheet1.xml';
+
+let server;
+let owner;
+beforeAll(async () => {
+  server = await startTestServer();
+  owner = await seedAgency(server);
+});
+afterAll(() => server.close());
+
+async function refusalOf(...contents) {
+  const { status, body } = await owner.send('previewImport', {
+    files: contents.map((bytes) => ({ name: 'file', bytes })),
+  });
+  return [status, body.error, body.details?.what].filter(Boolean).join(' ');
+}
+
+function withRows(xml) {
+  const parts = unzipSync(workbook);
+  return zipSync({
+    ...parts,
+    [SHEET]: strToU8(strFromU8(parts[SHEET]).replace('</sheetData>', `${xml}</sheetData>`)),
+  });
+}
+
+describe('what is not a table', () => {
+  test.each([
+    ['an empty file', ''],
+    ['UTF-16 text', Buffer.from('\ufeffData period\tDiamonds', 'utf16le')],
+    ['Windows-1252 text', Buffer.from('Período dos dados;Nome do criador;Diamantes', 'latin1')],
+    ['an old .xls', Buffer.from('d0cf11e0a1b11ae1', 'hex')],
+    ['a zip of something else', zipSync({ 'notes.txt': strToU8('hello') })],
+    ['half a workbook', workbook.subarray(0, workbook.length / 2)],
+    [
+      'a quote that never closes',
+      exportOf('2027-04-09', [
+        { handle: 'a', diamonds: 1, status: '"' },
+        { handle: 'b', diamonds: 1 },
+      ]).bytes,
+    ],
+  ])('%s is unreadable', async (_, bytes) => expect(await refusalOf(bytes)).toBe('422 unreadable_file'));
+
+  test('a request without a file says so', async () => {
+    expect(await refusalOf()).toBe('400 invalid_request');
+    expect(await owner.outcome('previewImport', { body: {} })).toBe('400 invalid_request');
+  });
+});
+
+describe('limits', () => {
+  const rows = (first, count) =>
+    Array.from({ length: count }, (_, index) => ({
+      id: first + index,
+      handle: `c${first + index}`,
+      diamonds: 1,
+    }));
+
+  test('10 MB a file, and 100 files', async () => {
+    expect(await refusalOf(Buffer.alloc(LIMITS.uploadBytes + 1, 'a'))).toBe('413 too_large');
+    expect(await refusalOf(...new Array(101).fill('a'))).toBe('413 too_large files');
+  });
+
+  test('100 MB unpacked, whatever size the workbook declares', async () => {
+    const honest = Buffer.from(
+      zipSync({ [SHEET]: Buffer.alloc(LIMITS.unpackedBytes + 1, ' ') }, { level: 1 }),
+    );
+    const lying = Buffer.from(honest);
+    lying.writeUInt32LE(1000, 22);
+    lying.writeUInt32LE(1000, lying.lastIndexOf('PK\x01\x02') + 24);
+    expect(await refusalOf(honest)).toBe('413 too_large unpacked');
+    expect(await refusalOf(lying)).toBe('413 too_large unpacked');
+  });
+
+  test('a sheet that is vast but nearly empty', async () => {
+    expect(await refusalOf(withRows('<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>'))).toBe(
+      '413 too_large cells',
+    );
+    expect(await refusalOf(withRows('<row r="4000000000"/>'))).toBe('413 too_large cells');
+    expect(await refusalOf(','.repeat(3_000_000))).toBe('413 too_large cells');
+  });
+
+  test('a far cell that holds only a format is no reason to refuse', async () => {
+    expect(await readTable(withRows('<row r="90000"><c r="XFD90000" s="0"/></row>'))).toHaveLength(3);
+  });
+
+  test('10,000 creators, in a file and in the agency', async () => {
+    const bytesOf = (list) => exportOf('2027-04-09', list).bytes;
+    expect(await refusalOf(bytesOf(rows(0, LIMITS.creators)))).toBe('200');
+    expect(await refusalOf(bytesOf(rows(0, LIMITS.creators + 1)))).toBe('413 too_large creators');
+    expect(await refusalOf(bytesOf(rows(0, 6000)), bytesOf(rows(6000, 4001)))).toBe('413 too_large creators');
+  });
+});
+
+describe('a file that was saved again', () => {
+  test.each([',', ';', '\t'])(
+    'with %j between cells, under a title that has the others',
+    async (delimiter) => {
+      const lines = [
+        'March, April; and May',
+        'Totals, by creator',
+        '',
+        ['Period', 'Name', 'Hours'].join(delimiter),
+        ['x', '"a,b;c"', '"1,5"'].join(delimiter),
+      ];
+      expect((await readTable(Buffer.from(lines.join('\r\n')))).at(-1)).toEqual({
+        number: 5,
+        cells: ['x', 'a,b;c', '1,5'],
+      });
+    },
+  );
+
+  test('with typed cells, where the ID has become a number', async () => {
+    await importFiles(
+      owner,
+      exportOf('2027-04-04', [{ id: '7123456789012345678', handle: '12345', diamonds: 1 }]),
+    );
+    const bytes = await writeWorkbook([
+      [
+        'Data period',
+        'Creator ID',
+        "Creator's username",
+        'Join time',
+        'Diamonds',
+        'LIVE duration (hours) last month',
+      ],
+      [
+        '2027-04-01 ~ 2027-04-09',
+        Number('7123456789012345678'),
+        12345,
+        { value: new Date('2026-06-05T02:07:59Z'), format: 'dd/mm/yyyy' },
+        12_500,
+        4.1,
+      ],
+    ]).toBuffer();
+    await importFiles(owner, { name: 'typed.xlsx', bytes });
+    expect(Object.values(await rosterOf(owner))).toMatchObject([
+      { portalCreatorId: '7123456789012345678', diamonds: 12_500, joinedOn: '2026-06-05' },
+    ]);
+    expect((await rosterOf(owner, '2027-03'))[12345].liveMinutes).toBe(246);
+  });
+});
