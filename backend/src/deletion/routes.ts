@@ -1,6 +1,7 @@
 import { confirmsName } from '@agency/core/deletion';
 import { route, type Route } from '../access/route';
 import { refuse } from '../refusal';
+import { deleteAccount } from './accounts';
 
 export const deletionRoutes: Route[] = [
   route('deleteAgency', { who: 'owner', plan: 'always' }, ({ body, write }) =>
@@ -11,4 +12,9 @@ export const deletionRoutes: Route[] = [
       return {};
     }),
   ),
+
+  route('deleteAccount', { who: 'user' }, async ({ session, write }) => {
+    await write((writing) => deleteAccount(writing, session.user));
+    return {};
+  }),
 ];

@@ -7,4 +7,5 @@ export const cases = {
     allowed: ['400 name_mismatch'],
     destroys: true,
   },
+  deleteAccount: { who: 'user', allowed: ['409 owns_agency'], destroys: true },
 };
