@@ -11,11 +11,15 @@ export interface ReadMark {
 
 /**
  * Positions have no gaps, so unread messages are counted by subtraction however many there are.
- * `hiddenThrough` is the last position from before the member joined.
+ * `hiddenThrough` is the last position from before the member joined. With no mark yet, its parts are null.
  */
-export function unreadOf(newest: number, hiddenThrough: number, mark: ReadMark | null): number {
-  return mark && mark.readThrough >= hiddenThrough
-    ? newest - mark.readThrough - mark.sentSince
+export function unreadOf(
+  newest: number,
+  hiddenThrough: number,
+  { readThrough, sentSince }: Record<keyof ReadMark, number | null>,
+): number {
+  return readThrough !== null && readThrough >= hiddenThrough
+    ? newest - readThrough - (sentSince ?? 0)
     : newest - hiddenThrough;
 }
 

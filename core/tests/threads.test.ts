@@ -26,9 +26,9 @@ const threadOf = (id, position, kind = 'creator') => ({
 });
 
 test('unread leaves out own messages and those from before joining', () => {
-  expect(unreadOf(10, 0, null)).toBe(10);
+  expect(unreadOf(10, 0, { readThrough: null, sentSince: null })).toBe(10);
   expect(unreadOf(10, 0, { readThrough: 4, sentSince: 2 })).toBe(4);
-  expect(unreadOf(10, 7, null)).toBe(3);
+  expect(unreadOf(10, 7, { readThrough: null, sentSince: null })).toBe(3);
   expect(unreadOf(10, 7, { readThrough: 4, sentSince: 2 })).toBe(3);
 });
 

@@ -1,1 +1,25 @@
-export type ChatTables = Record<never, never>;
+import type { ReadMark } from '@agency/core/threads';
+
+export interface ChatTables {
+  /** Made on first use. The id is the creator's, or the agency's for the Team channel. */
+  threads: {
+    id: string;
+    agencyId: string;
+    creatorId: string | null;
+    /** The position of the newest message. */
+    newest: number;
+    messengerLink: string | null;
+  };
+  messages: {
+    id: string;
+    agencyId: string;
+    threadId: string;
+    position: number;
+    /** A membership. */
+    senderId: string;
+    clientId: string;
+    body: string;
+    sentAt: string;
+  };
+  readMarks: ReadMark & { agencyId: string; threadId: string; memberId: string };
+}

@@ -1,1 +1,21 @@
-export type CoachingTables = Record<never, never>;
+import type { Day } from '@agency/core/calendar';
+
+export interface NoteRow {
+  id: string;
+  agencyId: string;
+  creatorId: string;
+  /** A membership. */
+  authorId: string;
+  clientId: string;
+  date: Day;
+  /** JSON: texts. */
+  topics: string;
+  actions: string;
+  followUp: Day | null;
+  followUpClosedOn: Day | null;
+  createdAt: string;
+}
+
+export interface CoachingTables {
+  notes: NoteRow;
+}

@@ -11,8 +11,8 @@ export const message = z.object({
   threadId: id,
   /** The message's place in its thread: 1, 2, 3 and so on, with no gaps. */
   position: count,
-  /** Null, like the name, once the sender has deleted their account. */
-  senderId: id.nullable(),
+  senderId: id,
+  /** Null once the sender has deleted their account. */
   senderName: z.string().nullable(),
   clientId: id,
   body: z.string(),
@@ -78,7 +78,7 @@ export const chatRefusals = {} as const satisfies Refusals;
 export const SOCKET_PATH = '/api/socket';
 
 /** The `auth` of a socket's handshake. A user with one membership need not name it. */
-export const socketCredentials = z.object({ token: z.string(), membershipId: id.optional() });
+export const socketCredentials = z.object({ token: z.string().optional(), membershipId: id.optional() });
 
 export const unreadUpdate = z.object({
   threadId: id,

@@ -1,0 +1,36 @@
+import type { AnswerOf, Message, PayloadOf, SocketEvent } from '@agency/core/api/chat';
+import type { MemberDoor } from '../access/door';
+import type { MemberScope, WriteScope } from '../access/scope';
+import { addMessage } from './messages';
+import { markRead } from './read-marks';
+
+/** What others are told once an event's transaction has committed. */
+export type News = { message: Message } | { readBy: string; threadId: string };
+
+interface Handler<E extends SocketEvent> {
+  door: MemberDoor;
+  handle(
+    scope: WriteScope<MemberScope>,
+    payload: PayloadOf<E>,
+  ): Promise<{ answer: AnswerOf<E>; news?: News }>;
+}
+
+/** Like a route, no event exists without a door. */
+export const SOCKET_EVENTS: { [E in SocketEvent]: Handler<E> } = {
+  'message:send': {
+    door: { who: 'member', plan: 'edit' },
+    async handle(scope, payload) {
+      const { message, isNew } = await addMessage(scope, scope.member.id, payload);
+      return { answer: message, ...(isNew && { news: { message } }) };
+    },
+  },
+  'thread:read': {
+    door: { who: 'member', plan: 'read' },
+    async handle(scope, { threadId, position }) {
+      return {
+        answer: await markRead(scope, threadId, position),
+        news: { readBy: scope.member.id, threadId },
+      };
+    },
+  },
+};

@@ -1,0 +1,72 @@
+import { randomUUID } from 'node:crypto';
+import { MESSAGE_PAGE, type Message, type MessagePage, type PayloadOf } from '@agency/core/api/chat';
+import type { SelectQueryBuilder } from 'kysely';
+import type { Scope, WriteScope } from '../access/scope';
+import type { Tables } from '../db/tables';
+import { countOwnMessage } from './read-marks';
+import { hiddenThrough, requireThread, takePosition } from './threads';
+
+function messagesIn(
+  scope: Scope,
+  threadId: string,
+): SelectQueryBuilder<Pick<Tables, 'messages'>, 'messages', Message> {
+  return scope.db
+    .selectFrom('messages')
+    .select(['id', 'threadId', 'position', 'senderId', 'clientId', 'body', 'sentAt'])
+    .select((message) =>
+      message
+        .selectFrom('memberships')
+        .innerJoin('users', 'users.id', 'memberships.userId')
+        .select('displayName')
+        .whereRef('memberships.id', '=', 'messages.senderId')
+        .as('senderName'),
+    )
+    .where('threadId', '=', threadId);
+}
+
+export async function readPage(scope: Scope, threadId: string, before = Infinity): Promise<MessagePage> {
+  await requireThread(scope, threadId);
+  const { newest = 0, messengerLink = null } =
+    (await scope.db.selectFrom('threads').selectAll().where('id', '=', threadId).executeTakeFirst()) ?? {};
+  const hidden = await hiddenThrough(scope, threadId);
+  const last = Math.min(newest, before - 1);
+  const after = Math.max(hidden, last - MESSAGE_PAGE);
+  const messages = await messagesIn(scope, threadId)
+    .where('position', '>', after)
+    .where('position', '<=', last)
+    .orderBy('position')
+    .execute();
+  return { messages, hasEarlier: after > hidden, messengerLink };
+}
+
+/** `senderId` is a membership. A `clientId` that the sender has used before gives the first message again. */
+export async function addMessage(
+  scope: WriteScope,
+  senderId: string,
+  { threadId, body, clientId }: PayloadOf<'message:send'>,
+): Promise<{ message: Message; isNew: boolean }> {
+  await requireThread(scope, threadId);
+  const stored = messagesIn(scope, threadId)
+    .where('senderId', '=', senderId)
+    .where('clientId', '=', clientId);
+  const first = await stored.executeTakeFirst();
+  if (first) return { message: first, isNew: false };
+
+  const position = await takePosition(scope, threadId);
+  const sentAt = scope.now.toISOString();
+  await scope.db
+    .insertInto('messages')
+    .values({
+      id: randomUUID(),
+      agencyId: scope.agency.id,
+      threadId,
+      position,
+      senderId,
+      clientId,
+      body,
+      sentAt,
+    })
+    .execute();
+  await countOwnMessage(scope, senderId, threadId);
+  return { message: await stored.executeTakeFirstOrThrow(), isNew: true };
+}

@@ -1,0 +1,3 @@
+import type { Route } from '../access/route';
+
+export const offlineRoutes: Route[] = [];
