@@ -1,3 +1,4 @@
+import { accessSync, constants, mkdirSync } from 'node:fs';
 import { homedir } from 'node:os';
 import path from 'node:path';
 import { z } from 'zod';
@@ -77,6 +78,15 @@ export interface Config {
 
 /** A fault of set-up that the operator can mend. The command line prints it without a stack. */
 export class SetupError extends Error {}
+
+export function ensureWritable(folder: string, setting: string): void {
+  try {
+    mkdirSync(folder, { recursive: true, mode: 0o700 });
+    accessSync(folder, constants.W_OK);
+  } catch (cause) {
+    throw new SetupError(`${setting} (${folder}) is not a folder that this user can write to`, { cause });
+  }
+}
 
 /** Reads every setting, or throws one error that names each unsafe or unreadable one. */
 export function loadConfig(environment: Environment, { lan = false } = {}): Config {

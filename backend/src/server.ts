@@ -2,7 +2,7 @@ import type { AddressInfo } from 'node:net';
 import type { FastifyInstance } from 'fastify';
 import { lanAddresses } from './access/local-guard';
 import { attachSockets } from './chat/sockets';
-import type { Config } from './config';
+import { SetupError, type Config } from './config';
 import { buildApp } from './http/app';
 import { JOBS } from './jobs/all';
 import { jobRunner, type JobRunner } from './jobs/runner';
@@ -39,7 +39,8 @@ export async function startServer(config: Config, options: ServerOptions = {}): 
     await app.listen({ host: config.host, port: config.port });
   } catch (error) {
     await close();
-    throw error;
+    if ((error as NodeJS.ErrnoException).code !== 'EADDRINUSE') throw error;
+    throw new SetupError(`Port ${config.port} is in use. Stop what is using it, or set PORT to another.`);
   }
   const { port } = app.server.address() as AddressInfo;
   const url = `http://${(config.lan && lanAddresses()[0]) || 'localhost'}:${port}`;

@@ -1,5 +1,6 @@
 import { route, type Route } from '../access/route';
 import { reloaded } from '../access/scope';
+import { restateBonusRules } from '../bonus/rules';
 import { resetJobs } from '../jobs/job';
 import { agencyReply, createAgency, updateAgency } from './agencies';
 import { regionsIn, requireCurrency } from './regions';
@@ -20,6 +21,7 @@ export const agenciesRoutes: Route[] = [
       } = body;
       requireCurrency(currency);
       await updateAgency(scope, { name, timeZone, currency });
+      if (currency !== scope.agency.currency) await restateBonusRules(scope, currency);
       if (timeZone !== scope.agency.timeZone) await resetJobs(scope);
       return agencyReply(await reloaded(scope));
     }),

@@ -1,6 +1,5 @@
 import type { Creator, Roster } from '@agency/core/api/creators';
 import type { Month } from '@agency/core/calendar';
-import type { Curve } from '@agency/core/curves';
 import { isAtRisk, requiredDailyOf } from '@agency/core/pace';
 import { tierOf } from '@agency/core/tiers';
 import { totalsOf } from '@agency/core/totals';
@@ -93,16 +92,6 @@ function creditedTo(scope: Scope, month: Month): CreatorsQuery {
 /** For totals only: an agent's result may include creators they must no longer be shown. */
 export function creditedCreators(scope: Scope, month: Month): Promise<Creator[]> {
   return present(scope, month, creditedTo(scope, month));
-}
-
-/** The running totals of `creditedCreators`, for adding up. */
-export async function creditedCurves(scope: Scope, month: Month): Promise<Curve[]> {
-  const rows = await creditedTo(scope, month)
-    .innerJoin('standings', 'creatorId', 'creators.id')
-    .select('curve')
-    .where('month', '=', month)
-    .execute();
-  return rows.map((row) => JSON.parse(row.curve) as Curve);
 }
 
 async function movedAwayTotals(scope: Scope, month: Month, shown: Creator[]): Promise<Roster['movedAway']> {

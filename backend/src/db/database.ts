@@ -16,6 +16,8 @@ export interface Database {
   transact<T>(work: (db: Db) => Promise<T>): Promise<T>;
   /** For migrations and operator commands. */
   admin: Kysely<unknown>;
+  /** SQLite's file, unless it is in memory. */
+  file?: string;
   /** PostgreSQL's connections, for the Socket.IO adapter. */
   pool?: Pool;
   close(): Promise<void>;

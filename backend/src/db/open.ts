@@ -1,8 +1,8 @@
-import { accessSync, constants, mkdirSync } from 'node:fs';
 import path from 'node:path';
 import type { Logger } from 'pino';
+import { backUp } from '../backups/backup';
 import type { Clock } from '../clock';
-import { SetupError, type Config } from '../config';
+import { ensureWritable, SetupError, type Config } from '../config';
 import type { Database } from './database';
 import { migrate } from './migrate';
 import { openPostgres } from './postgres';
@@ -12,15 +12,6 @@ export function sqliteFile(config: Config): string {
   return path.join(config.dataDir, 'agency.sqlite');
 }
 
-export function ensureWritable(folder: string, setting: string): void {
-  try {
-    mkdirSync(folder, { recursive: true, mode: 0o700 });
-    accessSync(folder, constants.W_OK);
-  } catch (cause) {
-    throw new SetupError(`${setting} (${folder}) is not a folder that this user can write to`, { cause });
-  }
-}
-
 interface OpenOptions {
   clock: Clock;
   log: Logger;
@@ -28,16 +19,19 @@ interface OpenOptions {
 }
 
 /** Connects and brings the schema up to date. */
-export async function openDatabase(config: Config, { log, inMemory }: OpenOptions): Promise<Database> {
+export async function openDatabase(config: Config, { clock, log, inMemory }: OpenOptions): Promise<Database> {
   ensureWritable(config.dataDir, 'DATA_DIR');
+  if (!config.databaseUrl) ensureWritable(config.backupDir, 'BACKUP_DIR');
   const database = config.databaseUrl
     ? openPostgres(config.databaseUrl, log)
     : openSqlite(inMemory ? ':memory:' : sqliteFile(config));
   try {
-    await migrate(database, async () => undefined);
+    await migrate(database, async () => database.file && backUp(database.file, config.backupDir, clock()));
   } catch (error) {
     await database.close();
-    throw error;
+    if (error instanceof SetupError) throw error;
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new SetupError(`The database could not be opened: ${message || code}`, { cause: error });
   }
   return database;
 }

@@ -90,6 +90,7 @@ export function openSqlite(file: string): Database {
   const reader = connection.memory ? writer : connect(new Sqlite(file, { readonly: true }));
   return {
     kind: 'sqlite',
+    file: connection.memory ? undefined : file,
     reader,
     transact: (work) => writer.transaction().execute(work),
     admin: writer as Kysely<unknown>,

@@ -1,3 +1,5 @@
+import { DAY_MS } from '@agency/core/calendar';
+import { backUp } from '../backups/backup';
 import { HOUR_MS } from '../clock';
 import type { ServerJob } from '../jobs/job';
 
@@ -12,5 +14,12 @@ export const systemJobs: ServerJob[] = [
         for (const table of EXPIRING)
           await db.deleteFrom(table).where('expiresAt', '<=', clock().toISOString()).execute();
       }),
+  },
+  {
+    kind: 'backup',
+    everyMs: DAY_MS,
+    async run({ database, config, clock }) {
+      if (database.file) await backUp(database.file, config.backupDir, clock());
+    },
   },
 ];
