@@ -1,0 +1,6 @@
+import { ensureServerBuilt, ensureWebBuilt } from './builds.mjs';
+import { ensureInstalled } from './steps.mjs';
+
+ensureInstalled();
+await ensureServerBuilt();
+ensureWebBuilt();

@@ -1,0 +1,61 @@
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
+import { EXPO_ENV, ROOT, run, sourceFiles, stampOf } from './steps.mjs';
+
+export const SERVER_BUNDLE = 'backend/dist/bin/cli.js';
+
+/** One file per entry point, holding all that the server needs but its two native modules. */
+export async function ensureServerBuilt() {
+  const inputs = [
+    'backend',
+    'core',
+    'frontend/locales',
+    'package.json',
+    'package-lock.json',
+    'scripts/builds.mjs',
+  ];
+  const stamp = stampOf('backend/dist/.stamp', inputs);
+  if (stamp.fresh) return;
+  console.log('Building the server …');
+  const { build } = await import('esbuild');
+  const workers = sourceFiles('backend/src').filter((file) => file.endsWith('.worker.ts'));
+  await build({
+    absWorkingDir: ROOT,
+    entryPoints: ['backend/src/bin/cli.ts', ...workers],
+    entryNames: '[name]',
+    outdir: path.dirname(SERVER_BUNDLE),
+    bundle: true,
+    platform: 'node',
+    format: 'esm',
+    target: 'node20',
+    external: ['better-sqlite3', 'bcrypt'],
+    banner: {
+      js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
+    },
+    logLevel: 'warning',
+  });
+  stamp.save();
+}
+
+function precompress(file) {
+  const bytes = readFileSync(file);
+  writeFileSync(`${file}.gz`, gzipSync(bytes, { level: 9 }));
+  writeFileSync(`${file}.br`, brotliCompressSync(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }));
+}
+
+export function ensureWebBuilt() {
+  const stamp = stampOf('frontend/dist/.stamp', [
+    'frontend',
+    'core',
+    'package-lock.json',
+    'scripts/builds.mjs',
+  ]);
+  if (stamp.fresh) return;
+  console.log('Building the web app. This takes about a minute …');
+  run('npm run --silent build:web --workspace frontend', { ...EXPO_ENV, EXPO_PUBLIC_SERVER_URL: '' });
+  const files = readdirSync(path.join(ROOT, 'frontend/dist'), { recursive: true, withFileTypes: true });
+  for (const { parentPath, name } of files)
+    if (/\.(js|css|ttf)$/.test(name)) precompress(path.join(parentPath, name));
+  stamp.save();
+}
