@@ -1,12 +1,19 @@
+import { inflateRawSync } from 'node:zlib';
 import { LIMITS } from '@agency/core/limits';
 import { FileRefusal, type Cell } from '@agency/core/table';
-import { Unzip, UnzipInflate, zipSync } from 'fflate';
+import { Unzip, UnzipPassThrough, zipSync, type UnzipFile } from 'fflate';
 import readWorkbook from 'read-excel-file/node';
 import { MOST_CELLS, MOST_ROWS, tooManyCells } from './table-limits';
 
-/** Deflate expands about a thousandfold at most, so one step unpacks to 16 MB or less. */
-const STEP_BYTES = 16 * 1024;
 const MOST_PARTS = 1000;
+const DEFLATE = 8;
+const ROW_OR_CELL =
+  /<(?:\w{1,20}:)?(row|c)\b(?:[^<>]{0,400}?\sr ?= ?["']([A-Z]{0,9})([^"'<>]{0,20}))?[^<>]{0,1000}>/g;
+
+/** Has fflate hand entries over still deflated: zlib is faster, and can stop at a limit. */
+class LeftDeflated extends UnzipPassThrough {
+  static override compression = DEFLATE;
+}
 
 function tooLargeUnpacked(): FileRefusal {
   const limit = LIMITS.unpackedBytes / 1024 / 1024;
@@ -17,49 +24,56 @@ function tooLargeUnpacked(): FileRefusal {
   });
 }
 
+function inflate(deflated: Buffer, maxOutputLength: number): Buffer {
+  try {
+    return inflateRawSync(deflated, { maxOutputLength, chunkSize: 256 * 1024 });
+  } catch (error) {
+    throw (error as NodeJS.ErrnoException).code === 'ERR_BUFFER_TOO_LARGE' ? tooLargeUnpacked() : error;
+  }
+}
+
 /** The workbook's XML parts. Bytes are counted as they come out, because declared sizes can be false. */
 function unpack(bytes: Uint8Array): Record<string, Buffer> {
-  const parts = new Map<string, Uint8Array[]>();
-  let unpacked = 0;
-  let failure: Error | undefined;
+  const packed: { entry: UnzipFile; chunks: Uint8Array[] }[] = [];
   const archive = new Unzip((entry) => {
     if (!/\.(xml|rels)$/.test(entry.name)) return;
-    if (unpacked + (entry.originalSize ?? 0) > LIMITS.unpackedBytes) throw tooLargeUnpacked();
-    if (parts.size === MOST_PARTS) throw tooManyCells();
+    if (packed.length === MOST_PARTS) throw tooManyCells();
     const chunks: Uint8Array[] = [];
-    parts.set(entry.name, chunks);
-    entry.ondata = (error, chunk) => {
-      if (error) failure = error;
-      else unpacked += chunk.length;
-      chunks.push(chunk);
-    };
+    packed.push({ entry, chunks });
+    entry.ondata = (_, chunk) => void chunks.push(chunk);
     entry.start();
   });
-  archive.register(UnzipInflate);
-  for (let start = 0; start < bytes.length; start += STEP_BYTES) {
-    archive.push(bytes.subarray(start, start + STEP_BYTES), start + STEP_BYTES >= bytes.length);
-    if (unpacked > LIMITS.unpackedBytes) throw tooLargeUnpacked();
-    if (failure) throw failure;
-  }
-  return Object.fromEntries([...parts].map(([name, chunks]) => [name, Buffer.concat(chunks)]));
+  archive.register(LeftDeflated);
+  archive.push(bytes, true);
+
+  let room = LIMITS.unpackedBytes;
+  return Object.fromEntries(
+    packed.map(({ entry, chunks }) => {
+      if ((entry.originalSize ?? 0) > room || room <= 0) throw tooLargeUnpacked();
+      const part =
+        entry.compression === DEFLATE ? inflate(Buffer.concat(chunks), room) : Buffer.concat(chunks);
+      room -= part.length;
+      return [entry.name, part];
+    }),
+  );
 }
 
 /** The library fills in the whole rectangle up to the farthest cell, so that is measured before it runs. */
 function cellsSpanned(xml: string): number {
   let rows = 0;
   let lastRow = 0;
-  let lastColumn = 0;
-  for (const [tag, name] of xml.matchAll(/<(?:\w{1,20}:)?(row|c)\b[^<>]*>/g)) {
-    const [, letters = '', digits = ''] = /\sr\s*=\s*["']([A-Z]*)([^"']*)/.exec(tag) ?? [];
-    if (name === 'row') rows = Math.max(rows + 1, Number(digits));
-    if (!(rows <= MOST_ROWS && Number(digits) <= MOST_ROWS)) throw tooManyCells();
+  let lastColumn = '';
+  for (const [tag, name, column = '', digits = 0] of xml.matchAll(ROW_OR_CELL)) {
+    const row = Number(digits);
+    if (name === 'row') rows = Math.max(rows + 1, row);
+    if (!(rows <= MOST_ROWS && row <= MOST_ROWS)) throw tooManyCells();
     // Empty cells that only carry a format take no room.
     if (name === 'row' || tag.endsWith('/>')) continue;
-    lastRow = Math.max(lastRow, rows, Number(digits));
-    const column = [...letters].reduce((sum, letter) => sum * 26 + letter.charCodeAt(0) - 64, 0);
-    lastColumn = Math.max(lastColumn, column);
+    lastRow = Math.max(lastRow, rows, row);
+    if (column.length === lastColumn.length ? column > lastColumn : column.length > lastColumn.length)
+      lastColumn = column;
   }
-  return lastRow * lastColumn;
+  return lastRow * [...lastColumn].reduce((sum, letter) => sum * 26 + letter.charCodeAt(0) - 64, 0);
 }
 
 /** Digits that no double could have produced were written exactly, as a long ID may be, and stay text. */

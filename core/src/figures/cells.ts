@@ -1,4 +1,4 @@
-import { utcDay, type Day } from '../calendar';
+import { daysInMonth, monthOf, utcDay, type Day } from '../calendar';
 import type { Cell } from '../table';
 import { DURATION_UNITS, meaningsOf, wordKey } from './vocabulary';
 
@@ -7,10 +7,14 @@ import { DURATION_UNITS, meaningsOf, wordKey } from './vocabulary';
 /** No value that these readers accept is longer, so the patterns below never meet long text. */
 const LONGEST_VALUE = 80;
 const MINUTE_MS = 60_000;
+/** ASCII words with single spaces and no quotes, as nearly every cell is. Such text needs no tidying. */
+const PLAIN = /^[#-&(-~]{1,80}(?: [#-&(-~]{1,80}){0,5}$/;
 
 /** Without padding, control characters or invisible marks, except the one that joins emoji. */
 export function textOf(cell: Cell): string {
-  return String(cell)
+  const text = String(cell);
+  if (PLAIN.test(text)) return text;
+  return text
     .replace(/(?!\u200d)\p{Cf}/gu, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim();
@@ -24,6 +28,7 @@ export function isBlank(cell: Cell): boolean {
 function valueText(cell: Cell): string {
   const text = textOf(cell);
   if (text.length > LONGEST_VALUE) return '';
+  if (PLAIN.test(text)) return text;
   return text
     .normalize('NFKC')
     .replace(/^'|^="(.*)"$/, '$1')
@@ -63,7 +68,7 @@ export function readDuration(cell: Cell): number | undefined {
   let read = 0;
   let previous = Infinity;
   for (const [part, amount = '', word = ''] of text.matchAll(DURATION_PART)) {
-    const unit = UNITS.get(wordKey(word));
+    const unit = UNITS.get(word) ?? UNITS.get(wordKey(word));
     if (!unit || SECONDS_IN[unit] >= previous || (unit !== 'hours' && /\D/.test(amount))) return undefined;
     previous = SECONDS_IN[unit];
     seconds += Number(amount.replace(',', '.')) * previous;
@@ -87,8 +92,8 @@ const TIME_IN_NAME = new RegExp(String.raw`${DATE}[ _](\d\d)[_:](\d\d)(?:[_:]\d\
 
 function dayFrom([year = '', month = '', date = '']: string[]): Day | undefined {
   const day = `${year}-${month.padStart(2, '0')}-${date.padStart(2, '0')}`;
-  const instant = Date.parse(day);
-  return !Number.isNaN(instant) && utcDay(instant) === day ? day : undefined;
+  const inRange = (text: string, most: number): boolean => Number(text) >= 1 && Number(text) <= most;
+  return inRange(month, 12) && inRange(date, daysInMonth(monthOf(day))) ? day : undefined;
 }
 
 function instantFrom(match: RegExpExecArray | null): number | undefined {
