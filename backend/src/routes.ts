@@ -8,6 +8,7 @@ import { coachingRoutes } from './coaching/routes';
 import { creatorsRoutes } from './creators/routes';
 import { deletionRoutes } from './deletion/routes';
 import { importsRoutes } from './imports/routes';
+import { offlineRoutes } from './offline/routes';
 import { overviewRoutes } from './overview/routes';
 import { portalRoutes } from './portal/routes';
 import { recruitsRoutes } from './recruits/routes';
@@ -34,6 +35,7 @@ export const ROUTES: Route[] = [
   ...recruitsRoutes,
   ...chatRoutes,
   ...coachingRoutes,
+  ...offlineRoutes,
   ...billingRoutes,
   ...deletionRoutes,
 ];

@@ -3,6 +3,7 @@ import type { Agency } from '@agency/core/api/agency';
 import type { Role } from '@agency/core/api/auth';
 import { monthOf } from '@agency/core/calendar';
 import { newInviteCode } from '@agency/core/invite-code';
+import { readOnlyDaysLeft } from '@agency/core/plan';
 import { defaultTierFloors } from '@agency/core/tiers';
 import type { Updateable } from 'kysely';
 import { enterAgency, type Scope, type WriteScope } from '../access/scope';
@@ -78,11 +79,15 @@ export function tierFloorsOf({ agency }: Scope): number[] {
 }
 
 export function agencyReply(scope: Scope & { member: MembershipRow }): Agency {
-  const { agency, member } = scope;
+  const { agency, member, plan } = scope;
   const { id, name, country, timeZone, currency, figuresThrough, portalStatus, lastSyncAt } = agency;
   return {
     ...{ id, name, country, timeZone, currency, figuresThrough, portalStatus, lastSyncAt },
-    ...scope.plan,
+    ...plan,
+    readOnlyDaysLeft:
+      plan.subscriptionState === 'lapsed_readonly' && plan.locksAt
+        ? readOnlyDaysLeft(plan.locksAt, scope.now)
+        : null,
     today: scope.today,
     tierFloors: tierFloorsOf(scope),
     carryTargets: agency.carryTargets === 1,

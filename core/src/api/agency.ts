@@ -38,6 +38,7 @@ export const agency = z.object({
   renewsAt: instant.nullable(),
   lapsedAt: instant.nullable(),
   locksAt: instant.nullable(),
+  readOnlyDaysLeft: count.nullable(),
   /** The caller's own membership, or the agent's when the owner views as one. */
   membershipId: id,
   role,

@@ -7,6 +7,7 @@ import { coachingApi, coachingRefusals } from './coaching';
 import { creatorsApi } from './creators';
 import { deletionApi, deletionRefusals } from './deletion';
 import { importsApi, importsRefusals } from './imports';
+import { offlineApi } from './offline';
 import { overviewApi, overviewRefusals } from './overview';
 import { portalApi, portalRefusals } from './portal';
 import { recruitsApi, recruitsRefusals } from './recruits';
@@ -33,6 +34,7 @@ export const api = {
   ...recruitsApi,
   ...chatApi,
   ...coachingApi,
+  ...offlineApi,
   ...billingApi,
   ...deletionApi,
 } as const;
