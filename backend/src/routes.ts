@@ -7,6 +7,7 @@ import { chatRoutes } from './chat/routes';
 import { coachingRoutes } from './coaching/routes';
 import { creatorsRoutes } from './creators/routes';
 import { deletionRoutes } from './deletion/routes';
+import { demoRoutes } from './demo/routes';
 import { importsRoutes } from './imports/routes';
 import { offlineRoutes } from './offline/routes';
 import { overviewRoutes } from './overview/routes';
@@ -38,4 +39,5 @@ export const ROUTES: Route[] = [
   ...offlineRoutes,
   ...billingRoutes,
   ...deletionRoutes,
+  ...demoRoutes,
 ];

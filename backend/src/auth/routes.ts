@@ -1,25 +1,12 @@
-import type { SignedIn } from '@agency/core/api/auth';
 import { route, type Route } from '../access/route';
 import { takeTry } from '../access/throttle';
-import type { Writing } from '../access/transact';
 import { refuse } from '../refusal';
-import type { Services } from '../services';
 import { accountOf, createUser, findUser } from './accounts';
 import { badLink, claimAddress, consumeLink, mailLink } from './links';
 import { checkPassword, hashPassword } from './passwords';
-import { openSession } from './sessions';
+import { signIn } from './sessions';
 
 const REGISTRATIONS_PER_ADDRESS = 100;
-
-export async function signIn(
-  services: Services,
-  writing: Writing,
-  userId: string,
-  mayReset = false,
-): Promise<SignedIn> {
-  const token = await openSession(services, writing, userId, { mayReset });
-  return { token, ...(await accountOf(writing.db, userId)) };
-}
 
 export const authRoutes: Route[] = [
   route(

@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import type { SignedIn } from '@agency/core/api/auth';
 import { DAY_MS } from '@agency/core/calendar';
 import { jwtVerify, SignJWT } from 'jose';
 import type { Writing } from '../access/transact';
 import { after, MINUTE_MS } from '../clock';
 import { refuse } from '../refusal';
 import type { Services } from '../services';
+import { accountOf } from './accounts';
 import type { UserRow } from './tables';
 
 const SESSION_MS = 30 * DAY_MS;
@@ -36,6 +38,16 @@ export async function openSession(
     .setSubject(userId)
     .setExpirationTime(expires)
     .sign(services.secrets.sessionKey);
+}
+
+export async function signIn(
+  services: Services,
+  writing: Writing,
+  userId: string,
+  mayReset = false,
+): Promise<SignedIn> {
+  const token = await openSession(services, writing, userId, { mayReset });
+  return { token, ...(await accountOf(writing.db, userId)) };
 }
 
 function signedOut(): never {

@@ -6,6 +6,7 @@ const wrongLink = { input: () => ({ body: { token: 'unknown' } }), allowed: ['40
 
 export const cases = {
   getHealth: { who: 'public' },
+  openDemo: { who: 'public', input: () => ({ body: { role: 'agent' } }) },
   register: {
     who: 'public',
     input: () => ({ body: { email: stranger(), password: PASSWORD, displayName: 'New' } }),
