@@ -48,6 +48,7 @@ export function standingOf(inputs: StandingInputs): Standing {
   const covered = curve.length - 1;
   const atClose = finished > 0 && finished < covered ? (curve[finished] ?? null) : null;
   const progress = {
+    status: inputs.status,
     target: inputs.target,
     diamonds,
     figuresThrough: covered > 0 ? dayIn(month, covered) : null,
@@ -63,14 +64,18 @@ export function standingOf(inputs: StandingInputs): Standing {
       ? null
       : sumOverFinished(seriesIn, lastFinished, count);
   const recent = lastDays(diamondsIn, RECENT_DAYS);
-  const judged = { ...progress, status: inputs.status };
 
+  // Spelled out: adding fields after a spread is many times slower, and an import does this thousands of times.
   return {
-    ...progress,
+    target: progress.target,
+    diamonds,
+    figuresThrough: progress.figuresThrough,
+    finishedThrough: progress.finishedThrough,
+    diamondsAtClose: progress.diamondsAtClose,
     liveMinutes: minutes.total,
     liveDays: latestValue(readings, 'liveDays'),
-    projected: projectedOf(judged, month),
-    pace: paceOf(judged, month),
+    projected: projectedOf(progress, month),
+    pace: paceOf(progress, month),
     silent: inputs.status === 'active' && lastDays(minutesIn, SILENT_DAYS) === 0,
     recentDaily: recent === null ? null : Math.round(recent / RECENT_DAYS),
     lastMonthDiamonds: previous.total,

@@ -1,11 +1,13 @@
 import type { Month } from '@agency/core/calendar';
-import { sql } from 'kysely';
+import { sql, type CompiledQuery } from 'kysely';
 import { inBatches } from '../db/batches';
 import type { Db } from '../db/database';
 import type { FigureTables } from './tables';
 
 type MonthlyTable = 'figures' | 'targets' | 'standings';
 const IDENTITY = ['agencyId', 'creatorId', 'month'];
+/** Building a wide insert costs more than running it, so a transaction builds each shape once. */
+const statementsOf = new WeakMap<Db, Map<string, CompiledQuery>>();
 
 /** Inserts or replaces rows of a table keyed by creator and month. No key may occur twice. */
 export async function putMonthlyRows<T extends MonthlyTable>(
@@ -13,15 +15,25 @@ export async function putMonthlyRows<T extends MonthlyTable>(
   table: T,
   rows: readonly FigureTables[T][],
 ): Promise<void> {
-  const changing = Object.keys(rows[0] ?? {}).filter((column) => !IDENTITY.includes(column));
+  const columns = Object.keys(rows[0] ?? {}) as (keyof FigureTables[T] & string)[];
+  const changing = columns.filter((column) => !IDENTITY.includes(column));
   const replaced = Object.fromEntries(changing.map((column) => [column, sql.ref(`excluded.${column}`)]));
-  await inBatches<FigureTables[MonthlyTable], unknown>(rows, (batch) =>
-    db
-      .insertInto<MonthlyTable>(table)
-      .values(batch)
-      .onConflict((conflict) => conflict.columns(['creatorId', 'month']).doUpdateSet(replaced))
-      .execute(),
-  );
+  const statements = statementsOf.get(db) ?? new Map<string, CompiledQuery>();
+  statementsOf.set(db, statements);
+  await inBatches(rows, (batch) => {
+    const shape = [table, batch.length, columns].join();
+    const statement =
+      statements.get(shape) ??
+      db
+        .insertInto<MonthlyTable>(table)
+        .values(batch as FigureTables[MonthlyTable][])
+        .onConflict((conflict) => conflict.columns(['creatorId', 'month']).doUpdateSet(replaced))
+        .compile();
+    statements.set(shape, statement);
+    const parameters: unknown[] = [];
+    for (const row of batch) for (const column of columns) parameters.push(row[column]);
+    return db.executeQuery({ ...statement, parameters });
+  });
 }
 
 export async function deleteMonthlyRows(

@@ -52,7 +52,7 @@ export async function writeStandings(
         blank.push(creatorId);
         continue;
       }
-      const { silent, curve, ...standing } = standingOf({
+      const standing = standingOf({
         month,
         readings,
         lastMonthReadings,
@@ -60,15 +60,8 @@ export async function writeStandings(
         status,
         joinedOn,
       });
-      rows.push({
-        agencyId,
-        creatorId,
-        month,
-        carried,
-        silent: flag(silent),
-        curve: JSON.stringify(curve),
-        ...standing,
-      });
+      const stored = { silent: flag(standing.silent), curve: JSON.stringify(standing.curve) };
+      rows.push({ agencyId, creatorId, month, carried, ...standing, ...stored });
     }
     await putMonthlyRows(db, 'standings', rows);
     await deleteMonthlyRows(db, 'standings', month, blank);

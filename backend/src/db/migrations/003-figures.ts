@@ -26,6 +26,8 @@ export const up: Migration = async (db) => {
     .execute();
   await addUnique(db, 'creators', 'agencyId', 'portalCreatorId');
   await addIndex(db, 'creators', 'agentId', 'agencyId');
+  // Without it, SQLite answers "this agency's creators with these ids" by walking the whole agency.
+  await addUnique(db, 'creators', 'agencyId', 'id');
 
   const monthly = async (
     name: string,
