@@ -83,3 +83,6 @@ export function firstBadFloor(floors: readonly number[]): number {
     index === 0 ? floor !== 0 : floor <= (floors[index - 1] ?? 0) || floor > LIMITS.target,
   );
 }
+
+/** How far beyond this month targets can be set. */
+export const MONTHS_AHEAD = 12;

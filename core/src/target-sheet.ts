@@ -1,11 +1,10 @@
 import type { Creator } from './api/creators';
 import type { SheetPreview, SheetProblem } from './api/targets';
+import { handleKey } from './figures/report';
 import type { Language } from './languages';
+import type { Cell, Table, TableRow } from './table';
 import { asTarget, readTarget, type TypedTarget } from './target-rules';
 
-/** A workbook's numeric cells are numbers, and so mean the same in every language. */
-export type SheetCell = string | number;
-type Row = readonly SheetCell[];
 type Listed = Pick<Creator, 'id' | 'handle' | 'status' | 'target'>;
 
 /** The titles that each of the two columns goes by, in any language. */
@@ -23,46 +22,39 @@ interface Layout {
 const HEADER_SEARCH_ROWS = 30;
 const QUOTED_CHARACTERS = 100;
 
-function textOf(cell: SheetCell | undefined): string {
+function textOf(cell: Cell | undefined): string {
   return String(cell ?? '').trim();
 }
 
-/** Ignores case, an `@`, direction marks, and the apostrophe that keeps a CSV cell text. */
-function handleKey(cell: SheetCell | undefined): string {
-  return textOf(cell)
-    .replace(/[\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g, '')
-    .replace(/^'?@?/, '')
-    .toLowerCase();
+/** Also ignores direction marks, and the apostrophe that keeps a report's cell text. */
+function keyOf(cell: Cell | undefined): string {
+  return handleKey(textOf(cell).replace(/^'|[\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g, ''));
 }
 
 /** Letters alone, so that case (Turkish included), accents and punctuation do not matter. */
-function titleKey(cell: SheetCell): string {
+function titleKey(cell: Cell): string {
   return textOf(cell).toUpperCase().normalize('NFKD').replace(/\P{L}/gu, '');
 }
 
-function columnsTitled(row: Row, titles: readonly string[]): number[] {
+function columnsTitled(row: readonly Cell[], titles: readonly string[]): number[] {
   const keys = titles.map(titleKey);
   return row.flatMap((cell, column) => (keys.includes(titleKey(cell)) ? [column] : []));
 }
 
 /** The columns in use, the one that names the most creators first. */
-function columnsByMatches(rows: readonly Row[], creators: ReadonlyMap<string, Listed>): number[] {
+function columnsByMatches(rows: Table, creators: ReadonlyMap<string, Listed>): number[] {
   const matches = new Map<number, number>();
-  for (const row of rows) {
-    row.forEach((cell, column) => {
+  for (const { cells } of rows) {
+    cells.forEach((cell, column) => {
       if (textOf(cell) === '') return;
-      matches.set(column, (matches.get(column) ?? 0) + Number(creators.has(handleKey(cell))));
+      matches.set(column, (matches.get(column) ?? 0) + Number(creators.has(keyOf(cell))));
     });
   }
   return [...matches].sort(([a, inA], [b, inB]) => inB - inA || a - b).map(([column]) => column);
 }
 
-function layoutOf(
-  rows: readonly Row[],
-  creators: ReadonlyMap<string, Listed>,
-  titles: ColumnTitles,
-): Layout | null {
-  for (const [index, row] of rows.slice(0, HEADER_SEARCH_ROWS).entries()) {
+function layoutOf(rows: Table, creators: ReadonlyMap<string, Listed>, titles: ColumnTitles): Layout | null {
+  for (const [index, { cells: row }] of rows.slice(0, HEADER_SEARCH_ROWS).entries()) {
     const [target, rival] = columnsTitled(row, titles.target);
     // A header has two titles or more, unlike a heading or the row of a creator called "target".
     if (target === undefined || row.filter((cell) => titleKey(cell) !== '').length < 2) continue;
@@ -78,7 +70,7 @@ function layoutOf(
   return { handle, target, firstRow: 0 };
 }
 
-function targetIn(cell: SheetCell, language: Language): TypedTarget {
+function targetIn(cell: Cell, language: Language): TypedTarget {
   if (typeof cell === 'string') return readTarget(cell, language);
   // A formula such as =G2*1.1 leaves a fraction that the sheet shows rounded. 0.3 is a misplaced share.
   return cell !== 0 && cell < 1 ? { problem: 'unreadable' } : asTarget(Math.round(cell));
@@ -89,7 +81,7 @@ function targetIn(cell: SheetCell, language: Language): TypedTarget {
  * among `problems`, unless it has nothing to say. `null` when the two columns cannot be told.
  */
 export function readTargetSheet(
-  rows: readonly Row[],
+  rows: Table,
   roster: readonly Listed[],
   titles: ColumnTitles,
   language: Language,
@@ -97,42 +89,47 @@ export function readTargetSheet(
   const creators = new Map<string, Listed>();
   for (const creator of roster) {
     // A handle that a leaver gave up belongs to whoever holds it now.
-    const key = handleKey(creator.handle);
+    const key = keyOf(creator.handle);
     if (creators.get(key)?.status !== 'active') creators.set(key, creator);
   }
   const layout = layoutOf(rows, creators, titles);
   if (!layout) return null;
 
   const problems: SheetProblem[] = [];
-  const list = (index: number, problem: SheetProblem['problem']): void => {
-    const quote = (column: number): string => textOf(rows[index]?.[column]).slice(0, QUOTED_CHARACTERS);
-    problems.push({ row: index + 1, handle: quote(layout.handle), value: quote(layout.target), problem });
+  const list = ({ number, cells }: TableRow, problem: SheetProblem['problem']): void => {
+    const quote = (column: number): string => textOf(cells[column]).slice(0, QUOTED_CHARACTERS);
+    problems.push({ row: number, handle: quote(layout.handle), value: quote(layout.target), problem });
   };
 
-  const claims = new Map<Listed, { index: number; target: number | null }[]>();
-  rows.forEach((row, index) => {
-    if (index < layout.firstRow) return;
-    const cell = row[layout.target] ?? '';
-    const creator = creators.get(handleKey(row[layout.handle]));
+  const claims = new Map<Listed, { row: TableRow; target: number | null }[]>();
+  rows.slice(layout.firstRow).forEach((row) => {
+    const cell = row.cells[layout.target] ?? '';
+    const creator = creators.get(keyOf(row.cells[layout.handle]));
     const isEmpty = textOf(cell) === '';
     if (!creator) {
-      if (!isEmpty || textOf(row[layout.handle]) !== '') list(index, 'unmatched');
+      if (!isEmpty || textOf(row.cells[layout.handle]) !== '') list(row, 'unmatched');
     } else if (isEmpty) {
-      if (creator.target !== null) list(index, 'empty');
+      if (creator.target !== null) list(row, 'empty');
     } else {
       const read = targetIn(cell, language);
-      if ('problem' in read) return list(index, read.problem);
+      if ('problem' in read) return list(row, read.problem);
       if (!claims.has(creator)) claims.set(creator, []);
-      claims.get(creator)?.push({ index, target: read.target });
+      claims.get(creator)?.push({ row, target: read.target });
     }
   });
 
   const targets: SheetPreview['targets'] = [];
   for (const [creator, [first, ...repeats]] of claims) {
     if (!first) continue;
-    for (const repeat of repeats) list(repeat.index, 'repeated');
-    if (repeats.some((repeat) => repeat.target !== first.target)) list(first.index, 'repeated');
+    for (const repeat of repeats) list(repeat.row, 'repeated');
+    if (repeats.some((repeat) => repeat.target !== first.target)) list(first.row, 'repeated');
     else targets.push({ creatorId: creator.id, diamondsTarget: first.target, expected: creator.target });
   }
   return { targets, problems: problems.sort((a, b) => a.row - b.row) };
+}
+
+/** A list typed by hand or copied from a chat has only spaces between handle and number. */
+export function withTabs(pasted: string): string {
+  if (pasted.includes('\t')) return pasted;
+  return pasted.replace(/^ {0,20}([^\s,;":]{1,100}):? {1,20}(?=[\d\u0660-\u0669])/gm, '$1\t');
 }

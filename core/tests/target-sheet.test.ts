@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import type { Language } from '../src/languages';
-import { readTargetSheet, type SheetCell } from '../src/target-sheet';
+import type { Cell } from '../src/table';
+import { readTargetSheet } from '../src/target-sheet';
 
 const roster = [
   { id: 'ana', handle: 'Ana.Live', status: 'active', target: 100 },
@@ -11,8 +12,9 @@ const roster = [
 ] as const;
 const titles = { handle: ['Handle', 'Kullanıcı adı'], target: ['Target', 'Meta', 'Hedef'] };
 
-function read(rows: SheetCell[][], language: Language = 'en') {
-  const preview = readTargetSheet(rows, roster, titles, language);
+function read(rows: Cell[][], language: Language = 'en') {
+  const table = rows.map((cells, index) => ({ number: index + 1, cells }));
+  const preview = readTargetSheet(table, roster, titles, language);
   return (
     preview && {
       targets: Object.fromEntries(preview.targets.map((edit) => [edit.creatorId, edit.diamondsTarget])),

@@ -1,9 +1,12 @@
 import { addMonths, type Month } from '@agency/core/calendar';
+import type { Insertable } from 'kysely';
 import { visibleCreators } from '../access/creators';
 import type { WriteScope } from '../access/scope';
+import { inBatches } from '../db/batches';
 import { flag } from '../db/schema';
 import { putMonthlyRows } from '../figures/monthly-rows';
 import { refreshStandings } from '../figures/standings';
+import type { TargetChangesTable } from './tables';
 
 export interface NewTarget {
   creatorId: string;
@@ -34,6 +37,22 @@ export async function putTargets(
   );
 }
 
+export type Change = Omit<Insertable<TargetChangesTable>, 'agencyId' | 'month' | 'at'>;
+
+export async function recordChanges(
+  scope: WriteScope,
+  month: Month,
+  changes: readonly Change[],
+): Promise<void> {
+  const shared = { agencyId: scope.agency.id, month, at: scope.now.toISOString() };
+  await inBatches(changes, (batch) =>
+    scope.db
+      .insertInto('targetChanges')
+      .values(batch.map((change) => ({ ...shared, ...change })))
+      .execute(),
+  );
+}
+
 /** Starts `month` with the month before's targets, for active creators with none set or cleared ahead. */
 export async function carryTargets(scope: WriteScope, month: Month): Promise<void> {
   const carried = await visibleCreators(scope)
@@ -52,5 +71,15 @@ export async function carryTargets(scope: WriteScope, month: Month): Promise<voi
     scope,
     month,
     carried.map((target) => ({ ...target, carried: true })),
+  );
+  await recordChanges(
+    scope,
+    month,
+    carried.map(({ creatorId, diamonds }) => ({
+      creatorId,
+      cause: 'carry_over',
+      wasState: 'unset',
+      diamonds,
+    })),
   );
 }

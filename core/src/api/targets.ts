@@ -36,6 +36,8 @@ export const targetBaseline = z.object({
   lastResult: count.nullable(),
   /** `lastResult` is a projection, because that month is not final. */
   estimated: z.boolean(),
+  /** The month has not begun, and will start with `lastTarget` unless one is set or cleared first. */
+  willCarry: z.boolean(),
 });
 export type TargetBaseline = z.infer<typeof targetBaseline>;
 

@@ -1,0 +1,36 @@
+import type { Language } from '@agency/core/languages';
+import writeExcelFile, { type Cell } from 'write-excel-file/node';
+import type { ColumnKind, ReportSheet, Value } from './sheet';
+
+/** A spreadsheet shows these with its own locale's marks. */
+const FORMATS: Record<ColumnKind, string> = {
+  text: '@',
+  day: 'yyyy-mm-dd',
+  whole: '#,##0',
+  decimal: '#,##0.0',
+  share: '0.0%',
+};
+
+const HEADER = { fontWeight: 'bold', textColor: '#FFFFFF', backgroundColor: '#2E1065', wrap: true } as const;
+const USUAL_WIDTH = 16;
+
+function cellOf(value: Value, kind: ColumnKind): Cell {
+  if (value === null) return null;
+  return { value: kind === 'day' ? new Date(value) : value, format: FORMATS[kind] };
+}
+
+export function workbookOf(sheets: readonly ReportSheet[], language: Language): Promise<Buffer> {
+  return writeExcelFile(
+    sheets.map(({ name, columns, rows }) => ({
+      sheet: name,
+      rightToLeft: language === 'ar',
+      stickyRowsCount: 1,
+      stickyColumnsCount: 1,
+      columns: columns.map(({ width = USUAL_WIDTH }) => ({ width })),
+      data: [
+        columns.map(({ title }) => ({ ...HEADER, value: title })),
+        ...rows.map((row) => columns.map(({ kind }, index) => cellOf(row[index] ?? null, kind))),
+      ],
+    })),
+  ).toBuffer();
+}

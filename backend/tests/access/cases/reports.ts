@@ -1,0 +1,3 @@
+const READ = { who: 'member', plan: 'read' };
+
+export const cases = { getCreatorsCsv: READ, getAgentsCsv: READ, getMonthWorkbook: READ };
