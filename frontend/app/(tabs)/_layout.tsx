@@ -1,0 +1,30 @@
+import { useIsFocused } from '@react-navigation/native';
+import { Tabs } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { BottomTabs } from '@/components/shell/BottomTabs';
+import { colors } from '@/constants/theme';
+import { useLayout } from '@/hooks/use-layout';
+
+/** A browser would let the keyboard wander into the tabs that lie underneath. */
+function TabScene({ children }: { children: ReactNode }): ReactElement {
+  const focused = useIsFocused();
+  return <View style={[styles.scene, Platform.OS === 'web' && !focused && styles.hidden]}>{children}</View>;
+}
+
+export default function TabsLayout(): ReactElement {
+  const { wide } = useLayout();
+  return (
+    <Tabs
+      backBehavior="history"
+      tabBar={() => (wide ? null : <BottomTabs />)}
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  scene: { flex: 1, backgroundColor: colors.page },
+  hidden: { display: 'none' },
+});

@@ -1,0 +1,46 @@
+import { SplashScreen } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { PaperProvider } from 'react-native-paper';
+import { Provider } from 'react-redux';
+import { Frame } from '@/components/shell/Frame';
+import { paperTheme } from '@/constants/theme';
+import { restoreLanguage } from '@/services/i18n';
+import { restoreSession } from '@/services/session';
+import { store } from '@/store';
+import { directionProps } from '@/utils/bidi';
+
+export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
+
+void SplashScreen.preventAutoHideAsync();
+
+export default function RootLayout(): ReactElement | null {
+  const [ready, setReady] = useState(false);
+
+  useEffect(() => {
+    // If either cannot be restored, the app opens in English or signed out.
+    void Promise.allSettled([restoreLanguage(), restoreSession()]).then(() => {
+      setReady(true);
+      return SplashScreen.hideAsync();
+    });
+  }, []);
+
+  // Nothing may redirect before the stored session is known.
+  if (!ready) return null;
+  return (
+    <GestureHandlerRootView>
+      <View {...directionProps} style={styles.root}>
+        <Provider store={store}>
+          <PaperProvider theme={paperTheme}>
+            <StatusBar style="dark" />
+            <Frame />
+          </PaperProvider>
+        </Provider>
+      </View>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

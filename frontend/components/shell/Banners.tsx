@@ -1,0 +1,71 @@
+import { daysBetween } from '@agency/core/calendar';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/ui';
+import { useAgency } from '@/hooks/use-agency';
+import { useFormat } from '@/hooks/use-format';
+import { useOnline } from '@/hooks/use-session';
+import { viewAsAgent } from '@/services/session';
+import { isolate } from '@/utils/bidi';
+
+const STALE_AFTER_DAYS = 2;
+
+export function OfflineBanner(): ReactElement | null {
+  const { t } = useTranslation();
+  return useOnline() ? null : (
+    <Banner tone="grey" icon="cloud-offline-outline" message={t('banners.offline')} />
+  );
+}
+
+function ViewAsBanner(): ReactElement | null {
+  const { t } = useTranslation();
+  const { viewingAs } = useAgency();
+  if (!viewingAs) return null;
+
+  function stop(): void {
+    viewAsAgent(null);
+    if (router.canDismiss()) router.dismissAll();
+    router.replace('/team');
+  }
+
+  return (
+    <Banner
+      tone="blue"
+      icon="eye-outline"
+      message={t('banners.viewingAs', { name: isolate(viewingAs.name) })}
+      action={{ label: t('banners.stopViewing'), onPress: stop }}
+    />
+  );
+}
+
+function StaleFiguresBanner(): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { agency, isOwner, allows } = useAgency();
+  const { figuresThrough, today, subscriptionState } = agency;
+  if (
+    subscriptionState === 'locked' ||
+    figuresThrough === null ||
+    daysBetween(figuresThrough, today) <= STALE_AFTER_DAYS
+  )
+    return null;
+  const update = { label: t('banners.update'), onPress: () => router.navigate('/import') };
+  return (
+    <Banner
+      tone="amber"
+      icon="time-outline"
+      message={t('banners.stale', { day: format.day(figuresThrough) })}
+      action={isOwner && allows('paid') ? update : undefined}
+    />
+  );
+}
+
+export function AgencyBanners(): ReactElement {
+  return (
+    <>
+      <ViewAsBanner />
+      <StaleFiguresBanner />
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+import type { Agency } from '@agency/core/api/agency';
+import type { Role } from '@agency/core/api/auth';
+import { planAllows, type PlanNeed } from '@agency/core/plan';
+import { useAppSelector } from '@/store/hooks';
+import { readOf, viewerOf } from '@/store/replies';
+import type { ViewedAgent } from '@/store/session';
+
+export interface AgencyView {
+  agency: Agency;
+  role: Role;
+  isOwner: boolean;
+  viewingAs: ViewedAgent | null;
+  canEdit: boolean;
+  /** Whether a write with this need would go through. */
+  allows: (need: PlanNeed) => boolean;
+}
+
+/** `components/shell/Upkeep` keeps the agency fresh. */
+export function useOptionalAgency(): AgencyView | null {
+  const viewingAs = useAppSelector((state) => state.session.viewAs);
+  const agency = useAppSelector(
+    (state) =>
+      state.replies.byKey[readOf(viewerOf(state.session), 'getAgency').key]?.data as Agency | undefined,
+  );
+  if (!agency) return null;
+  const isOwner = agency.role === 'owner';
+  const mustChoose = isOwner && agency.mustChooseAgents;
+  const allows = (need: PlanNeed): boolean =>
+    viewingAs === null &&
+    planAllows(agency.subscriptionState, need) &&
+    !(mustChoose && (need === 'edit' || need === 'paid'));
+  return { agency, role: agency.role, isOwner, viewingAs, canEdit: allows('edit'), allows };
+}
+
+/** For screens that need a membership: the gate draws them only once the agency is known. */
+export function useAgency(): AgencyView {
+  const view = useOptionalAgency();
+  if (!view) throw new Error('useAgency needs a membership. Use useOptionalAgency on this screen.');
+  return view;
+}

@@ -1,0 +1,53 @@
+import type { Account, SignedIn } from '@agency/core/api/auth';
+import { persistor, restored, store } from '@/store';
+import {
+  accountStored,
+  membershipChosen,
+  signedIn,
+  signedOut,
+  tokenRestored,
+  viewedAs,
+  type ViewedAgent,
+} from '@/store/session';
+import { readAccount } from './exchange';
+import { send } from './http';
+import { keepToken, readToken } from './token';
+
+export async function restoreSession(): Promise<void> {
+  await restored;
+  const token = await readToken();
+  store.dispatch(token === null ? signedOut({ atStart: true }) : tokenRestored(token));
+  if (token === null) return;
+  const reading = refreshAccount();
+  // With a stored account the app opens at once, offline too.
+  if (!store.getState().session.account) await reading;
+}
+
+export async function signIn(reply: SignedIn): Promise<void> {
+  store.dispatch(signedIn(reply));
+  await persistor.flush();
+  await keepToken(reply.token);
+}
+
+/** Works offline too. The server then keeps the session, whose token nobody holds any more. */
+export async function signOut(): Promise<void> {
+  const { token } = store.getState().session;
+  store.dispatch(signedOut());
+  await send('logout', {}, { token, membershipId: null });
+}
+
+export function refreshAccount(membershipId?: string): Promise<void> {
+  return readAccount(store, membershipId);
+}
+
+export function storeAccount(account: Account): void {
+  store.dispatch(accountStored({ account }));
+}
+
+export function switchMembership(membershipId: string): void {
+  store.dispatch(membershipChosen(membershipId));
+}
+
+export function viewAsAgent(agent: ViewedAgent | null): void {
+  store.dispatch(viewedAs(agent));
+}

@@ -1,0 +1,16 @@
+import { Platform, Share } from 'react-native';
+import { toast } from '@/components/ui/ToastHost';
+import { writeClipboard } from './clipboard';
+import { i18n } from './i18n';
+
+export async function copyText(text: string): Promise<void> {
+  if (await writeClipboard(text)) toast(i18n.t('common.copied'));
+  else toast(i18n.t('common.copyFailed'), { tone: 'red' });
+}
+
+/** Copies instead in a browser that has no share sheet. */
+export async function shareText(text: string): Promise<void> {
+  if (Platform.OS === 'web' && !navigator.share) return copyText(text);
+  // A browser rejects when its sheet is closed without a choice.
+  await Share.share({ message: text }).catch(() => undefined);
+}

@@ -1,0 +1,11 @@
+import * as SecureStore from 'expo-secure-store';
+
+const KEY = 'session-token';
+
+export function readToken(): Promise<string | null> {
+  return SecureStore.getItemAsync(KEY);
+}
+
+export function keepToken(token: string | null): Promise<void> {
+  return token === null ? SecureStore.deleteItemAsync(KEY) : SecureStore.setItemAsync(KEY, token);
+}

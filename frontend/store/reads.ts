@@ -1,0 +1,47 @@
+import { copyWithStructuralSharing, createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
+import { exchange, type SessionStore } from '@/services/exchange';
+import type { Failure } from '@/services/failure';
+import { replyEvicted, replyStored, viewerOf, type Read, type Replies } from './replies';
+import type { Session } from './session';
+
+interface ReadingStore extends SessionStore {
+  getState(): { session: Session; replies: Replies };
+}
+
+/** Reads from the server into `replies`. */
+export async function fetchReply(store: ReadingStore, { input, ...read }: Read): Promise<Failure | null> {
+  const { session, replies } = store.getState();
+  if (viewerOf(session) !== read.viewer) return null;
+  const before = replies.byKey[read.key];
+  const outcome = await exchange(store, read.name, input, { etag: before?.etag });
+  const now = store.getState();
+  if (now.session.token !== session.token || viewerOf(now.session) !== read.viewer) return null;
+  if (!outcome.ok) {
+    if ([403, 404].includes(outcome.error.status)) store.dispatch(replyEvicted(read.key));
+    return outcome.error;
+  }
+  const { status, data, headers } = outcome.data;
+  const etag: string | undefined = headers.etag;
+  const held = now.replies.byKey[read.key];
+  // Unchanged parts keep their identity, so nothing redraws. A roster has its ETag for that.
+  const fresh = status === 304 ? before?.data : etag ? data : copyWithStructuralSharing(held?.data, data);
+  if (fresh !== held?.data) store.dispatch(replyStored({ ...read, data: fresh, etag: etag ?? before?.etag }));
+  return null;
+}
+
+/** RTK Query decides when to read: it shares, polls and invalidates. What was read outlives it, in `replies`. */
+export const reads = createApi({
+  reducerPath: 'reads',
+  baseQuery: fakeBaseQuery<Failure>(),
+  tagTypes: ['call'],
+  endpoints: (build) => ({
+    read: build.query<null, Read>({
+      serializeQueryArgs: ({ queryArgs }) => queryArgs.key,
+      providesTags: (_data, _error, { name }) => [{ type: 'call', id: name }],
+      async queryFn(read, store) {
+        const error = await fetchReply(store as ReadingStore, read);
+        return error ? { error } : { data: null };
+      },
+    }),
+  }),
+});

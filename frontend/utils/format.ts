@@ -1,0 +1,76 @@
+import type { Day, Month } from '@agency/core/calendar';
+import type { Language } from '@agency/core/languages';
+import { leftToRight } from './bidi';
+
+type Maybe<T> = T | null | undefined;
+
+export interface Format {
+  language: Language;
+  number(value: Maybe<number>, decimals?: number): string;
+  signed(value: Maybe<number>): string;
+  /** Hermes on iOS has no compact notation and prints the number in full. */
+  compact(value: Maybe<number>): string;
+  percent(fraction: Maybe<number>, decimals?: number): string;
+  currency(amount: Maybe<number | string>, code: string): string;
+  hours(minutes: Maybe<number>): string;
+  day(day: Maybe<Day>): string;
+  fullDay(day: Maybe<Day>): string;
+  weekday(day: Maybe<Day>): string;
+  month(month: Maybe<Month>): string;
+  /** Instants are shown in the device's time zone; days and months are labels and never shift. */
+  instant(iso: Maybe<string>): string;
+  date(iso: Maybe<string>): string;
+  time(iso: Maybe<string>): string;
+}
+
+const UNKNOWN = '–';
+
+/** Making an Intl formatter costs about a hundred times as much as using one. */
+function once<Key, Value>(make: (key: Key) => Value): (key: Key) => Value {
+  const made = new Map<Key, Value>();
+  return (key) => {
+    const value = made.get(key) ?? make(key);
+    made.set(key, value);
+    return value;
+  };
+}
+
+export const formatFor = once((language: Language): Format => {
+  const numbers = <Key>(
+    options: (key: Key) => Intl.NumberFormatOptions,
+  ): ((value: Maybe<number>, key: Key) => string) => {
+    const formatter = once((key: Key) => new Intl.NumberFormat(language, options(key)));
+    return (value, key) => (typeof value === 'number' ? formatter(key).format(value) : UNKNOWN);
+  };
+  const dates = (options: Intl.DateTimeFormatOptions): ((text: Maybe<string>) => string) => {
+    const formatter = once<void, Intl.DateTimeFormat>(
+      () => new Intl.DateTimeFormat(`${language}-u-ca-gregory`, options),
+    );
+    return (text) => (text ? formatter().format(new Date(text)) : UNKNOWN);
+  };
+  const plain = numbers((digits: number) => ({ maximumFractionDigits: digits }));
+  const short = numbers((digits: number) => ({ notation: 'compact', maximumFractionDigits: digits }));
+  const share = numbers((digits: number) => ({ style: 'percent', maximumFractionDigits: digits }));
+  const money = numbers((currency: string) => ({ style: 'currency', currency }));
+  const dayAndMonth = { day: 'numeric', month: 'short' } as const;
+  const clock = { hour: 'numeric', minute: '2-digit' } as const;
+
+  return {
+    language,
+    number: (value, decimals = 0) => plain(value, decimals),
+    signed: (value) =>
+      value ? leftToRight(`${value > 0 ? '+' : '−'}${plain(Math.abs(value), 0)}`) : plain(value, 0),
+    compact: (value) => short(value, 1),
+    percent: (fraction, decimals = 0) => share(fraction, decimals),
+    currency: (amount, code) => money(typeof amount === 'string' ? Number(amount) : amount, code),
+    // Rounded down, so that 599 minutes never read as the ten hours that a milestone asks for.
+    hours: (minutes) => plain(minutes && Math.floor(minutes / 6) / 10, 1),
+    day: dates({ ...dayAndMonth, timeZone: 'UTC' }),
+    fullDay: dates({ ...dayAndMonth, year: 'numeric', timeZone: 'UTC' }),
+    weekday: dates({ weekday: 'long', day: 'numeric', month: 'long', timeZone: 'UTC' }),
+    month: dates({ month: 'long', year: 'numeric', timeZone: 'UTC' }),
+    instant: dates({ ...dayAndMonth, ...clock }),
+    date: dates({ ...dayAndMonth, year: 'numeric' }),
+    time: dates(clock),
+  };
+});
