@@ -36,13 +36,15 @@ const replyConfig: PersistConfig<Replies> & { deserialize: false } = {
   timeout: 0,
 };
 
+const replies = persistReducer(replyConfig, repliesReducer);
+
 const listener = createListenerMiddleware();
 
 export const store = configureStore({
   reducer: {
     session,
-    replies: persistReducer(replyConfig, repliesReducer),
-    [reads.reducerPath]: reads.reducer,
+    replies,
+    reads: reads.reducer,
   },
   // Both checks walk the whole state on every action, rosters included.
   middleware: (defaults) =>

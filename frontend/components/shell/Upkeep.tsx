@@ -65,8 +65,8 @@ function useReportedLocale(): void {
       timeZone: timeZone.safeParse(getCalendars()[0]?.timeZone).data ?? user.timeZone,
     };
     if (body.locale === user.locale && body.timeZone === user.timeZone) return;
-    void callApi('updateProfile', { body }, { refetch: false }).then(
-      (outcome) => outcome.ok && refreshAccount(),
+    void callApi('updateProfile', { body }, { refetch: false }).then((outcome) =>
+      outcome.ok ? refreshAccount() : undefined,
     );
   }, [language, online, userId]);
 }
