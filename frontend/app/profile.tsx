@@ -1,0 +1,74 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { ResendButton } from '@/components/auth/ResendButton';
+import { RoleChoices } from '@/components/auth/RoleChoices';
+import { Avatar, Button, Card, Column, Row, ListRow, Notice, Screen, Tag, Text } from '@/components/ui';
+import { space } from '@/constants/theme';
+import { useOptionalAgency } from '@/hooks/use-agency';
+import { useSession } from '@/hooks/use-session';
+import { signOut, switchMembership } from '@/services/session';
+import { leftToRight } from '@/utils/bidi';
+
+function open(membershipId: string): void {
+  switchMembership(membershipId);
+  if (router.canDismiss()) router.dismissAll();
+  router.replace('/');
+}
+
+export default function ProfileScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { user, memberships, membership } = useSession();
+  const isOwner = useOptionalAgency()?.isOwner;
+  return (
+    <Screen narrow title={t('nav.profile')} back="/">
+      {user && (
+        <Card>
+          <Row gap={space.md}>
+            <Avatar name={user.displayName} size={56} />
+            <Column gap={0} style={styles.person}>
+              <Text variant="section">{user.displayName}</Text>
+              <Text muted>{leftToRight(user.email)}</Text>
+            </Column>
+          </Row>
+          {!user.emailConfirmed && (
+            <>
+              <Notice tone="amber" message={t('auth.unconfirmed')} />
+              <ResendButton />
+            </>
+          )}
+        </Card>
+      )}
+      <Column>
+        {isOwner && (
+          <ListRow icon="card-outline" title={t('nav.plan')} onPress={() => router.push('/plan')} />
+        )}
+        {isOwner && (
+          <ListRow
+            icon="cloud-upload-outline"
+            title={t('nav.import')}
+            onPress={() => router.push('/import')}
+          />
+        )}
+        <ListRow icon="settings-outline" title={t('nav.settings')} onPress={() => router.push('/settings')} />
+      </Column>
+      <Card title={t('role.agencies')} icon="business">
+        {memberships.map(({ id, agencyName, role }) => (
+          <ListRow
+            key={id}
+            leading={<Avatar name={agencyName} size={32} />}
+            title={agencyName}
+            subtitle={t(`common.${role}`)}
+            trailing={id === membership?.id && <Tag tone="violet" label={t('role.current')} />}
+            onPress={id === membership?.id ? undefined : () => open(id)}
+          />
+        ))}
+        <RoleChoices />
+      </Card>
+      <Button variant="outlined" icon="log-out-outline" label={t('common.signOut')} onPress={signOut} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ person: { flex: 1 } });

@@ -1,0 +1,25 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EntryCard } from '@/components/auth/EntryCard';
+import { RoleChoices } from '@/components/auth/RoleChoices';
+import { StartOver } from '@/components/shell/Gate';
+import { Button } from '@/components/ui';
+import { useSession } from '@/hooks/use-session';
+
+export default function RoleScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { membership } = useSession();
+  if (membership) return <StartOver href="/" />;
+  return (
+    <EntryCard title={t('role.title')}>
+      <RoleChoices />
+      <Button
+        variant="text"
+        icon="person-circle-outline"
+        label={t('nav.profile')}
+        onPress={() => router.push('/profile')}
+      />
+    </EntryCard>
+  );
+}
