@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
 import {
   CompiledQuery,
@@ -12,6 +13,8 @@ import {
 import type { Database, Db } from './database';
 
 const KEPT_STATEMENTS = 300;
+const LOCK_TRIES = 1_000;
+const LOCK_PAUSE_MS = 20;
 
 /** Takes the write lock at the start, so an operator command beside the server waits instead of failing. */
 class ImmediateDriver extends SqliteDriver {
@@ -20,7 +23,16 @@ class ImmediateDriver extends SqliteDriver {
   }
 
   override async beginTransaction(connection: DatabaseConnection): Promise<void> {
-    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+    for (let tries = 1; ; tries++) {
+      try {
+        await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+        return;
+      } catch (error) {
+        const isBusy = error instanceof Sqlite.SqliteError && error.code.startsWith('SQLITE_BUSY');
+        if (!isBusy || tries === LOCK_TRIES) throw error;
+        await setTimeout(LOCK_PAUSE_MS);
+      }
+    }
   }
 
   /** On a full disk SQLite has rolled back by itself, and a second rollback would hide the cause. */
@@ -85,6 +97,8 @@ export function openSqlite(file: string): Database {
   // What was acknowledged survives a power cut too.
   connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');
+  // SQLite's own wait for a lock would stop the event loop, so the driver above does the waiting.
+  connection.pragma('busy_timeout = 1');
   const writer = connect(connection);
   // A second connection keeps reads going while a long write holds the first.
   const reader = connection.memory ? writer : connect(new Sqlite(file, { readonly: true }));

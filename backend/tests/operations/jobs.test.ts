@@ -1,0 +1,75 @@
+import { expect, test } from 'vitest';
+import { nextHourInZone } from '../../src/clock';
+import { scheduleJob, wakeSkippedJobs } from '../../src/jobs/job';
+import { jobRunner } from '../../src/jobs/runner';
+import { freshServer } from '../support/fresh-server';
+import { seedAgency, setPlan } from '../support/seed';
+
+async function withJob(during = () => undefined) {
+  const server = await freshServer({ onDisk: true });
+  const runs = [];
+  const job = {
+    kind: 'test',
+    plan: 'paid',
+    next: (after, zone) => nextHourInZone(after, 6, zone),
+    async run(_services, agencyId) {
+      runs.push(agencyId);
+      await during(agencyId);
+    },
+  };
+  const tick = async (time, instance = server) => {
+    server.clock.advance(time);
+    await jobRunner(instance.services, [job]).runDue();
+  };
+  return { server, runs, tick, agencyId: (await seedAgency(server)).agencyId };
+}
+
+test('a job runs once when due, across instances, and missed turns are caught up once', async () => {
+  const { server, runs, tick } = await withJob();
+  const other = await server.addInstance();
+  await tick({ hours: 17 });
+  expect(runs).toHaveLength(0);
+  await Promise.all([tick({ hours: 1 }), tick({}, other)]);
+  await other.close();
+  expect(runs).toHaveLength(1);
+  await server.stop();
+  await server.resume();
+  await tick({ days: 3 });
+  await tick({ minutes: 5 });
+  expect(runs).toHaveLength(2);
+});
+
+test("one agency's failure stops no other, and is tried again after a wait", async () => {
+  let failing;
+  const { server, runs, tick, agencyId } = await withJob(
+    (id) => id === failing && Promise.reject(new Error('fault')),
+  );
+  failing = agencyId;
+  await seedAgency(server);
+  await tick({ days: 1 });
+  await tick({});
+  expect(runs).toHaveLength(2);
+  await tick({ minutes: 1 });
+  expect(runs.slice(2)).toEqual([agencyId]);
+});
+
+test('a lapsed agency is skipped, and caught up when it is woken', async () => {
+  const { server, runs, tick, agencyId } = await withJob();
+  await setPlan(server, agencyId, 'lapsed_readonly');
+  await tick({ days: 1 });
+  expect(runs).toEqual([]);
+  await setPlan(server, agencyId, 'active');
+  await server.write(agencyId, wakeSkippedJobs);
+  await tick({});
+  expect(runs).toEqual([agencyId]);
+});
+
+test('a turn asked for while the job runs is not lost', async () => {
+  const { server, runs, tick } = await withJob(
+    (id) => runs.length === 1 && server.write(id, (scope) => scheduleJob(scope, 'test', scope.now)),
+  );
+  await tick({ days: 1 });
+  await tick({});
+  await tick({});
+  expect(runs).toHaveLength(2);
+});
