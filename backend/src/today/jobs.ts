@@ -1,3 +1,43 @@
+import { setImmediate } from 'node:timers/promises';
+import { readAgency, writeAgency } from '../access/scope';
+import { nextHourInZone } from '../clock';
 import type { Job } from '../jobs/job';
+import type { Services } from '../services';
+import { listFor, oldestMarkDay, storeList, type PersonalList } from './lists';
 
-export const todayJobs: Job[] = [];
+const MORNING_HOUR = 6;
+
+/** Builds every member's list before taking the agency's lock, so that no one's edit waits for it. */
+async function buildLists(services: Services, agencyId: string): Promise<void> {
+  const agency = await readAgency(services, agencyId);
+  const members = await agency.db
+    .selectFrom('memberships')
+    .selectAll()
+    .where('agencyId', '=', agencyId)
+    .where('status', '=', 'active')
+    .execute();
+  const lists: PersonalList[] = [];
+  for (const member of members) {
+    lists.push(await listFor({ ...agency, member, agentId: member.role === 'agent' ? member.id : null }));
+    await setImmediate();
+  }
+  await writeAgency(services, agencyId, async (scope) => {
+    const { db } = scope;
+    await db.deleteFrom('morningLists').where('agencyId', '=', agencyId).execute();
+    for (const list of lists) await storeList(scope, list);
+    await db
+      .deleteFrom('actionMarks')
+      .where('agencyId', '=', agencyId)
+      .where('date', '<', oldestMarkDay(scope))
+      .execute();
+  });
+}
+
+export const todayJobs: Job[] = [
+  {
+    kind: 'morning',
+    plan: 'edit',
+    next: (after, timeZone) => nextHourInZone(after, MORNING_HOUR, timeZone),
+    run: buildLists,
+  },
+];

@@ -1,0 +1,53 @@
+import { ACTION_CAP } from '@agency/core/actions';
+import type { Creator } from '@agency/core/api/creators';
+import type { Briefing } from '@agency/core/api/today';
+import { lastCloseOf, type LastClose } from '@agency/core/briefing';
+import { addMonths, type Month } from '@agency/core/calendar';
+import type { Curve } from '@agency/core/curves';
+import { hasReached, type Milestone } from '@agency/core/milestones';
+import { totalsOf } from '@agency/core/totals';
+import { visibleCreators } from '../access/creators';
+import type { Scope } from '../access/scope';
+
+async function lastCloseIn(scope: Scope, month: Month): Promise<LastClose | null> {
+  const rows = await visibleCreators(scope)
+    .innerJoin('standings', 'creatorId', 'creators.id')
+    .select(['curve', 'target', 'finishedThrough', 'status'])
+    .where('month', '=', month)
+    .execute();
+  return lastCloseOf(
+    rows.map(({ curve, target, finishedThrough, status }) => ({
+      curve: JSON.parse(curve) as Curve,
+      // Nothing more is expected of a creator who has left.
+      target: status === 'active' ? target : null,
+      finishedThrough,
+    })),
+  );
+}
+
+export async function briefingOf(
+  scope: Scope,
+  creators: readonly Creator[],
+  milestones: ReadonlyMap<string, Milestone[]>,
+): Promise<Briefing> {
+  const { month, today } = scope;
+  const active = creators.filter(({ status }) => status === 'active');
+  const due = active
+    .flatMap(({ id, displayName }) =>
+      (milestones.get(id) ?? [])
+        .filter(({ dueDate }) => dueDate === today)
+        .map((milestone) => ({ ...milestone, creatorId: id, displayName })),
+    )
+    .sort(
+      (a, b) => Number(hasReached(a)) - Number(hasReached(b)) || a.displayName.localeCompare(b.displayName),
+    );
+  return {
+    lastClose: (await lastCloseIn(scope, month)) ?? (await lastCloseIn(scope, addMonths(month, -1))),
+    totals: totalsOf(creators, month),
+    atRisk: active.filter(({ atRisk }) => atRisk).length,
+    withoutTarget: active.filter(({ target }) => target === null).length,
+    unassigned: active.filter(({ agentId }) => agentId === null).length,
+    milestonesDue: due.length,
+    milestones: due.slice(0, ACTION_CAP),
+  };
+}

@@ -1,0 +1,110 @@
+import { createHash } from 'node:crypto';
+import { MILESTONE_LISTED_DAYS, type ActionStatus } from '@agency/core/actions';
+import type { ActionItem, Morning } from '@agency/core/api/today';
+import { addDays, type Day } from '@agency/core/calendar';
+import type { Scope, WriteScope } from '../access/scope';
+import type { MembershipRow } from '../agencies/tables';
+import { closeFollowUps, dueFollowUps, reopenFollowUps } from '../coaching/follow-ups';
+import { notFound } from '../refusal';
+import { RELEASE } from '../release';
+import { buildMorning, type ListInputs } from './build';
+import { criteriaChanges } from './milestones';
+
+type PersonScope = Scope & { member: MembershipRow };
+
+export interface PersonalList {
+  membershipId: string;
+  basis: string;
+  /** With today's marks applied. */
+  morning: Morning;
+}
+
+/** Older marks no longer bear on any list. */
+export function oldestMarkDay({ today }: Scope): Day {
+  return addDays(today, 1 - MILESTONE_LISTED_DAYS);
+}
+
+async function inputsOf(scope: PersonScope): Promise<ListInputs> {
+  const marks = await scope.db
+    .selectFrom('actionMarks')
+    .selectAll()
+    .where('membershipId', '=', scope.member.id)
+    .where('date', '>=', oldestMarkDay(scope))
+    .execute();
+  // A follow-up that was closed today stays on the list of whoever marked it, so that they can undo that.
+  const markedToday = new Set(
+    marks.filter(({ date }) => date === scope.today).map(({ creatorId }) => creatorId),
+  );
+  const followUps = new Map<string, Day>();
+  for (const { creatorId, followUp, closed } of await dueFollowUps(scope)) {
+    if (!closed || markedToday.has(creatorId)) followUps.set(creatorId, followUp);
+  }
+  return { marks, followUps, changes: await criteriaChanges(scope) };
+}
+
+function basisOf({ agency, today }: Scope, { changes, followUps }: ListInputs): string {
+  const parts = [RELEASE, today, agency.rosterVersion, agency.tierFloors, changes, [...followUps].sort()];
+  return createHash('sha256').update(JSON.stringify(parts)).digest('base64url');
+}
+
+/** The stored list while nothing behind it has changed, and otherwise one worked out now. */
+export async function listFor(scope: PersonScope): Promise<PersonalList> {
+  const membershipId = scope.member.id;
+  const inputs = await inputsOf(scope);
+  const basis = basisOf(scope, inputs);
+  const stored = await scope.db
+    .selectFrom('morningLists')
+    .select('list')
+    .where('membershipId', '=', membershipId)
+    .where('basis', '=', basis)
+    .executeTakeFirst();
+  const morning = stored ? (JSON.parse(stored.list) as Morning) : await buildMorning(scope, inputs);
+  const statuses = new Map(
+    inputs.marks
+      .filter(({ date }) => date === scope.today)
+      .map(({ creatorId, status }) => [creatorId, status]),
+  );
+  const actions = morning.actions.map((item) => ({
+    ...item,
+    status: statuses.get(item.creatorId) ?? 'open',
+  }));
+  return { membershipId, basis, morning: { ...morning, actions } };
+}
+
+export async function storeList(
+  scope: WriteScope,
+  { membershipId, basis, morning }: PersonalList,
+): Promise<void> {
+  const built = { basis, list: JSON.stringify(morning) };
+  await scope.db
+    .insertInto('morningLists')
+    .values({ agencyId: scope.agency.id, membershipId, ...built })
+    .onConflict((conflict) => conflict.column('membershipId').doUpdateSet(built))
+    .execute();
+}
+
+export async function markAction(
+  scope: WriteScope<PersonScope>,
+  id: string,
+  status: ActionStatus,
+): Promise<ActionItem> {
+  const list = await listFor(scope);
+  const item = list.morning.actions.find((action) => action.id === id) ?? notFound();
+  const { creatorId } = item;
+  const mark = { status, milestoneDue: item.milestone?.dueDate ?? null };
+  await scope.db
+    .insertInto('actionMarks')
+    .values({
+      agencyId: scope.agency.id,
+      membershipId: scope.member.id,
+      date: scope.today,
+      creatorId,
+      ...mark,
+    })
+    .onConflict((conflict) => conflict.columns(['membershipId', 'date', 'creatorId']).doUpdateSet(mark))
+    .execute();
+  if (status === 'done') await closeFollowUps(scope, creatorId);
+  else if (item.status === 'done') await reopenFollowUps(scope, creatorId);
+  await storeList(scope, list);
+  return { ...item, status };
+}
