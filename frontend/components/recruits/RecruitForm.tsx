@@ -1,0 +1,71 @@
+import { recruitFields, type Recruit } from '@agency/core/api/recruits';
+import { asTyped, readWhole } from '@agency/core/typed-numbers';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Card, Checkbox, FailureNotice, NumberField, TextField } from '@/components/ui';
+import { useAction } from '@/hooks/use-action';
+import { useAgency } from '@/hooks/use-agency';
+import { useForm } from '@/hooks/use-form';
+import { useFormat } from '@/hooks/use-format';
+import { useLeaveGuard } from '@/hooks/use-leave-guard';
+
+const fields = recruitFields.omit({ stage: true });
+
+type Props = { recruit?: Recruit };
+
+/** Edits `recruit`, or adds one. */
+export function RecruitForm({ recruit }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { language } = useFormat();
+  const { canEdit } = useAgency();
+  const create = useAction('createRecruit', { quiet: true });
+  const update = useAction('updateRecruit', { quiet: true });
+  const { error, pending } = recruit ? update : create;
+  const form = useForm(
+    fields,
+    {
+      name: recruit?.name ?? '',
+      handle: recruit?.handle ?? '',
+      followers: recruit ? asTyped(recruit.followers, language) : '',
+      liveDaysLast30: asTyped(recruit?.liveDaysLast30 ?? 0, language),
+      ageConfirmed: recruit?.ageConfirmed ?? false,
+      noOtherAgency: recruit?.noOtherAgency ?? false,
+      notes: recruit?.notes ?? '',
+    },
+    (typed) => ({
+      ...typed,
+      followers: readWhole(typed.followers, language),
+      liveDaysLast30: readWhole(typed.liveDaysLast30, language),
+    }),
+  );
+  const guard = useLeaveGuard(form.dirty);
+
+  const save = form.submit(async (body) => {
+    const outcome = await (recruit ? update.run({ params: { id: recruit.id }, body }) : create.run({ body }));
+    if (!outcome.ok) return;
+    guard.allow();
+    router.dismissTo(`/recruit/${outcome.data.id}`);
+  });
+
+  return (
+    <Card>
+      <TextField label={t('auth.name')} {...form.text('name')} />
+      <TextField
+        label={t('recruits.handle')}
+        ltr
+        autoCapitalize="none"
+        autoCorrect={false}
+        {...form.text('handle')}
+      />
+      <NumberField label={t('recruits.followers')} {...form.text('followers')} />
+      <NumberField label={t('recruits.recentLive')} {...form.text('liveDaysLast30')} />
+      <Checkbox label={t('recruits.criteria.age')} {...form.field('ageConfirmed')} />
+      <Checkbox label={t('recruits.criteria.no_other_agency')} {...form.field('noOtherAgency')} />
+      <TextField label={t('recruits.notes')} multiline {...form.text('notes')} />
+      {error && <FailureNotice error={error} />}
+      <Button label={t('common.save')} disabled={!canEdit} loading={pending} onPress={save} />
+      {guard.dialog}
+    </Card>
+  );
+}

@@ -1,0 +1,120 @@
+import { RECRUIT_STAGES, type Recruit } from '@agency/core/api/recruits';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  Card,
+  Chip,
+  ChipRow,
+  ConfirmDialog,
+  Handle,
+  Loaded,
+  Properties,
+  PropertyRow,
+  Screen,
+  Text,
+} from '@/components/ui';
+import { useAction } from '@/hooks/use-action';
+import { useAgency } from '@/hooks/use-agency';
+import { useCall } from '@/hooks/use-call';
+import { useFormat } from '@/hooks/use-format';
+import { isolate } from '@/utils/bidi';
+import { EligibilityCard } from './EligibilityCard';
+
+export default function RecruitScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useCall('getRecruit', { params: { id } });
+  return (
+    <Screen title={query.data?.name ?? t('nav.pipeline')} back="/pipeline" narrow>
+      <Loaded query={query}>{(recruit) => <RecruitDetail recruit={recruit} />}</Loaded>
+    </Screen>
+  );
+}
+
+type Props = { recruit: Recruit };
+
+function RecruitDetail({ recruit }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { isOwner, canEdit } = useAgency();
+  const move = useAction('updateRecruit');
+  const remove = useAction('deleteRecruit');
+  const [confirming, setConfirming] = useState(false);
+  const params = { id: recruit.id };
+  const yesOrNo = (value: boolean): string => t(value ? 'common.yes' : 'common.no');
+
+  async function deleteRecruit(): Promise<void> {
+    if ((await remove.run({ params })).ok) router.dismissTo('/pipeline');
+  }
+
+  return (
+    <>
+      <Card title={t('recruits.stage')} icon="git-branch-outline">
+        <ChipRow>
+          {RECRUIT_STAGES.map((stage) => (
+            <Chip
+              key={stage}
+              label={t(`recruits.stages.${stage}`)}
+              selected={stage === recruit.stage}
+              disabled={!canEdit}
+              onPress={() => move.run({ params, body: { stage } })}
+            />
+          ))}
+        </ChipRow>
+      </Card>
+      <EligibilityCard recruit={recruit} />
+      <Card
+        title={t('recruits.details')}
+        icon="person-outline"
+        action={
+          <Button
+            label={t('common.edit')}
+            variant="text"
+            compact
+            disabled={!canEdit}
+            onPress={() => router.push(`/recruit/${recruit.id}/edit`)}
+          />
+        }
+      >
+        <Properties>
+          <PropertyRow
+            label={t('recruits.handle')}
+            value={<Handle handle={recruit.handle} variant="strong" />}
+          />
+          <PropertyRow label={t('recruits.followers')} value={format.number(recruit.followers)} />
+          <PropertyRow label={t('recruits.recentLive')} value={format.number(recruit.liveDaysLast30)} />
+          <PropertyRow label={t('recruits.criteria.age')} value={yesOrNo(recruit.ageConfirmed)} />
+          <PropertyRow
+            label={t('recruits.criteria.no_other_agency')}
+            value={yesOrNo(recruit.noOtherAgency)}
+          />
+          {isOwner && <PropertyRow label={t('common.agent')} value={recruit.agentName} />}
+        </Properties>
+      </Card>
+      {recruit.notes !== '' && (
+        <Card title={t('recruits.notes')} icon="document-text-outline">
+          <Text selectable>{recruit.notes}</Text>
+        </Card>
+      )}
+      <Button
+        label={t('common.delete')}
+        variant="text"
+        icon="trash-outline"
+        disabled={!canEdit}
+        onPress={() => setConfirming(true)}
+      />
+      {confirming && (
+        <ConfirmDialog
+          title={t('recruits.confirmDelete', { name: isolate(recruit.name) })}
+          confirmLabel={t('common.delete')}
+          danger
+          loading={remove.pending}
+          onConfirm={deleteRecruit}
+          onClose={() => setConfirming(false)}
+        />
+      )}
+    </>
+  );
+}
