@@ -29,7 +29,7 @@ const PERIOD_FAULTS = {
   future: 'ends after today in UTC',
   no_start: 'starts mid-month, and there are no figures that end the day before it',
 };
-export type PeriodFault = keyof typeof PERIOD_FAULTS;
+type PeriodFault = keyof typeof PERIOD_FAULTS;
 
 /** `usableThrough` is the last day of the period to export instead. */
 export function unusablePeriod(

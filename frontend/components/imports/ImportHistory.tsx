@@ -1,0 +1,83 @@
+import type { ImportRecord } from '@agency/core/api/imports';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button, Card, ConfirmDialog, Row, Tag, Text, toast } from '@/components/ui';
+import { colors, space } from '@/constants/theme';
+import { useAction } from '@/hooks/use-action';
+import { useAgency } from '@/hooks/use-agency';
+import { useFormat } from '@/hooks/use-format';
+import { isolate } from '@/utils/bidi';
+
+const FIRST_SHOWN = 5;
+
+type Props = { imports: ImportRecord[] };
+
+export function ImportHistory({ imports }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { canEdit } = useAgency();
+  const undo = useAction('undoImport');
+  const [undoing, setUndoing] = useState<ImportRecord | null>(null);
+  const [showsAll, setShowsAll] = useState(false);
+
+  async function confirmUndo({ id }: ImportRecord): Promise<void> {
+    if ((await undo.run({ params: { id } })).ok) toast(t('imports.undone'));
+    setUndoing(null);
+  }
+
+  return (
+    <Card title={t('imports.history')} icon="time-outline">
+      {imports.length === 0 && <Text muted>{t('imports.noHistory')}</Text>}
+      {(showsAll ? imports : imports.slice(0, FIRST_SHOWN)).map((record) => (
+        <View key={record.id} style={styles.entry}>
+          <Row spread wrap>
+            <Text variant="strong">
+              {t('imports.period', {
+                from: format.day(record.from),
+                through: format.fullDay(record.through),
+              })}
+            </Text>
+            {record.undoneAt !== null && <Tag label={t('imports.undone')} tone="grey" />}
+            {record.canUndo && canEdit && (
+              <Button
+                label={t('common.undo')}
+                variant="text"
+                icon="arrow-undo-outline"
+                compact
+                onPress={() => setUndoing(record)}
+              />
+            )}
+          </Row>
+          <Text>{t('imports.counts', { creators: record.creators, added: record.added })}</Text>
+          <Text variant="caption" muted numberOfLines={2}>
+            {record.fileNames.map(isolate).join(' · ')}
+          </Text>
+          <Text variant="caption" muted>
+            {[isolate(record.appliedBy ?? t('portal.key.title')), format.instant(record.appliedAt)].join(
+              ' · ',
+            )}
+          </Text>
+        </View>
+      ))}
+      {!showsAll && imports.length > FIRST_SHOWN && (
+        <Button label={t('common.showMore')} variant="text" compact onPress={() => setShowsAll(true)} />
+      )}
+      {undoing && (
+        <ConfirmDialog
+          title={t('imports.undoTitle')}
+          message={t('imports.undoHelp')}
+          confirmLabel={t('common.undo')}
+          danger
+          loading={undo.pending}
+          onConfirm={() => confirmUndo(undoing)}
+          onClose={() => setUndoing(null)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  entry: { gap: 2, paddingTop: space.md, borderTopWidth: 1, borderTopColor: colors.rule },
+});

@@ -1,0 +1,84 @@
+import type { FigureSources } from '@agency/core/api/portal';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Button,
+  Column,
+  FailureNotice,
+  Loaded,
+  Notice,
+  Properties,
+  PropertyRow,
+  Tag,
+  Text,
+} from '@/components/ui';
+import { space } from '@/constants/theme';
+import { useAgency } from '@/hooks/use-agency';
+import { useFormat } from '@/hooks/use-format';
+import { useFigureSources } from './use-figure-sources';
+import { usePortalConnection } from './use-portal-connection';
+
+const STATUS_LOOKS = {
+  syncing: { tone: 'blue', icon: 'sync-outline' },
+  ok: { tone: 'green', icon: 'checkmark-circle-outline' },
+  error: { tone: 'red', icon: 'alert-circle-outline' },
+} as const;
+
+type Props = {
+  /** Called when the first pull has ended. */
+  onConnected?: () => void;
+};
+
+/** Connects the portal, and then shows how its sync stands. */
+export function ConnectPortalPanel({ onConnected }: Props): ReactElement {
+  const sources = useFigureSources(onConnected);
+  return <Loaded query={sources}>{(data) => <PortalState sources={data} />}</Loaded>;
+}
+
+function PortalState({ sources }: { sources: FigureSources }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { canEdit } = useAgency();
+  const { portal, status, lastSyncAt, problem, paused } = sources;
+  const needsConsent = portal !== 'none' && (status === 'not_connected' || status === 'error');
+  const { connect, connecting, failure } = usePortalConnection(needsConsent && canEdit);
+
+  if (portal === 'none') return <Text muted>{t('errors.portal_not_configured')}</Text>;
+  return (
+    <Column gap={space.md}>
+      {status === 'not_connected' ? (
+        <Text>{t('portal.help')}</Text>
+      ) : (
+        <Properties>
+          <PropertyRow
+            label={t('portal.state')}
+            value={<Tag label={t(`portal.status.${status}`)} {...STATUS_LOOKS[status]} />}
+          />
+          <PropertyRow
+            label={t('portal.lastUpdated')}
+            value={lastSyncAt ? format.instant(lastSyncAt) : t('portal.never')}
+          />
+        </Properties>
+      )}
+      {portal === 'stand_in' && <Notice tone="blue" icon="flask-outline" message={t('portal.standIn')} />}
+      {problem && (
+        <Notice tone={problem === 'expired' ? 'red' : 'amber'} message={t(`portal.problem.${problem}`)} />
+      )}
+      {paused && status !== 'not_connected' && <Text muted>{t('portal.paused')}</Text>}
+      {failure === 'blocked' ? (
+        <Notice tone="red" message={t('portal.blocked')} />
+      ) : (
+        failure && <FailureNotice error={failure} />
+      )}
+      {needsConsent && (
+        <Button
+          label={t(status === 'error' ? 'portal.reconnect' : 'portal.connect')}
+          icon="link-outline"
+          loading={connecting}
+          disabled={!canEdit}
+          onPress={connect}
+        />
+      )}
+    </Column>
+  );
+}

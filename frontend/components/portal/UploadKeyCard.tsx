@@ -1,0 +1,92 @@
+import type { FigureSources } from '@agency/core/api/portal';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet } from 'react-native';
+import { Button, Card, ConfirmDialog, Notice, Properties, PropertyRow, Text } from '@/components/ui';
+import { colors, radii, space } from '@/constants/theme';
+import { useAction } from '@/hooks/use-action';
+import { useAgency } from '@/hooks/use-agency';
+import { useFormat } from '@/hooks/use-format';
+import { copyText } from '@/services/sharing';
+
+type Props = { uploadKey: FigureSources['uploadKey'] };
+
+export function UploadKeyCard({ uploadKey }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { canEdit } = useAgency();
+  const create = useAction('createUploadKey');
+  const revoke = useAction('revokeUploadKey');
+  const [command, setCommand] = useState<string | null>(null);
+  const [confirming, setConfirming] = useState(false);
+
+  async function createKey(): Promise<void> {
+    const outcome = await create.run({});
+    if (!outcome.ok) return;
+    const { key, url } = outcome.data;
+    setCommand(`curl --fail-with-body -H "Authorization: Bearer ${key}" -F "file=@export.xlsx" ${url}`);
+  }
+
+  async function revokeKey(): Promise<void> {
+    if ((await revoke.run({})).ok) setCommand(null);
+    setConfirming(false);
+  }
+
+  return (
+    <Card title={t('portal.key.title')} icon="key-outline">
+      <Text>{t('portal.key.help')}</Text>
+      {command !== null && (
+        <>
+          <Notice tone="amber" message={t('portal.key.once')} />
+          <Text selectable style={styles.command}>
+            {command}
+          </Text>
+          <Button label={t('common.copy')} icon="copy-outline" onPress={() => copyText(command)} />
+        </>
+      )}
+      {uploadKey && (
+        <>
+          <Properties>
+            <PropertyRow label={t('portal.key.created')} value={format.instant(uploadKey.createdAt)} />
+            <PropertyRow
+              label={t('portal.key.used')}
+              value={uploadKey.lastUsedAt ? format.instant(uploadKey.lastUsedAt) : t('portal.never')}
+            />
+          </Properties>
+          <Button label={t('portal.key.revoke')} variant="outlined" onPress={() => setConfirming(true)} />
+        </>
+      )}
+      {!uploadKey && command === null && (
+        <Button
+          label={t('portal.key.create')}
+          variant="outlined"
+          loading={create.pending}
+          disabled={!canEdit}
+          onPress={createKey}
+        />
+      )}
+      {confirming && (
+        <ConfirmDialog
+          title={t('portal.key.revoke')}
+          message={t('portal.key.revokeHelp')}
+          confirmLabel={t('portal.key.revoke')}
+          danger
+          loading={revoke.pending}
+          onConfirm={revokeKey}
+          onClose={() => setConfirming(false)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  command: {
+    padding: space.md,
+    borderRadius: radii.control,
+    backgroundColor: colors.page,
+    fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }),
+    fontSize: 12,
+    writingDirection: 'ltr',
+  },
+});
