@@ -17,7 +17,7 @@ export function failureText(t: TFunction, { code, details }: Failure): string {
   const values: Record<string, unknown> = {
     replace: details,
     count: details.count,
-    context: details.reason ?? details.what,
+    context: details.reason ?? details.what ?? (details.megabytes ? 'megabytes' : undefined),
   };
   return t(key, values);
 }

@@ -15,10 +15,10 @@ const PERSONAL = [
   'confirm',
   'settings/index',
   'settings/profile',
-  'settings/language',
+  'settings/password',
   'settings/delete-account',
 ];
-const WHILE_LOCKED = ['plan', 'settings/delete-agency'];
+const WHILE_LOCKED = ['plan'];
 
 export type Verdict = 'show' | 'wait' | { redirect: Href };
 
