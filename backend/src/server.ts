@@ -8,6 +8,8 @@ import { JOBS } from './jobs/all';
 import { jobRunner, type JobRunner } from './jobs/runner';
 import { openServices, type ServiceOptions, type Services } from './services';
 
+const SHUTDOWN_GRACE_MS = 15_000;
+
 export interface ServerOptions extends Omit<ServiceOptions, 'stopping'> {
   /** The exported web app. Without it only the API is served. */
   webDir?: string;
@@ -31,7 +33,9 @@ export async function startServer(config: Config, options: ServerOptions = {}): 
   await attachSockets(app, services);
   const close = async (): Promise<void> => {
     stopping.abort();
+    const impatience = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS);
     await app.close();
+    clearTimeout(impatience);
     await services.settled();
     await services.database.close();
   };

@@ -59,6 +59,11 @@ export async function buildApp(services: Services, webDir: string | undefined): 
     const problem = outsiderProblem(config, request);
     if (problem) refuse('forbidden', problem);
   });
+  app.addHook('onSend', (_request, reply, payload, done) => {
+    // A kept-alive connection would hold up the shutdown until it timed out.
+    if (services.stopping.aborted) reply.header('connection', 'close');
+    done(null, payload);
+  });
   if (local) {
     // Expo's development server has a port of its own. Foreign origins were refused above.
     await app.register(cors, {
