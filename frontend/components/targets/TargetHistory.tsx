@@ -1,0 +1,52 @@
+import type { TargetChange } from '@agency/core/api/targets';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Card, Loaded, Properties, PropertyRow, Text } from '@/components/ui';
+import { useCall } from '@/hooks/use-call';
+import { useFormat } from '@/hooks/use-format';
+import { isolate } from '@/utils/bidi';
+import { OldAndNew } from './OldAndNew';
+
+const SHOWN_AT_FIRST = 5;
+
+type Props = { creatorId: string };
+
+export function TargetHistory({ creatorId }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const history = useCall('listTargetChanges', { params: { id: creatorId } });
+  const [shown, setShown] = useState(SHOWN_AT_FIRST);
+  const origin = ({ cause, by, at }: TargetChange): string =>
+    [
+      cause === 'carry_over' && t('pace.carriedOver'),
+      cause === 'undo' && t('targets.history.undo'),
+      by && isolate(by),
+      cause !== 'carry_over' && format.instant(at),
+    ]
+      .filter(Boolean)
+      .join(' · ');
+  return (
+    <Card title={t('targets.history.title')} icon="time-outline" collapsible>
+      <Loaded query={history}>
+        {({ changes }) => (
+          <>
+            {changes.length === 0 && <Text muted>{t('targets.history.empty')}</Text>}
+            <Properties>
+              {changes.slice(0, shown).map((change, index) => (
+                <PropertyRow
+                  key={changes.length - index}
+                  label={format.month(change.month)}
+                  help={origin(change)}
+                  value={<OldAndNew from={change.from} to={change.to} />}
+                />
+              ))}
+            </Properties>
+            {changes.length > shown && (
+              <Button variant="text" label={t('common.showMore')} onPress={() => setShown(shown * 4)} />
+            )}
+          </>
+        )}
+      </Loaded>
+    </Card>
+  );
+}

@@ -1,0 +1,50 @@
+import { staleTargets } from '@agency/core/api/targets';
+import { addMonths, type Month } from '@agency/core/calendar';
+import { LIMITS } from '@agency/core/limits';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '@/hooks/use-format';
+import { failureText, type Failure } from '@/services/failure';
+import { leftToRight } from '@/utils/bidi';
+
+const EXAMPLE = 30_000;
+
+/** The target that the server holds, if that is why it refused an edit of one creator. */
+export function currentTargetIn({ details }: Failure): number | null | undefined {
+  return staleTargets.safeParse(details).data?.current[0]?.diamondsTarget;
+}
+
+interface Wording {
+  target: (target: number | null) => string;
+  problem: (problem: 'unreadable' | 'too_large') => string;
+  failure: (failure: Failure) => string;
+  growth: (fraction: number | null) => string;
+  /** Names the result of the month before `month`. */
+  lastResult: (month: Month, estimated: boolean) => string;
+}
+
+export function useTargetWording(): Wording {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const target = (value: number | null): string =>
+    value === null ? t('pace.no_target') : format.number(value);
+  return {
+    target,
+    problem: (problem) =>
+      t(`targets.${problem}`, { example: format.number(EXAMPLE), limit: format.number(LIMITS.target) }),
+    failure: (failure) => {
+      const current = currentTargetIn(failure);
+      return current === undefined ? failureText(t, failure) : t('targets.stale', { value: target(current) });
+    },
+    growth: (fraction) => {
+      if (fraction === null) return format.percent(null);
+      const percent = Math.round(fraction * 100);
+      return leftToRight(
+        `${percent > 0 ? '+' : percent < 0 ? '−' : ''}${format.percent(Math.abs(percent) / 100)}`,
+      );
+    },
+    lastResult: (month, estimated) =>
+      t(estimated ? 'targets.lastProjected' : 'targets.lastResult', {
+        month: format.month(addMonths(month, -1)),
+      }),
+  };
+}
