@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { describe, expect, test } from 'vitest';
+import { addMessage } from '../src/chat/messages';
 import { seedWorld } from './access/world';
 import { freshServer } from './support/fresh-server';
 import { PASSWORD, seedAgency, setPlan } from './support/seed';
@@ -86,6 +87,24 @@ describe('deleting an account', () => {
     expect((await owner.call('getCreator', { params: { id: creatorId } })).agentId).toBeNull();
     const again = { email: agent.email, password: PASSWORD, displayName: 'New' };
     expect((await server.anonymous.call('register', { body: again })).memberships).toEqual([]);
+  });
+
+  test('keeps their notes and messages, without a name', async () => {
+    const server = await freshServer();
+    const { owner, agent, creatorId, mark } = (await seedWorld(server)).ours;
+    const message = { threadId: creatorId, body: 'Goodbye', clientId: 'last' };
+    await server.write(owner.agencyId, (scope) => addMessage(scope, agent.membershipId, message));
+
+    await agent.call('deleteAccount');
+
+    const params = { id: creatorId };
+    expect((await owner.call('listNotes', { params })).notes).toMatchObject([
+      { actions: mark.agent, authorName: null },
+    ]);
+    expect((await owner.call('listMessages', { params })).messages.at(-1)).toMatchObject({
+      body: 'Goodbye',
+      senderName: null,
+    });
   });
 
   test('is refused to an owner until the agency is gone', async () => {
