@@ -3,15 +3,14 @@ import type { Layout } from '@agency/core/figures/columns';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, Column, Notice, Properties, PropertyRow, Row, Tag, Text } from '@/components/ui';
-import { space, type Tone } from '@/constants/theme';
+import { Button, Column, Notice, Properties, PropertyRow, Row, Text } from '@/components/ui';
+import { space } from '@/constants/theme';
 import { useAgency } from '@/hooks/use-agency';
 import { useFormat } from '@/hooks/use-format';
-import { leftToRight } from '@/utils/bidi';
+import { CreatorGroup } from './CreatorGroup';
 import { MissingCreators } from './MissingCreators';
 import { MonthTotals } from './MonthTotals';
 
-const MOST_NAMES_SHOWN = 12;
 const LIVE_FIELDS = ['liveDuration', 'liveDays'] as const;
 
 type Props = {
@@ -40,21 +39,6 @@ export function PreviewDetails({
   const incomplete = files.find(({ layout }) => LIVE_FIELDS.some((field) => !layout.fields.includes(field)));
   const checked = incomplete ?? files[0];
 
-  const group = (label: string, tone: Tone, count: number, handles: string[]): ReactNode => {
-    const names = handles.slice(0, MOST_NAMES_SHOWN).map((handle) => leftToRight(`@${handle}`));
-    const more = count > names.length ? [t('imports.more', { number: count - names.length })] : [];
-    return (
-      count > 0 && (
-        <Column gap={space.xs}>
-          <Row>
-            <Tag label={label} tone={tone} />
-          </Row>
-          <Text muted>{[...names, ...more].join(' · ')}</Text>
-        </Column>
-      )
-    );
-  };
-
   return (
     <Column gap={space.lg}>
       <Column gap={space.xs}>
@@ -72,15 +56,14 @@ export function PreviewDetails({
       <Properties>
         <PropertyRow label={t('imports.listed')} value={format.number(preview.creators)} />
       </Properties>
-      {group(t('imports.added', { number: added.count }), 'green', added.count, added.handles)}
-      {group(
-        t('imports.renamed', { number: renamed.count }),
-        'blue',
-        renamed.count,
-        renamed.handles.map(({ from, to }) => `${from} → @${to}`),
-      )}
-      {group(t('imports.returned', { number: returned.count }), 'violet', returned.count, returned.handles)}
-      {group(t('imports.departed', { number: departed.count }), 'grey', departed.count, departed.handles)}
+      <CreatorGroup kind="added" {...added} />
+      <CreatorGroup
+        kind="renamed"
+        count={renamed.count}
+        handles={renamed.handles.map(({ from, to }) => `${from} → @${to}`)}
+      />
+      <CreatorGroup kind="returned" {...returned} />
+      <CreatorGroup kind="departed" {...departed} />
       {missing.length > 0 && <MissingCreators creators={missing} chosen={markLeft} onChange={setMarkLeft} />}
       {incomplete && <Notice tone="amber" title={incomplete.name} message={t('imports.columns.absent')} />}
       {problem}

@@ -20,6 +20,8 @@ export function refusedFileName(failure: Failure): string | undefined {
 /** Why a file was refused and what to do about it, a sentence to a line. */
 export function problemText(t: TFunction, format: Format, failure: Failure, mostCells = 5): string {
   const { cells, total, exportFrom, exportThrough } = failure.details as unknown as FileDetails;
+  const { megabytes, what } = failure.details;
+  if (failure.code === 'too_large' && !what) return t('imports.problem.megabytes', { megabytes });
   if (failure.code === 'unusable_period') {
     const period = { from: format.fullDay(exportFrom), through: format.fullDay(exportThrough) };
     return [failureText(t, failure), t('imports.problem.exportInstead', period)].join('\n');
