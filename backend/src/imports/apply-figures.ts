@@ -90,6 +90,7 @@ export async function applyFigures(
   if (!markLeft.every((id) => plan.has(id))) notFound();
   const changes = plan.changes(markLeft);
   const readings = plan.readings();
+  await setImmediate();
 
   const added = changes.flatMap(({ before, after }) => (before ? [] : [{ ...after, agentId: null }]));
   const outdated = await rewriteFacts(

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import type { ImportRecord } from '@agency/core/api/imports';
 import type { Month } from '@agency/core/calendar';
 import type { CreatorFacts } from '@agency/core/figures/matching';
@@ -69,6 +70,7 @@ export async function applyImport(
   const number = (last ?? 0) + 1;
   const reports = files.flatMap((file) => file.reports);
   const { listed, changes, months } = await applyFigures(scope, reports, { id, number }, markLeft);
+  await setImmediate();
 
   const undo: UndoRecord = {
     months,

@@ -91,7 +91,10 @@ export async function previewOf(
     ),
     departed: named(moved('active', 'left')),
     returned: named(moved('left', 'active')),
-    missing: plan.missing().map((creator) => ({ id: creator.id, handle: creator.handle })),
+    missing: plan
+      .missing()
+      .map((creator) => ({ id: creator.id, handle: creator.handle }))
+      .sort((one, other) => (one.handle < other.handle ? -1 : 1)),
     months,
   };
 }

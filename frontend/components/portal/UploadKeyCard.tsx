@@ -8,6 +8,7 @@ import { useAction } from '@/hooks/use-action';
 import { useAgency } from '@/hooks/use-agency';
 import { useFormat } from '@/hooks/use-format';
 import { copyText } from '@/services/sharing';
+import { isRtl } from '@/utils/bidi';
 
 type Props = { uploadKey: FigureSources['uploadKey'] };
 
@@ -38,7 +39,7 @@ export function UploadKeyCard({ uploadKey }: Props): ReactElement {
       {command !== null && (
         <>
           <Notice tone="amber" message={t('portal.key.once')} />
-          <Text selectable style={styles.command}>
+          <Text selectable align={isRtl ? 'end' : undefined} style={styles.command}>
             {command}
           </Text>
           <Button label={t('common.copy')} icon="copy-outline" onPress={() => copyText(command)} />
