@@ -1,0 +1,36 @@
+import type { BonusSummary } from '@agency/core/api/bonus';
+import type { BonusRule } from '@agency/core/bonus';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Properties, PropertyRow } from '@/components/ui';
+import { useFormat } from '@/hooks/use-format';
+import { moneyText, percentText } from './bonus-text';
+
+type Props = { rule: BonusRule; result: Pick<BonusSummary, 'projected' | 'counted' | 'amount' | 'currency'> };
+
+/** The steps from projected diamonds to the amount. */
+export function BonusArithmetic({
+  rule,
+  result: { projected, counted, amount, currency },
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const isPercent = rule.type === 'percent_of_diamonds';
+  const value = isPercent ? percentText(format, rule.value) : moneyText(format, rule.value, currency);
+  const hasThreshold = (rule.threshold ?? 0) > 0;
+  return (
+    <Properties>
+      {isPercent && <PropertyRow label={t('bonus.diamonds')} value={format.number(projected)} />}
+      {hasThreshold && <PropertyRow label={t('bonus.threshold')} value={format.number(rule.threshold)} />}
+      {hasThreshold && <PropertyRow label={t('bonus.above')} value={format.number(counted)} />}
+      {!isPercent && <PropertyRow label={t('bonus.onTarget')} value={format.number(counted)} />}
+      <PropertyRow label={t(`bonus.value.${rule.type}`)} value={value} />
+      <PropertyRow
+        total
+        label={t('bonus.projected')}
+        help={counted === null ? t('pace.no_figures') : t('bonus.product', { value, counted })}
+        value={moneyText(format, amount, currency)}
+      />
+    </Properties>
+  );
+}

@@ -1,0 +1,95 @@
+import type { Agent } from '@agency/core/api/team';
+import { reachedShare } from '@agency/core/pace-display';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PaceBadge } from '@/components/creators/PaceBadge';
+import {
+  Button,
+  Card,
+  ListRow,
+  Loaded,
+  ProgressBar,
+  Properties,
+  PropertyRow,
+  Row,
+  Text,
+} from '@/components/ui';
+import { useCall } from '@/hooks/use-call';
+import { useFormat } from '@/hooks/use-format';
+import { shownAttainment } from './attainment';
+import { useMonth } from './use-month';
+
+type Props = { agent: Pick<Agent, 'id' | 'totals'> };
+
+const SHOWN = 6;
+
+/** An agent's totals, and those of their creators who most need attention. */
+export function AgentCreators({ agent: { id, totals } }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { query, isPresent } = useMonth();
+  const roster = useCall('listCreators', { query });
+  const attainment = shownAttainment(totals);
+  const reached = t('pace.percentReached', { percent: format.percent(attainment) });
+
+  if (totals.creators === 0) {
+    return (
+      <Card title={t('nav.creators')} icon="people-outline">
+        <Text muted>{t('creators.empty.agentTitle')}</Text>
+      </Card>
+    );
+  }
+  return (
+    <Card title={t('nav.creators')} icon="people-outline">
+      {attainment !== null && (
+        <>
+          <Text variant="total">{reached}</Text>
+          <ProgressBar value={attainment} label={reached} tone="violet" />
+        </>
+      )}
+      <Properties>
+        <PropertyRow label={t('figures.diamonds')} value={format.number(totals.diamonds)} />
+        <PropertyRow label={t('overview.totalTarget')} value={format.number(totals.target)} />
+        {isPresent && (
+          <PropertyRow
+            label={t('figures.projected')}
+            value={format.number(totals.projected)}
+            help={
+              totals.projectedAtClose === totals.projected
+                ? undefined
+                : t('pace.atClose', { value: format.number(totals.projectedAtClose) })
+            }
+          />
+        )}
+      </Properties>
+      <Loaded query={roster}>
+        {(period) =>
+          period.creators
+            .filter(({ agentId }) => agentId === id)
+            .sort((a, b) => Number(b.atRisk) - Number(a.atRisk) || (b.diamonds ?? 0) - (a.diamonds ?? 0))
+            .slice(0, SHOWN)
+            .map((creator) => (
+              <ListRow
+                key={creator.id}
+                title={creator.displayName}
+                trailing={<Text variant="strong">{format.percent(reachedShare(creator))}</Text>}
+                onPress={() =>
+                  router.push({ pathname: '/creator/[id]', params: { id: creator.id, ...query } })
+                }
+              >
+                <Row wrap>
+                  <PaceBadge creator={creator} period={period} />
+                </Row>
+              </ListRow>
+            ))
+        }
+      </Loaded>
+      <Button
+        variant="outlined"
+        label={t('creators.showResults', { number: totals.creators })}
+        onPress={() => router.navigate({ pathname: '/creators', params: { agent: id, ...query } })}
+      />
+    </Card>
+  );
+}

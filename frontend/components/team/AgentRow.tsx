@@ -1,0 +1,106 @@
+import type { BonusSummary } from '@agency/core/api/bonus';
+import type { Team } from '@agency/core/api/team';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { bonusAmountText } from '@/components/bonus/bonus-text';
+import { Column, Icon, Row, Tag, Text, Touchable } from '@/components/ui';
+import { colors, radii, space } from '@/constants/theme';
+import { useFormat } from '@/hooks/use-format';
+import { useLayout } from '@/hooks/use-layout';
+import { shownAttainment } from './attainment';
+
+type Props = {
+  name: string;
+  email?: string | null;
+  group: Team['unassigned'] & { bonus?: BonusSummary };
+  tags?: ReactNode;
+  /** A shortcut, below the row. */
+  action?: ReactNode;
+  onPress: () => void;
+};
+
+export function AgentRow({ name, email, group, tags, action, onPress }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { wide } = useLayout();
+  const { creatorCount, atRiskCount, totals, bonus } = group;
+
+  const attainment = (
+    <Column gap={0} style={wide && styles.lead}>
+      <Text style={styles.figure}>{format.percent(shownAttainment(totals))}</Text>
+      <Text variant="caption" muted>
+        {totals.target === null ? t('pace.no_target') : t('team.ofTarget')}
+      </Text>
+    </Column>
+  );
+  const amount = bonus && (
+    <Column gap={0} style={styles.amount}>
+      <Text variant="rowTitle" align="end" muted={bonus.rule === null}>
+        {bonusAmountText(t, format, bonus)}
+      </Text>
+      <Text variant="caption" muted align="end">
+        {t('bonus.projected')}
+      </Text>
+    </Column>
+  );
+
+  return (
+    <View style={styles.frame}>
+      <Touchable onPress={onPress} style={styles.row} testID="agent-row">
+        {wide && attainment}
+        <Column gap={space.sm} style={styles.body}>
+          {!wide && (
+            <Row spread>
+              {attainment}
+              {amount}
+            </Row>
+          )}
+          <Column gap={0}>
+            <Text variant="rowTitle" numberOfLines={2}>
+              {name}
+            </Text>
+            {email && (
+              <Text variant="caption" muted numberOfLines={1}>
+                {email}
+              </Text>
+            )}
+          </Column>
+          <Row wrap gap={space.xs}>
+            <Tag tone="violet" label={t('overview.creatorCount', { number: creatorCount })} />
+            {atRiskCount > 0 && <Tag tone="red" label={t('overview.atRiskCount', { number: atRiskCount })} />}
+            {tags}
+          </Row>
+        </Column>
+        {wide && amount}
+        <Icon name="chevron-forward" color={colors.primary} />
+      </Touchable>
+      {action && <View style={styles.action}>{action}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.row,
+    backgroundColor: colors.card,
+    overflow: 'hidden',
+  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: 16 },
+  lead: {
+    width: 104,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingEnd: space.md,
+    marginEnd: space.xs,
+    borderEndWidth: 1,
+    borderEndColor: colors.border,
+  },
+  figure: { fontSize: 26, lineHeight: 32, fontWeight: '800', color: colors.deepest },
+  body: { flex: 1 },
+  amount: { flexShrink: 1 },
+  action: { borderTopWidth: 1, borderTopColor: colors.rule },
+});

@@ -1,0 +1,58 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, Card, Checkbox, Loaded, Notice, Row } from '@/components/ui';
+import { useAgency } from '@/hooks/use-agency';
+import { useCall } from '@/hooks/use-call';
+import { RemoveAgentsDialog } from './RemoveAgentsDialog';
+
+/** Shown to the owner while the plan has fewer seats than there are agents. */
+export function ChooseAgents(): ReactElement | null {
+  const { agency, isOwner } = useAgency();
+  return isOwner && agency.mustChooseAgents ? <Choice /> : null;
+}
+
+function Choice(): ReactElement {
+  const { t } = useTranslation();
+  const { seatsPaid, seatsUsed } = useAgency().agency;
+  const team = useCall('listAgents');
+  const [ticked, setTicked] = useState<string[]>([]);
+  const [asking, setAsking] = useState(false);
+  const going = team.data?.agents.filter(({ id }) => ticked.includes(id)) ?? [];
+  const excess = seatsUsed - seatsPaid;
+
+  return (
+    <Card title={t('team.chooseTitle')} icon="alert-circle-outline">
+      <Notice tone="amber" message={t('team.chooseHelp', { used: seatsUsed, paid: seatsPaid, excess })} />
+      <Loaded query={team}>
+        {({ agents }) =>
+          agents.map(({ id, displayName, creatorCount }) => (
+            <Checkbox
+              key={id}
+              label={displayName}
+              help={t('overview.creatorCount', { number: creatorCount })}
+              value={ticked.includes(id)}
+              onChange={(on) => setTicked(on ? [...ticked, id] : ticked.filter((other) => other !== id))}
+            />
+          ))
+        }
+      </Loaded>
+      <Row wrap>
+        <Button
+          variant="danger"
+          label={t('team.chooseConfirm', { number: going.length })}
+          disabled={going.length < excess}
+          onPress={() => setAsking(true)}
+        />
+        <Button variant="outlined" label={t('invite.addSeats')} onPress={() => router.navigate('/plan')} />
+      </Row>
+      {asking && (
+        <RemoveAgentsDialog
+          agents={going}
+          onRemoved={() => router.navigate('/team')}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </Card>
+  );
+}

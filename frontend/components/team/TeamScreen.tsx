@@ -1,0 +1,139 @@
+import type { FormerAgent, Team } from '@agency/core/api/team';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MonthPicker } from '@/components/creators/MonthPicker';
+import { Button, Card, Column, Columns, EmptyState, ListRow, Loaded, Screen, Text } from '@/components/ui';
+import { space } from '@/constants/theme';
+import { useAgency } from '@/hooks/use-agency';
+import { useCall } from '@/hooks/use-call';
+import { AgentRow } from './AgentRow';
+import { ChooseAgents } from './ChooseAgents';
+import { FormerAgentActions } from './FormerAgentActions';
+import { HandOverNotice } from './HandOver';
+import { InviteCard } from './InviteCard';
+import { MemberTags } from './MemberTags';
+import { personName } from './names';
+import { useMonth } from './use-month';
+
+/** Often enough for an owner to watch people come in while showing them the code. */
+const REFRESH_MS = 15_000;
+
+export default function TeamScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { picker, query } = useMonth();
+  const team = useCall('listAgents', { query }, { every: REFRESH_MS });
+  return (
+    <Screen title={t('nav.team')} actions={<MonthPicker {...picker} />}>
+      <ChooseAgents />
+      <Columns
+        main={<Loaded query={team}>{(data) => <Members team={data} />}</Loaded>}
+        side={
+          <>
+            <InviteCard />
+            <Card>
+              <ListRow
+                icon="swap-horizontal-outline"
+                title={t('assign.title')}
+                onPress={() => router.push('/assign')}
+              />
+              <ListRow
+                icon="time-outline"
+                title={t('activity.title')}
+                onPress={() => router.push('/activity')}
+              />
+            </Card>
+            {team.data && team.data.former.length > 0 && <FormerAgents agents={team.data.former} />}
+          </>
+        }
+      />
+    </Screen>
+  );
+}
+
+function Members({ team: { agents, owner, unassigned, former } }: { team: Team }): ReactElement {
+  const { t } = useTranslation();
+  const { canEdit } = useAgency();
+  const { query, isPresent } = useMonth();
+  const openAgent = (id: string): void => router.push({ pathname: '/agent/[id]', params: { id, ...query } });
+  const openCreators = (agent: string): void =>
+    router.navigate({ pathname: '/creators', params: { agent, ...query } });
+  const assignButton = (to?: string): ReactElement | false =>
+    isPresent &&
+    canEdit && (
+      <Button
+        variant="text"
+        icon="swap-horizontal-outline"
+        label={t('assign.title')}
+        onPress={() => router.push({ pathname: '/assign', params: { to } })}
+      />
+    );
+  // Whoever is waiting for creators comes first, since that is the owner's next job.
+  const ordered = [...agents].sort(
+    (a, b) =>
+      Number(a.creatorCount > 0) - Number(b.creatorCount > 0) || a.displayName.localeCompare(b.displayName),
+  );
+
+  return (
+    <Column>
+      {isPresent && former.map((agent) => <HandOverNotice key={agent.id} agent={agent} />)}
+      {agents.length === 0 && (
+        <Card>
+          <EmptyState icon="people-outline" title={t('team.emptyTitle')} help={t('team.emptyHelp')} />
+        </Card>
+      )}
+      {ordered.map((agent) => (
+        <AgentRow
+          key={agent.id}
+          name={agent.displayName}
+          email={agent.email}
+          group={agent}
+          tags={<MemberTags member={agent} />}
+          action={agent.creatorCount === 0 && assignButton(agent.id)}
+          onPress={() => openAgent(agent.id)}
+        />
+      ))}
+      {former
+        .filter(({ totals }) => totals.creators > 0)
+        .map((agent) => (
+          <AgentRow
+            key={agent.id}
+            name={personName(t, agent)}
+            email={agent.email}
+            group={agent}
+            onPress={() => openAgent(agent.id)}
+          />
+        ))}
+      {owner.totals.creators > 0 && (
+        <AgentRow name={t('team.you')} group={owner} onPress={() => openCreators(owner.id)} />
+      )}
+      {unassigned.creatorCount > 0 && (
+        <AgentRow
+          name={t('figures.unassigned')}
+          group={unassigned}
+          action={assignButton()}
+          onPress={() => openCreators('unassigned')}
+        />
+      )}
+    </Column>
+  );
+}
+
+function FormerAgents({ agents }: { agents: readonly FormerAgent[] }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card collapsible title={t('team.former')} icon="archive-outline">
+      {agents.map((agent) => (
+        <Column key={agent.id} gap={space.xs}>
+          <Text variant="strong">{personName(t, agent)}</Text>
+          {agent.email !== null && (
+            <Text variant="caption" muted>
+              {agent.email}
+            </Text>
+          )}
+          <FormerAgentActions agent={agent} />
+        </Column>
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,59 @@
+import type { Team } from '@agency/core/api/team';
+import type { WorkloadChange } from '@agency/core/assignment';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Column, Icon, Row, Tag, Text } from '@/components/ui';
+import { colors, radii, space } from '@/constants/theme';
+import { useFormat } from '@/hooks/use-format';
+import { assigneeName } from './names';
+
+type Props = { team: Team; changes: readonly WorkloadChange[] };
+
+export function WorkloadPreview({ team, changes }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  if (changes.length === 0) return <Text muted>{t('assign.noChange')}</Text>;
+  return (
+    <Column gap={space.sm}>
+      <Text variant="eyebrow">{t('assign.preview')}</Text>
+      {changes.map(({ agentId, before, after }) => (
+        <View key={agentId ?? ''} style={styles.change} testID="workload">
+          <Row spread>
+            <Text variant="strong" numberOfLines={1} style={styles.shrink}>
+              {assigneeName(t, team, agentId)}
+            </Text>
+            <Tag
+              label={format.signed(after.creators - before.creators)}
+              tone={after.creators > before.creators ? 'violet' : 'grey'}
+            />
+          </Row>
+          <Shift label={t('nav.creators')} before={before.creators} after={after.creators} />
+          <Shift label={t('overview.totalTarget')} before={before.target} after={after.target} />
+        </View>
+      ))}
+    </Column>
+  );
+}
+
+function Shift({ label, before, after }: { label: string; before: number; after: number }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <View accessible role="group" aria-label={t('assign.shift', { label, before, after })}>
+      <Row spread wrap>
+        <Text muted>{label}</Text>
+        <Row gap={space.xs}>
+          <Text muted>{format.number(before)}</Text>
+          <Icon name="arrow-forward" size={14} color={colors.muted} />
+          <Text variant="strong">{format.number(after)}</Text>
+        </Row>
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  change: { gap: space.xs, padding: space.md, borderRadius: radii.row, backgroundColor: colors.page },
+  shrink: { flexShrink: 1 },
+});

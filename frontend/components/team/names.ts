@@ -1,0 +1,26 @@
+import type { Person, Team, TeamMember } from '@agency/core/api/team';
+import type { TFunction } from 'i18next';
+
+/** Someone in a history, or nobody. */
+export function personName(t: TFunction, person: Pick<Person, 'displayName'> | null): string {
+  return person ? (person.displayName ?? t('creators.formerAgent')) : t('figures.unassigned');
+}
+
+/** Everyone who can be given creators, labelled so that namesakes can be told apart. */
+export function assigneesOf(t: TFunction, { agents, owner }: Team): (TeamMember & { label: string })[] {
+  const labelled = agents.map((agent) => {
+    const hasNamesake = agents.some(
+      ({ id, displayName }) => id !== agent.id && displayName === agent.displayName,
+    );
+    return { ...agent, label: hasNamesake ? agent.email : agent.displayName };
+  });
+  return [...labelled.sort((a, b) => a.label.localeCompare(b.label)), { ...owner, label: t('team.you') }];
+}
+
+export function assigneeName(t: TFunction, team: Team, id: string | null): string {
+  if (id === null) return t('figures.unassigned');
+  const active = assigneesOf(t, team).find((member) => member.id === id);
+  return (
+    active?.label ?? personName(t, team.former.find((agent) => agent.id === id) ?? { displayName: null })
+  );
+}
