@@ -2,8 +2,7 @@ import { freshServer } from '../support/fresh-server';
 import { reading, seedAgency, seedAgent, seedCreators } from '../support/seed';
 
 /** Ana has creators a1 and a2, Ben has b1, and `free` has no agent. It is 10 April. */
-export async function twoAgents() {
-  const server = await freshServer();
+export async function seedTwoAgents(server) {
   const owner = await seedAgency(server, { owner: { displayName: 'Olive' } });
   const ana = await seedAgent(server, owner, { displayName: 'Ana', email: 'ana@example.com' });
   const ben = await seedAgent(server, owner, { displayName: 'Ben' });
@@ -17,6 +16,10 @@ export async function twoAgents() {
   const assign = (creatorIds, agent) =>
     owner.call('assignCreators', { body: { creatorIds, agentId: agent?.membershipId ?? null } });
   return { server, owner, ana, ben, a1, a2, b1, free, assign };
+}
+
+export async function twoAgents() {
+  return seedTwoAgents(await freshServer());
 }
 
 export async function handlesOf(member, month?) {

@@ -1,0 +1,110 @@
+import { expect, test } from 'vitest';
+import { PASSWORD, reading, seedAgency, seedAgent, seedCreators } from '../backend/tests/support/seed';
+import { browserApp, expectPage } from './support/app';
+
+const app = browserApp();
+const shown = (page, text) => page.getByText(text).filter({ visible: true });
+const creatorsOn = async (page) =>
+  [...new Set((await page.locator('body').innerText()).match(/(ana|ben)_(one|two)/g))].sort();
+
+/** Everything that the browser keeps for the app. */
+const stored = (page) => page.evaluate(() => JSON.stringify([{ ...localStorage }, { ...sessionStorage }]));
+const expectStored = (page) => expect.poll(() => stored(page), { timeout: 20_000 });
+const expectCreators = (page) => expect.poll(() => creatorsOn(page), { timeout: 20_000 });
+
+/** What happens when the person comes back to the app. */
+const returnTo = (page) =>
+  page.evaluate(
+    () => window.dispatchEvent(new Event('focus')) && document.dispatchEvent(new Event('visibilitychange')),
+  );
+
+async function twoEach() {
+  const owner = await seedAgency(app.server);
+  const ana = await seedAgent(app.server, owner, { displayName: 'Ana', email: 'ana@example.com' });
+  const ben = await seedAgent(app.server, owner, { displayName: 'Ben', email: 'ben@example.com' });
+  const figures = { target: 30_000, readings: [reading('2027-04-09', 1_000)] };
+  const [anaOne, , benOne] = await seedCreators(app.server, owner, [
+    { handle: 'ana_one', agent: ana, ...figures },
+    { handle: 'ana_two', agent: ana, ...figures },
+    { handle: 'ben_one', agent: ben, ...figures },
+    { handle: 'ben_two', agent: ben, ...figures },
+  ]);
+  return { owner, ana, ben, anaOne, benOne };
+}
+
+/** Ana's Creators list, after she has been to each screen that names a creator. */
+async function anaHasLookedAround(ana, creatorId) {
+  const page = await app.open('/today', { as: ana });
+  for (const path of ['/today', '/bonus', '/chat', `/creator/${creatorId}`, '/creators']) {
+    await page.goto(app.server.url + path, { waitUntil: 'networkidle' });
+  }
+  await expectCreators(page).toEqual(['ana_one', 'ana_two']);
+  await expectStored(page).toContain('ana_one');
+  return page;
+}
+
+test("acceptance 3: an agent's list has only their own creators, and another's is not found", async () => {
+  const { ana, benOne } = await twoEach();
+  const page = await app.open('/creators', { as: ana });
+  await expectCreators(page).toEqual(['ana_one', 'ana_two']);
+
+  expect(await ana.outcome('getCreator', { params: { id: benOne } })).toBe('404 not_found');
+  await page.goto(`${app.server.url}/creator/${benOne}`);
+  await expectPage(shown(page, 'Creator not found')).toBeVisible();
+  expect(await stored(page)).not.toContain('ben_');
+});
+
+test("a moved creator leaves the old agent's screen and stored cache", async () => {
+  const { owner, ana, ben, anaOne } = await twoEach();
+  const page = await anaHasLookedAround(ana, anaOne);
+
+  await owner.call('assignCreators', { body: { creatorIds: [anaOne], agentId: ben.membershipId } });
+  await returnTo(page);
+
+  await expectCreators(page).toEqual(['ana_two']);
+  await expectStored(page).not.toContain('ana_one');
+  expect(await stored(page)).toContain('ana_two');
+});
+
+test("a removed agent's screen and stored cache are emptied, without signing them out", async () => {
+  const { owner, ana, anaOne } = await twoEach();
+  const page = await anaHasLookedAround(ana, anaOne);
+
+  await owner.call('removeAgent', { params: { id: ana.membershipId } });
+  await returnTo(page);
+
+  await expectPage(page.getByRole('button', { name: /Join with code/ })).toBeVisible();
+  expect(await page.content()).not.toContain('ana_');
+  await expectStored(page).not.toContain('ana_');
+});
+
+test('after a change of user, nothing of the previous one can be seen or is stored', async () => {
+  const { ana, ben, anaOne } = await twoEach();
+  const page = await anaHasLookedAround(ana, anaOne);
+  await page.goto(`${app.server.url}/profile`);
+  await page.getByRole('button', { name: 'Sign out' }).click();
+
+  await page.getByRole('textbox', { name: /e-mail/i }).fill(ben.email);
+  await expectStored(page).not.toMatch(/ana_|ana@/);
+  await page.locator('input[type=password]').fill(PASSWORD);
+  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+
+  await expectCreators(page).toEqual(['ben_one', 'ben_two']);
+  await expectStored(page).toContain('ben_one');
+  expect((await page.content()) + (await stored(page))).not.toMatch(/ana_|ana@/);
+});
+
+test('the owner views as an agent, clearly marked and read-only, then sees everyone again', async () => {
+  const { owner, ana } = await twoEach();
+  const page = await app.open(`/agent/${ana.membershipId}`, { as: owner });
+  await page.getByRole('button', { name: /View as this agent/ }).click();
+
+  await expectPage(shown(page, /Viewing as .Ana/)).toBeVisible();
+  await page.getByRole('tab', { name: 'Creators' }).click();
+  await expectCreators(page).toEqual(['ana_one', 'ana_two']);
+  await expectPage(page.getByRole('tab', { name: 'My bonus' })).toBeVisible();
+
+  await page.getByRole('button', { name: /Stop|Exit/ }).click();
+  await page.getByRole('tab', { name: 'Creators' }).click();
+  await expectCreators(page).toEqual(['ana_one', 'ana_two', 'ben_one', 'ben_two']);
+});
