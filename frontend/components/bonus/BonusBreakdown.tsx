@@ -1,6 +1,7 @@
 import type { Bonus } from '@agency/core/api/bonus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { nameOf } from '@/components/creators/pace-look';
 import { Button, Card, Properties, PropertyRow } from '@/components/ui';
 import { useFormat } from '@/hooks/use-format';
 import { moneyText } from './bonus-text';
@@ -29,7 +30,7 @@ export function BonusBreakdown({ bonus, collapsible }: Props): ReactElement | nu
         {rows.slice(0, shown).map((row) => (
           <PropertyRow
             key={row.creatorId}
-            label={row.displayName}
+            label={nameOf(row)}
             help={basisOf(row.projected, row.target)}
             value={moneyText(format, row.amount, currency)}
           />

@@ -1,9 +1,9 @@
 import type { Agent } from '@agency/core/api/team';
-import { reachedShare } from '@agency/core/pace-display';
+import { reachedShare, shownPace } from '@agency/core/pace-display';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PaceBadge } from '@/components/creators/PaceBadge';
+import { nameOf, PACE_LOOK } from '@/components/creators/pace-look';
 import {
   Button,
   Card,
@@ -72,14 +72,18 @@ export function AgentCreators({ agent: { id, totals } }: Props): ReactElement {
             .map((creator) => (
               <ListRow
                 key={creator.id}
-                title={creator.displayName}
+                title={nameOf(creator)}
                 trailing={<Text variant="strong">{format.percent(reachedShare(creator))}</Text>}
                 onPress={() =>
                   router.push({ pathname: '/creator/[id]', params: { id: creator.id, ...query } })
                 }
               >
                 <Row wrap>
-                  <PaceBadge creator={creator} period={period} />
+                  <Tag
+                    {...PACE_LOOK[shownPace(creator, period)]}
+                    label={t(`pace.${shownPace(creator, period)}`)}
+                  />
+                  {creator.silent && creator.atRisk && <Tag tone="red" label={t('pace.silent')} />}
                 </Row>
               </ListRow>
             ))

@@ -96,7 +96,7 @@ export function ManagerMatches({ tabs }: Props): ReactElement {
               icon="document-text-outline"
               title={t('managers.emptyTitle')}
               help={t('managers.emptyHelp')}
-              action={{ label: t('creators.import'), onPress: () => router.push('/import') }}
+              action={{ label: t('nav.import'), onPress: () => router.push('/import') }}
             />
           ) : (
             <QueryState query={team.data ? managers : team} />

@@ -1,4 +1,5 @@
 import type { FormerAgent, Team } from '@agency/core/api/team';
+import { UNASSIGNED } from '@agency/core/roster-filter';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -112,7 +113,7 @@ function Members({ team: { agents, owner, unassigned, former } }: { team: Team }
           name={t('figures.unassigned')}
           group={unassigned}
           action={assignButton()}
-          onPress={() => openCreators('unassigned')}
+          onPress={() => openCreators(UNASSIGNED)}
         />
       )}
     </Column>

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { nameOf } from '@/components/creators/pace-look';
 import {
   Button,
   Checkbox,
@@ -58,7 +59,7 @@ export function UnassignedQueue({ tabs, to }: Props): ReactElement {
       icon="people-outline"
       title={t('creators.empty.ownerTitle')}
       help={t('creators.empty.ownerHelp')}
-      action={{ label: t('creators.import'), onPress: () => router.push('/import') }}
+      action={{ label: t('nav.import'), onPress: () => router.push('/import') }}
     />
   ) : (
     <EmptyState
@@ -140,7 +141,7 @@ function QueueRow({ creator, ticked, onTick }: RowProps): ReactElement {
       />
       <Column gap={0} style={styles.name}>
         <Text variant="rowTitle" numberOfLines={1}>
-          {creator.displayName}
+          {nameOf(creator)}
         </Text>
         <Handle handle={creator.handle} variant="caption" muted numberOfLines={1} />
       </Column>
