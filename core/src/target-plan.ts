@@ -1,8 +1,10 @@
 import type { Creator } from './api/creators';
 import type { TargetBaseline, TargetEdit } from './api/targets';
+import type { Month } from './calendar';
 import { paceOf, requiredDailyOf } from './pace';
 import type { Period } from './pace-display';
 import { outcomeOf, type SkipReason, type TargetRule } from './target-rules';
+import { totalsOf, type Totals } from './totals';
 
 /** A creator as the owner plans with them: ahead of its month, `target` is the one that will be carried over. */
 export interface PlanRow extends Creator, Omit<TargetBaseline, 'creatorId'> {
@@ -83,4 +85,20 @@ export function totalShift(changes: readonly PlannedChange[]): number {
 /** How far a target lies above last month's result, as a fraction of that result. */
 export function growthOf({ target, lastResult }: Pick<PlanRow, 'target' | 'lastResult'>): number | null {
   return target === null || !lastResult ? null : target / lastResult - 1;
+}
+
+type Summed = 'lastTarget' | 'lastResult' | 'requiredDaily';
+
+export function planTotals(rows: readonly PlanRow[], month: Month): Totals & Pick<PlanRow, Summed> {
+  const sum = (field: Summed): number | null =>
+    rows.reduce<number | null>(
+      (total, row) => (row[field] === null ? total : (total ?? 0) + row[field]),
+      null,
+    );
+  return {
+    ...totalsOf(rows, month),
+    lastTarget: sum('lastTarget'),
+    lastResult: sum('lastResult'),
+    requiredDaily: sum('requiredDaily'),
+  };
 }

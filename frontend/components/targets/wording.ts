@@ -1,7 +1,9 @@
 import { staleTargets } from '@agency/core/api/targets';
 import { addMonths, type Month } from '@agency/core/calendar';
 import { LIMITS } from '@agency/core/limits';
+import type { PlanRow } from '@agency/core/target-plan';
 import { useTranslation } from 'react-i18next';
+import { nameOf } from '@/components/creators/pace-look';
 import { useFormat } from '@/hooks/use-format';
 import { failureText, type Failure } from '@/services/failure';
 import { leftToRight } from '@/utils/bidi';
@@ -18,6 +20,8 @@ interface Wording {
   problem: (problem: 'unreadable' | 'too_large') => string;
   failure: (failure: Failure) => string;
   growth: (fraction: number | null) => string;
+  /** The line under a creator's name. */
+  note: (row: PlanRow) => string;
   /** Names the result of the month before `month`. */
   lastResult: (month: Month, estimated: boolean) => string;
 }
@@ -42,6 +46,15 @@ export function useTargetWording(): Wording {
         `${percent > 0 ? '+' : percent < 0 ? '−' : ''}${format.percent(Math.abs(percent) / 100)}`,
       );
     },
+    note: (row) =>
+      [
+        nameOf(row) !== row.handle && leftToRight(`@${row.handle}`),
+        row.status === 'left' && t('pace.left'),
+        row.carriedOver && t('pace.carriedOver'),
+        row.willCarry && t('targets.willCarry'),
+      ]
+        .filter(Boolean)
+        .join(' · '),
     lastResult: (month, estimated) =>
       t(estimated ? 'targets.lastProjected' : 'targets.lastResult', {
         month: format.month(addMonths(month, -1)),

@@ -1,0 +1,84 @@
+import type { PlanRow } from '@agency/core/target-plan';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { nameOf } from '@/components/creators/pace-look';
+import { Checkbox, Icon, Row, Text, Touchable } from '@/components/ui';
+import { colors, radii, space } from '@/constants/theme';
+import { useFormat } from '@/hooks/use-format';
+import { isolate } from '@/utils/bidi';
+import { useTargetWording } from './wording';
+
+type Props = { row: PlanRow; editable: boolean; selected: boolean; onToggle: () => void; onEdit: () => void };
+
+export function PhoneRow({ row, editable, selected, onToggle, onEdit }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const wording = useTargetWording();
+  const note = wording.note(row);
+  const content = (
+    <View style={styles.words}>
+      <Row spread>
+        <Text variant="rowTitle" numberOfLines={1} style={styles.name}>
+          {isolate(nameOf(row))}
+        </Text>
+        <Text
+          variant={row.target === null ? 'body' : 'rowTitle'}
+          color={row.target === null ? colors.muted : colors.primary}
+          align="end"
+        >
+          {wording.target(row.target)}
+        </Text>
+      </Row>
+      {note ? (
+        <Text variant="caption" numberOfLines={1}>
+          {note}
+        </Text>
+      ) : null}
+      <Row spread wrap gap={2}>
+        <Text variant="caption">
+          {t(row.estimated ? 'targets.phone.projected' : 'targets.phone.last', {
+            value: format.number(row.lastResult),
+          })}
+        </Text>
+        {row.requiredDaily ? (
+          <Text variant="caption">
+            {t('targets.phone.daily', { value: format.number(row.requiredDaily) })}
+          </Text>
+        ) : null}
+      </Row>
+    </View>
+  );
+  if (!editable) return <View style={[styles.row, styles.plain]}>{content}</View>;
+  return (
+    <View style={[styles.row, selected && styles.selected]}>
+      <Checkbox
+        hideLabel
+        label={t('targets.select', { name: nameOf(row) })}
+        value={selected}
+        onChange={onToggle}
+      />
+      <Touchable onPress={onEdit} style={styles.opener}>
+        {content}
+        <Icon name="chevron-forward" />
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginBottom: space.sm,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.row,
+    backgroundColor: colors.card,
+  },
+  plain: { paddingHorizontal: space.md },
+  selected: { borderColor: colors.primary },
+  opener: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingEnd: space.sm },
+  words: { flex: 1, gap: 2, paddingVertical: space.md },
+  name: { flex: 1 },
+});

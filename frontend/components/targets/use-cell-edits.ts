@@ -1,0 +1,95 @@
+import { withTarget, type PlanRow } from '@agency/core/target-plan';
+import { readTarget } from '@agency/core/target-rules';
+import { useRef, useState } from 'react';
+import { useFormat } from '@/hooks/use-format';
+import { callApi } from '@/services/api';
+import { newUuid } from '@/services/uuid';
+import { putCached, refetchCalls } from '@/store/cache';
+import { planInput, type Plan } from './use-plan';
+import type { Batch } from './use-undo';
+import { currentTargetIn, useTargetWording } from './wording';
+
+/** Reading thousands of rows again after every cell would slow a fast typist. */
+const REREAD_AFTER_MS = 700;
+
+/** A cell that the roster does not show yet: on its way, or refused with its text kept. */
+type CellEdit = { target: number | null } | Unsaved;
+
+export interface Unsaved {
+  text: string;
+  message: string;
+}
+
+export interface CellEdits {
+  /** The plan's creators with the edits on their way applied. */
+  rows: PlanRow[];
+  unsaved: ReadonlyMap<string, Unsaved>;
+  /** `row` is the row as it was when typing began. */
+  commit: (row: PlanRow, text: string) => void;
+  discard: (...creatorIds: string[]) => void;
+}
+
+/** Saves cells one after another, and shows each at once. */
+export function useCellEdits(plan: Plan, onSaved: (batch: Batch) => void): CellEdits {
+  const { language } = useFormat();
+  const wording = useTargetWording();
+  const [edits, setEdits] = useState<ReadonlyMap<string, CellEdit>>(new Map());
+  const queue = useRef(Promise.resolve());
+  const saved = useRef(new Set<CellEdit>());
+  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const { month, today } = plan;
+
+  const put = (id: string, edit: CellEdit): void => setEdits((all) => new Map(all).set(id, edit));
+  const drop = (isDone: (id: string, edit: CellEdit) => boolean): void =>
+    setEdits((all) => new Map([...all].filter(([id, edit]) => !isDone(id, edit))));
+
+  async function reread(): Promise<void> {
+    const input = planInput(month, today);
+    const [roster, baselines] = await Promise.all([
+      callApi('listCreators', input),
+      callApi('getTargetBaselines', input),
+    ]);
+    if (!roster.ok || !baselines.ok) return;
+    const settled = saved.current;
+    saved.current = new Set();
+    putCached('listCreators', input, roster.data);
+    putCached('getTargetBaselines', input, baselines.data);
+    drop((_, edit) => settled.has(edit));
+  }
+
+  async function send(row: PlanRow, text: string, edit: { target: number | null }): Promise<void> {
+    const targets = [{ creatorId: row.id, diamondsTarget: edit.target, expected: row.storedTarget }];
+    const outcome = await callApi(
+      'setTargets',
+      { body: { month, targets } },
+      { refetch: false, idempotencyKey: newUuid() },
+    );
+    if (outcome.ok) onSaved(outcome.data);
+    if (outcome.ok || currentTargetIn(outcome.error) === edit.target) {
+      saved.current.add(edit);
+    } else {
+      put(row.id, { text, message: wording.failure(outcome.error) });
+      void refetchCalls('listCreators');
+    }
+    clearTimeout(timer.current);
+    timer.current = setTimeout(() => (queue.current = queue.current.then(reread)), REREAD_AFTER_MS);
+  }
+
+  function commit(row: PlanRow, text: string): void {
+    const typed = readTarget(text, language);
+    if ('problem' in typed) return put(row.id, { text, message: wording.problem(typed.problem) });
+    if (typed.target === row.target) return drop((id, edit) => id === row.id && 'message' in edit);
+    put(row.id, typed);
+    queue.current = queue.current.then(() => send(row, text, typed));
+  }
+
+  return {
+    rows: plan.creators.map((row) => {
+      const edit = edits.get(row.id);
+      return edit && 'target' in edit ? withTarget(row, edit.target, plan) : row;
+    }),
+    unsaved: new Map([...edits].filter((entry): entry is [string, Unsaved] => 'message' in entry[1])),
+    commit,
+    discard: (...ids) => drop((id, edit) => ids.includes(id) && 'message' in edit),
+  };
+}
