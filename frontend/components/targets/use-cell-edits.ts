@@ -43,6 +43,13 @@ export function useCellEdits(plan: Plan, onSaved: (batch: Batch) => void): CellE
   const drop = (isDone: (id: string, edit: CellEdit) => boolean): void =>
     setEdits((all) => new Map([...all].filter(([id, edit]) => !isDone(id, edit))));
 
+  // If the read after a save fails, any later one that shows the value ends the edit.
+  const arrived = plan.creators.filter(({ id, target }) => {
+    const edit = edits.get(id);
+    return edit && 'target' in edit && edit.target === target;
+  });
+  if (arrived.length > 0) drop((id) => arrived.some((row) => row.id === id));
+
   async function reread(): Promise<void> {
     const input = planInput(month, today);
     const [roster, baselines] = await Promise.all([
