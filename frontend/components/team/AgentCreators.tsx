@@ -13,6 +13,7 @@ import {
   Properties,
   PropertyRow,
   Row,
+  Tag,
   Text,
 } from '@/components/ui';
 import { useCall } from '@/hooks/use-call';
