@@ -2,6 +2,7 @@ import { daysBetween } from '@agency/core/calendar';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FiguresBanner } from '@/components/portal/FiguresBanner';
 import { Banner } from '@/components/ui';
 import { useAgency } from '@/hooks/use-agency';
 import { useFormat } from '@/hooks/use-format';
@@ -65,6 +66,7 @@ export function AgencyBanners(): ReactElement {
   return (
     <>
       <ViewAsBanner />
+      <FiguresBanner />
       <StaleFiguresBanner />
     </>
   );

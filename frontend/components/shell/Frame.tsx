@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { BriefingReminder } from '@/components/today/BriefingReminder';
 import { ToastHost } from '@/components/ui';
 import { colors } from '@/constants/theme';
 import { useOptionalAgency } from '@/hooks/use-agency';
@@ -19,6 +20,7 @@ export function Frame(): ReactElement {
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.frame, { paddingTop: insets.top }]}>
       <Upkeep />
+      <BriefingReminder />
       {hasAgency && wide && <TopBar />}
       <OfflineBanner />
       {hasAgency && <AgencyBanners />}
