@@ -14,12 +14,8 @@ export default function WelcomeScreen(): ReactElement {
     <EntryCard
       title={t('app.name')}
       subtitle={t('app.tagline')}
-      below={
-        <>
-          <DemoCard />
-          <LanguageSelect hideLabel />
-        </>
-      }
+      above={<LanguageSelect compact />}
+      below={<DemoCard />}
     >
       {invited && <Notice icon="people-outline" message={t('auth.invited')} />}
       <SignInForm />

@@ -8,10 +8,10 @@ import { useDocumentTitle } from '@/components/ui/ScreenHeading';
 import { colors, radii, shadows, space, widths } from '@/constants/theme';
 import { useLayout } from '@/hooks/use-layout';
 
-type Props = { title: string; subtitle?: string; below?: ReactNode; children?: ReactNode };
+type Props = { title: string; subtitle?: string; above?: ReactNode; below?: ReactNode; children?: ReactNode };
 
 /** The frame of the screens that come before an agency: one centred card. */
-export function EntryCard({ title, subtitle, below, children }: Props): ReactElement {
+export function EntryCard({ title, subtitle, above, below, children }: Props): ReactElement {
   const { wide } = useLayout();
   const insets = useSafeAreaInsets();
   useDocumentTitle(title);
@@ -23,6 +23,7 @@ export function EntryCard({ title, subtitle, below, children }: Props): ReactEle
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.stage, { paddingBottom: space.lg + insets.bottom }]}
       >
+        {above && <View style={[styles.column, styles.above]}>{above}</View>}
         <View style={[styles.column, styles.card, wide && styles.roomy]}>
           <View style={styles.heading}>
             <Logo size={52} />
@@ -37,7 +38,7 @@ export function EntryCard({ title, subtitle, below, children }: Props): ReactEle
           </View>
           {children}
         </View>
-        <View style={styles.column}>{below}</View>
+        {below && <View style={styles.column}>{below}</View>}
       </ScrollView>
     </View>
   );
@@ -69,6 +70,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
     boxShadow: shadows.card,
   },
+  above: { alignItems: 'flex-end', marginVertical: -space.md },
   roomy: { padding: 36 },
   heading: { alignItems: 'center', gap: space.sm, marginBottom: space.xs },
   title: { fontSize: 26, lineHeight: 34, maxWidth: '100%' },

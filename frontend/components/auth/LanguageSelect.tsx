@@ -8,13 +8,14 @@ import { changeLanguage } from '@/services/i18n';
 
 const OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
 
-export function LanguageSelect({ hideLabel }: { hideLabel?: boolean }): ReactElement {
+export function LanguageSelect({ compact }: { compact?: boolean }): ReactElement {
   const { t } = useTranslation();
   const { language } = useFormat();
   return (
     <Select
       label={t('common.language')}
-      hideLabel={hideLabel}
+      hideLabel={compact}
+      icon={compact ? 'language-outline' : undefined}
       value={language}
       options={OPTIONS}
       onChange={(code) => changeLanguage(code).catch(() => toast(t('errors.offline'), { tone: 'red' }))}

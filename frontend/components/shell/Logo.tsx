@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { colors } from '@/constants/theme';
 
-/** A diamond, as in assets/icon.svg. */
+/** A diamond, as in assets/diamond.svg. */
 export function Logo({ size }: { size: number }): ReactElement {
   return (
     <View aria-hidden>

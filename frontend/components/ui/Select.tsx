@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { colors, radii, space } from '@/constants/theme';
 import { Field, inputStyles, type FieldProps } from './Field';
-import { Icon } from './Icon';
+import { Icon, type IconName } from './Icon';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 import { SearchField } from './TextField';
@@ -21,6 +21,8 @@ type Props<Value> = FieldProps & {
   options: readonly Option<Value>[];
   onChange: (value: Value) => void;
   placeholder?: string;
+  /** Draws the control as a borderless button with this icon. */
+  icon?: IconName;
   disabled?: boolean;
 };
 
@@ -31,6 +33,7 @@ export function Select<Value extends string | number | null>({
   options,
   onChange,
   placeholder,
+  icon,
   disabled,
   ...field
 }: Props<Value>): ReactElement {
@@ -75,8 +78,9 @@ export function Select<Value extends string | number | null>({
         aria-expanded={open}
         disabled={disabled}
         onPress={() => setOpen(true)}
-        style={[inputStyles.box, !!field.error && inputStyles.invalid]}
+        style={[inputStyles.box, icon && styles.bare, !!field.error && inputStyles.invalid]}
       >
+        {icon && <Icon name={icon} />}
         <Text muted={!chosen} numberOfLines={1} style={styles.value}>
           {shown}
         </Text>
@@ -108,6 +112,7 @@ export function Select<Value extends string | number | null>({
 }
 
 const styles = StyleSheet.create({
+  bare: { borderWidth: 0, backgroundColor: 'transparent' },
   value: { flexGrow: 1, fontSize: 15 },
   option: {
     minHeight: 48,

@@ -1,0 +1,53 @@
+import { expect, test } from 'vitest';
+import { reading, seedAgency, seedCreators } from '../backend/tests/support/seed';
+import ar from '../frontend/locales/ar.json';
+import { browserApp, expectPage, settled } from './support/app';
+import { untranslated, wordsOn } from './support/inspect';
+
+const app = browserApp();
+
+async function chooseLanguage(page, name) {
+  await page.getByRole('button', { name: /^Language/ }).click();
+  await page.getByRole('radio', { name }).click();
+}
+
+const leftOf = async (locator) => (await locator.boundingBox()).x;
+
+test('acceptance 12: Arabic flips the layout and translates every label', async () => {
+  const owner = await seedAgency(app.server, { name: 'وكالة', owner: { displayName: 'ليلى' } });
+  await seedCreators(app.server, owner, [
+    { handle: 'n_1', displayName: 'نور', target: 30_000, readings: [reading('2027-04-10', 10_000)] },
+  ]);
+  const page = await app.open('/today', { as: owner });
+  const tab = (name) => page.getByRole('tab', { name });
+  expect(await leftOf(tab('Today'))).toBeLessThan(await leftOf(tab('Team')));
+
+  await page.goto('/settings');
+  await chooseLanguage(page, 'العربية');
+  await expectPage(page.getByRole('heading', { name: ar.nav.settings })).toBeVisible();
+  await expectPage(page.locator('html')).toHaveAttribute('dir', 'rtl');
+  await expectPage(page.locator('html')).toHaveAttribute('lang', 'ar');
+  expect(await leftOf(page.getByRole('button', { name: ar.common.back }))).toBeGreaterThan(300);
+  await expectPage.poll(async () => (await owner.call('getAccount')).user.locale).toBe('ar');
+
+  for (const url of ['/today', '/creators', '/chat', '/pipeline', '/team']) {
+    await page.goto(url);
+    await settled(page);
+    expect(await leftOf(tab(ar.nav.today))).toBeGreaterThan(await leftOf(tab(ar.nav.team)));
+    expect(await untranslated(page)).toEqual([]);
+    const latin = (await wordsOn(page)).filter((words) => /[a-z]{3}/.test(words.replace(/https?:\S+/, '')));
+    expect(latin, url).toEqual([]);
+  }
+});
+
+test("the device's language is the default, and a choice made before signing in is kept", async () => {
+  const arabic = await app.open('/', { language: 'ar-EG' });
+  await expectPage(arabic.getByRole('button', { name: ar.auth.signIn })).toBeVisible();
+
+  const page = await app.open('/', { language: 'ja' });
+  await chooseLanguage(page, 'Deutsch');
+  await expectPage(page.locator('html')).toHaveAttribute('lang', 'de');
+  await page.reload();
+  await settled(page);
+  await expectPage(page.locator('html')).toHaveAttribute('lang', 'de');
+});
