@@ -1,6 +1,7 @@
 import type { Message, MessagePage, Thread, UnreadUpdate } from './api/chat';
+import { foldedName, searchFor, type Named } from './search';
 
-export const PREVIEW_CHARACTERS = 100;
+const PREVIEW_CHARACTERS = 100;
 
 /** How far a member has read a thread. */
 export interface ReadMark {
@@ -53,6 +54,13 @@ export function joinPages(earlier: MessagePage, later: MessagePage): MessagePage
     : { ...later, messages: [...before, ...later.messages], hasEarlier: earlier.hasEarlier };
 }
 
+/** What is on screen after a fresh read, which may have set out before the last live message came. */
+export function refreshedPage(shown: MessagePage, fresh: MessagePage): MessagePage {
+  return newestPosition(fresh) >= newestPosition(shown)
+    ? joinPages(shown, fresh)
+    : { ...shown, messengerLink: fresh.messengerLink };
+}
+
 /** The Team channel first, then the newest conversation. */
 export function byRecency(one: Thread, other: Thread): number {
   if (one.kind !== other.kind) return one.kind === 'team' ? -1 : 1;
@@ -74,4 +82,26 @@ export function threadsCounting(threads: Thread[], { threadId, unread, position 
   return threads.map((each) =>
     each.id === threadId && position >= (each.preview?.position ?? 0) ? { ...each, unread } : each,
   );
+}
+
+/** The threads with messages, then an empty one for every other creator by name. A search keeps its matches. */
+export function searchThreads(
+  threads: Thread[],
+  creators: (Named & { id: string })[],
+  typed: string,
+): Thread[] {
+  const matching = creators.filter(searchFor(typed));
+  const found = new Set(matching.map(({ id }) => id));
+  const begun = new Set(threads.map(({ id }) => id));
+  const empty = matching
+    .filter(({ id }) => !begun.has(id))
+    .sort((one, other) => (foldedName(one) < foldedName(other) ? -1 : 1))
+    .map(({ id, displayName }): Thread => ({
+      id,
+      kind: 'creator',
+      creatorName: displayName,
+      unread: 0,
+      preview: null,
+    }));
+  return [...threads.filter(({ id }) => typed.trim() === '' || found.has(id)), ...empty];
 }

@@ -1,6 +1,15 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { joinPages, pageWith, previewOf, threadsCounting, threadsWith, unreadOf } from '../src/threads';
+import {
+  joinPages,
+  pageWith,
+  previewOf,
+  refreshedPage,
+  searchThreads,
+  threadsCounting,
+  threadsWith,
+  unreadOf,
+} from '../src/threads';
 
 const messageAt = (position, threadId = 'a') => ({
   id: `m${position}`,
@@ -52,6 +61,11 @@ test('joined pages run without a hole or a double, and keep all that they can', 
   );
 });
 
+test('a fresh read keeps loaded history, and a slow one takes no message away', () => {
+  expect(refreshedPage(pageOf(1, 8), pageOf(5, 9))).toEqual(pageOf(1, 9));
+  expect(refreshedPage(pageOf(1, 8), pageOf(3, 7))).toEqual(pageOf(1, 8));
+});
+
 test('a live message lifts its thread to just below the Team channel', () => {
   const threads = [threadOf('team', 1, 'team'), threadOf('a', 3), threadOf('b', 2)];
   expect(threadsWith(threads, messageAt(4, 'b')).map(({ id }) => id)).toEqual(['team', 'b', 'a']);
@@ -63,6 +77,17 @@ test('a count that a newer message has overtaken is ignored', () => {
   const threads = [threadOf('a', 3)];
   expect(threadsCounting(threads, { threadId: 'a', unread: 2, position: 3 })[0].unread).toBe(2);
   expect(threadsCounting(threads, { threadId: 'a', unread: 1, position: 2 })[0].unread).toBe(0);
+});
+
+test('every creator has a thread in the list, and a search finds them by name or handle', () => {
+  const threads = [threadOf('team', 1, 'team'), threadOf('z', 1)];
+  const creators = [
+    { id: 'z', displayName: 'Zoë', handle: 'zed' },
+    { id: 'm', displayName: 'Mia', handle: 'zoe_fan' },
+    { id: 'a', displayName: 'Ana', handle: 'ana' },
+  ];
+  expect(searchThreads(threads, creators, '').map(({ id }) => id)).toEqual(['team', 'z', 'a', 'm']);
+  expect(searchThreads(threads, creators, 'zoe').map(({ id }) => id)).toEqual(['z', 'm']);
 });
 
 test('a preview never cuts a character in half', () => {

@@ -17,7 +17,12 @@ const FIRST_WAIT_MS = 500;
 const LONGEST_WAIT_MS = 15_000;
 
 /** Sends one membership's pending entries, one at a time so that they arrive in order. */
-export function startSender(store: OutboxStore, membershipId: string, deliver: Deliver): Sender {
+export function startSender(
+  store: OutboxStore,
+  membershipId: string,
+  deliver: Deliver,
+  onRefused?: () => void,
+): Sender {
   let stopped = false;
   let sending = false;
   let waiting: ReturnType<typeof setTimeout> | undefined;
@@ -39,6 +44,7 @@ export function startSender(store: OutboxStore, membershipId: string, deliver: D
     }
     failures = [];
     const { clientId } = entry;
+    if (refusal !== null) onRefused?.();
     store.dispatch(
       refusal === null ? outboxActions.removed(clientId) : outboxActions.marked({ clientId, refusal }),
     );

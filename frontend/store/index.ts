@@ -4,6 +4,7 @@ import { configureStore, createListenerMiddleware, isAnyOf } from '@reduxjs/tool
 import { persistReducer, persistStore, type PersistConfig, type PersistedState } from 'redux-persist';
 import { z } from 'zod';
 import { keepToken } from '@/services/token';
+import { outboxReducer } from './outbox';
 import { reads } from './reads';
 import { repliesReducer, type Replies } from './replies';
 import { replyStorage } from './reply-storage';
@@ -43,6 +44,7 @@ const listener = createListenerMiddleware();
 export const store = configureStore({
   reducer: {
     session,
+    outbox: outboxReducer,
     replies,
     reads: reads.reducer,
   },

@@ -1,0 +1,1 @@
+export const cases = { getOfflineCopy: { who: 'member', plan: 'read' } };

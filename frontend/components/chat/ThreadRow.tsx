@@ -1,0 +1,77 @@
+import type { Thread } from '@agency/core/api/chat';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Avatar, Icon, Row, Tag, Text, Touchable } from '@/components/ui';
+import { colors, radii, space } from '@/constants/theme';
+import { useFormat } from '@/hooks/use-format';
+import { isolate } from '@/utils/bidi';
+
+type Props = { thread: Thread };
+
+const FACE = 44;
+
+export function ThreadRow({ thread }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { id, kind, preview, unread } = thread;
+  const title = thread.creatorName ?? t('chat.team');
+  return (
+    <Touchable role="link" style={styles.row} onPress={() => router.push(`/chat/${id}`)}>
+      {kind === 'team' ? (
+        <View style={styles.team}>
+          <Icon name="people" color={colors.card} />
+        </View>
+      ) : (
+        <Avatar name={title} size={FACE} />
+      )}
+      <View style={styles.grow}>
+        <Row gap={space.sm}>
+          <Text variant="rowTitle" numberOfLines={1} style={styles.grow}>
+            {title}
+          </Text>
+          {preview && (
+            <Text variant="caption" muted>
+              {format.instant(preview.sentAt)}
+            </Text>
+          )}
+        </Row>
+        <Row gap={space.sm}>
+          <Text muted={unread === 0} numberOfLines={1} style={styles.grow}>
+            {preview
+              ? t('chat.preview', {
+                  name: isolate(preview.senderName ?? t('chat.formerAgent')),
+                  text: isolate(preview.body),
+                })
+              : t('chat.noMessages')}
+          </Text>
+          {unread > 0 && <Tag tone="violet" label={t('chat.unread', { unread })} />}
+        </Row>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    padding: space.md,
+    marginBottom: space.sm,
+    borderRadius: radii.row,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  team: {
+    width: FACE,
+    height: FACE,
+    borderRadius: FACE / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.primary,
+  },
+  grow: { flex: 1 },
+});

@@ -1,0 +1,34 @@
+import type { Agency } from '@agency/core/api/agency';
+import { DETAIL_CALLS } from '@agency/core/api/offline';
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
+import { prefetch, putCached, readCached } from '@/store/cache';
+import { callApi } from './api';
+
+/** Fills the cache with each tab's list and the detail of the member's own creators, visited or not. */
+export async function copyForOffline(
+  { id: teamId, role }: Pick<Agency, 'id' | 'role'>,
+  stillWanted: () => boolean,
+): Promise<void> {
+  await Promise.all([
+    prefetch('listCreators', { query: {} }),
+    prefetch('getToday'),
+    prefetch('listThreads'),
+    prefetch('listMessages', { params: { id: teamId }, query: {} }),
+    prefetch('listRecruits'),
+    role === 'owner' ? prefetch('listAgents', { query: {} }) : prefetch('getMyBonus', { query: {} }),
+  ]);
+  for (let page = 1; stillWanted(); page++) {
+    const outcome = await callApi('getOfflineCopy', { query: { page } });
+    if (!outcome.ok || !stillWanted()) return;
+    for (const { id, replies } of outcome.data.creators) {
+      for (const name of DETAIL_CALLS) {
+        // The cache key has to be the one that Creator detail asks with.
+        const input = { params: { id }, query: name === 'getCreatorStats' ? { days: 30 } : {} };
+        const held = readCached(name, input);
+        const fresh = copyWithStructuralSharing(held, replies[name]);
+        if (fresh !== held) putCached(name, input, fresh);
+      }
+    }
+    if (!outcome.data.hasMore) return;
+  }
+}
