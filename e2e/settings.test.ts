@@ -1,0 +1,54 @@
+import { expect, test } from 'vitest';
+import { PASSWORD, seedAgency } from '../backend/tests/support/seed';
+import { browserApp, expectPage } from './support/app';
+
+const app = browserApp();
+
+const save = (page) => page.getByRole('button', { name: 'Save' }).click();
+
+async function choose(page, field, option) {
+  await page.getByRole('button', { name: `${field}:` }).click();
+  await page.getByLabel('Search', { exact: true }).fill(option);
+  await page.getByRole('radio', { name: option }).first().click();
+}
+
+test('a user changes their briefing time, name and password', async () => {
+  const owner = await seedAgency(app.server);
+  const page = await app.open('/settings', { as: owner, timeZone: 'Asia/Jakarta' });
+  await choose(page, 'Morning briefing time', '9:30');
+  await expectPage(page.getByRole('button', { name: /Morning briefing time: 0?9:30/ })).toBeVisible();
+
+  await page.getByRole('button', { name: 'Your name' }).click();
+  await page.getByRole('textbox', { name: 'Your name' }).fill('Renamed Owner');
+  await save(page);
+  await expectPage
+    .poll(async () => (await owner.call('getAccount')).user)
+    .toMatchObject({ displayName: 'Renamed Owner', briefingTime: '09:30' });
+  await expectPage(page.getByRole('button', { name: 'Save' })).toBeDisabled();
+
+  await page.goto('/settings/password');
+  await page.getByLabel('Current password').fill('a wrong guess');
+  await page.getByLabel('New password').fill('a brand new password');
+  await save(page);
+  await expectPage(page.getByText('That is not your current password.')).toBeVisible();
+  await page.getByLabel('Current password').fill(PASSWORD);
+  await save(page);
+  await expectPage(page.getByText(/Password changed/)).toBeVisible();
+  const body = { email: owner.email, password: 'a brand new password' };
+  expect(await app.server.anonymous.outcome('login', { body })).toBe('200');
+});
+
+test("the owner changes the agency's name, time zone and currency", async () => {
+  const owner = await seedAgency(app.server);
+  const page = await app.open('/settings/agency', { as: owner });
+  await page.getByLabel('Agency name').fill('Night Owls');
+  await choose(page, 'Time zone', 'Sao Paulo');
+  await choose(page, 'Currency', 'BRL');
+  await save(page);
+  await expectPage(page.getByText('Saved', { exact: true })).toBeVisible();
+  expect(await owner.call('getAgency')).toMatchObject({
+    name: 'Night Owls',
+    timeZone: 'America/Sao_Paulo',
+    currency: 'BRL',
+  });
+});

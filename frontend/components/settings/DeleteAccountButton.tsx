@@ -1,0 +1,46 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, ConfirmDialog, FailureNotice, Notice, Sheet, Text, toast } from '@/components/ui';
+import { useAction } from '@/hooks/use-action';
+import { useSession } from '@/hooks/use-session';
+import { signOut } from '@/services/session';
+
+export function DeleteAccountButton(): ReactElement {
+  const { t } = useTranslation();
+  const [asking, setAsking] = useState(false);
+  const ownsAgency = useSession().memberships.some(({ role }) => role === 'owner');
+  const deletion = useAction('deleteAccount', { quiet: true, refetch: false });
+  const close = (): void => setAsking(false);
+
+  async function remove(): Promise<void> {
+    if (!(await deletion.run()).ok) return;
+    close();
+    await signOut();
+    toast(t('deletion.accountDone'));
+  }
+
+  return (
+    <>
+      <Button variant="danger" label={t('deletion.account')} onPress={() => setAsking(true)} />
+      {asking && ownsAgency && (
+        <Sheet title={t('deletion.account')} onClose={close}>
+          <Text>{t('errors.owns_agency')}</Text>
+          <Notice tone="amber" message={t('deletion.billingContinues')} />
+        </Sheet>
+      )}
+      {asking && !ownsAgency && (
+        <ConfirmDialog
+          danger
+          title={t('deletion.account')}
+          message={t('deletion.accountHelp')}
+          confirmLabel={t('common.delete')}
+          loading={deletion.pending}
+          onConfirm={remove}
+          onClose={close}
+        >
+          <FailureNotice error={deletion.error} />
+        </ConfirmDialog>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import { confirmsName } from '@agency/core/deletion';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { LinkButton } from '@/components/billing/LinkButton';
+import { ConfirmDialog, FailureNotice, Notice, TextField, toast } from '@/components/ui';
+import { useAction } from '@/hooks/use-action';
+import { useCall } from '@/hooks/use-call';
+import { STORE_PAGES } from '@/services/billing/open-billing';
+import { refreshAccount } from '@/services/session';
+import { isolate } from '@/utils/bidi';
+
+type DeleteAgencyDialogProps = { name: string; onClose: () => void };
+
+export function DeleteAgencyDialog({ name, onClose }: DeleteAgencyDialogProps): ReactElement {
+  const { t } = useTranslation();
+  const [typed, setTyped] = useState('');
+  const [tried, setTried] = useState(false);
+  const source = useCall('getSubscription').data?.source;
+  const seller = source && STORE_PAGES[source];
+  const deletion = useAction('deleteAgency', { quiet: true, refetch: false });
+  const confirmed = confirmsName(typed, name);
+
+  async function remove(): Promise<void> {
+    setTried(true);
+    if (!confirmed || !(await deletion.run({ body: { name } })).ok) return;
+    onClose();
+    await refreshAccount();
+    toast(t('deletion.agencyDone'));
+    router.replace('/');
+  }
+
+  return (
+    <ConfirmDialog
+      danger
+      title={t('deletion.agency')}
+      message={t('deletion.agencyHelp')}
+      confirmLabel={t('common.delete')}
+      loading={deletion.pending}
+      onConfirm={remove}
+      onClose={onClose}
+    >
+      <Notice tone="amber" message={t('deletion.billingContinues')} />
+      {seller && <LinkButton label={t('plan.manage', { store: seller.name })} url={seller.manageUrl} />}
+      <TextField
+        label={t('deletion.typeName', { name: isolate(name) })}
+        value={typed}
+        onChangeText={setTyped}
+        error={tried && !confirmed ? t('errors.name_mismatch') : undefined}
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <FailureNotice error={deletion.error} />
+    </ConfirmDialog>
+  );
+}
