@@ -108,6 +108,8 @@ describe('signing in', () => {
     const page = await app.open('/welcome', { size: 'laptop' });
     await expectPage(field(page, 'E-mail')).toBeVisible();
     await page.keyboard.press('Tab');
+    await expectPage(button(page, 'Language: English')).toBeFocused();
+    await page.keyboard.press('Tab');
     await page.keyboard.type(`${owner.email}\n`);
     await expectPage(field(page, 'Password')).toBeFocused();
     await page.keyboard.type(`${PASSWORD}\n`);

@@ -2,6 +2,7 @@ import { daysBetween } from '@agency/core/calendar';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { PlanBanner } from '@/components/billing/PlanBanner';
 import { FiguresBanner } from '@/components/portal/FiguresBanner';
 import { Banner } from '@/components/ui';
 import { useAgency } from '@/hooks/use-agency';
@@ -66,6 +67,7 @@ export function AgencyBanners(): ReactElement {
   return (
     <>
       <ViewAsBanner />
+      <PlanBanner />
       <FiguresBanner />
       <StaleFiguresBanner />
     </>

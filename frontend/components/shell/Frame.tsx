@@ -2,6 +2,8 @@ import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { PurchaseRecovery } from '@/components/billing/PurchaseRecovery';
+import { LiveConnection } from '@/components/chat/LiveConnection';
 import { BriefingReminder } from '@/components/today/BriefingReminder';
 import { ToastHost } from '@/components/ui';
 import { colors } from '@/constants/theme';
@@ -20,6 +22,8 @@ export function Frame(): ReactElement {
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.frame, { paddingTop: insets.top }]}>
       <Upkeep />
+      <LiveConnection />
+      <PurchaseRecovery />
       <BriefingReminder />
       {hasAgency && wide && <TopBar />}
       <OfflineBanner />
