@@ -87,18 +87,27 @@ export function growthOf({ target, lastResult }: Pick<PlanRow, 'target' | 'lastR
   return target === null || !lastResult ? null : target / lastResult - 1;
 }
 
-type Summed = 'lastTarget' | 'lastResult' | 'requiredDaily';
+type Summed = 'target' | 'lastTarget' | 'lastResult' | 'requiredDaily';
 
-export function planTotals(rows: readonly PlanRow[], month: Month): Totals & Pick<PlanRow, Summed> {
-  const sum = (field: Summed): number | null =>
-    rows.reduce<number | null>(
-      (total, row) => (row[field] === null ? total : (total ?? 0) + row[field]),
-      null,
-    );
+export interface PlanTotals extends Totals, Pick<PlanRow, Summed> {
+  /** Over the creators who have both a target and a result to compare it with. */
+  growth: number | null;
+}
+
+function sumOf(rows: readonly PlanRow[], field: Summed): number | null {
+  return rows.reduce<number | null>(
+    (sum, row) => (row[field] === null ? sum : (sum ?? 0) + row[field]),
+    null,
+  );
+}
+
+export function planTotals(rows: readonly PlanRow[], month: Month): PlanTotals {
+  const compared = rows.filter((row) => growthOf(row) !== null);
   return {
     ...totalsOf(rows, month),
-    lastTarget: sum('lastTarget'),
-    lastResult: sum('lastResult'),
-    requiredDaily: sum('requiredDaily'),
+    lastTarget: sumOf(rows, 'lastTarget'),
+    lastResult: sumOf(rows, 'lastResult'),
+    requiredDaily: sumOf(rows, 'requiredDaily'),
+    growth: growthOf({ target: sumOf(compared, 'target'), lastResult: sumOf(compared, 'lastResult') }),
   };
 }

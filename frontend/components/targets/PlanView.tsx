@@ -1,5 +1,5 @@
 import { isPast } from '@agency/core/pace-display';
-import { useState, type ComponentProps, type ReactElement } from 'react';
+import { useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RosterFilters } from '@/components/creators/RosterFilters';
 import { EmptyState, ListScreen, Screen, Text } from '@/components/ui';
@@ -20,10 +20,14 @@ import { useSelection } from './use-selection';
 import { useShownRows } from './use-shown-rows';
 import { useUndo, type Batch } from './use-undo';
 
-type Props = { plan: Plan; heading: Pick<ComponentProps<typeof Screen>, 'title' | 'back' | 'actions'> };
+type Props = {
+  plan: Plan;
+  heading: Pick<ComponentProps<typeof Screen>, 'title' | 'back' | 'actions'>;
+  toolbar: ReactNode;
+};
 
 /** One month's targets: a table when there is room, and otherwise rows that open a sheet. */
-export function PlanView({ plan, heading }: Props): ReactElement {
+export function PlanView({ plan, heading, toolbar }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { twoColumns } = useLayout();
@@ -119,7 +123,12 @@ export function PlanView({ plan, heading }: Props): ReactElement {
         <ListScreen
           {...heading}
           footer={footer}
-          header={filters}
+          header={
+            <>
+              {toolbar}
+              {filters}
+            </>
+          }
           data={shown}
           keyExtractor={(row) => row.id}
           ListEmptyComponent={empty}
@@ -149,6 +158,7 @@ export function PlanView({ plan, heading }: Props): ReactElement {
         <TargetSheet
           creator={{ ...editing, target: editing.storedTarget }}
           month={month}
+          onApplied={setLastBatch}
           onClose={() => setEditingId(undefined)}
         />
       )}

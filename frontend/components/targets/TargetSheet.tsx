@@ -12,15 +12,21 @@ import { useCall } from '@/hooks/use-call';
 import { useFormat } from '@/hooks/use-format';
 import { isolate } from '@/utils/bidi';
 import { planInput } from './use-plan';
-import { useUndo } from './use-undo';
+import { useUndo, type Batch } from './use-undo';
 import { currentTargetIn, useTargetWording } from './wording';
 
 const SUGGESTED_RAISES = [0, 10, 25];
 
-type Props = { creator: Creator; month: Month; onClose: () => void };
+type Props = {
+  creator: Creator;
+  month: Month;
+  onClose: () => void;
+  /** For a screen that offers the undo itself. */
+  onApplied?: (batch: Batch) => void;
+};
 
 /** One creator's target, beside last month's result and the daily pace that the typed value would need. */
-export function TargetSheet({ creator, month, onClose }: Props): ReactElement | null {
+export function TargetSheet({ creator, month, onClose, onApplied }: Props): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
   const wording = useTargetWording();
@@ -65,7 +71,7 @@ export function TargetSheet({ creator, month, onClose }: Props): ReactElement | 
       body: { month, targets: [{ creatorId: creator.id, diamondsTarget, expected }] },
     });
     if (sent.ok) {
-      announce(sent.data);
+      (onApplied ?? announce)(sent.data);
       return onClose();
     }
     const current = currentTargetIn(sent.error);

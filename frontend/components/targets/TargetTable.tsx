@@ -1,6 +1,6 @@
 import { isPast, reachedShare, type Period } from '@agency/core/pace-display';
 import { naturalSort, type SortKey } from '@agency/core/roster-sort';
-import { planTotals, growthOf, type PlanRow } from '@agency/core/target-plan';
+import { planTotals, type PlanRow } from '@agency/core/target-plan';
 import { useLayoutEffect, useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View, type StyleProp, type TextInput, type ViewStyle } from 'react-native';
@@ -74,6 +74,7 @@ export function TargetTable(props: Props): ReactElement {
   const wording = useTargetWording();
   const roomy = useLayout().width >= ROOMY_WIDTH;
   const inputs = useRef(new Map<string, TextInput | null>());
+  const awaitingFocus = useRef<string>(undefined);
   const list = useRef<FlatList<PlanRow>>(null);
 
   // The rows get actions that never change, so that an edit draws one row again and not all.
@@ -87,13 +88,21 @@ export function TargetTable(props: Props): ReactElement {
       discard: (id) => latest.current.edits.discard(id),
       enter: () => latest.current.onEditing(),
       toggle: (id) => latest.current.selection.toggle(id),
-      register: (id, input) => void inputs.current.set(id, input),
+      register: (id, input) => {
+        inputs.current.set(id, input);
+        if (!input || awaitingFocus.current !== id) return;
+        awaitingFocus.current = undefined;
+        input.focus();
+      },
       move: (id, step) => {
         const index = latest.current.rows.findIndex((row) => row.id === id) + step;
         const next = latest.current.rows[index];
         if (!next) return false;
         list.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false });
-        inputs.current.get(next.id)?.focus();
+        const input = inputs.current.get(next.id);
+        // A held arrow key can outrun the rows that are drawn.
+        awaitingFocus.current = input ? undefined : next.id;
+        input?.focus();
         return true;
       },
     }),
@@ -180,7 +189,7 @@ export function TargetTable(props: Props): ReactElement {
         >
           {format.number(totals.target)}
         </Text>
-        {roomy && <NumberCell strong value={wording.growth(growthOf(totals))} />}
+        {roomy && <NumberCell strong value={wording.growth(totals.growth)} />}
         <NumberCell
           strong
           value={format.number(totals.diamonds)}
@@ -196,6 +205,7 @@ export function TargetTable(props: Props): ReactElement {
 const styles = StyleSheet.create({
   table: {
     flex: 1,
+    marginBottom: space.md,
     overflow: 'hidden',
     borderWidth: 1,
     borderColor: colors.border,
