@@ -42,7 +42,7 @@ test('the editor refuses what it cannot read, keeps it, and shows the amount whi
   await button(page, 'Set rule').click();
   await page.getByRole('textbox', { name: 'Percent of diamonds' }).fill('0.005');
   await expectPage(page.getByText('0.005% × 150,000')).toBeVisible();
-  await expectPage(page.getByText('£7.50')).toBeVisible();
+  await expectPage(page.getByText('£7.50').last()).toBeVisible();
 
   await page.getByText('Per creator', { exact: true }).click();
   await button(page, 'Save').click();

@@ -3,9 +3,10 @@ import { BONUS_TYPES, decimalsAllowed, fitsDecimals, projectBonus, type BonusRul
 import { asTyped, readDecimal, readWhole } from '@agency/core/typed-numbers';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, FailureNotice, NumberField, Segmented, Sheet, Text, toast } from '@/components/ui';
+import { Button, FailureNotice, NumberField, Row, Segmented, Sheet, Text, toast } from '@/components/ui';
 import { useAction } from '@/hooks/use-action';
 import { useFormat } from '@/hooks/use-format';
+import { moneyText } from './bonus-text';
 import { BonusArithmetic } from './BonusArithmetic';
 
 type Props = { agentId: string; bonus: Bonus; onClose: () => void };
@@ -15,7 +16,8 @@ const EXAMPLE_DIAMONDS = 1_000_000;
 
 export function BonusRuleSheet({ agentId, bonus, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  const { language, ...format } = useFormat();
+  const format = useFormat();
+  const { language } = format;
   const save = useAction('setBonusRule', { quiet: true });
   const { currency, minorDigits, rule: stored } = bonus;
   const [initial] = useState({
@@ -39,6 +41,8 @@ export function BonusRuleSheet({ agentId, bonus, onClose }: Props): ReactElement
   const isExample = bonus.projected === null;
   const earners = isExample ? [{ projected: (threshold ?? 0) + EXAMPLE_DIAMONDS, target: 1 }] : bonus.rows;
 
+  const result = rule && projectBonus(rule, earners, minorDigits);
+
   async function store(next: BonusRule | null): Promise<void> {
     if (!(await save.run({ params: { id: agentId }, body: { rule: next } })).ok) return;
     toast(t('common.saved'));
@@ -55,7 +59,18 @@ export function BonusRuleSheet({ agentId, bonus, onClose }: Props): ReactElement
       title={t('bonus.rule')}
       dirty={typed.value !== initial.value || typed.threshold !== initial.threshold}
       onClose={onClose}
-      footer={<Button label={t('common.save')} loading={save.pending} onPress={submit} />}
+      footer={
+        <>
+          {/* The footer stays in view while a keyboard covers the arithmetic. */}
+          {result && !isExample && (
+            <Row spread wrap>
+              <Text muted>{t('bonus.projected')}</Text>
+              <Text variant="strong">{moneyText(format, result.amount, currency)}</Text>
+            </Row>
+          )}
+          <Button label={t('common.save')} loading={save.pending} onPress={submit} />
+        </>
+      }
     >
       <Segmented
         label={t('bonus.rule')}
@@ -84,10 +99,11 @@ export function BonusRuleSheet({ agentId, bonus, onClose }: Props): ReactElement
           onSubmitEditing={submit}
         />
       )}
-      {rule && (
+      {rule && result && (
         <>
+          {' '}
           <Text variant="eyebrow">{isExample ? t('bonus.example') : format.month(bonus.month)}</Text>
-          <BonusArithmetic rule={rule} result={{ ...projectBonus(rule, earners, minorDigits), currency }} />
+          <BonusArithmetic rule={rule} result={{ ...result, currency }} />
         </>
       )}
       <Text variant="caption" muted>

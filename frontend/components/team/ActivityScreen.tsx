@@ -5,15 +5,16 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
-  Card,
   Chip,
   ChipRow,
+  Column,
   EmptyState,
   ListRow,
   QueryState,
   Screen,
   type IconName,
 } from '@/components/ui';
+import { space } from '@/constants/theme';
 import { useCall } from '@/hooks/use-call';
 import { useFormat } from '@/hooks/use-format';
 import { isolate, leftToRight } from '@/utils/bidi';
@@ -37,7 +38,7 @@ export default function ActivityScreen(): ReactElement {
   const [topic, setTopic] = useState<ActivityTopic>();
   return (
     <Screen narrow title={t('activity.title')} back="/team">
-      <ChipRow>
+      <ChipRow scroll>
         {[undefined, ...ACTIVITY_TOPICS].map((each) => (
           <Chip
             key={each ?? ''}
@@ -47,9 +48,9 @@ export default function ActivityScreen(): ReactElement {
           />
         ))}
       </ChipRow>
-      <Card>
+      <Column gap={space.sm}>
         <Page key={topic} topic={topic} />
-      </Card>
+      </Column>
     </Screen>
   );
 }

@@ -23,7 +23,7 @@ import { useMonth } from './use-month';
 
 type Props = { agent: Pick<Agent, 'id' | 'totals'> };
 
-const SHOWN = 6;
+const SHOWN = 4;
 
 /** An agent's totals, and those of their creators who most need attention. */
 export function AgentCreators({ agent: { id, totals } }: Props): ReactElement {
@@ -45,13 +45,21 @@ export function AgentCreators({ agent: { id, totals } }: Props): ReactElement {
     <Card title={t('nav.creators')} icon="people-outline">
       {attainment !== null && (
         <>
-          <Text variant="total">{reached}</Text>
+          <Row spread wrap>
+            <Text variant="total">{reached}</Text>
+            <Text muted>
+              {t('figures.ofTarget', {
+                diamonds: format.number(totals.targetedDiamonds),
+                target: format.number(totals.target),
+              })}
+            </Text>
+          </Row>
           <ProgressBar value={attainment} label={reached} tone="violet" />
         </>
       )}
       <Properties>
         <PropertyRow label={t('figures.diamonds')} value={format.number(totals.diamonds)} />
-        <PropertyRow label={t('overview.totalTarget')} value={format.number(totals.target)} />
+
         {isPresent && (
           <PropertyRow
             label={t('figures.projected')}

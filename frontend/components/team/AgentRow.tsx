@@ -50,7 +50,7 @@ export function AgentRow({ name, email, group, tags, action, onPress }: Props): 
       <Touchable onPress={onPress} style={styles.row} testID="agent-row">
         {wide && attainment}
         <Column gap={space.sm} style={styles.body}>
-          {!wide && (
+          {!wide && (totals.creators > 0 || bonus?.rule) && (
             <Row spread>
               {attainment}
               {amount}

@@ -56,10 +56,9 @@ export default function AgentScreen(): ReactElement {
       <Columns
         main={<AgentCreators agent={agent} />}
         side={
-          <>
-            <AgentBonus agentId={id} query={query} editable={active !== undefined && isPresent} />
+          <AgentBonus agentId={id} query={query} editable={active !== undefined && isPresent}>
             {active && <Membership agent={active} onRemove={() => setRemoving(active)} />}
-          </>
+          </AgentBonus>
         }
       />
       {removing && (

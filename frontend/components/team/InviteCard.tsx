@@ -13,7 +13,9 @@ import { copyText, shareText } from '@/services/sharing';
 import { isolate } from '@/utils/bidi';
 import { QrCode } from './QrCode';
 
-export function InviteCard(): ReactElement | null {
+type Props = { collapsible?: boolean };
+
+export function InviteCard({ collapsible }: Props): ReactElement | null {
   const { t } = useTranslation();
   const { agency, canEdit } = useAgency();
   const regenerate = useAction('regenerateInvite');
@@ -33,7 +35,7 @@ export function InviteCard(): ReactElement | null {
   }
 
   return (
-    <Card title={t('invite.title')} icon="person-add-outline">
+    <Card title={t('invite.title')} icon="person-add-outline" collapsible={collapsible}>
       <Text muted>{t('invite.help')}</Text>
       <View style={styles.ticket}>
         <Text selectable style={styles.code} maxFontSizeMultiplier={1.2} testID="invite-code">

@@ -3,6 +3,7 @@ import { previewHandouts } from '@agency/core/assignment';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import {
   Button,
   Card,
@@ -76,7 +77,7 @@ export function ManagerMatches({ tabs }: Props): ReactElement {
         data={team.data ? drafts : []}
         keyExtractor={({ name }) => name}
         renderItem={({ item }) => (
-          <Card>
+          <Card style={styles.manager}>
             <ManagerHeading draft={item} />
             <Select
               hideLabel
@@ -187,3 +188,7 @@ function Review({
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  manager: { marginBottom: space.md },
+});

@@ -3,11 +3,13 @@ import { UNASSIGNED } from '@agency/core/roster-filter';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { MonthPicker } from '@/components/creators/MonthPicker';
-import { Button, Card, Column, Columns, EmptyState, ListRow, Loaded, Screen, Text } from '@/components/ui';
+import { Button, Card, Column, Columns, EmptyState, Loaded, Row, Screen, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useAgency } from '@/hooks/use-agency';
 import { useCall } from '@/hooks/use-call';
+import { useLayout } from '@/hooks/use-layout';
 import { AgentRow } from './AgentRow';
 import { ChooseAgents } from './ChooseAgents';
 import { FormerAgentActions } from './FormerAgentActions';
@@ -24,26 +26,41 @@ export default function TeamScreen(): ReactElement {
   const { t } = useTranslation();
   const { picker, query } = useMonth();
   const team = useCall('listAgents', { query }, { every: REFRESH_MS });
+  const { twoColumns } = useLayout();
+  const hasAgents = useAgency().agency.seatsUsed > 0;
+  const tools = (
+    <>
+      <InviteCard collapsible={hasAgents && !twoColumns} />
+      <Row wrap>
+        <Button
+          compact
+          variant="outlined"
+          icon="swap-horizontal-outline"
+          label={t('assign.title')}
+          onPress={() => router.push('/assign')}
+          style={styles.tool}
+        />
+        <Button
+          compact
+          variant="outlined"
+          icon="time-outline"
+          label={t('activity.title')}
+          onPress={() => router.push('/activity')}
+          style={styles.tool}
+        />
+      </Row>
+    </>
+  );
   return (
     <Screen title={t('nav.team')} actions={<MonthPicker {...picker} />}>
       <ChooseAgents />
+      {/* In one column the tools come first, so that a long team does not bury them. */}
+      {!twoColumns && tools}
       <Columns
         main={<Loaded query={team}>{(data) => <Members team={data} />}</Loaded>}
         side={
           <>
-            <InviteCard />
-            <Card>
-              <ListRow
-                icon="swap-horizontal-outline"
-                title={t('assign.title')}
-                onPress={() => router.push('/assign')}
-              />
-              <ListRow
-                icon="time-outline"
-                title={t('activity.title')}
-                onPress={() => router.push('/activity')}
-              />
-            </Card>
+            {twoColumns && tools}
             {team.data && team.data.former.length > 0 && <FormerAgents agents={team.data.former} />}
           </>
         }
@@ -138,3 +155,7 @@ function FormerAgents({ agents }: { agents: readonly FormerAgent[] }): ReactElem
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  tool: { flexGrow: 1 },
+});

@@ -163,6 +163,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.md,
     padding: space.md,
+    marginBottom: space.sm,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radii.row,

@@ -14,14 +14,18 @@ export function WorkloadPreview({ team, changes }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   if (changes.length === 0) return <Text muted>{t('assign.noChange')}</Text>;
+  const loses = ({ before, after }: WorkloadChange): number => Number(after.creators < before.creators);
+  const ordered = changes
+    .map((change) => ({ ...change, name: assigneeName(t, team, change.agentId) }))
+    .sort((a, b) => loses(a) - loses(b) || a.name.localeCompare(b.name));
   return (
     <Column gap={space.sm}>
       <Text variant="eyebrow">{t('assign.preview')}</Text>
-      {changes.map(({ agentId, before, after }) => (
+      {ordered.map(({ agentId, name, before, after }) => (
         <View key={agentId ?? ''} style={styles.change} testID="workload">
           <Row spread>
             <Text variant="strong" numberOfLines={1} style={styles.shrink}>
-              {assigneeName(t, team, agentId)}
+              {name}
             </Text>
             <Tag
               label={format.signed(after.creators - before.creators)}
