@@ -50,7 +50,7 @@ export function RecruitForm({ recruit }: Props): ReactElement {
 
   return (
     <Card>
-      <TextField label={t('auth.name')} {...form.text('name')} />
+      <TextField label={t('common.name')} {...form.text('name')} />
       <TextField
         label={t('recruits.handle')}
         ltr

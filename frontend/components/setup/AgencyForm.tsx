@@ -1,7 +1,8 @@
 import { api, type Api } from '@agency/core/api';
 import type { ReplyOf } from '@agency/core/api/endpoint';
 import { getCalendars, getLocales } from 'expo-localization';
-import type { ReactElement } from 'react';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, FailureNotice, Select, TextField } from '@/components/ui';
 import { useAction } from '@/hooks/use-action';
@@ -24,6 +25,8 @@ type Props = { countries: Country[] };
 export function AgencyForm({ countries }: Props): ReactElement {
   const { t } = useTranslation();
   const create = useAction('createAgency', { quiet: true });
+  // Stays busy until the next step shows, so that a second press cannot create a second agency.
+  const [created, setCreated] = useState(false);
   const form = useForm(api.createAgency.body, { name: '', ...placeOfDevice(countries) });
   const { country, timeZone } = form.values;
   const zonesOf = (wanted: string): string[] =>
@@ -40,8 +43,12 @@ export function AgencyForm({ countries }: Props): ReactElement {
   }
 
   const save = form.submit(async (body) => {
+    if (created) return;
     const outcome = await create.run({ body });
-    if (outcome.ok) await refreshAccount(outcome.data.membershipId);
+    if (!outcome.ok) return;
+    setCreated(true);
+    await refreshAccount(outcome.data.membershipId);
+    router.setParams({ new: undefined });
   });
 
   return (
@@ -59,7 +66,7 @@ export function AgencyForm({ countries }: Props): ReactElement {
         {...form.field('timeZone')}
       />
       {create.error && <FailureNotice error={create.error} />}
-      <Button label={t('setup.agency.create')} loading={create.pending} onPress={save} />
+      <Button label={t('setup.agency.create')} loading={create.pending || created} onPress={save} />
     </Card>
   );
 }

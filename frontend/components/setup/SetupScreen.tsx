@@ -1,5 +1,5 @@
 import { unfinishedSteps } from '@agency/core/setup';
-import { Redirect } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Loaded, Screen, Spinner } from '@/components/ui';
@@ -16,7 +16,9 @@ export default function SetupScreen(): ReactElement {
   const { language } = useFormat();
   const { membership, viewAs } = useSession();
   const agency = useOptionalAgency()?.agency;
-  const owns = membership?.role === 'owner';
+  // An owner comes with `?new=1` to create another agency.
+  const another = useLocalSearchParams<{ new?: string }>().new === '1';
+  const owns = membership?.role === 'owner' && !another;
   const regions = useCall('listRegions', { query: { locale: language } }, { skip: owns });
   const setup = useCall('getSetup', undefined, { skip: !owns || viewAs !== null });
 

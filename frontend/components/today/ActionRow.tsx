@@ -23,6 +23,8 @@ const MARKS = {
 } as const;
 type Mark = keyof typeof MARKS;
 
+const CLICK_AFTER_DRAG_MS = 200;
+
 /** Shows a saved mark at once, without waiting for the list to be read again. */
 function showMarked(marked: ActionItem): void {
   const morning = readCached('getToday');
@@ -50,6 +52,10 @@ export function ActionRow({ item }: Props): ReactElement {
     else swipe.current?.close();
   }
 
+  function endDrag(): void {
+    setTimeout(() => void (dragged.current = false), CLICK_AFTER_DRAG_MS);
+  }
+
   function open(): void {
     if (!dragged.current) router.push(`/creator/${item.creatorId}`);
   }
@@ -57,11 +63,7 @@ export function ActionRow({ item }: Props): ReactElement {
   if (item.status !== 'open') {
     return (
       <View style={styles.row}>
-        <Touchable
-          role="link"
-          style={styles.handled}
-          onPress={() => router.push(`/creator/${item.creatorId}`)}
-        >
+        <Touchable role="link" style={styles.handled} onPress={open}>
           <Text variant="strong" muted numberOfLines={1} style={styles.name}>
             {displayName}
           </Text>
@@ -86,6 +88,7 @@ export function ActionRow({ item }: Props): ReactElement {
     const shared = { icon: MARKS[status].icon, disabled: save.pending, onPress: () => mark(status) };
     return wide ? (
       <Button
+        key={status}
         label={t(`today.verb.${status}`)}
         accessibilityLabel={spoken}
         variant="outlined"
@@ -93,7 +96,7 @@ export function ActionRow({ item }: Props): ReactElement {
         {...shared}
       />
     ) : (
-      <IconButton label={spoken} {...shared} />
+      <IconButton key={status} label={spoken} {...shared} />
     );
   };
 
@@ -105,23 +108,15 @@ export function ActionRow({ item }: Props): ReactElement {
       renderLeftActions={() => <Underlay status="done" />}
       renderRightActions={() => <Underlay status="snoozed" />}
       onSwipeableOpenStartDrag={() => void (dragged.current = true)}
+      onSwipeableWillOpen={endDrag}
+      onSwipeableWillClose={endDrag}
       onSwipeableOpen={(direction) => mark(direction === SwipeDirection.RIGHT ? 'done' : 'snoozed')}
     >
       <View style={styles.row}>
-        <Touchable
-          role="link"
-          style={styles.summary}
-          onPressIn={() => void (dragged.current = false)}
-          onPress={open}
-        >
+        <Touchable role="link" style={styles.summary} onPress={open}>
           <ActionSummary item={item} />
         </Touchable>
-        {canEdit && (
-          <View style={wide && styles.buttons}>
-            {button('done')}
-            {button('snoozed')}
-          </View>
-        )}
+        {canEdit && <View style={wide && styles.buttons}>{(Object.keys(MARKS) as Mark[]).map(button)}</View>}
       </View>
     </Swipeable>
   );

@@ -39,7 +39,7 @@ export function ActionSummary({ item }: Props): ReactElement {
             {percent}
           </Text>
           <Text variant="caption" muted align="center">
-            {t(creator.target === null ? 'pace.no_target' : 'figures.reached')}
+            {t(creator.target === null ? 'pace.no_target' : 'today.list.ofTarget')}
           </Text>
         </View>
       )}

@@ -2,6 +2,7 @@ import type { Briefing } from '@agency/core/api/today';
 import type { LastClose } from '@agency/core/briefing';
 import { monthOf, type Day } from '@agency/core/calendar';
 import { reachedShare } from '@agency/core/pace-display';
+import { shareOfTarget } from '@agency/core/totals';
 import { router, type Href } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -24,7 +25,12 @@ export function BriefingCards({ briefing, date }: Props): ReactElement {
 
   return (
     <View style={[styles.briefing, twoColumns && styles.across]}>
-      <Tile icon="diamond-outline" title={format.month(monthOf(date))} href="/overview" style={part}>
+      <Tile
+        icon="diamond-outline"
+        title={t('today.month', { month: format.month(monthOf(date)) })}
+        href="/overview"
+        style={part}
+      >
         <Row spread wrap>
           <Text style={styles.figure}>{format.number(totals.diamonds)}</Text>
           <Tag
@@ -81,6 +87,10 @@ function CloseTile({ close, style }: CloseProps): ReactElement {
   }
   const { targetedDiamonds, pace } = close;
   const dates = { from: format.day(close.from), date: format.day(close.through) };
+  const againstPace = t('today.close.againstPace', {
+    diamonds: format.number(targetedDiamonds),
+    pace: format.number(pace),
+  });
   const lead = targetedDiamonds === null || pace === null ? null : targetedDiamonds - pace;
   return (
     <Tile
@@ -105,12 +115,16 @@ function CloseTile({ close, style }: CloseProps): ReactElement {
         )}
       </Row>
       {lead !== null && (
-        <Text variant="caption" muted>
-          {t('today.close.againstPace', {
-            diamonds: format.number(targetedDiamonds),
-            pace: format.number(pace),
-          })}
-        </Text>
+        <>
+          <ProgressBar
+            value={lead >= 0 ? 1 : (shareOfTarget(targetedDiamonds, pace) ?? 0)}
+            label={againstPace}
+            tone={lead < 0 ? 'amber' : 'green'}
+          />
+          <Text variant="caption" muted>
+            {againstPace}
+          </Text>
+        </>
       )}
     </Tile>
   );

@@ -2,7 +2,6 @@ import type { Briefing } from '@agency/core/api/today';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { Card, ListRow, Text } from '@/components/ui';
 import { MilestoneTag } from './MilestoneTag';
 
@@ -13,17 +12,15 @@ export function MilestonesDueCard({ briefing: { milestones, milestonesDue } }: P
   const more = milestonesDue - milestones.length;
   return (
     <Card title={t('today.milestonesDue')} icon="flag-outline">
-      <View>
-        {milestones.map(({ creatorId, displayName, kind, met }) => (
-          <ListRow
-            key={creatorId}
-            title={displayName}
-            subtitle={t(`milestones.${kind}`)}
-            trailing={<MilestoneTag met={met} due />}
-            onPress={() => router.push(`/creator/${creatorId}`)}
-          />
-        ))}
-      </View>
+      {milestones.map(({ creatorId, displayName, kind, met }) => (
+        <ListRow
+          key={creatorId}
+          title={displayName}
+          subtitle={t(`milestones.${kind}`)}
+          trailing={<MilestoneTag met={met} due />}
+          onPress={() => router.push(`/creator/${creatorId}`)}
+        />
+      ))}
       {more > 0 && <Text muted>{t('today.list.more', { number: more })}</Text>}
     </Card>
   );

@@ -3,10 +3,12 @@ import { unfinishedSteps } from '@agency/core/setup';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { Card, ListRow } from '@/components/ui';
+import { StyleSheet, View } from 'react-native';
+import { ListRow } from '@/components/ui';
+import { space } from '@/constants/theme';
 import { useAgency } from '@/hooks/use-agency';
 import { useCall } from '@/hooks/use-call';
+import { useLayout } from '@/hooks/use-layout';
 
 type Props = { briefing: Briefing };
 
@@ -14,40 +16,49 @@ type Props = { briefing: Briefing };
 export function NextSteps({ briefing }: Props): ReactElement | null {
   const { t } = useTranslation();
   const { agency, canEdit } = useAgency();
+  const { twoColumns } = useLayout();
   const setup = useCall('getSetup');
   const [step] = setup.data ? unfinishedSteps(agency, setup.data.finished) : [];
   const { withoutTarget } = briefing;
   const unassigned = agency.seatsUsed > 0 ? briefing.unassigned : 0;
-  if (!canEdit || (!step && withoutTarget + unassigned === 0)) return null;
+  const rows = [
+    step &&
+      ({
+        href: '/setup',
+        icon: 'rocket-outline',
+        title: t('setup.resume'),
+        subtitle: t(`setup.${step}.title`),
+      } as const),
+    withoutTarget > 0 &&
+      ({
+        href: '/targets',
+        icon: 'speedometer-outline',
+        title: t('today.next.targets'),
+        subtitle: t('today.next.withoutTarget', { number: withoutTarget }),
+      } as const),
+    unassigned > 0 &&
+      ({
+        href: '/assign',
+        icon: 'person-add-outline',
+        title: t('today.next.assign'),
+        subtitle: t('today.next.withoutAgent', { number: unassigned }),
+      } as const),
+  ].filter((row) => !!row);
+  if (!canEdit || rows.length === 0) return null;
 
   return (
-    <Card title={t('today.next.title')} icon="checkmark-done-outline">
-      <View>
-        {step && (
-          <ListRow
-            icon="rocket-outline"
-            title={t('setup.resume')}
-            subtitle={t(`setup.${step}.title`)}
-            onPress={() => router.push('/setup')}
-          />
-        )}
-        {withoutTarget > 0 && (
-          <ListRow
-            icon="speedometer-outline"
-            title={t('today.next.targets')}
-            subtitle={t('today.next.withoutTarget', { number: withoutTarget })}
-            onPress={() => router.push('/targets')}
-          />
-        )}
-        {unassigned > 0 && (
-          <ListRow
-            icon="person-add-outline"
-            title={t('today.next.assign')}
-            subtitle={t('today.next.withoutAgent', { number: unassigned })}
-            onPress={() => router.push('/assign')}
-          />
-        )}
-      </View>
-    </Card>
+    <View role="group" aria-label={t('today.next.title')} style={[styles.steps, twoColumns && styles.across]}>
+      {rows.map(({ href, ...row }) => (
+        <View key={href} style={twoColumns && styles.step}>
+          <ListRow {...row} onPress={() => router.push(href)} />
+        </View>
+      ))}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  steps: { gap: space.md },
+  across: { flexDirection: 'row' },
+  step: { flex: 1 },
+});
