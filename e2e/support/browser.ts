@@ -3,6 +3,7 @@ import path from 'node:path';
 import { chromium } from '@playwright/test';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable', 'chrome'];
+const MAC_CHROME = '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome';
 const FLAGS = [
   '--disable-gpu',
   '--disable-quic',
@@ -14,10 +15,18 @@ const FLAGS = [
 
 function onPath() {
   const folders = (process.env.PATH ?? '').split(path.delimiter);
-  return NAMES.flatMap((name) => folders.map((folder) => path.join(folder, name))).find(existsSync);
+  return [...NAMES.flatMap((name) => folders.map((folder) => path.join(folder, name))), MAC_CHROME].find(
+    existsSync,
+  );
 }
 
 /** CHROMIUM_PATH, else a Chromium on PATH, else Playwright's own. */
 export function launchBrowser() {
-  return chromium.launch({ executablePath: process.env.CHROMIUM_PATH ?? onPath(), args: FLAGS });
+  const executablePath = process.env.CHROMIUM_PATH ?? onPath();
+  if (!executablePath && !existsSync(chromium.executablePath())) {
+    throw new Error(
+      "No Chromium found. Run `npx playwright install chromium`, install your system's chromium package, or set CHROMIUM_PATH to a Chrome or Chromium program.",
+    );
+  }
+  return chromium.launch({ executablePath, args: FLAGS });
 }

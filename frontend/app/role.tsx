@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EntryCard } from '@/components/auth/EntryCard';
 import { RoleChoices } from '@/components/auth/RoleChoices';
+import { UnsentCard } from '@/components/chat/UnsentCard';
 import { StartOver } from '@/components/shell/Gate';
 import { Button } from '@/components/ui';
 import { useSession } from '@/hooks/use-session';
@@ -12,7 +13,7 @@ export default function RoleScreen(): ReactElement {
   const { membership } = useSession();
   if (membership) return <StartOver href="/" />;
   return (
-    <EntryCard title={t('role.title')}>
+    <EntryCard title={t('role.title')} below={<UnsentCard />}>
       <RoleChoices />
       <Button
         variant="text"
