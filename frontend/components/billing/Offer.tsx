@@ -53,6 +53,7 @@ export function Offer({ store, onSubscribed }: OfferProps): ReactElement {
   }
 
   const { seats, price } = chosen;
+  const unchanged = subscribed && seats === seatsPaid;
   const buying = (offered: boolean): { loading: boolean; disabled: boolean; onPress: () => void } => ({
     loading: offered && running === 'purchase',
     disabled: unable || !offered,
@@ -64,17 +65,17 @@ export function Offer({ store, onSubscribed }: OfferProps): ReactElement {
       <Properties>
         <PropertyRow
           total
-          label={t(subscribed && seats === seatsPaid ? 'plan.currentPrice' : 'plan.price')}
+          label={t(unchanged ? 'plan.currentPrice' : 'plan.price')}
           value={t('plan.perMonth', { price })}
         />
       </Properties>
-      {seats < seatsUsed && <Notice tone="amber" message={t('plan.belowTeam')} />}
+      {!unchanged && seats < seatsUsed && <Notice tone="amber" message={t('plan.belowTeam')} />}
       {notice}
       {!subscribed && <Button label={t('plan.subscribe')} {...buying(true)} />}
       {subscribed && (
         <>
           <Button label={t('plan.add')} {...buying(seats > seatsPaid)} />
-          {seatsPending !== null && seats === seatsPaid ? (
+          {seatsPending !== null && unchanged ? (
             <Button variant="outlined" label={t('plan.keep')} {...buying(true)} />
           ) : (
             <Button

@@ -4,6 +4,7 @@ import { useAgency } from '@/hooks/use-agency';
 import type { BillingOutcome, BillingService, Price } from '@/services/billing/billing-service';
 import type { LocalAnswer } from '@/services/billing/local-store';
 import { openBilling } from '@/services/billing/open-billing';
+import { isolate } from '@/utils/bidi';
 
 type Task = 'purchase' | 'restore';
 
@@ -61,5 +62,7 @@ export function useBilling(store: Store): Billing {
 
 async function pricesOf(service: BillingService): Promise<Price[]> {
   const prices = await service.getPrices(SEAT_COUNTS).catch(() => []);
-  return prices.sort((a, b) => a.seats - b.seats);
+  return prices
+    .map(({ seats, price }) => ({ seats, price: isolate(price) }))
+    .sort((a, b) => a.seats - b.seats);
 }

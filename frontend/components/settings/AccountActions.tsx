@@ -22,7 +22,12 @@ export function AccountActions(): ReactElement {
       />
       {place && <LeaveAgencyButton />}
       {place?.isOwner && (
-        <Button variant="danger" label={t('deletion.agency')} onPress={() => setDeleting(true)} />
+        <Button
+          variant="text"
+          icon="trash-outline"
+          label={t('deletion.agency')}
+          onPress={() => setDeleting(true)}
+        />
       )}
       <DeleteAccountButton />
       {place && deleting && (

@@ -21,7 +21,12 @@ export function DeleteAccountButton(): ReactElement {
 
   return (
     <>
-      <Button variant="danger" label={t('deletion.account')} onPress={() => setAsking(true)} />
+      <Button
+        variant="text"
+        icon="person-remove-outline"
+        label={t('deletion.account')}
+        onPress={() => setAsking(true)}
+      />
       {asking && ownsAgency && (
         <Sheet title={t('deletion.account')} onClose={close}>
           <Text>{t('errors.owns_agency')}</Text>
