@@ -17,6 +17,8 @@ interface Layout {
   handle: number;
   target: number;
   firstRow: number;
+  /** The column after the target's has no title. */
+  endsAtTarget: boolean;
 }
 
 const HEADER_SEARCH_ROWS = 30;
@@ -62,12 +64,13 @@ function layoutOf(rows: Table, creators: ReadonlyMap<string, Listed>, titles: Co
     const handle =
       columnsTitled(row, titles.handle)[0] ??
       columnsByMatches(rows.slice(index + 1), creators).find((column) => column !== target);
-    return handle === undefined ? null : { handle, target, firstRow: index + 1 };
+    const endsAtTarget = textOf(row[target + 1]) === '';
+    return handle === undefined ? null : { handle, target, firstRow: index + 1, endsAtTarget };
   }
   // With no title to go by, a third column could just as well be the target.
   const [handle, target, third] = columnsByMatches(rows, creators);
   if (handle === undefined || target === undefined || third !== undefined) return null;
-  return { handle, target, firstRow: 0 };
+  return { handle, target, firstRow: 0, endsAtTarget: false };
 }
 
 function targetIn(cell: Cell, language: Language): TypedTarget {
@@ -111,6 +114,10 @@ export function readTargetSheet(
     } else if (isEmpty) {
       if (creator.target !== null) list(row, 'empty');
     } else {
+      // An unquoted 30,000 falls into two cells of a CSV file, and must not pass for 30.
+      const rest = row.cells[layout.target + 1];
+      if (layout.endsAtTarget && typeof rest === 'string' && /^\d{3}$/.test(rest))
+        return list(row, 'unreadable');
       const read = targetIn(cell, language);
       if ('problem' in read) return list(row, read.problem);
       if (!claims.has(creator)) claims.set(creator, []);
@@ -128,8 +135,16 @@ export function readTargetSheet(
   return { targets, problems: problems.sort((a, b) => a.row - b.row) };
 }
 
-/** A list typed by hand or copied from a chat has only spaces between handle and number. */
-export function withTabs(pasted: string): string {
-  if (pasted.includes('\t')) return pasted;
-  return pasted.replace(/^ {0,20}([^\s,;":]{1,100}):? {1,20}(?=[\d\u0660-\u0669])/gm, '$1\t');
+/**
+ * Rows copied from a spreadsheet are split at tabs alone, whatever commas their numbers hold. A list typed by
+ * hand has only spaces between handle and number. `null` for other text, which may be CSV.
+ */
+export function pastedTable(pasted: string): Table | null {
+  const tabbed = pasted.includes('\t')
+    ? pasted
+    : pasted.replace(/^ {0,20}([^\s,;":]{1,100}):? {1,20}(?=[\d\u0660-\u0669])/gm, '$1\t');
+  if (!tabbed.includes('\t')) return null;
+  return tabbed
+    .split(/\r\n?|\n/)
+    .flatMap((line, index) => (line.trim() === '' ? [] : [{ number: index + 1, cells: line.split('\t') }]));
 }

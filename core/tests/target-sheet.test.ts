@@ -50,6 +50,13 @@ test('rows that are left out are listed with their number', () => {
   });
 });
 
+test('a number that a comma has split in two is not taken for its first part', () => {
+  expect(read(cells('Handle|Target\nbo|30|000\nmeta|7|a note'))).toEqual({
+    targets: { meta: 7 },
+    problems: ['2 unreadable'],
+  });
+});
+
 test('a repeated creator is set only if the rows agree', () => {
   expect(read(cells('bo|5\nmeta|6\n@bo|5\nmeta|7'))).toEqual({
     targets: { bo: 5 },

@@ -2,15 +2,16 @@ import type { SheetPreview } from '@agency/core/api/targets';
 import type { Month } from '@agency/core/calendar';
 import { LANGUAGES, type Language } from '@agency/core/languages';
 import { LIMITS } from '@agency/core/limits';
+import type { Table } from '@agency/core/table';
 import { readTargetSheet, type ColumnTitles } from '@agency/core/target-sheet';
 import type { MemberScope } from '../access/scope';
 import { listCreators } from '../creators/roster';
-import { readTable } from '../files/read-table';
 import { refuse } from '../refusal';
 import { translatorFor, type LabelKey } from '../translator';
 
 /** Room for a full roster with titles, totals and mistakes. */
 const MOST_ROWS = 2 * LIMITS.creators;
+const MOST_SHEETS = 20;
 
 function inEveryLanguage(key: LabelKey): string[] {
   return LANGUAGES.map((language) => translatorFor(language)(key));
@@ -22,21 +23,23 @@ const TITLES: ColumnTitles = {
   target: [...inEveryLanguage('figures.target'), 'Targets', 'Monthly target', 'Diamonds target', 'Goal'],
 };
 
-/** Reads a workbook, CSV or pasted text against the month's roster. */
+/** Reads the first table that has handles and targets against the month's roster. */
 export async function previewSheet(
   scope: MemberScope,
-  bytes: Uint8Array,
+  tables: readonly Table[],
   { month = scope.month, locale = scope.user.locale }: { month?: Month; locale?: Language },
 ): Promise<SheetPreview> {
-  const table = await readTable(bytes);
-  if (table.length > MOST_ROWS) {
-    refuse('too_large', `A list of targets can have at most ${MOST_ROWS} rows`, {
-      what: 'rows',
-      limit: MOST_ROWS,
-    });
+  if (tables.reduce((rows, table) => rows + table.length, 0) > MOST_ROWS) {
+    const details = { what: 'rows', limit: MOST_ROWS };
+    refuse('too_large', `A list of targets can have at most ${MOST_ROWS} rows`, details);
   }
+  const roster = await listCreators(scope, month);
+  const previews = tables
+    .slice(0, MOST_SHEETS)
+    .flatMap((table) => readTargetSheet(table, roster, TITLES, locale) ?? []);
   return (
-    readTargetSheet(table, await listCreators(scope, month), TITLES, locale) ??
+    previews.find(({ targets }) => targets.length > 0) ??
+    previews[0] ??
     refuse('no_target_columns', 'Give two columns, handle and target, or title exactly one column "Target"')
   );
 }

@@ -1,11 +1,13 @@
+import { addMonths } from '@agency/core/calendar';
 import { LANGUAGES } from '@agency/core/languages';
+import fc from 'fast-check';
 import Papa from 'papaparse';
 import readWorkbook from 'read-excel-file/node';
 import { expect, test } from 'vitest';
 import writeExcelFile from 'write-excel-file/node';
 import { translatorFor } from '../../src/translator';
 import { freshServer } from '../support/fresh-server';
-import { reading, seedAgency, seedAgent, seedCreators, seedReadings } from '../support/seed';
+import { reading, seedAgency, seedAgent, seedCreators, seedReadings, signInAgain } from '../support/seed';
 
 const ID = '7100000000000000011';
 const AWKWARD = ['=2+5', '+1', '-x', '007', '1e5', 'may12', 'TRUE'];
@@ -91,6 +93,50 @@ test('a past month credits the agent it ended with, and names nobody who has mov
   await seedReadings(server, owner, { [ana]: [reading('2027-04-30', 29_999)] });
   const [closed] = await csv(owner, 'getCreatorsCsv', { month });
   expect(closed).toMatchObject({ Pace: 'Missed', '% of target': '99.9' });
+});
+
+test('the reports agree with the list and the overview after any figures, targets, moves and month ends', async () => {
+  const { server, ids, ...people } = await setUp();
+  const step = fc.record({
+    days: fc.constantFrom(0, 1, 12),
+    creatorId: fc.constantFrom(...ids.slice(0, 4)),
+    diamonds: fc.nat(50_000),
+    target: fc.option(fc.integer({ min: 1, max: 50_000 })),
+    agentId: fc.constantFrom(people.amy.membershipId, people.ben.membershipId, null),
+  });
+  const sum = (rows, column) => rows.reduce((total, row) => total + Number(row[column]), 0);
+  for (const { days, creatorId, diamonds, target, agentId } of fc.sample(step, 16)) {
+    server.clock.advance({ days });
+    const [owner, amy] = [await signInAgain(server, people.owner), await signInAgain(server, people.amy)];
+    const { today, month: open } = await owner.call('listCreators');
+    await seedReadings(server, owner, { [creatorId]: [reading(today, diamonds)] });
+    await owner.call('setTargets', {
+      body: { month: open, targets: [{ creatorId, diamondsTarget: target }] },
+    });
+    await owner.call('assignCreators', { body: { creatorIds: [creatorId], agentId } });
+    for (const [caller, month] of [owner, amy].flatMap((who) => [
+      [who, open],
+      [who, addMonths(open, -1)],
+    ])) {
+      const { creators } = await caller.call('listCreators', { query: { month } });
+      const { totals } = await caller.call('getOverview', { query: { month } });
+      const rows = await csv(caller, 'getCreatorsCsv', { month });
+      expect(
+        rows
+          .filter((row) => row.Handle)
+          .map((row) => [row.Handle.replace("'", ''), row.Diamonds, row.Target].join())
+          .sort(),
+      ).toEqual(creators.map((creator) => [creator.handle, creator.diamonds, creator.target].join()).sort());
+      const credited = rows.filter((row) => row.Agent);
+      const byAgent = (await csv(caller, 'getAgentsCsv', { month })).filter((row) => row.Agent !== 'Total');
+      for (const lines of [credited, byAgent]) {
+        expect([sum(lines, 'Diamonds'), sum(lines, 'Target')]).toEqual([
+          totals.diamonds ?? 0,
+          totals.target ?? 0,
+        ]);
+      }
+    }
+  }
 });
 
 test('a report made in any language can be edited and loaded back in another', async () => {

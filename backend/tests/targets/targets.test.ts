@@ -174,6 +174,14 @@ test.each([
   expect((await targetsOf(owner)).ana).toBe(100);
 });
 
+test('pasted millions are not split at their commas', async () => {
+  const { owner } = await setUp();
+  const { targets } = await owner.call('previewPastedTargets', {
+    body: { text: 'ana\t1,000,000\nbo\t2,500,000' },
+  });
+  expect(targets.map((edit) => edit.diamondsTarget)).toEqual([1_000_000, 2_500_000]);
+});
+
 test('a list that cannot be used is refused with its cause', async () => {
   const { owner } = await setUp();
   const upload = (bytes) => owner.outcome('previewTargetFile', { files: [{ name: 'list.csv', bytes }] });
