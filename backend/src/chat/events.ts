@@ -5,7 +5,12 @@ import { addMessage } from './messages';
 import { markRead } from './read-marks';
 
 /** What others are told once an event's transaction has committed. */
-export type News = { message: Message } | { readBy: string; threadId: string };
+export interface News {
+  threadId: string;
+  /** Without one, only unread counts are sent. */
+  message?: Message;
+  onlyMemberId?: string;
+}
 
 interface Handler<E extends SocketEvent> {
   door: MemberDoor;
@@ -21,7 +26,7 @@ export const SOCKET_EVENTS: { [E in SocketEvent]: Handler<E> } = {
     door: { who: 'member', plan: 'edit' },
     async handle(scope, payload) {
       const { message, isNew } = await addMessage(scope, scope.member.id, payload);
-      return { answer: message, ...(isNew && { news: { message } }) };
+      return { answer: message, ...(isNew && { news: { threadId: message.threadId, message } }) };
     },
   },
   'thread:read': {
@@ -29,7 +34,7 @@ export const SOCKET_EVENTS: { [E in SocketEvent]: Handler<E> } = {
     async handle(scope, { threadId, position }) {
       return {
         answer: await markRead(scope, threadId, position),
-        news: { readBy: scope.member.id, threadId },
+        news: { onlyMemberId: scope.member.id, threadId },
       };
     },
   },

@@ -15,7 +15,7 @@ import { refusalFor } from '../http/errors';
 import { refuse } from '../refusal';
 import type { Services } from '../services';
 import { postgresAdapter } from './adapter';
-import { announce, type ChatServer } from './announce';
+import { announce, deliver, type ChatServer } from './announce';
 import { roomOf } from './audience';
 import { SOCKET_EVENTS } from './events';
 
@@ -41,7 +41,7 @@ async function answerEvent<E extends SocketEvent>(
   const { door, handle } = SOCKET_EVENTS[event];
   const { scope, write } = await admitMember(services, credentials, door);
   const { answer, news } = await write((locked) => handle(locked, payload));
-  if (news) services.background(announce(io, scope, news));
+  if (news) services.background(announce(io, scope, news, services.database.pool !== undefined));
   return answer;
 }
 
@@ -95,6 +95,7 @@ export async function attachSockets(app: FastifyInstance, services: Services): P
       ),
     ),
   );
+  io.on('deliver', (delivery) => deliver(io, delivery));
   io.on('connection', (socket) => serveSocket(io, services, socket));
 
   // Closing the transports, where `disconnect` would not, tells the apps to come back.
