@@ -70,7 +70,7 @@ test('the owner replaces the code', async () => {
   const owner = await seedAgency(app.server);
   const page = await app.open('/team', { as: owner });
   await button(page, 'New code').click();
-  await button(page, 'New code').last().click();
+  await button(page.getByRole('dialog'), 'New code').click();
   await expectPage(page.getByText('New code ready')).toBeVisible();
 
   const { inviteCode } = await owner.call('getAgency');

@@ -99,12 +99,12 @@ test('the owner views as an agent, clearly marked and read-only, then sees every
   const page = await app.open(`/agent/${ana.membershipId}`, { as: owner });
   await page.getByRole('button', { name: /View as this agent/ }).click();
 
-  await expectPage(shown(page, /Viewing as .Ana/)).toBeVisible();
+  await expectPage(shown(page, /Viewing as Ana/)).toBeVisible();
   await page.getByRole('tab', { name: 'Creators' }).click();
   await expectCreators(page).toEqual(['ana_one', 'ana_two']);
   await expectPage(page.getByRole('tab', { name: 'My bonus' })).toBeVisible();
 
-  await page.getByRole('button', { name: /Stop|Exit/ }).click();
+  await page.getByRole('button', { name: 'Stop viewing' }).click();
   await page.getByRole('tab', { name: 'Creators' }).click();
   await expectCreators(page).toEqual(['ana_one', 'ana_two', 'ben_one', 'ben_two']);
 });

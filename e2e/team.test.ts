@@ -17,7 +17,7 @@ test('the owner reassigns from Creator detail, sees before and after, and undoes
   await expectPage(gains.getByLabel('Creators: from 1 to 2')).toBeVisible();
   await expectPage(loses.getByLabel('Total target: from 101,000 to 1,000')).toBeVisible();
   await button(sheet(page), 'Assign').click();
-  await expectPage(page.getByText(/Moved from .Ana. to .Ben/)).toBeVisible();
+  await expectPage(page.getByText(/Moved from Ana to Ben/)).toBeVisible();
   expect(await handlesOf(ben)).toEqual(['a2', 'b1']);
 
   await button(page, 'Undo').click();
@@ -72,12 +72,7 @@ test('removing an agent replaces the code, offers the hand-over, and can be lift
   await button(page, 'Allow back').click();
   await expectPage(page.getByText('May rejoin').last()).toBeVisible();
   await page.goto(`${app.server.url}/activity`);
-  for (const line of [
-    /Ana. was allowed back/,
-    /Assigned to .Ben/,
-    /Invite code replaced/,
-    /Ana. was removed/,
-  ]) {
+  for (const line of [/Ana was allowed back/, /Assigned to Ben/, /Invite code replaced/, /Ana was removed/]) {
     await expectPage(page.getByText(line)).toBeVisible();
   }
 });
@@ -102,7 +97,7 @@ test('an agent leaves, and stays signed in', async () => {
   const { owner, ana } = await seedTwoAgents(app.server);
   const page = await app.open('/settings', { as: ana });
   await button(page, 'Leave agency').click();
-  await button(page, 'Leave agency').last().click();
+  await button(sheet(page), 'Leave agency').click();
 
   await expectPage(page.getByRole('button', { name: /Join with code/ })).toBeVisible();
   expect((await owner.call('listAgents')).unassigned.creatorCount).toBe(3);
