@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Checkbox, Loaded, Notice, Row } from '@/components/ui';
@@ -19,6 +19,7 @@ function Choice(): ReactElement {
   const [ticked, setTicked] = useState<string[]>([]);
   const [asking, setAsking] = useState(false);
   const going = team.data?.agents.filter(({ id }) => ticked.includes(id)) ?? [];
+  const onPlan = usePathname() === '/plan';
   const excess = seatsUsed - seatsPaid;
 
   return (
@@ -44,7 +45,9 @@ function Choice(): ReactElement {
           disabled={going.length < excess}
           onPress={() => setAsking(true)}
         />
-        <Button variant="outlined" label={t('invite.addSeats')} onPress={() => router.navigate('/plan')} />
+        {!onPlan && (
+          <Button variant="outlined" label={t('invite.addSeats')} onPress={() => router.navigate('/plan')} />
+        )}
       </Row>
       {asking && (
         <RemoveAgentsDialog
