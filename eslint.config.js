@@ -34,6 +34,7 @@ export default defineConfig(
         'error',
         {
           mode: 'jsx-only',
+          callees: { include: ['toast'] },
           'jsx-attributes': { include: [`.*${spokenProps}`] },
           'object-properties': { include: [`.*${spokenProps}`] },
         },
