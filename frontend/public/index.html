@@ -21,7 +21,8 @@
         display: flex;
         flex: 1;
       }
-      :focus-visible {
+      /* A text field shows focus on the box around it. */
+      :where(:focus-visible:not(input[dir], textarea)) {
         outline: 2px solid #7c3aed;
         outline-offset: 1px;
       }

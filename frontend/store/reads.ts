@@ -1,7 +1,8 @@
 import { copyWithStructuralSharing, createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
 import { exchange, type SessionStore } from '@/services/exchange';
 import type { Failure } from '@/services/failure';
-import { replyEvicted, replyStored, viewerOf, type Read, type Replies } from './replies';
+import { keysOutOfScope } from './out-of-scope';
+import { repliesEvicted, replyStored, viewerOf, type Read, type Replies } from './replies';
 import type { Session } from './session';
 
 interface ReadingStore extends SessionStore {
@@ -17,7 +18,7 @@ export async function fetchReply(store: ReadingStore, { input, ...read }: Read):
   const now = store.getState();
   if (now.session.token !== session.token || viewerOf(now.session) !== read.viewer) return null;
   if (!outcome.ok) {
-    if ([403, 404].includes(outcome.error.status)) store.dispatch(replyEvicted(read.key));
+    if ([403, 404].includes(outcome.error.status)) store.dispatch(repliesEvicted([read.key]));
     return outcome.error;
   }
   const { status, data, headers } = outcome.data;
@@ -25,7 +26,14 @@ export async function fetchReply(store: ReadingStore, { input, ...read }: Read):
   const held = now.replies.byKey[read.key];
   // Unchanged parts keep their identity, so nothing redraws. A roster has its ETag for that.
   const fresh = status === 304 ? before?.data : etag ? data : copyWithStructuralSharing(held?.data, data);
-  if (fresh !== held?.data) store.dispatch(replyStored({ ...read, data: fresh, etag: etag ?? before?.etag }));
+  if (fresh === held?.data) return null;
+  const reply = { ...read, data: fresh, etag: etag ?? before?.etag };
+  const outOfScope = keysOutOfScope(now.replies, reply);
+  store.dispatch(replyStored(reply));
+  if (outOfScope.length > 0) {
+    store.dispatch(repliesEvicted(outOfScope));
+    store.dispatch(reads.util.invalidateTags(['call']));
+  }
   return null;
 }
 

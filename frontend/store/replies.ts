@@ -25,7 +25,7 @@ const MOST_REPLIES = 2_000;
 const VIEWED = 'viewing:';
 
 export const replyStored = createAction<StoredReply>('replies/stored');
-export const replyEvicted = createAction<string>('replies/evicted');
+export const repliesEvicted = createAction<string[]>('replies/evicted');
 
 export function viewerOf({ membershipId, viewAs }: Session): string {
   return viewAs ? `${VIEWED}${viewAs.id}` : (membershipId ?? '');
@@ -61,7 +61,10 @@ export function repliesReducer(state: Replies = { byKey: {} }, action: UnknownAc
     );
     return { byKey: { ...others.byKey, [key]: action.payload } };
   }
-  if (replyEvicted.match(action)) return keeping(state, ({ key }) => key !== action.payload);
+  if (repliesEvicted.match(action)) {
+    const evicted = new Set(action.payload);
+    return keeping(state, ({ key }) => !evicted.has(key));
+  }
   if (signedIn.match(action) || signedOut.match(action)) return keeping(state, () => false);
   if (viewedAs.match(action)) return keeping(state, ({ viewer }) => !viewer.startsWith(VIEWED));
   if (accountStored.match(action)) {

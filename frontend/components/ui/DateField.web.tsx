@@ -51,5 +51,5 @@ const INPUT = {
   border: 0,
   background: 'none',
   color: colors.text,
-  font: '16px system-ui, sans-serif',
+  font: '16px -apple-system, "Segoe UI", Roboto, Helvetica, Arial, sans-serif',
 };

@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useId, useSyncExternalStore, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
@@ -10,20 +10,42 @@ import { Touchable } from './Touchable';
 
 type Options = { tone?: Tone; action?: Offer };
 
-let showing: { message: string; options: Options } | undefined;
+/** "Saved" is said just as a sheet closes. A toast this young moves to the host that takes over. */
+const HAND_OVER_MS = 3_000;
+
+let latest: { message: string; options: Options; at: number } | undefined;
+let hosts: string[] = [];
+const watchers = new Set<() => void>();
+
+function showLatest(): void {
+  if (!latest || performance.now() - latest.at > HAND_OVER_MS) return;
+  const { message, options } = latest;
+  const visibilityTime = options.action || options.tone === 'red' ? 8_000 : 3_500;
+  Toast.show({ type: 'notice', text1: message, props: options, visibilityTime });
+}
 
 export function toast(message: string, options: Options = {}): void {
-  const shown = { message, options };
-  showing = shown;
-  Toast.show({
-    type: 'notice',
-    text1: message,
-    props: options,
-    visibilityTime: options.action || options.tone === 'red' ? 8_000 : 3_500,
-    onHide: () => {
-      if (showing === shown) showing = undefined;
-    },
-  });
+  latest = { message, options, at: performance.now() };
+  showLatest();
+}
+
+function setHosts(next: string[]): void {
+  hosts = next;
+  watchers.forEach((watcher) => watcher());
+}
+
+function addHost(id: string): () => void {
+  setHosts([...hosts, id]);
+  return () => setHosts(hosts.filter((host) => host !== id));
+}
+
+function watchHosts(watcher: () => void): () => void {
+  watchers.add(watcher);
+  return () => watchers.delete(watcher);
+}
+
+function newestHost(): string | undefined {
+  return hosts.at(-1);
 }
 
 function ToastCard({ message, tone, action }: Options & { message?: string }): ReactElement {
@@ -55,17 +77,13 @@ const config: ToastConfig = {
 };
 
 /** The newest host shows the toasts. A modal has its own, because it covers everything else. */
-export function ToastHost({ position = 'bottom' }: { position?: 'top' | 'bottom' }): ReactElement {
+export function ToastHost({ position = 'bottom' }: { position?: 'top' | 'bottom' }): ReactElement | null {
   const insets = useSafeAreaInsets();
-  // "Saved" is said just before a sheet closes, so the host below takes it over.
-  useEffect(
-    () => () => {
-      const last = showing;
-      showing = undefined;
-      if (last && last.options.tone !== 'red') setTimeout(() => toast(last.message, last.options));
-    },
-    [],
-  );
+  const id = useId();
+  const newest = useSyncExternalStore(watchHosts, newestHost) === id;
+  useEffect(() => addHost(id), [id]);
+  useEffect(() => (newest ? showLatest() : undefined), [newest]);
+  if (!newest) return null;
   return (
     <Toast
       config={config}
