@@ -17,6 +17,7 @@ test('a write whose answer is lost is sent again and done once', async () => {
   await page.getByRole('textbox', { name: 'Name', exact: true }).fill('Rae');
   await page.getByRole('textbox', { name: 'Handle' }).fill('rae.live');
   await page.getByRole('textbox', { name: 'Followers' }).fill('1200');
+  await page.getByRole('textbox', { name: 'LIVE days' }).fill('12');
   await page.getByRole('button', { name: 'Save' }).click();
   await expectPage(page).not.toHaveURL('/recruit/new');
   expect(keys).toEqual([keys[0], keys[0]]);

@@ -3,7 +3,7 @@ import type { Replies, StoredReply } from './replies';
 
 const UUID = /[0-9a-f]{8}-[0-9a-f-]{27}/g;
 
-/** These two replies list all that a member may see. */
+/** These two replies list all that a member may see. A creator's thread has the creator's id. */
 function idsListedBy({ name, data }: StoredReply): string[] {
   if (name === 'listCreators') return (data as Reply<'listCreators'>).creators.map(({ id }) => id);
   if (name === 'listThreads') return (data as Reply<'listThreads'>).threads.map(({ id }) => id);
@@ -20,12 +20,6 @@ export function keysOutOfScope({ byKey }: Replies, fresh: StoredReply): string[]
   const others = Object.values(byKey).filter(
     ({ viewer, key }) => viewer === fresh.viewer && key !== fresh.key,
   );
-  // The list of threads may be among those that go, and it alone knows which pages are a creator's.
-  for (const { name, data } of others) {
-    if (name !== 'listThreads') continue;
-    for (const { id, creatorId } of (data as Reply<'listThreads'>).threads)
-      if (creatorId && lost.has(creatorId)) lost.add(id);
-  }
   return others
     .filter((reply) =>
       JSON.stringify(reply)
