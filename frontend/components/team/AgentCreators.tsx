@@ -58,7 +58,15 @@ export function AgentCreators({ agent: { id, totals } }: Props): ReactElement {
         </>
       )}
       <Properties>
-        <PropertyRow label={t('figures.diamonds')} value={format.number(totals.diamonds)} />
+        <PropertyRow
+          label={t('figures.diamonds')}
+          value={format.number(totals.diamonds)}
+          help={
+            attainment !== null && totals.diamonds !== totals.targetedDiamonds
+              ? t('team.untargeted')
+              : undefined
+          }
+        />
 
         {isPresent && (
           <PropertyRow

@@ -24,7 +24,7 @@ export function WorkloadPreview({ team, changes }: Props): ReactElement {
       {ordered.map(({ agentId, name, before, after }) => (
         <View key={agentId ?? ''} style={styles.change} testID="workload">
           <Row spread>
-            <Text variant="strong" numberOfLines={1} style={styles.shrink}>
+            <Text variant="strong" style={styles.shrink}>
               {name}
             </Text>
             <Tag
