@@ -38,6 +38,15 @@ export function hasRunningDay(progress: Pick<Progress, 'figuresThrough' | 'finis
   return progress.finishedThrough !== null && progress.finishedThrough !== progress.figuresThrough;
 }
 
+/** Whether a day had not ended when the month's figures were taken. */
+export function isRunningDay(
+  progress: Pick<Progress, 'figuresThrough' | 'finishedThrough'>,
+  day: Day,
+): boolean {
+  const { figuresThrough, finishedThrough } = progress;
+  return figuresThrough !== null && monthOf(day) === monthOf(figuresThrough) && day > (finishedThrough ?? '');
+}
+
 export type RunningDayNote = 'on_pace_at_close' | 'behind_at_close' | 'lifted_today';
 
 /** Why the badge is what it is, when last night's close and the running day lead to different verdicts. */
@@ -101,12 +110,13 @@ export function arithmeticOf(progress: Progress, period: Period): PaceArithmetic
 }
 
 /** The one day that brought more than half of the month so far. Early on, one always does. */
-export function dominantDay(curve: Curve, month: Month): { day: Day; diamonds: number } | null {
+export function dominantDay(curve: Curve, month: Month): { day: Day; share: number } | null {
   const total = curve.at(-1) ?? 0;
   if (curve.length <= EARLY_DAYS) return null;
   for (let number = 1; number < curve.length; number++) {
     const diamonds = sumOver(curve, number, number) ?? 0;
-    if (diamonds * 2 > total && diamonds <= total) return { day: dayIn(month, number), diamonds };
+    if (diamonds * 2 > total && diamonds <= total)
+      return { day: dayIn(month, number), share: diamonds / total };
   }
   return null;
 }

@@ -1,5 +1,6 @@
 import type { Creator, Roster } from './api/creators';
 import type { Day } from './calendar';
+import type { Progress } from './pace';
 import { SHOWN_PACES, shownPace, type Period, type ShownPace } from './pace-display';
 import { addTotals, NO_TOTALS, totalsOf, type Totals } from './totals';
 
@@ -27,6 +28,21 @@ export function summaryOf(roster: Roster, agentId: string | null): Summary {
     totals: addTotals(totalsOf(credited, roster.month), roster.movedAway ?? NO_TOTALS),
     figuresThrough: newest(roster.creators, 'figuresThrough'),
     finishedThrough: newest(roster.creators, 'finishedThrough'),
+  };
+}
+
+/** A group read as if it were one creator. Only those with a target count, so that the share is attainment. */
+export function groupProgress({
+  totals,
+  figuresThrough,
+  finishedThrough,
+}: Summary): Omit<Progress, 'diamondsAtClose'> {
+  return {
+    diamonds: totals.targetedDiamonds,
+    target: totals.target,
+    figuresThrough,
+    finishedThrough,
+    status: 'active',
   };
 }
 

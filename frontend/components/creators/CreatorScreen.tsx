@@ -1,0 +1,53 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState, QueryState, Screen, Spinner } from '@/components/ui';
+import { useAgency } from '@/hooks/use-agency';
+import { useCall } from '@/hooks/use-call';
+import { useMonthParam } from '@/hooks/use-roster-query';
+import { isolate, leftToRight } from '@/utils/bidi';
+import { CreatorDetail } from './CreatorDetail';
+import { nameOf } from './pace-look';
+
+/** Reads its creator from the list's own reply, so it opens at once, works offline and agrees with the list. */
+export default function CreatorScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { agency } = useAgency();
+  const monthParam = useMonthParam(agency.today);
+  const query = { month: monthParam.otherMonth };
+  const call = useCall('listCreators', { query });
+  const curves = useCall('getCreatorCurves', { params: { id }, query });
+  const roster = call.data;
+  const gone = curves.error?.status === 404;
+  const creator = gone ? undefined : roster?.creators.find((each) => each.id === id);
+
+  if (!roster || !creator) {
+    return (
+      <Screen title={t('creators.detail.title')} back="/creators">
+        {!roster && !gone ? (
+          <QueryState query={call} />
+        ) : call.fetching && !gone ? (
+          <Spinner />
+        ) : (
+          <EmptyState
+            icon="person-outline"
+            title={t('creators.detail.notFound')}
+            help={t('creators.detail.notFoundHelp')}
+            action={{ label: t('nav.creators'), onPress: () => router.dismissTo('/creators') }}
+          />
+        )}
+      </Screen>
+    );
+  }
+  const name = nameOf(creator);
+  return (
+    <Screen
+      title={isolate(name)}
+      subtitle={name === creator.handle ? undefined : leftToRight(`@${creator.handle}`)}
+      back="/creators"
+    >
+      <CreatorDetail creator={creator} period={roster} curves={curves} onMonthChange={monthParam.setMonth} />
+    </Screen>
+  );
+}

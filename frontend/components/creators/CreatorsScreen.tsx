@@ -1,0 +1,106 @@
+import type { Creator } from '@agency/core/api/creators';
+import { isPast } from '@agency/core/pace-display';
+import { filterRoster } from '@agency/core/roster-filter';
+import { sortRoster } from '@agency/core/roster-sort';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Column, ListScreen, QueryState } from '@/components/ui';
+import { space } from '@/constants/theme';
+import { useAgency } from '@/hooks/use-agency';
+import { useCall } from '@/hooks/use-call';
+import { useMonthParam, useRosterQuery } from '@/hooks/use-roster-query';
+import { CreatorRow, useRowHeight } from './CreatorRow';
+import { ListCaption } from './ListCaption';
+import { RosterActions } from './RosterActions';
+import { RosterEmpty } from './RosterEmpty';
+import { RosterFilters } from './RosterFilters';
+import { RosterTotals } from './RosterTotals';
+import { SelectionBar } from './SelectionBar';
+import { useAgentNames } from './use-agent-names';
+
+const NOBODY: Creator[] = [];
+
+export default function CreatorsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { agency, isOwner, canEdit } = useAgency();
+  const monthParam = useMonthParam(agency.today);
+  const query = useRosterQuery();
+  const call = useCall('listCreators', { query: { month: monthParam.otherMonth } });
+  const agentName = useAgentNames();
+  const rowHeight = useRowHeight();
+  const [chosen, setChosen] = useState<ReadonlySet<string> | null>(null);
+
+  const roster = call.data;
+  const creators = roster?.creators ?? NOBODY;
+  const { key, descending } = query.sort;
+  // Sorted apart from the filter, so that a keystroke only has to sift.
+  const sorted = useMemo(() => sortRoster(creators, { key, descending }), [creators, key, descending]);
+  const shown = roster ? filterRoster(sorted, query.filter, roster) : NOBODY;
+
+  const canSelect = isOwner && canEdit && !!roster && !isPast(roster);
+  const selection = canSelect ? chosen : null;
+  const toggle = (id: string): void =>
+    setChosen((before) => {
+      const after = new Set(before);
+      if (!after.delete(id)) after.add(id);
+      return after;
+    });
+  const isBlank = !!roster && creators.length === 0 && !roster.movedAway && !monthParam.otherMonth;
+
+  return (
+    <ListScreen
+      title={t('nav.creators')}
+      actions={!isBlank && <RosterActions monthParam={monthParam} />}
+      header={
+        <Column gap={space.md}>
+          {!isBlank && <RosterTotals roster={roster} monthParam={monthParam} agent={query.filter.agent} />}
+          {roster && creators.length > 0 && (
+            <Column gap={0}>
+              <RosterFilters roster={roster} query={query} />
+              <ListCaption
+                shown={shown.length}
+                total={creators.length}
+                query={query}
+                onSelect={canSelect && !selection ? () => setChosen(new Set()) : undefined}
+              />
+            </Column>
+          )}
+        </Column>
+      }
+      footer={
+        selection && (
+          <SelectionBar
+            month={monthParam.month}
+            selected={sorted.filter(({ id }) => selection.has(id))}
+            shown={shown}
+            onChange={setChosen}
+          />
+        )
+      }
+      data={shown}
+      rowHeight={rowHeight}
+      keyExtractor={(creator) => creator.id}
+      renderItem={({ item }) =>
+        roster ? (
+          <CreatorRow
+            creator={item}
+            period={roster}
+            linkMonth={monthParam.otherMonth}
+            agentLabel={
+              isOwner || item.agentId !== null ? agentName(item.agentId) : t('creators.notCredited')
+            }
+            selected={selection?.has(item.id)}
+            onToggle={canSelect ? toggle : undefined}
+          />
+        ) : null
+      }
+      ListEmptyComponent={
+        roster ? (
+          <RosterEmpty onClear={creators.length > 0 ? query.clear : undefined} />
+        ) : (
+          <QueryState query={call} />
+        )
+      }
+    />
+  );
+}

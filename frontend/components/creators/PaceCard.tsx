@@ -1,0 +1,135 @@
+import type { Creator } from '@agency/core/api/creators';
+import type { Month } from '@agency/core/calendar';
+import type { Curve } from '@agency/core/curves';
+import {
+  isPast,
+  isProjecting,
+  projectedShare,
+  remainingOf,
+  shownPace,
+  type Period,
+} from '@agency/core/pace-display';
+import { dominantDay, runningDayNote } from '@agency/core/pace-explanation';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { TargetSheet } from '@/components/targets/TargetSheet';
+import { Button, Card, Notice, Row, Tag } from '@/components/ui';
+import { space } from '@/constants/theme';
+import { useAgency } from '@/hooks/use-agency';
+import { useFormat } from '@/hooks/use-format';
+import { FigureTile, FigureTiles } from './FigureTile';
+import { Headline } from './Headline';
+import { MonthPicker } from './MonthPicker';
+import { PaceBadge } from './PaceBadge';
+import { PaceExplanation } from './PaceExplanation';
+import { ShareSheet } from './ShareSheet';
+import { useCreatorNotes } from './use-creator-notes';
+
+type Props = {
+  creator: Creator;
+  period: Period;
+  curve: Curve | undefined;
+  onMonthChange: (month: Month) => void;
+};
+
+/** One creator's month: diamonds against target, where it is heading, and what it takes from here. */
+export function PaceCard({ creator, period, curve, onMonthChange }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { number, percent, day } = useFormat();
+  const { isOwner, canEdit } = useAgency();
+  const notes = useCreatorNotes(creator, period);
+  const [sheet, setSheet] = useState<'why' | 'target' | 'share' | null>(null);
+  const close = (): void => setSheet(null);
+  const explain = (): void => setSheet('why');
+
+  const { target, diamonds } = creator;
+  const projecting = isProjecting(creator, period);
+  const share = projectedShare(creator, period);
+  const running = runningDayNote(creator, period);
+  const dominant = projecting && curve && diamonds ? dominantDay(curve, period.month) : null;
+  const open = !isPast(period) && creator.status === 'active';
+  const remaining = remainingOf(creator);
+
+  return (
+    <Card style={styles.card}>
+      <Row gap={0} wrap spread style={styles.controls}>
+        <MonthPicker month={period.month} today={period.today} onChange={onMonthChange} />
+        {(creator.atRisk || shownPace(creator, period) !== 'awaiting') && (
+          <PaceBadge creator={creator} period={period} />
+        )}
+      </Row>
+      <Headline diamonds={diamonds} progress={creator} period={period} />
+      {notes.length > 0 && (
+        <Row gap={space.sm} wrap>
+          {notes.map((note) => (
+            <Tag key={note.label} {...note} />
+          ))}
+        </Row>
+      )}
+      {running && <Notice tone="blue" icon="time-outline" message={t(`pace.running.${running}`)} />}
+      <FigureTiles>
+        <FigureTile
+          label={t('figures.target')}
+          value={number(target)}
+          notes={[
+            creator.carriedOver && t('pace.carriedOver'),
+            !!remaining && t(open ? 'pace.toGo' : 'pace.short', { diamonds: number(remaining) }),
+          ]}
+        />
+        {projecting && (
+          <FigureTile
+            label={t('figures.projected')}
+            value={number(creator.projected)}
+            notes={[share !== null && t('pace.percentProjected', { percent: percent(share) })]}
+            onExplain={explain}
+          />
+        )}
+        {creator.requiredDaily !== null && (
+          <FigureTile
+            label={t('figures.requiredDaily')}
+            value={number(creator.requiredDaily)}
+            onExplain={explain}
+          />
+        )}
+        {open && <FigureTile label={t('figures.recentDaily')} value={number(creator.recentDaily)} />}
+      </FigureTiles>
+      {dominant && (
+        <Notice
+          tone="amber"
+          icon="flash-outline"
+          message={t('pace.dominantDay', { date: day(dominant.day), percent: percent(dominant.share) })}
+        />
+      )}
+      <Row gap={space.sm} wrap>
+        {isOwner && open && (
+          <Button
+            icon="flag-outline"
+            label={t(target === null ? 'creators.detail.setTarget' : 'creators.detail.editTarget')}
+            disabled={!canEdit}
+            onPress={() => setSheet('target')}
+            style={styles.action}
+          />
+        )}
+        {diamonds !== null && (
+          <Button
+            variant="outlined"
+            icon="share-outline"
+            label={t('creators.share.title')}
+            onPress={() => setSheet('share')}
+            style={styles.action}
+          />
+        )}
+      </Row>
+      {sheet === 'why' && <PaceExplanation creator={creator} period={period} onClose={close} />}
+      {sheet === 'target' && <TargetSheet creator={creator} month={period.month} onClose={close} />}
+      {sheet === 'share' && <ShareSheet creator={creator} onClose={close} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingTop: space.sm },
+  controls: { marginStart: -space.md, marginBottom: -space.sm },
+  action: { flexGrow: 1 },
+});

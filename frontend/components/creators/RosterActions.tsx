@@ -1,0 +1,59 @@
+import { router, type Href } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ReportButton } from '@/components/reports/ReportButton';
+import { Button, IconButton, Row, Sheet } from '@/components/ui';
+import { space } from '@/constants/theme';
+import { useAgency } from '@/hooks/use-agency';
+import { useLayout } from '@/hooks/use-layout';
+import type { MonthParam } from '@/hooks/use-roster-query';
+
+type Props = { monthParam: MonthParam };
+
+/** The ways on from the list: in the title row where they fit, and otherwise in a sheet. */
+export function RosterActions({ monthParam: { month, otherMonth } }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { isOwner } = useAgency();
+  const { twoColumns } = useLayout();
+  const [open, setOpen] = useState(false);
+  const go = (href: Href): void => {
+    setOpen(false);
+    router.push(href);
+  };
+  const buttons = (
+    <>
+      <ReportButton month={month} />
+      {isOwner && (
+        <>
+          <Button
+            variant="outlined"
+            icon="cloud-upload-outline"
+            label={t('nav.import')}
+            onPress={() => go('/import')}
+          />
+          <Button
+            icon="flag-outline"
+            label={t('creators.targets')}
+            onPress={() => go({ pathname: '/targets', params: otherMonth ? { month } : {} })}
+          />
+        </>
+      )}
+    </>
+  );
+  if (twoColumns)
+    return (
+      <Row gap={space.sm} wrap>
+        {buttons}
+      </Row>
+    );
+  return (
+    <>
+      <IconButton icon="ellipsis-horizontal" label={t('creators.actions')} onPress={() => setOpen(true)} />
+      {open && (
+        <Sheet title={t('creators.actions')} onClose={() => setOpen(false)}>
+          {buttons}
+        </Sheet>
+      )}
+    </>
+  );
+}

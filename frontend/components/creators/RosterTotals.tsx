@@ -1,0 +1,82 @@
+import type { Roster } from '@agency/core/api/creators';
+import { filterRoster } from '@agency/core/roster-filter';
+import { groupProgress, summaryOf } from '@agency/core/roster-summary';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { GroupTiles } from '@/components/overview/GroupTiles';
+import { MovedAwayRow } from '@/components/overview/MovedAwayRow';
+import { Button, Card, Row, Text } from '@/components/ui';
+import { space } from '@/constants/theme';
+import { useAgency } from '@/hooks/use-agency';
+import { useLayout } from '@/hooks/use-layout';
+import type { MonthParam } from '@/hooks/use-roster-query';
+import { Headline } from './Headline';
+import { MonthPicker } from './MonthPicker';
+import { useAgentNames } from './use-agent-names';
+
+type Props = {
+  roster: Roster | undefined;
+  monthParam: MonthParam;
+  /** The owner's agent filter, which the totals follow. */
+  agent: string | undefined;
+};
+
+/** The card above the list. On a phone it stays short, so that creators show on the first screen. */
+export function RosterTotals({
+  roster,
+  monthParam: { month, otherMonth, setMonth },
+  agent,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const { agency, isOwner } = useAgency();
+  const { twoColumns } = useLayout();
+  const agentName = useAgentNames();
+  const summary =
+    roster &&
+    (isOwner
+      ? summaryOf({ ...roster, creators: filterRoster(roster.creators, { agent }, roster) }, null)
+      : summaryOf(roster, agency.membershipId));
+  return (
+    <Card style={styles.card}>
+      <Row gap={0} spread style={styles.controls}>
+        <MonthPicker month={month} today={agency.today} onChange={setMonth} />
+        <Button
+          variant="text"
+          compact
+          icon="stats-chart"
+          label={t('overview.title')}
+          onPress={() => router.push({ pathname: '/overview', params: otherMonth ? { month } : {} })}
+        />
+      </Row>
+      {roster && summary && (
+        <View style={twoColumns && styles.columns}>
+          <View style={twoColumns && styles.column}>
+            {isOwner && agent && <Text variant="eyebrow">{agentName(agent)}</Text>}
+            <Headline
+              diamonds={summary.totals.diamonds}
+              progress={groupProgress(summary)}
+              period={roster}
+              decimals={1}
+              compact={!twoColumns}
+            />
+          </View>
+          {twoColumns && (
+            <View style={styles.column}>
+              <GroupTiles summary={summary} period={roster} />
+            </View>
+          )}
+        </View>
+      )}
+      {roster?.movedAway && <MovedAwayRow totals={roster.movedAway} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingTop: space.xs, paddingBottom: 14, gap: space.xs },
+  controls: { marginHorizontal: -space.md },
+  columns: { flexDirection: 'row', alignItems: 'center', gap: space.xl },
+  column: { flex: 1 },
+});

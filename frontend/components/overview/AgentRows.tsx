@@ -1,0 +1,79 @@
+import type { Overview, OverviewAgent } from '@agency/core/api/overview';
+import { isPast, isProjecting, reachedShare } from '@agency/core/pace-display';
+import { UNASSIGNED, type RosterFilter } from '@agency/core/roster-filter';
+import { groupProgress } from '@agency/core/roster-summary';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { TargetBar } from '@/components/creators/TargetBar';
+import { Card, Column, Icon, Row, Text, Touchable } from '@/components/ui';
+import { colors, space } from '@/constants/theme';
+import { useFormat } from '@/hooks/use-format';
+import { isolate } from '@/utils/bidi';
+
+type Props = { overview: Overview; onOpen: (filter: RosterFilter) => void };
+
+function AgentRow({ row, overview, onOpen }: Props & { row: OverviewAgent }): ReactElement {
+  const { t } = useTranslation();
+  const { number, percent } = useFormat();
+  const { totals } = row;
+  const progress = groupProgress({ ...overview, totals });
+  const share = reachedShare(progress, 1);
+  const projected = reachedShare({ diamonds: totals.targetedProjected, target: totals.target });
+  const name = row.displayName ?? t(row.agentId === null ? 'figures.unassigned' : 'creators.formerAgent');
+  const facts = [
+    `${t('figures.diamonds')}: ${number(totals.diamonds)}`,
+    t('overview.creatorCount', { number: number(totals.creators) }),
+    isPast(overview)
+      ? t('overview.reachedCount', { number: number(row.reached) })
+      : t('overview.atRiskCount', { number: number(row.atRisk) }),
+    projected !== null &&
+      isProjecting(progress, overview) &&
+      t('pace.percentProjected', { percent: percent(projected) }),
+  ];
+  return (
+    <Touchable role="link" onPress={() => onOpen({ agent: row.agentId ?? UNASSIGNED })} style={styles.row}>
+      <Column gap={6} style={styles.fill}>
+        <Row gap={space.sm}>
+          <Text variant="rowTitle" numberOfLines={1} style={styles.fill}>
+            {isolate(name)}
+          </Text>
+          <Text variant="strong" color={colors.dark}>
+            {share !== null && t('pace.percentReached', { percent: percent(share, 1) })}
+            {totals.target === null && t('pace.no_target')}
+          </Text>
+        </Row>
+        <TargetBar progress={progress} period={overview} />
+        <Text variant="caption" muted>
+          {facts.filter(Boolean).join(' · ')}
+        </Text>
+      </Column>
+      <Icon name="chevron-forward" size={18} color={colors.primary} />
+    </Touchable>
+  );
+}
+
+export function AgentRows({ overview, onOpen }: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card title={t('overview.byAgent')} icon="people-outline">
+      <View>
+        {overview.agents.map((row) => (
+          <AgentRow key={row.agentId ?? UNASSIGNED} row={row} overview={overview} onOpen={onOpen} />
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderColor: colors.rule,
+  },
+  fill: { flex: 1 },
+});

@@ -1,0 +1,53 @@
+import { isProjecting, reachedShare, type Period } from '@agency/core/pace-display';
+import { hasRunningDay } from '@agency/core/pace-explanation';
+import { groupProgress, type Summary } from '@agency/core/roster-summary';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FigureTile, FigureTiles } from '@/components/creators/FigureTile';
+import { Sheet, Text } from '@/components/ui';
+import { useFormat } from '@/hooks/use-format';
+
+type Props = { summary: Summary; period: Period };
+
+/** A group's total target and projection. */
+export function GroupTiles({ summary, period }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { number, percent } = useFormat();
+  const [explaining, setExplaining] = useState(false);
+  const { target, projected, projectedAtClose, targetedProjected, creators } = summary.totals;
+  const share = reachedShare({ diamonds: targetedProjected, target });
+  return (
+    <FigureTiles>
+      <FigureTile
+        label={t('overview.totalTarget')}
+        value={target === null ? t('pace.no_target') : number(target)}
+        notes={[t('overview.creatorCount', { number: number(creators) })]}
+      />
+      {isProjecting(groupProgress(summary), period) && (
+        <FigureTile
+          label={t('figures.projected')}
+          value={number(projected)}
+          notes={[
+            share !== null && t('pace.percentProjected', { percent: percent(share) }),
+            hasRunningDay(summary) && t('pace.atClose', { value: number(projectedAtClose) }),
+          ]}
+          onExplain={() => setExplaining(true)}
+        />
+      )}
+      {explaining && (
+        <Sheet title={t('pace.why.title')} onClose={() => setExplaining(false)}>
+          <Text>{t('overview.groupWhy', { projected: number(projected) })}</Text>
+          {share !== null && (
+            <Text>
+              {t('overview.shareWhy', {
+                projected: number(targetedProjected),
+                target: number(target),
+                percent: percent(share),
+              })}
+            </Text>
+          )}
+        </Sheet>
+      )}
+    </FigureTiles>
+  );
+}

@@ -1,0 +1,89 @@
+import type { Overview } from '@agency/core/api/overview';
+import { isProjecting } from '@agency/core/pace-display';
+import type { RosterFilter } from '@agency/core/roster-filter';
+import { groupProgress } from '@agency/core/roster-summary';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CumulativeChart } from '@/components/charts/CumulativeChart';
+import { Headline } from '@/components/creators/Headline';
+import { MonthPicker } from '@/components/creators/MonthPicker';
+import { RosterEmpty } from '@/components/creators/RosterEmpty';
+import { ReportButton } from '@/components/reports/ReportButton';
+import { Card, Column, Columns, Loaded, Row, Screen, Text } from '@/components/ui';
+import { space } from '@/constants/theme';
+import { useAgency } from '@/hooks/use-agency';
+import { useCall } from '@/hooks/use-call';
+import { useMonthParam } from '@/hooks/use-roster-query';
+import { AgentRows } from './AgentRows';
+import { GroupTiles } from './GroupTiles';
+import { MovedAwayRow } from './MovedAwayRow';
+import { PaceCounts } from './PaceCounts';
+
+type Props = { overview: Overview; onOpen: (filter: RosterFilter) => void };
+
+function OverviewCards({ overview, onOpen }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { totals, movedAway } = overview;
+  const progress = groupProgress(overview);
+  const projected = totals.target === null ? totals.projected : totals.targetedProjected;
+  return (
+    <Columns
+      main={
+        <Column gap={space.md}>
+          <Card>
+            <Headline diamonds={totals.diamonds} progress={progress} period={overview} decimals={1} />
+            <GroupTiles summary={overview} period={overview} />
+            {movedAway && <MovedAwayRow totals={movedAway} />}
+          </Card>
+          <Card title={t('charts.cumulative')} icon="trending-up">
+            <CumulativeChart
+              month={overview.month}
+              curve={overview.curve}
+              lastMonthCurve={overview.lastMonthCurve}
+              target={totals.target}
+              projected={isProjecting(progress, overview) ? projected : null}
+            />
+            {totals.target !== null && totals.targetedDiamonds !== totals.diamonds && (
+              <Text variant="caption" muted>
+                {t('overview.targetedOnly')}
+              </Text>
+            )}
+          </Card>
+        </Column>
+      }
+      side={
+        <Column gap={space.md}>
+          <PaceCounts overview={overview} onOpen={onOpen} />
+          {overview.agents.length > 0 && <AgentRows overview={overview} onOpen={onOpen} />}
+        </Column>
+      }
+    />
+  );
+}
+
+export default function OverviewScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { agency } = useAgency();
+  const { month, otherMonth, setMonth } = useMonthParam(agency.today);
+  const call = useCall('getOverview', { query: { month: otherMonth } });
+  const openList = (filter: RosterFilter): void =>
+    router.push({ pathname: '/creators', params: { ...filter, ...(otherMonth && { month }) } });
+  return (
+    <Screen title={t('overview.title')} back="/creators">
+      <Row gap={space.sm} wrap spread>
+        <MonthPicker month={month} today={agency.today} onChange={setMonth} />
+        <ReportButton month={month} />
+      </Row>
+      <Loaded query={call}>
+        {(overview) =>
+          overview.totals.creators === 0 && !otherMonth ? (
+            <RosterEmpty />
+          ) : (
+            <OverviewCards overview={overview} onOpen={openList} />
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}
