@@ -18,7 +18,7 @@ import { TierHistoryCard } from '@/components/today/TierHistoryCard';
 import { Card, Column, Columns, Loaded, Segmented } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useAgency } from '@/hooks/use-agency';
-import { useCall, type Call } from '@/hooks/use-call';
+import { useCall, type Query } from '@/hooks/use-call';
 import { ActivityCard } from './ActivityCard';
 import { PaceCard } from './PaceCard';
 
@@ -40,7 +40,7 @@ function RecentDaysCard({ creator }: { creator: Creator }): ReactElement {
 type Props = {
   creator: Creator;
   period: Period;
-  curves: Call<CreatorCurves>;
+  curves: Query<CreatorCurves>;
   onMonthChange: (month: Month) => void;
 };
 

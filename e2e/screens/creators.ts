@@ -1,0 +1,17 @@
+import { screens } from '../support/screens';
+
+export default screens(({ creatorId }) => ({
+  owner: [
+    '/creators',
+    '/creators?view=at_risk&agent=unassigned',
+    `/creator/${creatorId}`,
+    `/creator/${creatorId}?month=2027-03`,
+    '/overview',
+  ],
+  agent: [
+    '/creators?month=2027-03',
+    `/creator/${creatorId}?tab=chat`,
+    `/creator/${creatorId}?tab=notes`,
+    '/overview',
+  ],
+}));
