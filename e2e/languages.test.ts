@@ -51,3 +51,27 @@ test("the device's language is the default, and a choice made before signing in 
   await settled(page);
   await expectPage(page.locator('html')).toHaveAttribute('lang', 'de');
 });
+
+test('a message that is waiting to be sent survives the change of direction', async () => {
+  const owner = await seedAgency(app.server);
+  const [{ id }] = (await owner.call('listThreads')).threads;
+  const page = await app.open(`/chat/${id}`, { as: owner });
+  await settled(page);
+  let reachable = false;
+  await page.routeWebSocket(/socket\.io/, (socket) =>
+    reachable ? socket.connectToServer() : socket.close(),
+  );
+  await page.route(/socket\.io/, (route) => (reachable ? route.continue() : route.abort()));
+  await page.reload();
+  await page.getByRole('textbox', { name: 'Message' }).fill('Written in English');
+  await page.getByRole('button', { name: 'Send' }).click();
+  await expectPage(page.getByText(/pending/i)).toBeVisible();
+
+  await page.goto('/settings');
+  await chooseLanguage(page, 'العربية');
+  await expectPage(page.getByRole('heading', { name: ar.nav.settings })).toBeVisible();
+  reachable = true;
+  const sent = async () =>
+    (await owner.call('listMessages', { params: { id } })).messages.map(({ body }) => body);
+  await expectPage.poll(sent).toEqual(['Written in English']);
+});

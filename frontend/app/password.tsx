@@ -26,7 +26,7 @@ export default function PasswordScreen(): ReactElement {
   });
   return (
     <EntryCard title={t('auth.choosePassword')} subtitle={leftToRight(user?.email ?? '')}>
-      <NewPasswordField {...form.text('password')} enterKeyHint="go" onSubmitEditing={submit} />
+      <NewPasswordField {...form.text('password')} returnKeyType="go" onSubmitEditing={submit} />
       {save.error?.code === 'wrong_password' ? (
         <Notice tone="red" message={t('errors.invalid_link')} />
       ) : (

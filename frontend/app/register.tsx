@@ -23,7 +23,7 @@ export default function RegisterScreen(): ReactElement {
     <EntryCard title={t('auth.register')}>
       <TextField label={t('auth.name')} autoComplete="name" {...form.text('displayName')} />
       <EmailField {...form.text('email')} />
-      <NewPasswordField {...form.text('password')} enterKeyHint="go" onSubmitEditing={submit} />
+      <NewPasswordField {...form.text('password')} returnKeyType="go" onSubmitEditing={submit} />
       <FailureNotice error={register.error} />
       <Button label={t('auth.register')} loading={register.pending} onPress={submit} />
       <Button variant="text" label={t('auth.haveAccount')} onPress={() => router.dismissTo('/welcome')} />

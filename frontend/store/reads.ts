@@ -19,6 +19,9 @@ export async function fetchReply(store: ReadingStore, { input, ...read }: Read):
   if (now.session.token !== session.token || viewerOf(now.session) !== read.viewer) return null;
   if (!outcome.ok) {
     if ([403, 404].includes(outcome.error.status)) store.dispatch(repliesEvicted([read.key]));
+    // The gate leads to the Plan screen once it learns of the lock.
+    if (outcome.error.code === 'agency_locked')
+      store.dispatch(reads.util.invalidateTags([{ type: 'call', id: 'getAgency' }]));
     return outcome.error;
   }
   const { status, data, headers } = outcome.data;

@@ -40,7 +40,7 @@ export function SignInForm(): ReactElement {
     return (
       <>
         <Text>{t(mode === 'forgot' ? 'auth.forgotHelp' : 'auth.linkHelp')}</Text>
-        <EmailField autoFocus {...form.text('email')} enterKeyHint="send" onSubmitEditing={submit} />
+        <EmailField autoFocus {...form.text('email')} returnKeyType="send" onSubmitEditing={submit} />
         <FailureNotice error={magic.error} />
         {sentTo && (
           <Notice
@@ -59,10 +59,10 @@ export function SignInForm(): ReactElement {
     <>
       <EmailField
         {...form.text('email')}
-        enterKeyHint="next"
+        returnKeyType="next"
         onSubmitEditing={() => password.current?.focus()}
       />
-      <PasswordField ref={password} {...form.text('password')} enterKeyHint="go" onSubmitEditing={submit} />
+      <PasswordField ref={password} {...form.text('password')} returnKeyType="go" onSubmitEditing={submit} />
       <FailureNotice error={login.error} />
       <Button label={t('auth.signIn')} loading={login.pending} onPress={submit} />
       <Row wrap gap={0} style={styles.links}>

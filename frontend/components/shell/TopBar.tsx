@@ -56,7 +56,7 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  name: { maxWidth: 220 },
+  name: { maxWidth: 260 },
   links: { flexGrow: 1, alignSelf: 'stretch', flexDirection: 'row', gap: space.xs, marginStart: space.md },
   profile: {
     minHeight: TOUCH_TARGET,

@@ -17,6 +17,8 @@ const [START, END] =
   Platform.OS === 'web' && isRtl ? (['right', 'left'] as const) : (['left', 'right'] as const);
 const TEXT_ALIGN = { start: START, center: 'center', end: END } as const;
 
+const ARABIC = /[\u0600-\u06FF]/;
+
 export function Text({
   variant = 'body',
   muted,
@@ -27,6 +29,9 @@ export function Text({
   ...rest
 }: Props): ReactElement {
   const ink = color ?? (tone ? tones[tone].text : muted ? colors.muted : undefined);
+  // A Latin name in an Arabic layout is cut short at its own end.
+  const latin =
+    isRtl && rest.numberOfLines === 1 && typeof rest.children === 'string' && !ARABIC.test(rest.children);
   return (
     <PaperText
       {...rest}
@@ -35,6 +40,7 @@ export function Text({
         variants[variant],
         { textAlign: TEXT_ALIGN[align] },
         ink !== undefined && { color: ink },
+        latin && styles.latin,
         style,
       ]}
     />
@@ -46,6 +52,7 @@ export function Handle({ handle, ...rest }: Omit<Props, 'children'> & { handle: 
 }
 
 const styles = StyleSheet.create({
+  latin: { writingDirection: 'ltr' },
   base: { color: colors.text, fontFamily: 'System', fontVariant: ['tabular-nums'], flexShrink: 1 },
 });
 

@@ -93,7 +93,7 @@ export function SearchField(props: Props): ReactElement {
       placeholder={props.label}
       autoCapitalize="none"
       autoCorrect={false}
-      enterKeyHint="search"
+      returnKeyType="search"
       trailing={clear}
       {...props}
     />

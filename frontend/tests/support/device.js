@@ -27,3 +27,4 @@ jest.mock('expo-notifications', () => ({
   cancelScheduledNotificationAsync: async () => {},
   setNotificationHandler: () => {},
 }));
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
