@@ -155,7 +155,7 @@ export function TargetTable(props: Props): ReactElement {
         data={rows}
         keyExtractor={(row) => row.id}
         getItemLayout={(_, index) => ({ index, length: ROW_HEIGHT, offset: index * ROW_HEIGHT })}
-        windowSize={5}
+        windowSize={3}
         keyboardShouldPersistTaps="handled"
         automaticallyAdjustKeyboardInsets
         showsVerticalScrollIndicator={false}
