@@ -30,13 +30,19 @@ export default defineConfig(
     extends: [reactHooks.configs.flat.recommended],
     plugins: { i18next },
     rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: `:matches(Property[key.name=/${spokenProps}/] > .value, CallExpression[callee.name=toast] > *)[type=Literal][value=/^[A-Z][a-z]/]`,
+          message: 'Put labels through i18next.',
+        },
+      ],
       'i18next/no-literal-string': [
         'error',
         {
           mode: 'jsx-only',
           callees: { include: ['toast'] },
           'jsx-attributes': { include: [`.*${spokenProps}`] },
-          'object-properties': { include: [`.*${spokenProps}`] },
         },
       ],
     },
