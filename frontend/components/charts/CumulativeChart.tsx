@@ -60,12 +60,11 @@ export function CumulativeChart(lines: MonthLines): ReactElement {
   const hasGaps = actual.length < curve.length;
   const day = Math.min(last, Math.max(1, Math.round(pointed ?? covered)));
   // Until a later day is read, the projection is given for the month's end.
-  const valueOf = (key: keyof ChartDay): number | null =>
-    days[key === 'projected' && day <= covered ? last : day]?.[key] ?? null;
+  const atEnd = (key: keyof ChartDay): boolean => key === 'projected' && day <= covered;
   const readout = drawn.map((line) => ({
     ...line,
-    name: t(line.label),
-    value: format.number(valueOf(line.key)),
+    name: atEnd(line.key) ? `${t(line.label)} · ${format.day(dayIn(month, last))}` : t(line.label),
+    value: format.number(days[atEnd(line.key) ? last : day]?.[line.key] ?? null),
   }));
   const date = format.day(dayIn(month, day));
 
@@ -127,7 +126,7 @@ export function CumulativeChart(lines: MonthLines): ReactElement {
                 <Line x1={2} x2={20} y1={3} y2={3} strokeLinecap="round" {...pen} />
               </Svg>
               <Text variant="caption" muted style={styles.name}>
-                {key === 'projected' && day <= covered ? t('charts.projectedEnd') : name}
+                {name}
               </Text>
             </Row>
             <Text variant="strong">{value}</Text>

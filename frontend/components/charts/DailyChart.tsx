@@ -89,6 +89,9 @@ export function DailyChart({ days, creator }: Props): ReactElement {
           <Text variant="strong">{format.day(shown.date)}</Text>
           <Text>{`${t('figures.diamonds')}: ${amount(shown.diamonds)}`}</Text>
           <Text>{`${t('figures.liveHours')}: ${format.hours(shown.liveMinutes)}`}</Text>
+          {shown.diamonds !== null && isRunningDay(creator, shown.date) && (
+            <Text muted>{t('charts.running')}</Text>
+          )}
         </Row>
       )}
       <Row gap={space.md} wrap style={styles.tight}>

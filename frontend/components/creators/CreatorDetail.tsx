@@ -25,8 +25,6 @@ import { PaceCard } from './PaceCard';
 const TABS = ['pace', 'chat', 'notes'] as const;
 type Tab = (typeof TABS)[number];
 
-const GAP = space.md;
-
 function RecentDaysCard({ creator }: { creator: Creator }): ReactElement {
   const { t } = useTranslation();
   const stats = useCall('getCreatorStats', { params: { id: creator.id }, query: { days: 30 } });
@@ -53,7 +51,7 @@ function PaceTab({ creator, period, curves, onMonthChange }: Props): ReactElemen
   return (
     <Columns
       main={
-        <Column gap={GAP}>
+        <Column gap={space.lg}>
           <PaceCard
             creator={creator}
             period={period}
@@ -78,7 +76,7 @@ function PaceTab({ creator, period, curves, onMonthChange }: Props): ReactElemen
         </Column>
       }
       side={
-        <Column gap={GAP}>
+        <Column gap={space.lg}>
           <ActivityCard creator={creator} period={period} />
           {settled && (
             <>

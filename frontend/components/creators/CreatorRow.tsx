@@ -20,7 +20,7 @@ const ROW_GAP = space.sm;
 /** Rows are all one height, so that a list of thousands never has to measure them. */
 export function useRowHeight(): number {
   const { fontScale } = useWindowDimensions();
-  return Math.round((useLayout().twoColumns ? 84 : 112) * Math.max(1, fontScale)) + ROW_GAP;
+  return Math.round((useLayout().twoColumns ? 84 : 116) * Math.max(1, fontScale)) + ROW_GAP;
 }
 
 type Props = {
@@ -163,7 +163,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.row,
     backgroundColor: colors.card,
   },
-  selected: { borderColor: colors.primary, backgroundColor: colors.tint },
+  selected: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
   phoneCard: { justifyContent: 'space-between', paddingHorizontal: 14, paddingTop: 10, paddingBottom: 13 },
   wideCard: { flexDirection: 'row', alignItems: 'center', gap: space.lg, paddingHorizontal: space.lg },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },

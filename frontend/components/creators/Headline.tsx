@@ -56,7 +56,7 @@ export function Headline({ diamonds, progress, period, decimals = 0, compact = f
         <Text variant="caption" muted>
           {target === null
             ? compact && t('pace.no_target')
-            : t('figures.ofTarget', {
+            : t(diamonds === progress.diamonds ? 'figures.ofTarget' : 'overview.targetedOf', {
                 diamonds: format.number(progress.diamonds),
                 target: format.number(target),
               })}

@@ -12,7 +12,7 @@ import {
 import { dominantDay, runningDayNote } from '@agency/core/pace-explanation';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { TargetSheet } from '@/components/targets/TargetSheet';
 import { Button, Card, Notice, Row, Tag } from '@/components/ui';
 import { space } from '@/constants/theme';
@@ -53,12 +53,12 @@ export function PaceCard({ creator, period, curve, onMonthChange }: Props): Reac
 
   return (
     <Card style={styles.card}>
-      <Row gap={0} wrap spread style={styles.controls}>
+      <View style={styles.controls}>
         <MonthPicker month={period.month} today={period.today} onChange={onMonthChange} />
         {(creator.atRisk || shownPace(creator, period) !== 'awaiting') && (
           <PaceBadge creator={creator} period={period} />
         )}
-      </Row>
+      </View>
       <Headline diamonds={diamonds} progress={creator} period={period} />
       {notes.length > 0 && (
         <Row gap={space.sm} wrap>
@@ -104,6 +104,7 @@ export function PaceCard({ creator, period, curve, onMonthChange }: Props): Reac
       <Row gap={space.sm} wrap>
         {isOwner && open && (
           <Button
+            compact
             icon="flag-outline"
             label={t(target === null ? 'creators.detail.setTarget' : 'creators.detail.editTarget')}
             disabled={!canEdit}
@@ -113,6 +114,7 @@ export function PaceCard({ creator, period, curve, onMonthChange }: Props): Reac
         )}
         {diamonds !== null && (
           <Button
+            compact
             variant="outlined"
             icon="share-outline"
             label={t('creators.share.title')}
@@ -130,6 +132,13 @@ export function PaceCard({ creator, period, curve, onMonthChange }: Props): Reac
 
 const styles = StyleSheet.create({
   card: { paddingTop: space.sm },
-  controls: { marginStart: -space.md, marginBottom: -space.sm },
+  controls: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginStart: -space.md,
+    marginBottom: -space.sm,
+  },
   action: { flexGrow: 1 },
 });

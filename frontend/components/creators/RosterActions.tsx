@@ -26,12 +26,14 @@ export function RosterActions({ monthParam: { month, otherMonth } }: Props): Rea
       {isOwner && (
         <>
           <Button
+            compact
             variant="outlined"
             icon="cloud-upload-outline"
             label={t('nav.import')}
             onPress={() => go('/import')}
           />
           <Button
+            compact
             icon="flag-outline"
             label={t('creators.targets')}
             onPress={() => go({ pathname: '/targets', params: otherMonth ? { month } : {} })}

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GroupTiles } from '@/components/overview/GroupTiles';
 import { MovedAwayRow } from '@/components/overview/MovedAwayRow';
-import { Button, Card, Row, Text } from '@/components/ui';
+import { Button, Card, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useAgency } from '@/hooks/use-agency';
 import { useLayout } from '@/hooks/use-layout';
@@ -40,7 +40,7 @@ export function RosterTotals({
       : summaryOf(roster, agency.membershipId));
   return (
     <Card style={styles.card}>
-      <Row gap={0} spread style={styles.controls}>
+      <View style={styles.controls}>
         <MonthPicker month={month} today={agency.today} onChange={setMonth} />
         <Button
           variant="text"
@@ -49,7 +49,7 @@ export function RosterTotals({
           label={t('overview.title')}
           onPress={() => router.push({ pathname: '/overview', params: otherMonth ? { month } : {} })}
         />
-      </Row>
+      </View>
       {roster && summary && (
         <View style={twoColumns && styles.columns}>
           <View style={twoColumns && styles.column}>
@@ -76,7 +76,12 @@ export function RosterTotals({
 
 const styles = StyleSheet.create({
   card: { paddingTop: space.xs, paddingBottom: 14, gap: space.xs },
-  controls: { marginHorizontal: -space.md },
+  controls: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginHorizontal: -space.md,
+  },
   columns: { flexDirection: 'row', alignItems: 'center', gap: space.xl },
   column: { flex: 1 },
 });

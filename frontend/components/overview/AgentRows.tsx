@@ -44,9 +44,16 @@ function AgentRow({ row, overview, onOpen }: Props & { row: OverviewAgent }): Re
           </Text>
         </Row>
         <TargetBar progress={progress} period={overview} />
-        <Text variant="caption" muted>
-          {facts.filter(Boolean).join(' · ')}
-        </Text>
+        <Row gap={space.md} wrap style={styles.facts}>
+          {facts.map(
+            (fact) =>
+              fact && (
+                <Text key={fact} variant="caption" muted>
+                  {fact}
+                </Text>
+              ),
+          )}
+        </Row>
       </Column>
       <Icon name="chevron-forward" size={18} color={colors.primary} />
     </Touchable>
@@ -76,4 +83,5 @@ const styles = StyleSheet.create({
     borderColor: colors.rule,
   },
   fill: { flex: 1 },
+  facts: { rowGap: 0 },
 });

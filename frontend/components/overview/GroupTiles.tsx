@@ -28,7 +28,10 @@ export function GroupTiles({ summary, period }: Props): ReactElement {
           label={t('figures.projected')}
           value={number(projected)}
           notes={[
-            share !== null && t('pace.percentProjected', { percent: percent(share) }),
+            share !== null &&
+              t(projected === targetedProjected ? 'pace.percentProjected' : 'overview.targetedProjected', {
+                percent: percent(share),
+              }),
             hasRunningDay(summary) && t('pace.atClose', { value: number(projectedAtClose) }),
           ]}
           onExplain={() => setExplaining(true)}

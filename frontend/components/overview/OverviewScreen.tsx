@@ -30,7 +30,7 @@ function OverviewCards({ overview, onOpen }: Props): ReactElement {
   return (
     <Columns
       main={
-        <Column gap={space.md}>
+        <Column gap={space.lg}>
           <Card>
             <Headline diamonds={totals.diamonds} progress={progress} period={overview} decimals={1} />
             <GroupTiles summary={overview} period={overview} />
@@ -53,7 +53,7 @@ function OverviewCards({ overview, onOpen }: Props): ReactElement {
         </Column>
       }
       side={
-        <Column gap={space.md}>
+        <Column gap={space.lg}>
           <PaceCounts overview={overview} onOpen={onOpen} />
           {overview.agents.length > 0 && <AgentRows overview={overview} onOpen={onOpen} />}
         </Column>
