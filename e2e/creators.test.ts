@@ -1,0 +1,216 @@
+import { expect, test } from 'vitest';
+import {
+  dailyReadings,
+  reading,
+  seedAgency,
+  seedAgent,
+  seedCreators,
+  seedReadings,
+  signInAgain,
+} from '../backend/tests/support/seed';
+import { browserApp, expectPage, settled } from './support/app';
+
+const app = browserApp();
+
+const april = (...days) => dailyReadings('2027-04-01', days);
+const steady = (diamonds) => april(...new Array(10).fill(diamonds));
+const button = (page, name) => page.getByRole('button', { name });
+const row = (page, name) => page.getByRole('link', { name: new RegExp(`^${name},`) });
+const shown = (page, text, exact = false) =>
+  expectPage(page.getByText(text, { exact }).filter({ visible: true }).first()).toBeVisible();
+
+async function expectListed(page, names) {
+  const rows = page.getByRole('main').getByRole('link');
+  await expectPage
+    .poll(() => rows.evaluateAll((all) => all.map((each) => each.ariaLabel?.split(',')[0])))
+    .toEqual(names);
+}
+
+/** Noon on the tenth of April. */
+async function seedRoster() {
+  const owner = await seedAgency(app.server);
+  const ana = await seedAgent(app.server, owner, { displayName: 'Ana' });
+  const [luna, isik, jose, quiet] = await seedCreators(app.server, owner, [
+    { handle: 'luna', agent: ana, target: 30_000, readings: steady(1000) },
+    { handle: 'isik_live', displayName: 'IŞIK', agent: ana, target: 30_000, readings: steady(500) },
+    { handle: 'jn', displayName: 'José', target: 3000, readings: steady(95) },
+    { handle: 'quiet', target: 20_000, readings: april(100, 9000, 100, 100, 100, 100, 0, 0, 0, 0) },
+    { handle: 'free', readings: steady(10) },
+  ]);
+  return { owner, ana, luna, isik, jose, quiet };
+}
+
+test('acceptance 4', async () => {
+  const { owner } = await seedRoster();
+  const page = await app.open('/creators', { as: owner });
+  await expectPage(row(page, 'luna')).toBeInViewport({ ratio: 1 });
+  await expectPage(row(page, 'luna')).toContainText('33% reached');
+  await row(page, 'luna').click();
+  await expectPage(button(page, /^Projected: /).getByText('30,000', { exact: true })).toBeVisible();
+  await expectPage(button(page, /^Required daily: /).getByText('952', { exact: true })).toBeVisible();
+
+  await button(page, /^Required daily: /).click();
+  await shown(page, '10,000 ÷ 10 × 30 = 30,000');
+  await shown(page, '(30,000 − 10,000) ÷ 21 = 952');
+});
+
+test('search, views and order are in the URL, and survive going back and a reload', async () => {
+  const { owner } = await seedRoster();
+  const page = await app.open('/creators?view=nonsense&month=13', { as: owner, size: 'laptop' });
+  await expectListed(page, ['luna', 'quiet', 'IŞIK', 'José', 'free']);
+  await shown(page, '25,550', true);
+  await shown(page, '30.7% reached');
+
+  await button(page, 'Within reach · 3').click();
+  await expectListed(page, ['José', 'quiet', 'luna']);
+  await button(page, 'At risk · 2').click();
+  await expectListed(page, ['IŞIK', 'quiet']);
+  await button(page, 'Projected shortfall: Descending').click();
+  await expectListed(page, ['quiet', 'IŞIK']);
+  await page.getByLabel('Search name or handle').fill('ışık');
+  await expectListed(page, ['IŞIK']);
+  await expectPage(page).toHaveURL(/q=/);
+
+  await row(page, 'IŞIK').click();
+  await expectPage(page.getByRole('heading', { name: 'IŞIK' })).toBeVisible();
+  await page.goBack();
+  await expectListed(page, ['IŞIK']);
+  await page.reload();
+  await expectListed(page, ['IŞIK']);
+  await page.getByLabel('Search name or handle').fill('');
+  await expectListed(page, ['quiet', 'IŞIK']);
+
+  await page.getByLabel('Search name or handle').fill('nobody');
+  await button(page, 'Clear filters').click();
+  await shown(page, 'Showing 5 of 5');
+});
+
+test('the owner filters by agent, and acts on a selection', async () => {
+  const { owner } = await seedRoster();
+  const page = await app.open('/creators', { as: owner });
+  await button(page, 'Filter and sort').click();
+  await button(page, 'Unassigned').click();
+  await button(page, 'Show creators (3)').click();
+  await expectListed(page, ['quiet', 'José', 'free']);
+  await shown(page, '10,550', true);
+
+  await button(page, /^Select$/).click();
+  await button(page, 'Select all').click();
+  await page.getByRole('checkbox', { name: /^free,/ }).click();
+  await shown(page, 'Selected: 2');
+  await button(page, /^Assign$/).click();
+  await expectPage(page.getByRole('dialog')).toContainText('Ana');
+});
+
+test("the overview's counts and agents open the list that they count", async () => {
+  const { owner } = await seedRoster();
+  const page = await app.open('/overview', { as: owner, size: 'laptop' });
+  await shown(page, '30.7% reached');
+  await shown(page, "At last night's close: 79,817");
+  await page.getByRole('link', { name: 'On pace: 2' }).click();
+  await expectListed(page, ['luna', 'quiet']);
+  await page.goBack();
+  await page.getByRole('link', { name: /^Ana/ }).click();
+  await expectListed(page, ['luna', 'IŞIK']);
+});
+
+test('detail says what limits its projection', async () => {
+  const { owner, quiet } = await seedRoster();
+  const [morning, stale, joiner] = await seedCreators(app.server, owner, [
+    { handle: 'morning', target: 30_000, readings: april(...new Array(9).fill(1000), 0) },
+    { handle: 'stale', target: 30_000, readings: [reading('2027-04-07', 6299)] },
+    {
+      handle: 'joiner',
+      joinedOn: '2027-04-08',
+      target: 900,
+      readings: dailyReadings('2027-04-08', [5, 5, 5]),
+    },
+  ]);
+  const page = await app.device({ as: owner });
+  const expected = [
+    [morning, "On pace at last night's close; today is still running."],
+    [stale, /As of (7 Apr|Apr 7)/, 'Projected 89%', 'At risk'],
+    [joiner, /Joined on (8 Apr|Apr 8)/, 'Early estimate'],
+    [quiet, /brought 95% of this month's diamonds/, 'No LIVE for 3 days'],
+    ['nobody', 'Creator not found'],
+  ];
+  for (const [id, ...texts] of expected) {
+    await page.goto(`/creator/${id}`);
+    for (const text of texts) await shown(page, text);
+  }
+});
+
+test('the charts read a day, and progress is shared in another language', async () => {
+  const { owner, luna } = await seedRoster();
+  const page = await app.open(`/creator/${luna}`, { as: owner, size: 'laptop' });
+  const chart = page.getByRole('img', { name: /^The month so far/ });
+  await expectPage(chart).toHaveAccessibleName(/Earned: 10,000/);
+  await chart.hover();
+  await expectPage(chart).toHaveAccessibleName(/15.*Line to target: 15,000, Projected: 15,000/);
+  await expectPage(page.getByRole('img', { name: /^Last 30 days/ })).toHaveAccessibleName(
+    /: Unknown; .*: 1,000$/,
+  );
+  await expectPage(page.getByRole('row').nth(1).getByRole('cell')).toHaveText([
+    /10/,
+    '1,000',
+    '10,000',
+    /^2/,
+  ]);
+
+  await button(page, 'Share progress').click();
+  await shown(page, /33% of your 30,000 target. 952 a day/);
+  await page
+    .getByRole('dialog')
+    .getByLabel(/Message language/)
+    .click();
+  await page.getByText('العربية').click();
+  await shown(page, 'مرحبًا');
+  await button(page, /^Copy$/).click();
+  await expectPage.poll(() => page.evaluate(() => navigator.clipboard.readText())).toContain('مرحبًا luna');
+});
+
+test('a creator who was never opened still opens offline', async () => {
+  const { owner } = await seedRoster();
+  const page = await app.open('/creators', { as: owner });
+  await expectPage(row(page, 'luna')).toBeVisible();
+  await settled(page);
+  await page.context().setOffline(true);
+  await row(page, 'luna').click();
+  await expectPage(button(page, /^Required daily: 952/)).toBeVisible();
+});
+
+test('a past month awaits its figures, closes, and keeps its agents', async () => {
+  const seeded = await seedRoster();
+  app.server.clock.set('2027-05-02T12:00:00Z');
+  const [owner, ana] = [
+    await signInAgain(app.server, seeded.owner),
+    await signInAgain(app.server, seeded.ana),
+  ];
+  await owner.call('assignCreators', { body: { creatorIds: [seeded.isik], agentId: null } });
+
+  const page = await app.open(`/creator/${seeded.luna}`, { as: ana });
+  await shown(page, 'Carried over');
+  await button(page, 'Previous month').click();
+  await shown(page, 'Awaiting final figures');
+  expect(await button(page, /^Projected|^Required daily/).count()).toBe(0);
+
+  await seedReadings(app.server, owner, {
+    [seeded.luna]: [reading('2027-04-30', 29_999)],
+    [seeded.isik]: [reading('2027-04-30', 31_000)],
+  });
+  await page.goto('/creators?month=2027-04');
+  await expectPage(row(page, 'luna')).toContainText('99% reached');
+  await expectPage(button(page, /^Missed\./)).toBeVisible();
+  await shown(page, 'Creators who have since moved (1)');
+  await shown(page, '60,999', true);
+  await expectListed(page, ['luna']);
+});
+
+test('an empty list says what to do next', async () => {
+  const owner = await seedAgency(app.server);
+  const agent = await seedAgent(app.server, owner);
+  await shown(await app.open('/creators', { as: agent }), 'No creators assigned yet');
+  const page = await app.open('/creators', { as: owner });
+  await button(page, 'Connect portal').click();
+  await expectPage(page).toHaveURL(/settings\/figures/);
+});
