@@ -1,18 +1,15 @@
-import type { Table } from '@agency/core/table';
 import { pastedTable } from '@agency/core/target-sheet';
 import { route, type Route } from '../access/route';
 import { reloaded } from '../access/scope';
 import { agencyReply, touchRoster, updateAgency } from '../agencies/agencies';
 import { flag } from '../db/schema';
-import { readTable } from '../files/read-table';
+import { readTables } from '../files/read-tables';
 import { uploadedFiles } from '../files/uploads';
 import { baselinesFor } from './baselines';
 import { setTargets, targetHistory, undoTargets } from './edits';
 import { previewSheet } from './sheets';
 
 const EDIT = { who: 'owner', plan: 'edit' } as const;
-
-const tablesIn = async (bytes: Buffer): Promise<Table[]> => [await readTable(bytes)];
 
 export const targetsRoutes: Route[] = [
   route('setTargets', EDIT, ({ body, write }) =>
@@ -27,12 +24,12 @@ export const targetsRoutes: Route[] = [
 
   route('previewPastedTargets', EDIT, async ({ scope, query, body }) => {
     const table = pastedTable(body.text);
-    return previewSheet(scope, table ? [table] : await tablesIn(Buffer.from(body.text)), query);
+    return previewSheet(scope, table ? [table] : await readTables(Buffer.from(body.text)), query);
   }),
 
   route('previewTargetFile', EDIT, async ({ scope, query, request }) => {
     const [file] = await uploadedFiles(request, 1);
-    return previewSheet(scope, await tablesIn(file.bytes), query);
+    return previewSheet(scope, await readTables(file.bytes), query);
   }),
 
   route('listTargetChanges', { who: 'member', plan: 'read' }, async ({ scope, params }) => ({

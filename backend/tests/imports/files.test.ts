@@ -3,7 +3,7 @@ import { LIMITS } from '@agency/core/limits';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import writeWorkbook from 'write-excel-file/node';
-import { readTable } from '../../src/files/read-table';
+import { readTables } from '../../src/files/read-tables';
 import { seedAgency } from '../support/seed';
 import { startTestServer } from '../support/server';
 import { exportOf, importFiles, rosterOf } from './exports';
@@ -90,7 +90,7 @@ describe('limits', () => {
   });
 
   test('a far cell that holds only a format is no reason to refuse', async () => {
-    expect(await readTable(withRows('<row r="90000"><c r="XFD90000" s="0"/></row>'))).toHaveLength(3);
+    expect((await readTables(withRows('<row r="90000"><c r="XFD90000" s="0"/></row>')))[0]).toHaveLength(3);
   });
 
   test('10,000 creators, in a file and in the agency', async () => {
@@ -112,7 +112,7 @@ describe('a file that was saved again', () => {
         ['Period', 'Name', 'Hours'].join(delimiter),
         ['x', '"a,b;c"', '"1,5"'].join(delimiter),
       ];
-      expect((await readTable(Buffer.from(lines.join('\r\n')))).at(-1)).toEqual({
+      expect((await readTables(Buffer.from(lines.join('\r\n'))))[0].at(-1)).toEqual({
         number: 5,
         cells: ['x', 'a,b;c', '1,5'],
       });

@@ -1,7 +1,7 @@
 import { addDays } from '@agency/core/calendar';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { readTable } from '../../src/files/read-table';
+import { readTables } from '../../src/files/read-tables';
 import { freshServer } from '../support/fresh-server';
 import { seedAgency, setPlan } from '../support/seed';
 import { exportOf, importFiles, portalId, rosterOf } from './exports';
@@ -272,7 +272,7 @@ test.each([
 ])('the sample of %s has 41 columns and imports', async (now, through, creators) => {
   const server = await freshServer({ now });
   const { bytes } = await server.anonymous.send('getSampleExport');
-  expect((await readTable(bytes))[0].cells).toHaveLength(41);
+  expect((await readTables(bytes))[0][0].cells).toHaveLength(41);
   expect(await importFiles(await seedAgency(server), { name: 'sample.xlsx', bytes })).toMatchObject({
     through,
     creators,
