@@ -55,14 +55,13 @@ test("the device's language is the default, and a choice made before signing in 
 test('a message that is waiting to be sent survives the change of direction', async () => {
   const owner = await seedAgency(app.server);
   const [{ id }] = (await owner.call('listThreads')).threads;
-  const page = await app.open(`/chat/${id}`, { as: owner });
-  await settled(page);
+  const page = await app.device({ as: owner });
   let reachable = false;
   await page.routeWebSocket(/socket\.io/, (socket) =>
     reachable ? socket.connectToServer() : socket.close(),
   );
   await page.route(/socket\.io/, (route) => (reachable ? route.continue() : route.abort()));
-  await page.reload();
+  await page.goto(`/chat/${id}`);
   await page.getByRole('textbox', { name: 'Message' }).fill('Written in English');
   await page.getByRole('button', { name: 'Send' }).click();
   await expectPage(page.getByText(/pending/i)).toBeVisible();

@@ -53,7 +53,7 @@ test('a sheet takes the focus, closes on Escape and gives the focus back', async
 
 test('a screen that crashes offers a way out', async () => {
   const page = await app.device({ as: await seedAgency(app.server) });
-  await page.route('**/api/recruits', (route) => route.fulfill({ json: { recruits: 7 } }));
+  await page.route('**/api/recruits', (route) => route.fulfill({ json: { recruits: null } }));
   await page.goto('/pipeline');
   await expectPage(page.getByText('Something went wrong')).toBeVisible();
   await page.unroute('**/api/recruits');

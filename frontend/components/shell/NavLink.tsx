@@ -1,4 +1,4 @@
-import { router, usePathname } from 'expo-router';
+import { router, usePathname, useSegments } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -17,6 +17,7 @@ export function NavLink({ name, icon, activeIcon, badge = 0 }: Destination): Rea
   const format = useFormat();
   const { wide } = useLayout();
   const active = usePathname() === `/${name}`;
+  const amongTabs = useSegments()[0] === '(tabs)';
   const label = t(`nav.${name}`);
   const ink = active ? colors.primary : wide ? colors.text : colors.muted;
   return (
@@ -24,7 +25,7 @@ export function NavLink({ name, icon, activeIcon, badge = 0 }: Destination): Rea
       role="tab"
       aria-selected={active}
       aria-label={badge > 0 ? t('nav.unread', { label, number: badge }) : label}
-      onPress={() => (router.canDismiss() ? router.dismissTo(`/${name}`) : router.navigate(`/${name}`))}
+      onPress={() => (amongTabs ? router.navigate(`/${name}`) : router.dismissTo(`/${name}`))}
       style={wide ? [styles.link, active && styles.underlined] : styles.tab}
     >
       {!wide && <Icon name={active ? activeIcon : icon} size={23} color={ink} />}
