@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import writeExcelFile from 'write-excel-file/node';
 import { rosterOf } from '../imports/exports';
 import { freshServer } from '../support/fresh-server';
 import { reading, seedAgency, seedCreators, signInAgain } from '../support/seed';
@@ -180,6 +181,13 @@ test('pasted millions are not split at their commas', async () => {
     body: { text: 'ana\t1,000,000\nbo\t2,500,000' },
   });
   expect(targets.map((edit) => edit.diamondsTarget)).toEqual([1_000_000, 2_500_000]);
+});
+
+test('the list may be on a later sheet', async () => {
+  const { owner, bo } = await setUp();
+  const bytes = await writeExcelFile([{ data: [['Made by', 'Olga']] }, { data: [['bo', 750]] }]).toBuffer();
+  const preview = await owner.call('previewTargetFile', { files: [{ name: 'plan.xlsx', bytes }] });
+  expect(preview).toEqual({ targets: [{ creatorId: bo, diamondsTarget: 750, expected: 200 }], problems: [] });
 });
 
 test('a list that cannot be used is refused with its cause', async () => {
