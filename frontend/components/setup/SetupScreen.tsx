@@ -1,12 +1,13 @@
 import { unfinishedSteps } from '@agency/core/setup';
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Loaded, Screen, Spinner } from '@/components/ui';
 import { useOptionalAgency } from '@/hooks/use-agency';
 import { useCall } from '@/hooks/use-call';
 import { useFormat } from '@/hooks/use-format';
 import { useSession } from '@/hooks/use-session';
+import { prefetch } from '@/store/cache';
 import { AgencyForm } from './AgencyForm';
 import { OwnerSteps } from './OwnerSteps';
 import { StepProgress } from './StepProgress';
@@ -19,8 +20,16 @@ export default function SetupScreen(): ReactElement {
   // An owner comes with `?new=1` to create another agency.
   const another = useLocalSearchParams<{ new?: string }>().new === '1';
   const owns = membership?.role === 'owner' && !another;
+  const ownerId = owns && !viewAs ? membership.id : undefined;
   const regions = useCall('listRegions', { query: { locale: language } }, { skip: owns });
-  const setup = useCall('getSetup', undefined, { skip: !owns || viewAs !== null });
+  const setup = useCall('getSetup', undefined, { skip: !ownerId });
+
+  // The step to resume at is chosen once, so not from a cache that another device may have overtaken.
+  const [readFor, setReadFor] = useState<string>();
+  useEffect(() => {
+    if (ownerId)
+      void Promise.allSettled([prefetch('getAgency'), prefetch('getSetup')]).then(() => setReadFor(ownerId));
+  }, [ownerId]);
 
   if (viewAs) return <Redirect href="/today" />;
   if (!owns) {
@@ -31,7 +40,8 @@ export default function SetupScreen(): ReactElement {
       </Screen>
     );
   }
-  if (agency && setup.data) return <OwnerSteps unfinished={unfinishedSteps(agency, setup.data.finished)} />;
+  if (agency && setup.data && readFor === ownerId)
+    return <OwnerSteps unfinished={unfinishedSteps(agency, setup.data.finished)} />;
   return (
     <Screen title={t('setup.resume')} back="/today" narrow>
       <Loaded query={setup}>{() => <Spinner />}</Loaded>

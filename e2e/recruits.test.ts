@@ -1,0 +1,57 @@
+import { expect, test } from 'vitest';
+import { seedAgency, seedAgent } from '../backend/tests/support/seed';
+import { browserApp, expectPage } from './support/app';
+
+const app = browserApp();
+
+const resultOf = (page, criterion) =>
+  page
+    .getByText(criterion)
+    .first()
+    .locator('xpath=ancestor::*[contains(., "Pass") or contains(., "Fail")][1]');
+
+test('acceptance 11', async () => {
+  const agent = await seedAgent(app.server, await seedAgency(app.server));
+  const page = await app.open('/pipeline', { as: agent });
+  await page.getByRole('button', { name: 'Add recruit' }).click();
+  await page.getByLabel('Name', { exact: true }).fill('Mia');
+  await page.getByLabel('Handle').fill('@mia.live');
+  await page.getByLabel('Followers').fill('600');
+  await page.getByRole('checkbox', { name: 'Confirmed 18 or over' }).click();
+  await page.getByRole('checkbox', { name: 'Not with another agency' }).click();
+  await page.getByRole('button', { name: 'Save' }).click();
+  await page.getByRole('button', { name: 'Check eligibility' }).click();
+
+  await expectPage(resultOf(page, 'Followers: at least 1,000')).toContainText('Fail');
+  await expectPage(page.getByText('Fail', { exact: true })).toHaveCount(1);
+  await expectPage(page.getByText('Pass', { exact: true })).toHaveCount(2);
+});
+
+test('a recruit is edited, moved across the board, rechecked under new criteria and deleted', async () => {
+  const owner = await seedAgency(app.server);
+  const body = { name: 'Mia', handle: 'mia', followers: 600, ageConfirmed: true, noOtherAgency: true };
+  await (await seedAgent(app.server, owner)).call('createRecruit', { body });
+  const page = await app.open('/pipeline', { as: owner, size: 'laptop' });
+  const press = (name) => page.getByRole('button', { name, exact: true }).click();
+  const cardIn = (stage) => page.getByRole('group', { name: stage }).getByRole('link', { name: /Mia/ });
+
+  await cardIn('Lead').click();
+  await press('Edit');
+  await page.getByRole('textbox', { name: 'Followers' }).fill('700');
+  await press('Save');
+  await press('Offer');
+  await press('Eligibility criteria');
+  await page.getByLabel('Minimum followers').fill('700');
+  await press('Save');
+  await expectPage(page.getByText('Saved')).toBeVisible();
+  await press('Back');
+  await press('Check eligibility');
+  await press('Back');
+  await expectPage(cardIn('Offer')).toContainText('Eligible');
+
+  await cardIn('Offer').click();
+  await press('Delete');
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+  await expectPage(page.getByText('No recruits yet')).toBeVisible();
+  expect((await owner.call('listRecruits')).recruits).toEqual([]);
+});

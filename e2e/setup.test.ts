@@ -1,0 +1,64 @@
+import { expect, test } from 'vitest';
+import { seedAgency, seedUser } from '../backend/tests/support/seed';
+import { browserApp, expectPage } from './support/app';
+
+const app = browserApp();
+
+const EXPORT = `Data period,Creator ID,Creator's username,Diamonds
+2027-04-01 ~ 2027-04-09,7100000000000000011,luna.sings,9000
+`;
+
+test('setup can be left at each step, and resumes at the first unfinished one', async () => {
+  const user = await seedUser(app.server);
+  const page = await app.open('/setup', { as: user, timeZone: 'America/Sao_Paulo' });
+  const press = (name) => page.getByRole('button', { name }).click();
+  const expectStep = (number) => expectPage(page.getByText(`Step ${number} of 4`)).toBeVisible();
+
+  await expectStep(1);
+  await page.getByLabel('Agency name').fill('Aurora Live');
+  await press('Create agency');
+  await expectStep(2);
+  expect(await user.call('getAgency')).toMatchObject({
+    name: 'Aurora Live',
+    country: 'BR',
+    timeZone: 'America/Sao_Paulo',
+  });
+
+  await press('Skip for now');
+  await expectStep(3);
+  await page.goto('/');
+  await expectStep(2);
+  const chooser = page.waitForEvent('filechooser');
+  await press(/^Choose/);
+  await (await chooser).setFiles({ name: 'export.csv', mimeType: 'text/csv', buffer: Buffer.from(EXPORT) });
+  await press(/^(Apply|Import)/);
+  await expectStep(3);
+
+  await press('Finish later');
+  await press(/Continue setup/);
+  await expectStep(3);
+  await press('Subscribe');
+  await press(/^Pay$/);
+  await expectStep(4);
+
+  await page.goto('/today');
+  await press(/Continue setup/);
+  await expectStep(4);
+  await press('Finish setup');
+  await press('Turn on reminder');
+  await expectPage(page.getByText('The reminder is on.')).toBeVisible();
+  await press('Open Today');
+  await expectPage(page.getByText('Creators without a target: 1')).toBeVisible();
+  await expectPage(page.getByText('Continue setup')).toHaveCount(0);
+  const devices = () => app.server.services.database.reader.selectFrom('devices').selectAll().execute();
+  await expect.poll(devices, { timeout: 30_000 }).toMatchObject([{ userId: user.userId, platform: 'local' }]);
+});
+
+test('an owner can create another agency', async () => {
+  const owner = await seedAgency(app.server);
+  const page = await app.open('/setup?new=1', { as: owner, timeZone: 'Europe/Istanbul' });
+  await page.getByLabel('Agency name').fill('Second Agency');
+  await page.getByRole('button', { name: 'Create agency' }).click();
+  await expectPage(page.getByText('Step 2 of 4')).toBeVisible();
+  expect((await owner.call('getAccount')).memberships).toHaveLength(2);
+});
