@@ -37,6 +37,13 @@ export function newestPosition({ messages }: MessagePage): number {
   return messages.at(-1)?.position ?? 0;
 }
 
+/** Only the newest `count` messages of a page. */
+export function endOf(page: MessagePage, count: number): MessagePage {
+  return page.messages.length > count
+    ? { ...page, messages: page.messages.slice(-count), hasEarlier: true }
+    : page;
+}
+
 /** The page with a live message added, or null if messages between the two were missed. */
 export function pageWith(page: MessagePage, message: Message): MessagePage | null {
   const newest = newestPosition(page);

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import {
+  endOf,
   joinPages,
   pageWith,
   previewOf,
@@ -59,6 +60,11 @@ test('joined pages run without a hole or a double, and keep all that they can', 
       );
     }),
   );
+});
+
+test('the end of a page knows that there is more', () => {
+  expect(endOf(pageOf(1, 8), 3)).toEqual(pageOf(6, 8));
+  expect(endOf(pageOf(1, 3), 3)).toEqual(pageOf(1, 3));
 });
 
 test('a fresh read keeps loaded history, and a slow one takes no message away', () => {

@@ -1,8 +1,23 @@
 import type { Agency } from '@agency/core/api/agency';
-import { DETAIL_CALLS } from '@agency/core/api/offline';
+import { DETAIL_CALLS, OFFLINE_COPY, type DetailReplies } from '@agency/core/api/offline';
+import { endOf, refreshedPage } from '@agency/core/threads';
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import { prefetch, putCached, readCached } from '@/store/cache';
 import { callApi } from './api';
+
+function keepDetail(id: string, replies: DetailReplies): void {
+  // The end of a thread is enough to have unasked, and it leaves whatever has been read in place.
+  const opened = readCached('listMessages', { params: { id }, query: {} });
+  const end = endOf(replies.listMessages, OFFLINE_COPY.messages);
+  const kept = { ...replies, listMessages: opened ? refreshedPage(opened, end) : end };
+  for (const name of DETAIL_CALLS) {
+    // The cache key has to be the one that Creator detail asks with.
+    const input = { params: { id }, query: name === 'getCreatorStats' ? { days: 30 } : {} };
+    const held = readCached(name, input);
+    const fresh = copyWithStructuralSharing(held, kept[name]);
+    if (fresh !== held) putCached(name, input, fresh);
+  }
+}
 
 /** Fills the cache with each tab's list and the detail of the member's own creators, visited or not. */
 export async function copyForOffline(
@@ -20,15 +35,7 @@ export async function copyForOffline(
   for (let page = 1; stillWanted(); page++) {
     const outcome = await callApi('getOfflineCopy', { query: { page } });
     if (!outcome.ok || !stillWanted()) return;
-    for (const { id, replies } of outcome.data.creators) {
-      for (const name of DETAIL_CALLS) {
-        // The cache key has to be the one that Creator detail asks with.
-        const input = { params: { id }, query: name === 'getCreatorStats' ? { days: 30 } : {} };
-        const held = readCached(name, input);
-        const fresh = copyWithStructuralSharing(held, replies[name]);
-        if (fresh !== held) putCached(name, input, fresh);
-      }
-    }
+    for (const { id, replies } of outcome.data.creators) keepDetail(id, replies);
     if (!outcome.data.hasMore) return;
   }
 }

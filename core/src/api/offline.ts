@@ -9,7 +9,7 @@ import { targetsApi } from './targets';
 import { todayApi } from './today';
 
 /** What fits beside the lists in a phone's cache, and how many creators one request carries. */
-export const OFFLINE_COPY = { creators: 200, page: 25 } as const;
+export const OFFLINE_COPY = { creators: 200, messages: 10, page: 25 } as const;
 
 /** The reads behind Creator detail, each with its default query. */
 export const detailReplies = z.object({

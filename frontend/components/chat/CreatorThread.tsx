@@ -1,3 +1,4 @@
+import { endOf } from '@agency/core/threads';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,8 +17,8 @@ const SHOWN = 8;
 function RecentMessages({ creatorId }: Props): ReactElement {
   const { t } = useTranslation();
   const thread = useThread(creatorId);
-  const { page } = thread;
-  const lines = linesOf({ ...thread, page: page && { ...page, messages: page.messages.slice(-SHOWN) } });
+  const page = thread.page && endOf(thread.page, SHOWN);
+  const lines = linesOf({ ...thread, page });
   return (
     <Card>
       {page ? (
@@ -25,7 +26,7 @@ function RecentMessages({ creatorId }: Props): ReactElement {
       ) : (
         <QueryState query={thread.query} />
       )}
-      {page && page.messages.length > SHOWN && (
+      {page?.hasEarlier && (
         <Button variant="text" label={t('chat.earlier')} onPress={() => router.push(`/chat/${creatorId}`)} />
       )}
       {page && lines.length === 0 && <Text muted>{t('chat.emptyCreator')}</Text>}

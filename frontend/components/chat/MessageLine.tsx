@@ -8,6 +8,7 @@ import { useAgency } from '@/hooks/use-agency';
 import { useFormat } from '@/hooks/use-format';
 import type { OpenThread } from '@/hooks/use-thread';
 import { QueuedStatus } from './QueuedStatus';
+import { WrittenText } from './WrittenText';
 
 export type Line = { key: string } & (
   { message: Message; previous?: Message } | { entry: OpenThread['queued'][number] }
@@ -31,7 +32,7 @@ export function MessageLine({ line }: Props): ReactElement {
   if ('entry' in line) {
     return (
       <View testID="message" style={[styles.bubble, styles.queued]}>
-        <Text selectable>{line.entry.body}</Text>
+        <WrittenText text={line.entry.body} />
         <QueuedStatus entry={line.entry} />
       </View>
     );
@@ -54,9 +55,7 @@ export function MessageLine({ line }: Props): ReactElement {
             {message.senderName ?? t('chat.formerAgent')}
           </Text>
         )}
-        <Text selectable color={own ? colors.card : colors.text}>
-          {message.body}
-        </Text>
+        <WrittenText text={message.body} color={own ? colors.card : colors.text} />
         <Text variant="caption" align="end" color={own ? colors.tint : colors.muted}>
           {format.time(message.sentAt)}
         </Text>

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar, Icon, Row, Tag, Text, Touchable } from '@/components/ui';
 import { colors, radii, space } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
-import { isolate } from '@/utils/bidi';
+import { WrittenText } from './WrittenText';
 
 type Props = { thread: Thread };
 
@@ -38,14 +38,21 @@ export function ThreadRow({ thread }: Props): ReactElement {
           )}
         </Row>
         <Row gap={space.sm}>
-          <Text muted={unread === 0} numberOfLines={1} style={styles.grow}>
-            {preview
-              ? t('chat.preview', {
-                  name: isolate(preview.senderName ?? t('chat.formerAgent')),
-                  text: isolate(preview.body),
-                })
-              : t('chat.noMessages')}
-          </Text>
+          <Row gap={space.xs} style={styles.grow}>
+            {preview && (
+              <Text variant="label" muted numberOfLines={1} style={styles.sender}>
+                {preview.senderName?.split(' ')[0] ?? t('chat.formerAgent')}
+              </Text>
+            )}
+            <View style={styles.grow}>
+              <WrittenText
+                text={preview?.body ?? t('chat.noMessages')}
+                muted={unread === 0}
+                selectable={false}
+                numberOfLines={1}
+              />
+            </View>
+          </Row>
           {unread > 0 && <Tag tone="violet" label={t('chat.unread', { unread })} />}
         </Row>
       </View>
@@ -73,5 +80,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     backgroundColor: colors.primary,
   },
+  sender: { maxWidth: '45%' },
   grow: { flex: 1 },
 });

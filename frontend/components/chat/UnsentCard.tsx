@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Column, Text } from '@/components/ui';
+import { Card, Column } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useOutbox } from '@/hooks/use-outbox';
 import { QueuedStatus, textOf } from './QueuedStatus';
+import { WrittenText } from './WrittenText';
 
 /** Everything of the user's that was refused, including what was meant for a thread they can no longer open. */
 export function UnsentCard(): ReactElement | null {
@@ -14,7 +15,7 @@ export function UnsentCard(): ReactElement | null {
     <Card title={t('outbox.title')} icon="alert-circle-outline">
       {refused.map((entry) => (
         <Column key={entry.clientId} gap={space.sm}>
-          <Text selectable>{textOf(entry)}</Text>
+          <WrittenText text={textOf(entry)} />
           <QueuedStatus entry={entry} />
         </Column>
       ))}

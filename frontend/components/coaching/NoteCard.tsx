@@ -2,6 +2,7 @@ import type { NoteContent } from '@agency/core/api/coaching';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { WrittenText } from '@/components/chat/WrittenText';
 import { Row, Tag, Text } from '@/components/ui';
 import { colors, radii, space } from '@/constants/theme';
 import { useAgency } from '@/hooks/use-agency';
@@ -45,7 +46,7 @@ export function NoteCard({ note, author, action, children }: Props): ReactElemen
           ))}
         </Row>
       )}
-      {note.actions !== '' && <Text selectable>{note.actions}</Text>}
+      {note.actions !== '' && <WrittenText text={note.actions} />}
       {note.followUp && <FollowUpTag day={note.followUp} done={note.followUpDone} />}
       {children}
     </View>

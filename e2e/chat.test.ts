@@ -1,0 +1,148 @@
+import { expect, test } from 'vitest';
+import { addMessage } from '../backend/src/chat/messages';
+import { seedAgency, seedAgent, seedCreators, setPlan } from '../backend/tests/support/seed';
+import { wholeThread } from '../backend/tests/support/sockets';
+import { browserApp, expectPage } from './support/app';
+
+const app = browserApp({ onDisk: true });
+
+async function seed() {
+  const owner = await seedAgency(app.server, { owner: { displayName: 'Olga Owner' } });
+  const agent = await seedAgent(app.server, owner, { displayName: 'Amir Agent' });
+  const [creatorId] = await seedCreators(app.server, owner, [{ handle: 'luna', agent }]);
+  return { owner, agent, creatorId, team: `/chat/${owner.agencyId}` };
+}
+
+const input = (page) => page.getByRole('textbox', { name: 'Message' });
+const bubble = (page, text) => page.getByTestId('message').filter({ hasText: text });
+const bodies = async (member, id) => (await wholeThread(member, id)).map(({ body }) => body);
+
+async function say(page, text) {
+  await input(page).fill(text);
+  await page.getByRole('button', { name: 'Send', exact: true }).click();
+}
+
+function seedMessages(sender, threadId, texts) {
+  return app.server.write(sender.agencyId, async (scope) => {
+    for (const body of texts)
+      await addMessage(scope, sender.membershipId, { threadId, body, clientId: body });
+  });
+}
+
+test('acceptance 10: a message written offline shows as pending and is delivered once online', async () => {
+  const { owner, agent, team } = await seed();
+  const page = await app.open(team, { as: agent });
+  await expectPage(page.getByText('Write to everyone')).toBeVisible();
+  await page.context().setOffline(true);
+  await say(page, 'Back in an hour');
+  await expectPage(bubble(page, 'Back in an hour')).toContainText('Pending');
+  expect(await bodies(owner, owner.agencyId)).toEqual([]);
+
+  await page.context().setOffline(false);
+  await expectPage(bubble(page, 'Back in an hour')).not.toContainText('Pending');
+  expect(await bodies(owner, owner.agencyId)).toEqual(['Back in an hour']);
+});
+
+test('two browsers exchange messages live, with an unread count until the thread is opened', async () => {
+  const { owner, agent, team } = await seed();
+  const laptop = await app.open(team, { as: owner, size: 'laptop' });
+  const phone = await app.open('/chat', { as: agent });
+  const row = phone.getByRole('link', { name: /Team channel/ });
+  await expectPage(row).toContainText('No messages yet');
+
+  await input(laptop).fill('<b>Good morning</b>');
+  await input(laptop).press('Enter');
+  await expectPage(row).toContainText('<b>Good morning</b>');
+  await expectPage(row).toContainText('Unread: 1');
+  await expectPage(phone.getByRole('tab', { name: /Chat/ })).toContainText('1');
+
+  await row.click();
+  await expectPage(bubble(phone, 'Good morning')).toContainText('Olga Owner');
+  await say(phone, 'Morning!');
+  await expectPage(bubble(laptop, 'Morning!')).toContainText('Amir Agent');
+  await input(phone).fill('Half a thought');
+  await phone.getByRole('button', { name: 'Back' }).click();
+  await expectPage(row).toContainText('Morning!');
+  await expectPage(row).not.toContainText('Unread');
+  await row.click();
+  await expectPage(input(phone)).toHaveValue('Half a thought');
+});
+
+test('reconnecting fetches what was missed, and earlier pages load on request', async () => {
+  const { owner, agent, team } = await seed();
+  await seedMessages(
+    owner,
+    owner.agencyId,
+    Array.from({ length: 55 }, (_, index) => `Line ${index + 1}.`),
+  );
+  const page = await app.open(team, { as: agent });
+  await expectPage(bubble(page, 'Line 55.')).toBeVisible();
+  await page.getByRole('button', { name: 'Show earlier messages' }).click();
+  await expectPage(bubble(page, 'Line 1.')).toHaveCount(1);
+
+  await seedMessages(owner, owner.agencyId, ['Never announced']);
+  await app.server.stop();
+  await app.server.resume();
+  await expectPage(bubble(page, 'Never announced')).toHaveCount(1);
+  await expectPage(bubble(page, 'Line 1.')).toHaveCount(1);
+});
+
+test("a creator's thread is a log on their detail, with a safe messenger link", async () => {
+  const { agent, creatorId } = await seed();
+  const page = await app.open(`/creator/${creatorId}?tab=chat`, { as: agent });
+  await expectPage(page.getByText('Nothing here is sent to the creator')).toBeVisible();
+  await input(page).fill('x'.repeat(2001));
+  await expectPage(page.getByText('Most characters: 2,000')).toBeVisible();
+  await say(page, 'Called about Friday');
+  await expectPage(bubble(page, 'Called about Friday')).not.toContainText('Pending');
+  expect(await bodies(agent, creatorId)).toEqual(['Called about Friday']);
+
+  await page.getByRole('button', { name: 'Add messenger link' }).click();
+  await page.getByRole('textbox', { name: 'Link' }).fill('javascript:void(0)');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expectPage(page.getByText('Use a link that starts with')).toBeVisible();
+  await page.getByRole('textbox', { name: 'Link' }).fill('chat.example/luna');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await page.evaluate(() => void (window.open = (address) => void (window.opened = address)));
+  await page.getByRole('button', { name: 'Open messenger' }).click();
+  expect(await page.evaluate(() => window.opened)).toBe('https://chat.example/luna');
+});
+
+test('a message refused after a lapse shows "Not sent" with its text, and the input is disabled', async () => {
+  const { owner, agent, team } = await seed();
+  const page = await app.open(team, { as: agent });
+  await expectPage(page.getByText('Write to everyone')).toBeVisible();
+  await page.context().setOffline(true);
+  await say(page, 'Just too late');
+  await setPlan(app.server, owner.agencyId, 'lapsed_readonly');
+  await page.context().setOffline(false);
+  await expectPage(bubble(page, 'Just too late')).toContainText('Not sent');
+  await expectPage(input(page)).not.toBeEditable();
+
+  await setPlan(app.server, owner.agencyId, 'active');
+  await page.goto('/chat');
+  await expectPage(page.getByText('Just too late')).toBeVisible();
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await expect.poll(() => bodies(owner, owner.agencyId), { timeout: 30_000 }).toEqual(['Just too late']);
+});
+
+test('an agent removed while offline keeps their unsent text, and nobody else is shown it', async () => {
+  const { owner, agent, team } = await seed();
+  const page = await app.open(team, { as: agent });
+  await expectPage(page.getByText('Write to everyone')).toBeVisible();
+  await page.context().setOffline(true);
+  await say(page, 'Parting words');
+  await owner.call('removeAgent', { params: { id: agent.membershipId } });
+  await page.context().setOffline(false);
+  await expectPage(page).toHaveURL(/role/);
+  await expectPage(page.getByText('Parting words')).toBeVisible();
+  await expectPage(page.getByText('Not sent', { exact: true })).toBeVisible();
+
+  await page.evaluate((token) => {
+    localStorage.removeItem('persist:session');
+    localStorage.setItem('session-token', token);
+  }, owner.token);
+  await page.goto('/chat');
+  await expectPage(page.getByRole('link', { name: /Team channel/ })).toContainText('No messages yet');
+  await expectPage(page.getByText('Parting words')).toHaveCount(0);
+});
