@@ -46,7 +46,7 @@ test('an agency without a plan says that it is locked, and what to do', async ()
 
 test('the shared link survives registering, and the owner then sees who came in', async () => {
   const owner = await seedAgency(app.server, { name: 'Northern Lights' });
-  const team = await app.open('/team', { as: owner });
+  const team = await app.open('/team', { as: owner, size: 'laptop' });
   await button(team, 'Share link').click();
   const link = new URL(/http\S+/.exec(await team.evaluate(() => navigator.clipboard.readText()))[0]);
 

@@ -41,6 +41,21 @@ test('the owner spreads a queue of hundreds evenly', async () => {
   expect([(await handlesOf(ana)).length, (await handlesOf(ben)).length]).toEqual([152, 151]);
 });
 
+test('an agent on Team opens their creators, which the owner moves in bulk', async () => {
+  const { owner, ben } = await seedTwoAgents(app.server);
+  const page = await app.open('/team', { as: owner, size: 'laptop' });
+  await page.getByTestId('agent-row').filter({ hasText: 'Ana' }).click();
+  await button(page, 'Show creators (2)').click();
+  await button(page, 'Select').click();
+  await page.getByText('Select all').click();
+  await button(page, 'Assign').click();
+  await button(sheet(page), 'Ben').click();
+  await button(sheet(page), 'Assign').click();
+
+  await expectPage(page.getByText('Creators moved: 2')).toBeVisible();
+  expect(await handlesOf(ben)).toEqual(['a1', 'a2', 'b1']);
+});
+
 test('the owner confirms a suggested manager match', async () => {
   const { owner, ana } = await seedTwoAgents(app.server);
   await seedCreators(app.server, owner, [{ handle: 'managed', manager: 'ana@example.com' }]);

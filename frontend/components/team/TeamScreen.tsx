@@ -1,7 +1,7 @@
 import type { FormerAgent, Team } from '@agency/core/api/team';
 import { UNASSIGNED } from '@agency/core/roster-filter';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { MonthPicker } from '@/components/creators/MonthPicker';
@@ -27,7 +27,8 @@ export default function TeamScreen(): ReactElement {
   const { picker, query } = useMonth();
   const team = useCall('listAgents', { query }, { every: REFRESH_MS });
   const { twoColumns } = useLayout();
-  const hasAgents = useAgency().agency.seatsUsed > 0;
+  // As on arriving, so that the card does not fold away while people are scanning it.
+  const [hasAgents] = useState(useAgency().agency.seatsUsed > 0);
   const tools = (
     <>
       <InviteCard collapsible={hasAgents && !twoColumns} />
