@@ -57,10 +57,7 @@ test('a message that is waiting to be sent survives the change of direction', as
   const [{ id }] = (await owner.call('listThreads')).threads;
   const page = await app.device({ as: owner });
   let reachable = false;
-  await page.routeWebSocket(/socket\.io/, (socket) =>
-    reachable ? socket.connectToServer() : socket.close(),
-  );
-  await page.route(/socket\.io/, (route) => (reachable ? route.continue() : route.abort()));
+  await page.routeWebSocket(/./, (socket) => (reachable ? socket.connectToServer() : socket.close()));
   await page.goto(`/chat/${id}`);
   await page.getByRole('textbox', { name: 'Message' }).fill('Written in English');
   await page.getByRole('button', { name: 'Send' }).click();
