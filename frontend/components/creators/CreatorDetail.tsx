@@ -15,7 +15,7 @@ import { TargetHistory } from '@/components/targets/TargetHistory';
 import { AssignmentCard } from '@/components/team/AssignmentCard';
 import { MilestonesCard } from '@/components/today/MilestonesCard';
 import { TierHistoryCard } from '@/components/today/TierHistoryCard';
-import { Card, Column, Columns, Loaded, Segmented } from '@/components/ui';
+import { Card, Column, Columns, Loaded, Segmented, Spinner } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useAgency } from '@/hooks/use-agency';
 import { useCall, type Query } from '@/hooks/use-call';
@@ -58,6 +58,7 @@ function PaceTab({ creator, period, curves, onMonthChange }: Props): ReactElemen
             curve={curves.data?.curve}
             onMonthChange={onMonthChange}
           />
+          {!settled && <Spinner />}
           {settled && (
             <Card title={t('charts.cumulative')} icon="trending-up">
               <Loaded query={curves}>

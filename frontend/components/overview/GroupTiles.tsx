@@ -16,6 +16,11 @@ export function GroupTiles({ summary, period }: Props): ReactElement {
   const [explaining, setExplaining] = useState(false);
   const { target, projected, projectedAtClose, targetedProjected, creators } = summary.totals;
   const share = reachedShare({ diamonds: targetedProjected, target });
+  const projecting = isProjecting(groupProgress(summary), period);
+  // Only those with a target compare with the total target, so everyone's projection gets a tile of its own.
+  const hasUntargeted = projected !== targetedProjected;
+  const atClose = hasRunningDay(summary) && t('pace.atClose', { value: number(projectedAtClose) });
+  const explain = (): void => setExplaining(true);
   return (
     <FigureTiles>
       <FigureTile
@@ -23,18 +28,20 @@ export function GroupTiles({ summary, period }: Props): ReactElement {
         value={target === null ? t('pace.no_target') : number(target)}
         notes={[t('overview.creatorCount', { number: number(creators) })]}
       />
-      {isProjecting(groupProgress(summary), period) && (
+      {projecting && share !== null && (
         <FigureTile
           label={t('figures.projected')}
+          value={number(targetedProjected)}
+          notes={[t('pace.percentProjected', { percent: percent(share) }), !hasUntargeted && atClose]}
+          onExplain={explain}
+        />
+      )}
+      {projecting && hasUntargeted && (
+        <FigureTile
+          label={t('overview.allProjected')}
           value={number(projected)}
-          notes={[
-            share !== null &&
-              t(projected === targetedProjected ? 'pace.percentProjected' : 'overview.targetedProjected', {
-                percent: percent(share),
-              }),
-            hasRunningDay(summary) && t('pace.atClose', { value: number(projectedAtClose) }),
-          ]}
-          onExplain={() => setExplaining(true)}
+          notes={[atClose]}
+          onExplain={explain}
         />
       )}
       {explaining && (
