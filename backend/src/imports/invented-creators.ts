@@ -5,8 +5,34 @@ import { seededRandom } from '../seeded-random';
 
 export const INVENTED_CREATORS = 40;
 
-const MOODS = ['amber', 'cosmic', 'velvet', 'sunny', 'misty', 'neon', 'lucky', 'coral'];
-const THINGS = ['fox', 'beats', 'kitchen', 'pixel', 'waves', 'studio', 'tales'];
+const MOODS = [
+  'amber',
+  'cosmic',
+  'velvet',
+  'sunny',
+  'misty',
+  'neon',
+  'lucky',
+  'coral',
+  'maple',
+  'silver',
+  'wild',
+  'indigo',
+  'golden',
+];
+const THINGS = [
+  'fox',
+  'beats',
+  'kitchen',
+  'pixel',
+  'waves',
+  'studio',
+  'tales',
+  'garden',
+  'dance',
+  'arcade',
+  'voice',
+];
 
 export interface InventedCreator {
   id: string;

@@ -2,12 +2,13 @@ import type { ImportRecord } from '@agency/core/api/imports';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, Card, ConfirmDialog, Row, Tag, Text, toast } from '@/components/ui';
+import { Button, Card, Row, Tag, Text, toast } from '@/components/ui';
 import { colors, space } from '@/constants/theme';
 import { useAction } from '@/hooks/use-action';
 import { useAgency } from '@/hooks/use-agency';
 import { useFormat } from '@/hooks/use-format';
 import { isolate } from '@/utils/bidi';
+import { ConfirmButton } from './ConfirmButton';
 
 const FIRST_SHOWN = 5;
 
@@ -18,12 +19,10 @@ export function ImportHistory({ imports }: Props): ReactElement {
   const format = useFormat();
   const { canEdit } = useAgency();
   const undo = useAction('undoImport');
-  const [undoing, setUndoing] = useState<ImportRecord | null>(null);
   const [showsAll, setShowsAll] = useState(false);
 
   async function confirmUndo({ id }: ImportRecord): Promise<void> {
     if ((await undo.run({ params: { id } })).ok) toast(t('imports.undone'));
-    setUndoing(null);
   }
 
   return (
@@ -40,12 +39,14 @@ export function ImportHistory({ imports }: Props): ReactElement {
             </Text>
             {record.undoneAt !== null && <Tag label={t('imports.undone')} tone="grey" />}
             {record.canUndo && canEdit && (
-              <Button
+              <ConfirmButton
                 label={t('common.undo')}
                 variant="text"
                 icon="arrow-undo-outline"
                 compact
-                onPress={() => setUndoing(record)}
+                title={t('imports.undoTitle')}
+                message={t('imports.undoHelp')}
+                onConfirm={() => confirmUndo(record)}
               />
             )}
           </Row>
@@ -62,17 +63,6 @@ export function ImportHistory({ imports }: Props): ReactElement {
       ))}
       {!showsAll && imports.length > FIRST_SHOWN && (
         <Button label={t('common.showMore')} variant="text" compact onPress={() => setShowsAll(true)} />
-      )}
-      {undoing && (
-        <ConfirmDialog
-          title={t('imports.undoTitle')}
-          message={t('imports.undoHelp')}
-          confirmLabel={t('common.undo')}
-          danger
-          loading={undo.pending}
-          onConfirm={() => confirmUndo(undoing)}
-          onClose={() => setUndoing(null)}
-        />
       )}
     </Card>
   );

@@ -1,7 +1,8 @@
 import type { FigureSources } from '@agency/core/api/portal';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, ConfirmDialog, Row, Text } from '@/components/ui';
+import { ConfirmButton } from '@/components/imports/ConfirmButton';
+import { Button, Card, Row, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useAction } from '@/hooks/use-action';
 import { useAgency } from '@/hooks/use-agency';
@@ -16,12 +17,6 @@ export function PortalCard({ sources: { status, problem, paused, refreshAt } }: 
   const { canEdit } = useAgency();
   const refresh = useAction('refreshPortal');
   const disconnect = useAction('disconnectPortal');
-  const [confirming, setConfirming] = useState(false);
-
-  async function confirmDisconnect(): Promise<void> {
-    await disconnect.run({});
-    setConfirming(false);
-  }
 
   return (
     <Card title={t('portal.card')} icon="sync-outline">
@@ -38,24 +33,18 @@ export function PortalCard({ sources: { status, problem, paused, refreshAt } }: 
               onPress={() => refresh.run({})}
             />
           )}
-          <Button label={t('portal.disconnect')} variant="text" onPress={() => setConfirming(true)} />
+          <ConfirmButton
+            label={t('portal.disconnect')}
+            variant="text"
+            message={t('portal.disconnectHelp')}
+            onConfirm={() => disconnect.run({})}
+          />
         </Row>
       )}
       {refreshAt !== null && status !== 'error' && (
         <Text variant="caption" muted>
           {t('portal.refreshAt', { time: format.time(refreshAt) })}
         </Text>
-      )}
-      {confirming && (
-        <ConfirmDialog
-          title={t('portal.disconnect')}
-          message={t('portal.disconnectHelp')}
-          confirmLabel={t('portal.disconnect')}
-          danger
-          loading={disconnect.pending}
-          onConfirm={confirmDisconnect}
-          onClose={() => setConfirming(false)}
-        />
       )}
     </Card>
   );

@@ -2,7 +2,8 @@ import type { FigureSources } from '@agency/core/api/portal';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
-import { Button, Card, ConfirmDialog, Notice, Properties, PropertyRow, Text } from '@/components/ui';
+import { ConfirmButton } from '@/components/imports/ConfirmButton';
+import { Button, Card, Notice, Properties, PropertyRow, Text } from '@/components/ui';
 import { colors, radii, space } from '@/constants/theme';
 import { useAction } from '@/hooks/use-action';
 import { useAgency } from '@/hooks/use-agency';
@@ -19,7 +20,6 @@ export function UploadKeyCard({ uploadKey }: Props): ReactElement {
   const create = useAction('createUploadKey');
   const revoke = useAction('revokeUploadKey');
   const [command, setCommand] = useState<string | null>(null);
-  const [confirming, setConfirming] = useState(false);
 
   async function createKey(): Promise<void> {
     const outcome = await create.run({});
@@ -30,7 +30,6 @@ export function UploadKeyCard({ uploadKey }: Props): ReactElement {
 
   async function revokeKey(): Promise<void> {
     if ((await revoke.run({})).ok) setCommand(null);
-    setConfirming(false);
   }
 
   return (
@@ -54,7 +53,12 @@ export function UploadKeyCard({ uploadKey }: Props): ReactElement {
               value={uploadKey.lastUsedAt ? format.instant(uploadKey.lastUsedAt) : t('portal.never')}
             />
           </Properties>
-          <Button label={t('portal.key.revoke')} variant="outlined" onPress={() => setConfirming(true)} />
+          <ConfirmButton
+            label={t('portal.key.revoke')}
+            variant="outlined"
+            message={t('portal.key.revokeHelp')}
+            onConfirm={revokeKey}
+          />
         </>
       )}
       {!uploadKey && command === null && (
@@ -64,17 +68,6 @@ export function UploadKeyCard({ uploadKey }: Props): ReactElement {
           loading={create.pending}
           disabled={!canEdit}
           onPress={createKey}
-        />
-      )}
-      {confirming && (
-        <ConfirmDialog
-          title={t('portal.key.revoke')}
-          message={t('portal.key.revokeHelp')}
-          confirmLabel={t('portal.key.revoke')}
-          danger
-          loading={revoke.pending}
-          onConfirm={revokeKey}
-          onClose={() => setConfirming(false)}
         />
       )}
     </Card>
