@@ -6,7 +6,7 @@ import { freshServer } from './support/fresh-server';
 import { PASSWORD, seedAgency, setPlan } from './support/seed';
 
 /** What belongs to people or to the installation, and so outlives an agency. */
-const NOT_AN_AGENCYS = ['installation', 'users', 'sessions', 'mailLinks', 'attempts'];
+const NOT_AN_AGENCYS = ['installation', 'users', 'sessions', 'devices', 'mailLinks', 'attempts'];
 
 async function tablesOf({ services }) {
   return (await services.database.admin.introspection.getTables()).map(({ name }) => name);
