@@ -22,7 +22,8 @@ export const up: Migration = async (db, kind) => {
     .execute();
   await addUnique(db, 'messages', 'threadId', 'position');
   await addUnique(db, 'messages', 'senderId', 'clientId', 'threadId');
-  await addIndex(db, 'messages', 'threadId', 'sentAt', 'position');
+  // With `position` in it too, PostgreSQL may take this index for the first and walk the whole thread.
+  await addIndex(db, 'messages', 'threadId', 'sentAt');
   await addIndex(db, 'messages', 'agencyId');
 
   await agencyTable(db, 'readMarks')
