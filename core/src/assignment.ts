@@ -29,7 +29,7 @@ export type SpreadMode = 'equal' | 'level';
 
 const IDLE: Workload = { creators: 0, target: 0 };
 
-export function workloadsOf(creators: readonly Assignable[]): Map<string | null, Workload> {
+function workloadsOf(creators: readonly Assignable[]): Map<string | null, Workload> {
   const workloads = new Map<string | null, Workload>();
   for (const { agentId, status, target } of creators) {
     if (status === 'left') continue;

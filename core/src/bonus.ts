@@ -43,7 +43,7 @@ export function fitsDecimals(value: Decimal, decimals: number): boolean {
   return Big(value).round(decimals).eq(value);
 }
 
-export function isOnTarget({ projected, target }: Earner): boolean {
+function isOnTarget({ projected, target }: Earner): boolean {
   return projected !== null && target !== null && projected >= target;
 }
 

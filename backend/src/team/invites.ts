@@ -37,7 +37,7 @@ export async function invitingAgency(db: Reader, typed: string): Promise<Pick<Ag
 }
 
 /** Takes a seat for the user, unless they already belong. */
-export async function seatAgent(scope: WriteScope, userId: string): Promise<MembershipRow> {
+async function seatAgent(scope: WriteScope, userId: string): Promise<MembershipRow> {
   const { plan } = scope;
   const earlier = await scope.db
     .selectFrom('memberships')

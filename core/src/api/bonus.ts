@@ -40,7 +40,7 @@ export const bonusSummary = z.object({
 });
 export type BonusSummary = z.infer<typeof bonusSummary>;
 
-export const bonusRow = z.object({
+const bonusRow = z.object({
   creatorId: id,
   handle: z.string(),
   displayName: z.string(),

@@ -15,7 +15,7 @@ const moved = z.object({ moved: count });
 /** `creatorCount` counts active creators; `totals` also holds the diamonds of those who left. */
 const group = z.object({ creatorCount: count, atRiskCount: count, totals });
 
-export const teamMember = group.extend({
+const teamMember = group.extend({
   id,
   displayName: z.string(),
   email: z.string(),
@@ -48,14 +48,14 @@ export const team = z.object({
 });
 export type Team = z.infer<typeof team>;
 
-export const ASSIGNMENT_CAUSES = ['owner', 'manager_match', 'removed', 'left'] as const;
+const ASSIGNMENT_CAUSES = ['owner', 'manager_match', 'removed', 'left'] as const;
 export type AssignmentCause = (typeof ASSIGNMENT_CAUSES)[number];
 
 /** Someone named in a history. The name is `null` once their account is deleted. */
 const person = z.object({ id, displayName: z.string().nullable() });
 export type Person = z.infer<typeof person>;
 
-export const assignmentChange = z.object({
+const assignmentChange = z.object({
   at: instant,
   from: person.nullable(),
   to: person.nullable(),
@@ -90,7 +90,7 @@ export const TOPIC_OF: Record<ActivityKind, ActivityTopic> = {
   import_undone: 'imports',
 };
 
-export const activityEntry = z.object({
+const activityEntry = z.object({
   id: count,
   at: instant,
   kind: z.enum(ACTIVITY_KINDS),
