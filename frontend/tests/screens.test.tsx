@@ -38,10 +38,24 @@ async function open({ url, token, membershipId }) {
 // Russian has four plural forms, all of which come from the polyfill.
 beforeAll(() => AsyncStorage.setItem(LANGUAGE_KEY, 'ru'));
 
+beforeEach(() => {
+  // Replies come from a real server at their own time, outside any act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  jest
+    .spyOn(console, 'error')
+    .mockReset()
+    .mockImplementation(() => {});
+});
+
+/** The router's test library mocks Reanimated, which makes Swipeable complain about its own worklets. */
+const complaints = () =>
+  console.error.mock.calls.filter(([first]) => !String(first).includes('are worklets and some are not'));
+
 test.each(visits)('$who sees $url', async (visit) => {
   const app = await open(visit);
   for (const trouble of ['states.crashed', 'states.failed', 'states.offline'])
     expect(screen.queryByText(i18n.t(trouble))).toBeNull();
+  expect(complaints()).toEqual([]);
   expect(app.getPathname()).toBe(visit.url.replace(/\?.*/, ''));
 });
 
