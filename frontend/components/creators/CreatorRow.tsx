@@ -1,6 +1,12 @@
 import type { Creator } from '@agency/core/api/creators';
 import type { Month } from '@agency/core/calendar';
-import { projectedShare, reachedShare, type Period } from '@agency/core/pace-display';
+import {
+  projectedShare,
+  reachedShare,
+  shownPace,
+  type Period,
+  type ShownPace,
+} from '@agency/core/pace-display';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,6 +22,9 @@ import { TargetBar } from './TargetBar';
 import { useCreatorNotes } from './use-creator-notes';
 
 const ROW_GAP = space.sm;
+const TOO_LONG_FOR_A_PHONE = 1_000_000;
+/** Badges whose labels are phrases. */
+const WORDY: ShownPace[] = ['awaiting', 'too_early', 'no_figures'];
 
 /** Rows are all one height, so that a list of thousands never has to measure them. */
 export function useRowHeight(): number {
@@ -36,8 +45,10 @@ type Props = {
 export const CreatorRow = memo(function CreatorRow(props: Props): ReactElement {
   const { creator, period, linkMonth, agentLabel, selected, onToggle } = props;
   const { t } = useTranslation();
-  const { number, percent } = useFormat();
-  const { twoColumns } = useLayout();
+  const { number, compact, percent } = useFormat();
+  const { wide, twoColumns } = useLayout();
+  const fitted = (value: number | null): string =>
+    !wide && (value ?? 0) >= TOO_LONG_FOR_A_PHONE ? compact(value) : number(value);
   const height = useRowHeight() - ROW_GAP;
   const [note] = useCreatorNotes(creator, period);
   const selecting = selected !== undefined;
@@ -49,7 +60,7 @@ export const CreatorRow = memo(function CreatorRow(props: Props): ReactElement {
   const amount =
     creator.target === null
       ? number(creator.diamonds)
-      : t('figures.ofTarget', { diamonds: number(creator.diamonds), target: number(creator.target) });
+      : t('figures.ofTarget', { diamonds: fitted(creator.diamonds), target: fitted(creator.target) });
   const daily = !!creator.requiredDaily && t('pace.perDay', { daily: number(creator.requiredDaily) });
   const about = [
     twoColumns && name !== creator.handle && leftToRight(`@${creator.handle}`),
@@ -144,7 +155,9 @@ export const CreatorRow = memo(function CreatorRow(props: Props): ReactElement {
               </Text>
             </View>
             {progress}
-            <View style={styles.phoneFacts}>{facts}</View>
+            <View style={{ marginEnd: WORDY.includes(shownPace(creator, period)) ? '62%' : '40%' }}>
+              {facts}
+            </View>
           </>
         )}
       </Touchable>
@@ -182,7 +195,7 @@ const styles = StyleSheet.create({
   progress: { gap: space.xs },
   wideProgress: { flex: 1 },
   outlook: { width: 150, paddingTop: 30 },
-  phoneFacts: { marginEnd: '40%' },
-  phoneBadge: { position: 'absolute', end: 14, bottom: 0, maxWidth: '55%' },
+
+  phoneBadge: { position: 'absolute', end: 14, bottom: 0, maxWidth: '60%' },
   wideBadge: { position: 'absolute', end: 58, top: 10 },
 });

@@ -79,6 +79,7 @@ export default function CreatorsScreen(): ReactElement {
       }
       data={shown}
       rowHeight={rowHeight}
+      windowSize={3}
       keyExtractor={(creator) => creator.id}
       renderItem={({ item }) =>
         roster ? (

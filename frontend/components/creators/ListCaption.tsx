@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, Row, Text } from '@/components/ui';
+import { Button, IconButton, Row, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/use-format';
 import type { RosterQuery } from '@/hooks/use-roster-query';
 import { SORT_LABELS } from './FilterSheet';
@@ -15,7 +15,7 @@ export function ListCaption({ shown, total, query, onSelect }: Props): ReactElem
   const { key, descending } = query.sort;
   const label = t(SORT_LABELS[key]);
   return (
-    <Row gap={0} wrap>
+    <Row gap={0}>
       <Text variant="caption" muted aria-live="polite" style={styles.count}>
         {t('creators.shown', { shown: format.number(shown), total: format.number(total) })}
       </Text>
@@ -27,11 +27,11 @@ export function ListCaption({ shown, total, query, onSelect }: Props): ReactElem
         accessibilityLabel={`${label}: ${t(descending ? 'creators.descending' : 'creators.ascending')}`}
         onPress={() => query.setSort({ key, descending: !descending })}
       />
-      {onSelect && <Button variant="text" compact label={t('creators.select')} onPress={onSelect} />}
+      {onSelect && <IconButton icon="checkbox-outline" label={t('creators.select')} onPress={onSelect} />}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  count: { flexGrow: 1 },
+  count: { flex: 1, minWidth: 64 },
 });
