@@ -28,6 +28,12 @@ async function buy(page, action, answer = 'Pay') {
   await button(page, answer).click();
 }
 
+async function expectTopEarner(roster, owner) {
+  const { creators } = await (await signInAgain(app.server, owner)).call('listCreators');
+  const [{ diamonds }] = creators.sort((a, b) => b.diamonds - a.diamonds);
+  await expectPage(roster.getByText(diamonds.toLocaleString('en')).first()).toBeVisible();
+}
+
 test('an owner sees the price, subscribes and adds agents at once', async () => {
   const owner = await seedAgency(app.server, { plan: 'none', country: 'DE' });
   const page = await app.open('/plan', { as: owner });
@@ -93,8 +99,8 @@ test('acceptance 9', async () => {
   expect(await agencyNow()).toMatchObject({ subscriptionState: 'lapsed_readonly', lastSyncAt });
   const lapsed = await openAfresh('/creators', owner);
   await expectPage(lapsed.getByText(/Days left: 27 of 30/)).toBeVisible();
-  await expectPage(lapsed.getByText(/amber\.fox/).first()).toBeVisible();
-  await lapsed.goto(`${app.server.url}/chat/${owner.agencyId}`);
+  await expectTopEarner(lapsed, owner);
+  await lapsed.goto(`/chat/${owner.agencyId}`);
   await expectPage(lapsed.getByRole('textbox')).not.toBeEditable();
   await lapsed.close();
 
@@ -110,8 +116,8 @@ test('acceptance 9', async () => {
   await expectPage(locked.getByText('Active', { exact: true })).toBeVisible();
   await app.server.runJobs();
   expect((await agencyNow()).figuresThrough).toBe('2027-06-09');
-  await locked.goto(`${app.server.url}/creators`);
-  await expectPage(locked.getByText(/amber\.fox/).first()).toBeVisible();
+  await locked.goto('/creators');
+  await expectTopEarner(locked, owner);
 });
 
 test('deleting an agency needs its name, and leaves the owner signed in', async () => {
