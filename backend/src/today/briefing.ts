@@ -8,6 +8,7 @@ import { hasReached, type Milestone } from '@agency/core/milestones';
 import { totalsOf } from '@agency/core/totals';
 import { visibleCreators } from '../access/creators';
 import type { Scope } from '../access/scope';
+import { inBatches } from '../db/batches';
 
 async function lastCloseIn(scope: Scope, month: Month): Promise<LastClose | null> {
   const rows = await visibleCreators(scope)
@@ -15,14 +16,15 @@ async function lastCloseIn(scope: Scope, month: Month): Promise<LastClose | null
     .select(['curve', 'target', 'finishedThrough', 'status'])
     .where('month', '=', month)
     .execute();
-  return lastCloseOf(
-    rows.map(({ curve, target, finishedThrough, status }) => ({
+  const earners = await inBatches(rows, async (batch) =>
+    batch.map(({ curve, target, finishedThrough, status }) => ({
       curve: JSON.parse(curve) as Curve,
       // Nothing more is expected of a creator who has left.
       target: status === 'active' ? target : null,
       finishedThrough,
     })),
   );
+  return lastCloseOf(earners.flat());
 }
 
 export async function briefingOf(

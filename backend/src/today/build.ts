@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { MILESTONE_LISTED_DAYS, needsAttention, rankActions } from '@agency/core/actions';
 import type { Creator } from '@agency/core/api/creators';
 import type { Morning } from '@agency/core/api/today';
@@ -36,6 +37,8 @@ export async function buildMorning(
   const { today } = scope;
   const firstFiguresOn = scope.agency.firstFiguresOn ?? today;
   const creators = await listCreators(scope, scope.month);
+  // Reading, ranking and summing a large roster each take a turn of the event loop.
+  await setImmediate();
   const milestones = await milestonesOf(scope, withRecentMilestone(creators, today, marks), changes);
   const { actions, more } = rankActions(
     creators.map((creator) => ({
@@ -54,6 +57,7 @@ export async function buildMorning(
           .at(-1) ?? null,
     })),
   );
+  await setImmediate();
   return {
     date: today,
     builtAt: scope.now.toISOString(),
