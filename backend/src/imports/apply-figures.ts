@@ -88,8 +88,9 @@ export async function applyFigures(
 ): Promise<AppliedFigures> {
   const plan = await planFigures(scope, reports, identity);
   if (!markLeft.every((id) => plan.has(id))) notFound();
-  const changes = plan.changes(markLeft);
-  const readings = plan.readings();
+  // In the order of their keys, so that each batch of writes touches few pages of an index.
+  const changes = plan.changes(markLeft).sort((one, other) => (one.after.id < other.after.id ? -1 : 1));
+  const readings = plan.readings().sort((one, other) => (one.creatorId < other.creatorId ? -1 : 1));
   await setImmediate();
 
   const added = changes.flatMap(({ before, after }) => (before ? [] : [{ ...after, agentId: null }]));
