@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { BONUS_TYPES, PERCENT_DECIMALS } from '../bonus';
-import type { Endpoints, Refusals } from './endpoint';
+import type { Endpoints } from './endpoint';
 import { count, day, done, id, idParams, month, monthQuery } from './fields';
 
 const amount = z.string().describe('An exact decimal, such as "2500.00"');
@@ -84,5 +84,3 @@ export const bonusApi = {
     reply: done,
   },
 } as const satisfies Endpoints;
-
-export const bonusRefusals = {} as const satisfies Refusals;

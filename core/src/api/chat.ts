@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
 import { messengerLinkOf } from '../messenger';
-import type { Endpoints, RefusalBody, Refusals } from './endpoint';
+import type { Endpoints, RefusalBody } from './endpoint';
 import { count, id, idParams, instant, text } from './fields';
 
 export const MESSAGE_PAGE = 50;
@@ -72,8 +72,6 @@ export const chatApi = {
     reply: z.object({ link: z.string().nullable() }),
   },
 } as const satisfies Endpoints;
-
-export const chatRefusals = {} as const satisfies Refusals;
 
 export const SOCKET_PATH = '/api/socket';
 

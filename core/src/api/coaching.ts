@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Endpoints, Refusals } from './endpoint';
+import type { Endpoints } from './endpoint';
 import { day, done, id, idParams, text } from './fields';
 
 export const NOTE_LIMITS = { topics: 10, topicCharacters: 60, actionCharacters: 4_000 } as const;
@@ -74,5 +74,3 @@ export const coachingApi = {
     reply: done,
   },
 } as const satisfies Endpoints;
-
-export const coachingRefusals = {} as const satisfies Refusals;

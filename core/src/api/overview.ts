@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { SHOWN_PACES } from '../pace-display';
 import { totals } from './creators';
-import type { Endpoints, Refusals } from './endpoint';
+import type { Endpoints } from './endpoint';
 import { count, day, id, idParams, month, monthQuery } from './fields';
 
 /** A running total by day number: entry 0 is 0, and `null` is a day whose total is unknown. */
@@ -57,5 +57,3 @@ export const overviewApi = {
     reply: creatorCurves,
   },
 } as const satisfies Endpoints;
-
-export const overviewRefusals = {} as const satisfies Refusals;

@@ -1,4 +1,4 @@
-import type { Endpoints, Refusals } from './endpoint';
+import type { Endpoints } from './endpoint';
 import { language, monthQuery } from './fields';
 
 /** `locale` defaults to the user's. */
@@ -27,5 +27,3 @@ export const reportsApi = {
     reply: 'file',
   },
 } as const satisfies Endpoints;
-
-export const reportsRefusals = {} as const satisfies Refusals;

@@ -4,7 +4,7 @@ import type { LastClose } from '../briefing';
 import { MILESTONE_DAYS, MILESTONE_KINDS, type Goal, type Milestone } from '../milestones';
 import { TIER_MOVES } from '../readings';
 import { creator, totals } from './creators';
-import type { Endpoints, Refusals } from './endpoint';
+import type { Endpoints } from './endpoint';
 import { count, day, done, id, idParams, instant, month } from './fields';
 
 function goalWithin(days: number): z.ZodObject<Record<keyof Goal, z.ZodInt>> {
@@ -139,5 +139,3 @@ export const todayApi = {
     reply: done,
   },
 } as const satisfies Endpoints;
-
-export const todayRefusals = {} as const satisfies Refusals;
