@@ -1,4 +1,4 @@
-export const MESSENGER_LINK_CHARACTERS = 300;
+const MESSENGER_LINK_CHARACTERS = 300;
 
 /** Each opens a browser, the dialler or a messenger, and none runs code or reads a file. */
 const SAFE_SCHEMES = [

@@ -49,7 +49,7 @@ export interface MilestoneInputs {
   readingsIn: (month: Month) => readonly Reading[];
 }
 
-export function dueDateOf(kind: MilestoneKind, joinedOn: Day): Day {
+function dueDateOf(kind: MilestoneKind, joinedOn: Day): Day {
   return addDays(joinedOn, MILESTONE_DAYS[kind]);
 }
 

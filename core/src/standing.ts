@@ -3,8 +3,8 @@ import { seriesOf, sumOverFinished, type Curve, type Series, type SeriesByMonth 
 import { paceOf, projectedOf, type Pace, type Progress } from './pace';
 import { latestValue, type Measure, type Reading, type TierMove } from './readings';
 
-export const SILENT_DAYS = 3;
-export const RECENT_DAYS = 7;
+const SILENT_DAYS = 3;
+const RECENT_DAYS = 7;
 
 export interface StandingInputs {
   month: Month;

@@ -33,7 +33,7 @@ export interface Admission<S extends Scope> {
   write<T>(work: (scope: WriteScope<S>) => Promise<T>, request?: RequestKey | null): Promise<T>;
 }
 
-export function requirePlan(scope: Scope, need: PlanNeed): void {
+function requirePlan(scope: Scope, need: PlanNeed): void {
   const state = scope.plan.subscriptionState;
   if (!planAllows(state, need)) {
     if (state === 'locked') refuse('agency_locked', 'The agency is locked until its owner subscribes again');

@@ -5,7 +5,7 @@ import { done, id, instant, language, name, timeZone } from './fields';
 
 export const email = z.string().trim().toLowerCase().max(254).pipe(z.email());
 
-export const newPassword = z
+const newPassword = z
   .string()
   .min(LIMITS.passwordMinCharacters)
   .refine(fitsPasswordLimit, `A password can be at most ${LIMITS.passwordBytes} bytes long`);

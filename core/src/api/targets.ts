@@ -41,7 +41,7 @@ export const targetBaseline = z.object({
 });
 export type TargetBaseline = z.infer<typeof targetBaseline>;
 
-export const SHEET_PROBLEMS = ['unmatched', 'repeated', 'unreadable', 'too_large', 'empty'] as const;
+const SHEET_PROBLEMS = ['unmatched', 'repeated', 'unreadable', 'too_large', 'empty'] as const;
 
 export const sheetProblem = z.object({
   /** Counted from 1, as the spreadsheet shows it. */
