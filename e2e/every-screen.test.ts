@@ -49,8 +49,9 @@ test('the inspections notice what they look for', async () => {
   await settled(page);
   await page.getByRole('heading').evaluate((title) => {
     title.textContent = 'auth.register';
-    title.style.cssText = 'min-width: 500px; color: #eee';
+    title.style.cssText = 'min-width: 500px';
   });
+  await page.getByText('Your name').evaluate((label) => (label.style.color = '#ccc'));
   await page.getByRole('button', { name: 'Create account' }).evaluate((button) => {
     button.style.cssText =
       'min-height: 0; height: 12px; justify-content: flex-start; align-items: flex-start';

@@ -5,6 +5,16 @@ import { Text } from './Text';
 
 export type FieldProps = { label: string; hideLabel?: boolean; help?: string; error?: string };
 
+export function FieldNote({ help, error }: Pick<FieldProps, 'help' | 'error'>): ReactElement | null {
+  if (error)
+    return (
+      <Text variant="label" tone="red" role="alert">
+        {error}
+      </Text>
+    );
+  return help ? <Text variant="caption">{help}</Text> : null;
+}
+
 /** The label above a control, and the help or error below it. */
 export function Field({
   label,
@@ -17,13 +27,7 @@ export function Field({
     <View style={styles.field}>
       {!hideLabel && <Text variant="strong">{label}</Text>}
       {children}
-      {error ? (
-        <Text variant="label" tone="red" role="alert">
-          {error}
-        </Text>
-      ) : help ? (
-        <Text variant="caption">{help}</Text>
-      ) : null}
+      <FieldNote help={help} error={error} />
     </View>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Switch as PaperSwitch } from 'react-native-paper';
 import { colors, space, TOUCH_TARGET } from '@/constants/theme';
+import { FieldNote } from './Field';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -19,13 +20,7 @@ function Words({ label, help, error }: Pick<Props, 'label' | 'help' | 'error'>):
   return (
     <View style={styles.words}>
       <Text>{label}</Text>
-      {error ? (
-        <Text variant="label" tone="red" role="alert">
-          {error}
-        </Text>
-      ) : help ? (
-        <Text variant="caption">{help}</Text>
-      ) : null}
+      <FieldNote help={help} error={error} />
     </View>
   );
 }
