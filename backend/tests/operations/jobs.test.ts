@@ -40,11 +40,9 @@ test('a job runs once when due, across instances, and missed turns are caught up
 });
 
 test("one agency's failure stops no other, and is tried again after a wait", async () => {
-  let failing;
   const { server, runs, tick, agencyId } = await withJob(
-    (id) => id === failing && Promise.reject(new Error('fault')),
+    (id) => id === agencyId && Promise.reject(new Error('fault')),
   );
-  failing = agencyId;
   await seedAgency(server);
   await tick({ days: 1 });
   await tick({});
