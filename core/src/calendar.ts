@@ -5,6 +5,10 @@ export type Month = string;
 
 export const DAY_MS = 86_400_000;
 
+function twoDigits(number: number): string {
+  return number < 10 ? `0${number}` : `${number}`;
+}
+
 export function monthOf(day: Day): Month {
   return day.slice(0, 7);
 }
@@ -14,7 +18,7 @@ export function dayOfMonth(day: Day): number {
 }
 
 export function dayIn(month: Month, number: number): Day {
-  return `${month}-${number < 10 ? '0' : ''}${number}`;
+  return `${month}-${twoDigits(number)}`;
 }
 
 export function daysInMonth(month: Month): number {
@@ -41,7 +45,8 @@ export function addDays(day: Day, count: number): Day {
 }
 
 export function addMonths(month: Month, count: number): Month {
-  return monthOf(utcDay(Date.UTC(Number(month.slice(0, 4)), Number(month.slice(5)) - 1 + count)));
+  const index = Number(month.slice(0, 4)) * 12 + Number(month.slice(5)) - 1 + count;
+  return `${Math.floor(index / 12)}-${twoDigits((index % 12) + 1)}`;
 }
 
 /** Negative when `to` is before `from`. */

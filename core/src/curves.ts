@@ -24,6 +24,11 @@ export interface Series {
   finished: number;
 }
 
+/** How many of the month's days were over when a reading was taken. */
+function daysEnded(monthStart: number, reading: Reading): number {
+  return Math.floor((reading.takenAt - monthStart) / DAY_MS);
+}
+
 /** Works out as much of one measure's running total as the readings prove. */
 export function seriesOf(
   readings: readonly Reading[],
@@ -42,7 +47,6 @@ export function seriesOf(
   curve.fill(0, 0, start + 1);
 
   const monthStart = Date.parse(firstDayOf(month));
-  const daysEndedAt = (reading: Reading): number => Math.floor((reading.takenAt - monthStart) / DAY_MS);
   let previous = { day: start, total: 0 };
   for (let day = start + 1; day <= last.day; day++) {
     const reading = byDay[day];
@@ -50,10 +54,14 @@ export function seriesOf(
     const total = reading[measure] ?? 0;
     // A total that has not moved proves every day in between.
     if (total === previous.total) curve.fill(total, previous.day, day);
-    if (daysEndedAt(reading) >= day || day === last.day) curve[day] = total;
+    if (daysEnded(monthStart, reading) >= day || day === last.day) curve[day] = total;
     previous = { day, total };
   }
-  return { curve, total: last[measure], finished: Math.max(0, Math.min(last.day, daysEndedAt(last))) };
+  return {
+    curve,
+    total: last[measure],
+    finished: Math.max(0, Math.min(last.day, daysEnded(monthStart, last))),
+  };
 }
 
 /** What was earned on days `first` to `last`. Unknown when either end is, or when the total went down. */

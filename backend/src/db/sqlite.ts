@@ -97,6 +97,9 @@ export function openSqlite(file: string): Database {
   // What was acknowledged survives a power cut too.
   connection.pragma('synchronous = FULL');
   connection.pragma('foreign_keys = ON');
+  // Room for a large import's changed pages, and for the undo logs of its statements, which otherwise go to disk.
+  connection.pragma('cache_size = -48000');
+  connection.pragma('temp_store = MEMORY');
   // SQLite's own wait for a lock would stop the event loop, so the driver above does the waiting.
   connection.pragma('busy_timeout = 1');
   const writer = connect(connection);
