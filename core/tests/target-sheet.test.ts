@@ -67,7 +67,7 @@ test('a repeated creator is set only if the rows agree', () => {
 test("a workbook's numbers are not read as typed text", () => {
   const rows = [
     ['bo', 123.456],
-    ['ana.live', 33000.000000000004],
+    ['ana.live', 30_000 * 1.1 + 1e-11],
     ['meta', -0.2],
   ];
   expect(read(rows, 'tr')).toEqual({ targets: { bo: 123, ana: 33_000 }, problems: ['3 unreadable'] });
