@@ -1,9 +1,8 @@
 import { sql } from 'kysely';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { freshServer } from './support/fresh-server';
-import { seedAgency, seedAgent } from './support/seed';
-import { ON_POSTGRES } from './support/server';
-import { connectAs } from './support/sockets';
+import { freshServer } from '../support/fresh-server';
+import { seedAgency, seedAgent } from '../support/seed';
+import { connectAs } from '../support/sockets';
 
 const until = (check) => vi.waitFor(check, { timeout: 60_000, interval: 50 });
 
@@ -28,7 +27,7 @@ async function twoInstances() {
 }
 
 // Only PostgreSQL serves several instances.
-test.runIf(ON_POSTGRES)(
+test(
   'chat crosses between instances, a message too long for NOTIFY included',
   async () => {
     const { second, agent, team, byOwner } = await twoInstances();
@@ -49,7 +48,7 @@ test.runIf(ON_POSTGRES)(
   },
 );
 
-test.runIf(ON_POSTGRES)('a removal on one instance silences the agent on both', async () => {
+test('a removal on one instance silences the agent on both', async () => {
   const { first, second, owner, agent, team, linked } = await twoInstances();
   const sockets = [await connectAs(first, agent), await connectAs(second, agent)];
   await owner.call('removeAgent', { params: { id: agent.membershipId } });
@@ -60,7 +59,7 @@ test.runIf(ON_POSTGRES)('a removal on one instance silences the agent on both', 
   }
 });
 
-test.runIf(ON_POSTGRES)(
+test(
   'instances find each other again after losing their listening connections',
   async () => {
     const { first, linked } = await twoInstances();
