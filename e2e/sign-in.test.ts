@@ -139,7 +139,11 @@ describe('the session', () => {
     const owner = await seedAgency(app.server);
     const page = await app.open('/profile', { as: owner });
     await expectPage(button(page, 'Plan')).toBeVisible();
-    await owner.call('logout');
+    // Revoked only once the call is under way, or a background read could meet the 401 first.
+    await page.context().route('**/api/auth/confirm/resend', async (route) => {
+      await owner.call('logout');
+      await route.continue();
+    });
     await button(page, 'Send the link again').click();
     await expectPage(page).toHaveURL('/welcome');
     await signInAs(page, owner.email);
