@@ -7,9 +7,7 @@ import { startServer } from '../../src/server';
 import { clientFor } from './client';
 import { createDatabase } from './postgres';
 
-export const ON_POSTGRES = process.env.TEST_DATABASE === 'postgres';
-
-/** Day 10 of a 30-day month, as in the spec's pace check. */
+/** Day 10 of a 30-day month, as in the pace example. */
 export const DEFAULT_NOW = '2027-04-10T12:00:00Z';
 
 /** Stands still until it is moved. */
