@@ -27,26 +27,23 @@ async function twoInstances() {
 }
 
 // Only PostgreSQL serves several instances.
-test(
-  'chat crosses between instances, a message too long for NOTIFY included',
-  async () => {
-    const { second, agent, team, byOwner } = await twoInstances();
-    const byAgent = await connectAs(second, agent);
-    const long = '💎'.repeat(2000);
-    const { position } = await byOwner.say(team, long);
-    await until(() => expect(byAgent.bodies()).toContain(long));
-    await until(() =>
-      expect(byAgent.heard).toContainEqual({
-        event: 'unread:update',
-        threadId: team,
-        unread: position,
-        position,
-      }),
-    );
-    await byAgent.say(team, 'Received');
-    await until(() => expect(byOwner.bodies()).toContain('Received'));
-  },
-);
+test('chat crosses between instances, a message too long for NOTIFY included', async () => {
+  const { second, agent, team, byOwner } = await twoInstances();
+  const byAgent = await connectAs(second, agent);
+  const long = '💎'.repeat(2000);
+  const { position } = await byOwner.say(team, long);
+  await until(() => expect(byAgent.bodies()).toContain(long));
+  await until(() =>
+    expect(byAgent.heard).toContainEqual({
+      event: 'unread:update',
+      threadId: team,
+      unread: position,
+      position,
+    }),
+  );
+  await byAgent.say(team, 'Received');
+  await until(() => expect(byOwner.bodies()).toContain('Received'));
+});
 
 test('a removal on one instance silences the agent on both', async () => {
   const { first, second, owner, agent, team, linked } = await twoInstances();
@@ -59,15 +56,12 @@ test('a removal on one instance silences the agent on both', async () => {
   }
 });
 
-test(
-  'instances find each other again after losing their listening connections',
-  async () => {
-    const { first, linked } = await twoInstances();
-    const { rows } = await sql`
+test('instances find each other again after losing their listening connections', async () => {
+  const { first, linked } = await twoInstances();
+  const { rows } = await sql`
     select pg_terminate_backend(pid) from pg_stat_activity
     where datname = current_database() and query like 'LISTEN%'
   `.execute(first.services.database.admin);
-    expect(rows).toHaveLength(2);
-    await linked('Again');
-  },
-);
+  expect(rows).toHaveLength(2);
+  await linked('Again');
+});
