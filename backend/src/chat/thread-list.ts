@@ -25,10 +25,10 @@ export async function listThreads(scope: MemberScope): Promise<Thread[]> {
     .where('threads.id', '=', teamId)
     .where('newest', '>', hidden)
     .executeTakeFirst();
+  // Filtering threads by agency as well lets PostgreSQL compare every thread with every creator.
   const creators = await withNewest
     .innerJoin(visibleCreators(scope).select(['id', 'displayName']).as('seen'), 'seen.id', 'threads.id')
     .select('seen.displayName as creatorName')
-    .where('threads.agencyId', '=', teamId)
     .execute();
 
   const threads: Thread[] = creators.map((row) => ({
