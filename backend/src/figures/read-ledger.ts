@@ -23,7 +23,8 @@ export async function loadReadings(
     const rows = await visibleCreators(scope)
       .innerJoin('figures', 'figures.creatorId', 'creators.id')
       .select(['creatorId', 'month', 'readings'])
-      .where('creators.id', 'in', batch)
+      // Named on the large table, or PostgreSQL scans all of it for each batch.
+      .where('figures.creatorId', 'in', batch)
       .where('month', 'in', months)
       .execute();
     for (const row of rows) found.set(creatorMonth(row.creatorId, row.month), decodeReadings(row.readings));
