@@ -116,8 +116,8 @@ test('acceptance 9', async () => {
   await expectPage(locked.getByText('Active', { exact: true })).toBeVisible();
   await app.server.runJobs();
   expect((await agencyNow()).figuresThrough).toBe('2027-06-09');
-  await locked.goto('/creators');
-  await expectTopEarner(locked, owner);
+  // A reload this soon could start from the stored, still locked agency, and open on Plan.
+  await expectTopEarner(await openAfresh('/creators', owner), owner);
 });
 
 test('deleting an agency needs its name, and leaves the owner signed in', async () => {
