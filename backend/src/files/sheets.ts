@@ -40,11 +40,18 @@ function tableOf(rows: Cell[][]): Table {
   );
 }
 
-/** The sheets of an .xlsx workbook, or the one table of CSV text. It blocks, so it belongs in a worker. */
-export async function sheetsOf(bytes: Uint8Array): Promise<Table[]> {
+/**
+ * The sheets of an .xlsx workbook, or the one table of CSV text. It blocks, so it belongs in a worker.
+ * `columnsUsed` may tell from the top of a table which columns need reading below it.
+ */
+export async function sheetsOf(
+  bytes: Uint8Array,
+  columnsUsed?: (top: Table) => number[] | undefined,
+): Promise<Table[]> {
   try {
     const isWorkbook = ZIP_SIGNATURE.equals(bytes.subarray(0, ZIP_SIGNATURE.length));
-    return (isWorkbook ? await workbookSheets(bytes) : [csvRows(bytes)]).map(tableOf);
+    if (!isWorkbook) return [tableOf(csvRows(bytes))];
+    return (await workbookSheets(bytes, columnsUsed && ((top) => columnsUsed(tableOf(top))))).map(tableOf);
   } catch (error) {
     if (error instanceof FileRefusal) throw error;
     throw new FileRefusal(

@@ -73,13 +73,32 @@ function likelyHeader(top: Table): number {
   return fullest >= REQUIRED_FIELDS.length ? filled.indexOf(fullest) : -1;
 }
 
+/** A table's columns, and the rows under its header. */
+interface Headed {
+  layout: Layout;
+  rows: Table;
+}
+
+function underKnownHeader(table: Table, choices: HeaderChoices): Headed | undefined {
+  for (let index = 0; index < Math.min(table.length, HEADER_SEARCH_ROWS); index++) {
+    const layout = layoutAt(table, index, choices);
+    if (missingFields(layout.fields).length === 0) return { layout, rows: table.slice(index + 1) };
+  }
+  return undefined;
+}
+
+/** The columns that an export is read from, if its first rows settle the whole layout. */
+export function columnsRead(top: Table, choices: HeaderChoices): number[] | undefined {
+  const layout = underKnownHeader(top, choices)?.layout;
+  if (layout?.sampleRows.length !== SAMPLE_ROWS) return undefined;
+  return layout.fields.flatMap((field, column) => (field ? [column] : []));
+}
+
 /** Finds the header row, below any title and on any sheet, and gives the rows under it. */
-export function findColumns(sheets: Table[], choices: HeaderChoices): { layout: Layout; rows: Table } {
+export function findColumns(sheets: Table[], choices: HeaderChoices): Headed {
   for (const table of sheets) {
-    for (let index = 0; index < Math.min(table.length, HEADER_SEARCH_ROWS); index++) {
-      const layout = layoutAt(table, index, choices);
-      if (missingFields(layout.fields).length === 0) return { layout, rows: table.slice(index + 1) };
-    }
+    const found = underKnownHeader(table, choices);
+    if (found) return found;
   }
 
   const longest = sheets.reduce((best, table) => (table.length > best.length ? table : best), []);

@@ -48,60 +48,80 @@ function minutes(read: Reader<number>): Reader<number> {
   };
 }
 
+const duration = minutes(readDuration);
+const hours = minutes(readHours);
+const managerName: Reader<string> = (cell) => textOf(cell).slice(0, LONGEST_NAME);
+
 const handleName: Reader<string> = (cell) => {
   const name = textOf(cell).replace(/^@/, '');
-  return name !== '' && name.length <= LONGEST_NAME ? name : undefined;
+  return !isBlank(cell) && name !== '' && name.length <= LONGEST_NAME ? name : undefined;
 };
 
-/** Gives `null` for a row that is no creator's. What cannot be read is added to `faults`. */
-function readRow(row: TableRow, layout: Layout, faults: BadCell[]): [Period, Listing] | null {
-  const cellOf = (field: ExportField): Cell => row.cells[layout.fields.indexOf(field)] ?? '';
+/** For columns in which the same few values come back row after row. */
+function remembering<Value>(read: (cell: Cell) => Value): (cell: Cell) => Value {
+  const known = new Map<Cell, Value>();
+  return (cell) => {
+    if (!known.has(cell)) known.set(cell, read(cell));
+    return known.get(cell) as Value;
+  };
+}
+
+/** Its reader gives `null` for a row that is no creator's, and adds what cannot be read to `faults`. */
+function rowReader(layout: Layout, faults: BadCell[]): (row: TableRow) => [Period, Listing] | null {
+  const columns = new Map(layout.fields.map((field, column) => [field, column]));
+  const periodIn = remembering(readPeriod);
+  const wordIn = remembering((cell) => wordKey(String(cell)));
   const headerOf = (field: ExportField): string => layout.headers[layout.fields.indexOf(field)] ?? '';
-  const required = <Value>(field: ExportField, read: Reader<Value>): Value | null => {
-    const value = read(cellOf(field));
+  const cellOf = ({ cells }: TableRow, field: ExportField): Cell =>
+    cells[columns.get(field) ?? cells.length] ?? '';
+  const required = <Value>(row: TableRow, field: ExportField, read: Reader<Value>): Value | null => {
+    const value = read(cellOf(row, field));
     if (value !== undefined) return value;
-    const shown = textOf(cellOf(field)).slice(0, LONGEST_SHOWN_VALUE);
+    const shown = textOf(cellOf(row, field)).slice(0, LONGEST_SHOWN_VALUE);
     faults.push({ row: row.number, column: headerOf(field), value: shown });
     return null;
   };
-  const optional = <Value>(field: ExportField, read: Reader<Value>): Value | null =>
-    isBlank(cellOf(field)) ? null : required(field, read);
+  const optional = <Value>(row: TableRow, field: ExportField, read: Reader<Value>): Value | null =>
+    isBlank(cellOf(row, field)) ? null : required(row, field, read);
 
-  const portalCreatorId = readCreatorId(cellOf('creatorId')) ?? null;
-  const nameless = isBlank(cellOf('handle'));
-  const isNoteOrSum = nameless && portalCreatorId === null && !readPeriod(cellOf('period'));
-  if (isNoteOrSum || textOf(cellOf('period')) === headerOf('period')) return null;
+  return (row) => {
+    const portalCreatorId = readCreatorId(cellOf(row, 'creatorId')) ?? null;
+    if (!periodIn(cellOf(row, 'period'))) {
+      const isNoteOrSum = isBlank(cellOf(row, 'handle')) && portalCreatorId === null;
+      if (isNoteOrSum || textOf(cellOf(row, 'period')) === headerOf('period')) return null;
+    }
 
-  const period = required('period', readPeriod);
-  const handle = required('handle', nameless ? () => undefined : handleName);
-  const joinedOn = optional('joinTime', readUtcDay);
-  const amounts = {
-    diamonds: optional('diamonds', diamonds),
-    liveMinutes: optional('liveDuration', minutes(readDuration)),
-    liveDays: optional('liveDays', liveDays),
-  };
-  const lastMonth = {
-    diamonds: optional('lastMonthDiamonds', diamonds),
-    liveMinutes: optional('lastMonthDuration', minutes(readHours)),
-    liveDays: optional('lastMonthLiveDays', liveDays),
-  };
-  if (period === null || handle === null) return null;
+    const period = required(row, 'period', periodIn);
+    const handle = required(row, 'handle', handleName);
+    const joinedOn = optional(row, 'joinTime', readUtcDay);
+    const totals = {
+      through: period?.through ?? '',
+      diamonds: optional(row, 'diamonds', diamonds),
+      liveMinutes: optional(row, 'liveDuration', duration),
+      liveDays: optional(row, 'liveDays', liveDays),
+      tier: null,
+      tierMove: TIER_MOVES_BY_WORD.get(wordIn(cellOf(row, 'tierStatus'))) ?? null,
+    };
+    const lastMonth = {
+      diamonds: optional(row, 'lastMonthDiamonds', diamonds),
+      liveMinutes: optional(row, 'lastMonthDuration', hours),
+      liveDays: optional(row, 'lastMonthLiveDays', liveDays),
+    };
+    if (period === null || handle === null) return null;
 
-  const tierMove = TIER_MOVES_BY_WORD.get(wordKey(String(cellOf('tierStatus')))) ?? null;
-  return [
-    period,
-    {
+    const listing = {
       row: row.number,
       portalCreatorId,
       handle,
       displayName: null,
       joinedOn,
-      manager: optional('manager', (cell) => textOf(cell).slice(0, LONGEST_NAME)),
-      left: isSentence(cellOf('creatorId')) || LEFT_WORDS.has(wordKey(String(cellOf('status')))),
-      totals: [{ through: period.through, ...amounts, tier: null, tierMove }],
+      manager: optional(row, 'manager', managerName),
+      left: isSentence(cellOf(row, 'creatorId')) || LEFT_WORDS.has(wordIn(cellOf(row, 'status'))),
+      totals: [totals],
       lastMonth: Object.values(lastMonth).some((value) => value !== null) ? lastMonth : null,
-    },
-  ];
+    };
+    return [period, listing];
+  };
 }
 
 function checkPeriod(period: Period, today: Day): void {
@@ -117,10 +137,11 @@ export function readExport(sheets: Table[], { fileName, now, choices }: ExportCo
   const takenAt = Math.min(readTimeInName(fileName) ?? now, now);
   const faults: BadCell[] = [];
   const reports = new Map<string, Report>();
+  const readRow = rowReader(layout, faults);
   let listed = 0;
 
   for (const row of rows) {
-    const read = readRow(row, layout, faults);
+    const read = readRow(row);
     if (faults.length > LIMITS.creators) break;
     if (!read) continue;
     if (++listed > LIMITS.creators) throw tooManyCreators();
