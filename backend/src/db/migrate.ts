@@ -15,6 +15,17 @@ async function appliedMigrations(admin: Kysely<unknown>): Promise<string[]> {
   return rows.map((row) => row.name);
 }
 
+export function migratorFor(database: Database): Migrator {
+  const migrations = Object.fromEntries(
+    Object.entries(MIGRATIONS).map(([name, up]) => [
+      name,
+      { up: (db: Kysely<unknown>) => up(db, database.kind) },
+    ]),
+  );
+  const provider = { getMigrations: async () => migrations };
+  return new Migrator({ db: database.admin, provider });
+}
+
 /** Applies what is pending, all or nothing. `beforeChange` runs first when there is data at stake. */
 export async function migrate(database: Database, beforeChange: () => Promise<unknown>): Promise<void> {
   const applied = await appliedMigrations(database.admin);
@@ -27,14 +38,6 @@ export async function migrate(database: Database, beforeChange: () => Promise<un
   }
   if (applied.length === Object.keys(MIGRATIONS).length) return;
   if (applied.length > 0) await beforeChange();
-
-  const migrations = Object.fromEntries(
-    Object.entries(MIGRATIONS).map(([name, up]) => [
-      name,
-      { up: (db: Kysely<unknown>) => up(db, database.kind) },
-    ]),
-  );
-  const provider = { getMigrations: async () => migrations };
-  const { error } = await new Migrator({ db: database.admin, provider }).migrateToLatest();
+  const { error } = await migratorFor(database).migrateToLatest();
   if (error) throw error;
 }

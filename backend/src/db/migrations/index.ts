@@ -12,6 +12,7 @@ import { up as today } from './010-today';
 import { up as recruits } from './011-recruits';
 import { up as chat } from './012-chat';
 import { up as coaching } from './013-coaching';
+import { up as bulkWrites } from './014-bulk-writes';
 
 /** Applied in order of name. A released migration is never edited: add the next number. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -28,4 +29,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '011-recruits': recruits,
   '012-chat': chat,
   '013-coaching': coaching,
+  '014-bulk-writes': bulkWrites,
 };

@@ -1,0 +1,13 @@
+import { sql } from 'kysely';
+import type { Migration } from '../schema';
+
+/** Takes work out of PostgreSQL's large writes. No data changes. */
+export const up: Migration = async (db, kind) => {
+  if (kind !== 'postgres') return;
+  // These rows already go with their creator, who goes with the agency. A second check costs as much as the row.
+  for (const table of ['figures', 'targets', 'standings']) {
+    await db.schema.alterTable(table).dropConstraint(`${table}_agencyId_fkey`).execute();
+  }
+  // A preview is read once and deleted, so compressing it is wasted.
+  await sql`alter table "previewFiles" alter column reports set storage external`.execute(db);
+};
