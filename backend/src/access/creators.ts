@@ -8,6 +8,7 @@ import type {
   UpdateResult,
 } from 'kysely';
 import { inBatches } from '../db/batches';
+import { putRows } from '../db/put-rows';
 import type { Tables } from '../db/tables';
 import type { CreatorRow, CreatorsTable } from '../figures/tables';
 import { notFound } from '../refusal';
@@ -16,7 +17,7 @@ import type { Scope, WriteScope } from './scope';
 // Feature code's handle has no `creators` table. These functions are the way to it, and each applies the scope.
 
 export type CreatorsQuery = SelectQueryBuilder<Tables, 'creators', object>;
-export type NewCreator = Omit<Insertable<CreatorsTable>, 'agencyId' | 'wentLive'>;
+export type NewCreator = Omit<Insertable<CreatorsTable>, 'agencyId'>;
 
 function unguarded(scope: Scope): Kysely<Tables> {
   return scope.db as Kysely<Tables>;
@@ -52,7 +53,7 @@ export async function requireCreator(scope: Scope, id: string): Promise<CreatorR
 
 export async function insertCreators(scope: WriteScope, creators: readonly NewCreator[]): Promise<void> {
   const rows = creators.map((creator) => ({ ...creator, agencyId: scope.agency.id }));
-  await inBatches(rows, (batch) => unguarded(scope).insertInto('creators').values(batch).execute());
+  await putRows(unguarded(scope), 'creators', rows);
 }
 
 export function updateCreators(

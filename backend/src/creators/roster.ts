@@ -1,5 +1,5 @@
 import type { Creator, Roster } from '@agency/core/api/creators';
-import type { Month } from '@agency/core/calendar';
+import { addMonths, type Month } from '@agency/core/calendar';
 import { isAtRisk, requiredDailyOf } from '@agency/core/pace';
 import { tierOf } from '@agency/core/tiers';
 import { totalsOf } from '@agency/core/totals';
@@ -23,10 +23,23 @@ async function creditedAgents(
   return new Map(rows.map((row) => [row.creatorId, row.agentId]));
 }
 
+type Opening = Pick<Creator, 'lastMonthDiamonds' | 'recentDaily'>;
+
+/** Until a month begins most creators have no standing in it, and bring only this from the month before. */
+async function openingsOf(month: Month, creators: CreatorsQuery): Promise<Map<string, Opening>> {
+  const rows = await creators
+    .innerJoin('standings', 'creatorId', 'creators.id')
+    .select(['creatorId', 'diamonds as lastMonthDiamonds', 'recentDaily'])
+    .where('month', '=', addMonths(month, -1))
+    .execute();
+  return new Map(rows.map(({ creatorId, ...opening }) => [creatorId, opening]));
+}
+
 async function present(scope: Scope, month: Month, creators: CreatorsQuery): Promise<Creator[]> {
   const { today } = scope;
   const floors = tierFloorsOf(scope);
   const credited = month < scope.month ? await creditedAgents(scope, month, creators) : null;
+  const openings = month > scope.month ? await openingsOf(month, creators) : null;
   const rows = await creators
     .leftJoin('standings', (join) => join.onRef('creatorId', '=', 'creators.id').on('month', '=', month))
     .select(['id', 'portalCreatorId', 'handle', 'displayName', 'agentId', 'status', 'joinedOn', 'wentLive'])
@@ -35,6 +48,7 @@ async function present(scope: Scope, month: Month, creators: CreatorsQuery): Pro
     .select(['statedTier', 'tierMove'])
     .execute();
   return rows.map((row) => {
+    if (openings && row.diamonds === null) Object.assign(row, openings.get(row.id));
     const creator: Creator = {
       id: row.id,
       portalCreatorId: row.portalCreatorId,

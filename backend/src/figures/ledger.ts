@@ -1,66 +1,71 @@
 import type { Month } from '@agency/core/calendar';
+import type { NewReadings } from '@agency/core/figures/plan';
 import { MEASURES, withoutSuperseded, type Reading } from '@agency/core/readings';
 import { updateCreators, visibleCreators } from '../access/creators';
 import type { WriteScope } from '../access/scope';
 import { touchRoster, updateAgency } from '../agencies/agencies';
 import { inBatches } from '../db/batches';
-import { flag } from '../db/schema';
+import { flag, type Flag } from '../db/schema';
 import { deleteMonthlyRows, putMonthlyRows } from './monthly-rows';
-import { creatorMonth, loadReadings, type ReadingsLookup } from './read-ledger';
+import { loadMonth, type ReadingsByCreator } from './read-ledger';
 import { encodeReadings } from './readings-codec';
-import { monthsAffected, monthsRead, recordedMonths, writeStandings } from './standings';
+import {
+  loadCreators,
+  monthsAffected,
+  recordedMonths,
+  writeStandings,
+  type LedgerCreator,
+} from './standings';
 import type { FigureTables } from './tables';
-
-export interface LedgerEntry {
-  creatorId: string;
-  month: Month;
-  readings: readonly Reading[];
-}
 
 /** The month's new list, or `null` to leave it alone. */
 type Revision = (readings: Reading[], creatorId: string, month: Month) => Reading[] | null;
 
-async function reviseBatch(
+export function hadLive(readings: readonly Reading[]): Flag {
+  return flag(readings.some((reading) => MEASURES.some((measure) => reading[measure])));
+}
+
+/** Revises `stored` in place, and the database with it. */
+async function reviseMonth(
   scope: WriteScope,
-  creatorIds: string[],
-  months: Month[],
+  creators: readonly LedgerCreator[],
+  month: Month,
+  stored: ReadingsByCreator,
   revise: Revision,
 ): Promise<void> {
-  const affected = monthsAffected(months);
-  const stored = await loadReadings(scope, creatorIds, monthsRead(affected));
-  const revised = new Map<string, Reading[]>();
-  for (const month of months) {
-    const rows: FigureTables['figures'][] = [];
-    const emptied: string[] = [];
-    for (const creatorId of creatorIds) {
-      const readings = revise(stored(creatorId, month), creatorId, month);
-      if (!readings) continue;
-      revised.set(creatorMonth(creatorId, month), readings);
-      const hadLive = flag(readings.some((reading) => MEASURES.some((measure) => reading[measure])));
-      if (readings.length === 0) emptied.push(creatorId);
-      else
-        rows.push({
-          agencyId: scope.agency.id,
-          creatorId,
-          month,
-          hadLive,
-          readings: encodeReadings(readings),
-        });
+  const emptied: string[] = [];
+  function* rows(): Generator<FigureTables['figures']> {
+    for (const { id: creatorId } of creators) {
+      const revised = revise(stored.get(creatorId) ?? [], creatorId, month);
+      if (revised?.length === 0) {
+        stored.delete(creatorId);
+        emptied.push(creatorId);
+      } else if (revised) {
+        stored.set(creatorId, revised);
+        const readings = encodeReadings(revised);
+        yield { agencyId: scope.agency.id, creatorId, month, hadLive: hadLive(revised), readings };
+      }
     }
-    await putMonthlyRows(scope.db, 'figures', rows);
-    await deleteMonthlyRows(scope.db, 'figures', month, emptied);
   }
-  await updateCreators(scope)
-    .set((row) => ({
-      wentLive: row
-        .selectFrom('figures')
-        .select((figures) => figures.fn.max('hadLive').as('most'))
-        .whereRef('creatorId', '=', 'creators.id'),
-    }))
-    .where('id', 'in', creatorIds)
-    .execute();
-  const current: ReadingsLookup = (id, month) => revised.get(creatorMonth(id, month)) ?? stored(id, month);
-  await writeStandings(scope, creatorIds, affected, current);
+  await putMonthlyRows(scope.db, 'figures', rows());
+  await deleteMonthlyRows(scope, 'figures', month, emptied);
+}
+
+/** Sets `wentLive` from all of each creator's months. */
+async function recountWentLive(scope: WriteScope, creators: readonly LedgerCreator[]): Promise<void> {
+  await inBatches(
+    creators.map(({ id }) => id),
+    (batch) =>
+      updateCreators(scope)
+        .set((row) => ({
+          wentLive: row
+            .selectFrom('figures')
+            .select((figures) => figures.fn.max('hadLive').as('most'))
+            .whereRef('creatorId', '=', 'creators.id'),
+        }))
+        .where('id', 'in', batch)
+        .execute(),
+  );
 }
 
 async function newestFigures(scope: WriteScope): Promise<string | null> {
@@ -83,12 +88,18 @@ async function reviseLedger(
   months: Month[],
   revise: Revision,
 ): Promise<void> {
-  // Fewer creators per batch when each brings many months, so that no turn of the loop is long.
-  const size = Math.ceil(250 / months.length);
-  await inBatches(
-    months.length > 0 ? creatorIds : [],
-    (batch) => reviseBatch(scope, batch, months, revise),
-    size,
+  const creators = await loadCreators(scope, creatorIds);
+  const wentLive = new Map<string, Flag>();
+  await writeStandings(scope, creators, monthsAffected(months), async (month) => {
+    const stored = await loadMonth(scope, creatorIds, month);
+    if (months.includes(month)) await reviseMonth(scope, creators, month, stored, revise);
+    for (const [id, readings] of stored) if (!wentLive.get(id)) wentLive.set(id, hadLive(readings));
+    return stored;
+  });
+  // The months that were not read have not changed, so a flag that the others bear out is still right.
+  await recountWentLive(
+    scope,
+    creators.filter((creator) => creator.wentLive !== (wentLive.get(creator.id) ?? null)),
   );
   const figuresThrough = await newestFigures(scope);
   const firstFiguresOn = figuresThrough && (scope.agency.firstFiguresOn ?? scope.today);
@@ -102,18 +113,12 @@ async function reviseLedger(
  */
 export async function addReadings(
   scope: WriteScope,
-  entries: readonly LedgerEntry[],
+  added: NewReadings,
   undoable: number | null,
 ): Promise<void> {
-  const added = new Map<string, readonly Reading[]>();
-  for (const { creatorId, month, readings } of entries) {
-    const key = creatorMonth(creatorId, month);
-    added.set(key, added.get(key)?.concat(readings) ?? readings);
-  }
-  const creatorIds = [...new Set(entries.map((entry) => entry.creatorId))];
-  const months = [...new Set(entries.map((entry) => entry.month))];
-  await reviseLedger(scope, creatorIds, months, (readings, creatorId, month) => {
-    const more = added.get(creatorMonth(creatorId, month));
+  const creatorIds = [...new Set([...added.values()].flatMap((ofMonth) => [...ofMonth.keys()]))];
+  await reviseLedger(scope, creatorIds, [...added.keys()], (readings, creatorId, month) => {
+    const more = added.get(month)?.get(creatorId);
     return more ? withoutSuperseded([...readings, ...more], undoable) : null;
   });
 }

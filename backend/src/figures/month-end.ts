@@ -3,6 +3,7 @@ import { visibleCreators } from '../access/creators';
 import type { WriteScope } from '../access/scope';
 import { touchRoster, updateAgency } from '../agencies/agencies';
 import { carryTargets } from '../targets/store';
+import { openStandings } from './standings';
 
 /**
  * Closes every month that has ended since the agency was last touched. It runs before any other read or write
@@ -19,7 +20,9 @@ export async function rollMonths(scope: WriteScope): Promise<void> {
           .where('agentId', 'is not', null),
       )
       .execute();
-    if (scope.agency.carryTargets) await carryTargets(scope, addMonths(ended, 1));
+    const begun = addMonths(ended, 1);
+    if (scope.agency.carryTargets) await carryTargets(scope, begun);
+    await openStandings(scope, begun);
   }
   await updateAgency(scope, { openMonth: scope.month });
   await touchRoster(scope);

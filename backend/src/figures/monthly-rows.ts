@@ -1,48 +1,57 @@
 import type { Month } from '@agency/core/calendar';
-import { sql, type CompiledQuery } from 'kysely';
-import { inBatches } from '../db/batches';
+import type { SelectQueryBuilder } from 'kysely';
+import type { Scope, WriteScope } from '../access/scope';
+import { BATCH_SIZE, inBatches } from '../db/batches';
 import type { Db } from '../db/database';
+import { putRows } from '../db/put-rows';
 import type { FigureTables } from './tables';
 
-type MonthlyTable = 'figures' | 'targets' | 'standings';
-const IDENTITY = ['agencyId', 'creatorId', 'month'];
-/** Building a wide insert costs more than running it, so a transaction builds each shape once. */
-const statementsOf = new WeakMap<Db, Map<string, CompiledQuery>>();
+// The tables that are keyed by creator and month. Ids given here are of creators in the caller's scope.
 
-/** Inserts or replaces rows of a table keyed by creator and month. No key may occur twice. */
-export async function putMonthlyRows<T extends MonthlyTable>(
+type MonthlyTable = 'figures' | 'targets' | 'standings';
+type MonthlyQuery<T extends MonthlyTable> = SelectQueryBuilder<{ row: FigureTables[T] }, 'row', object>;
+
+/** A few creators are looked up by id. For more, one pass over the whole agency is faster. */
+export function areFew(creatorIds: readonly string[]): boolean {
+  return creatorIds.length <= BATCH_SIZE;
+}
+
+/** A month's rows for at least these creators, of whom there must be some. */
+export function monthlyRows<T extends MonthlyTable>(
+  { db, agency }: Scope,
+  table: T,
+  month: Month,
+  creatorIds: readonly string[],
+): MonthlyQuery<T> {
+  return db
+    .selectFrom(table as MonthlyTable)
+    .where((row) =>
+      areFew(creatorIds) ? row('creatorId', 'in', creatorIds) : row('agencyId', '=', agency.id),
+    )
+    .where('month', '=', month) as unknown as MonthlyQuery<T>;
+}
+
+/** Inserts or replaces. No key may occur twice. */
+export function putMonthlyRows<T extends MonthlyTable>(
   db: Db,
   table: T,
-  rows: readonly FigureTables[T][],
+  rows: Iterable<FigureTables[T]>,
 ): Promise<void> {
-  const columns = Object.keys(rows[0] ?? {}) as (keyof FigureTables[T] & string)[];
-  const changing = columns.filter((column) => !IDENTITY.includes(column));
-  const replaced = Object.fromEntries(changing.map((column) => [column, sql.ref(`excluded.${column}`)]));
-  const statements = statementsOf.get(db) ?? new Map<string, CompiledQuery>();
-  statementsOf.set(db, statements);
-  await inBatches(rows, (batch) => {
-    const shape = [table, batch.length, columns].join();
-    const statement =
-      statements.get(shape) ??
-      db
-        .insertInto<MonthlyTable>(table)
-        .values(batch as FigureTables[MonthlyTable][])
-        .onConflict((conflict) => conflict.columns(['creatorId', 'month']).doUpdateSet(replaced))
-        .compile();
-    statements.set(shape, statement);
-    const parameters: unknown[] = [];
-    for (const row of batch) for (const column of columns) parameters.push(row[column]);
-    return db.executeQuery({ ...statement, parameters });
-  });
+  return putRows(db, table as MonthlyTable, rows, ['creatorId', 'month']);
 }
 
 export async function deleteMonthlyRows(
-  db: Db,
+  scope: WriteScope,
   table: MonthlyTable,
   month: Month,
   creatorIds: readonly string[],
 ): Promise<void> {
-  await inBatches(creatorIds, (batch) =>
-    db.deleteFrom(table).where('creatorId', 'in', batch).where('month', '=', month).execute(),
+  if (creatorIds.length === 0) return;
+  const stored = await monthlyRows(scope, table, month, creatorIds).select('creatorId').execute();
+  const unwanted = new Set(creatorIds);
+  await inBatches(
+    stored.map((row) => row.creatorId).filter((id) => unwanted.has(id)),
+    (batch) =>
+      scope.db.deleteFrom(table).where('creatorId', 'in', batch).where('month', '=', month).execute(),
   );
 }

@@ -3,31 +3,57 @@ import type { Reading } from '@agency/core/readings';
 import { visibleCreators } from '../access/creators';
 import type { Scope } from '../access/scope';
 import { inBatches } from '../db/batches';
+import { areFew, monthlyRows } from './monthly-rows';
 import { decodeReadings } from './readings-codec';
 
 /** A creator's readings for a month; empty where there are none. */
 export type ReadingsLookup = (creatorId: string, month: Month) => Reading[];
 
-export function creatorMonth(creatorId: string, month: Month): string {
-  return `${month} ${creatorId}`;
+/** One month's readings by creator. Those who have none are left out. */
+export type ReadingsByCreator = Map<string, Reading[]>;
+
+async function storedMonth(
+  scope: Scope,
+  creatorIds: readonly string[],
+  month: Month,
+): Promise<{ creatorId: string; readings: string }[]> {
+  if (scope.agentId === null && !areFew(creatorIds)) {
+    return monthlyRows(scope, 'figures', month, creatorIds).select(['creatorId', 'readings']).execute();
+  }
+  const batches = await inBatches(creatorIds, (batch) =>
+    visibleCreators(scope)
+      .innerJoin('figures', 'figures.creatorId', 'creators.id')
+      .select(['creatorId', 'readings'])
+      // Named on the large table, or PostgreSQL scans all of it for each batch.
+      .where('figures.creatorId', 'in', batch)
+      .where('month', '=', month)
+      .execute(),
+  );
+  return batches.flat();
 }
 
 /** Creators outside the scope come back as having no readings. */
+export async function loadMonth(
+  scope: Scope,
+  creatorIds: readonly string[],
+  month: Month,
+): Promise<ReadingsByCreator> {
+  const wanted = new Set(creatorIds);
+  const found: ReadingsByCreator = new Map();
+  await inBatches(await storedMonth(scope, creatorIds, month), async (batch) => {
+    for (const { creatorId, readings } of batch) {
+      if (wanted.has(creatorId)) found.set(creatorId, decodeReadings(readings));
+    }
+  });
+  return found;
+}
+
 export async function loadReadings(
   scope: Scope,
   creatorIds: readonly string[],
   months: readonly Month[],
 ): Promise<ReadingsLookup> {
-  const found = new Map<string, Reading[]>();
-  await inBatches(months.length > 0 ? creatorIds : [], async (batch) => {
-    const rows = await visibleCreators(scope)
-      .innerJoin('figures', 'figures.creatorId', 'creators.id')
-      .select(['creatorId', 'month', 'readings'])
-      // Named on the large table, or PostgreSQL scans all of it for each batch.
-      .where('figures.creatorId', 'in', batch)
-      .where('month', 'in', months)
-      .execute();
-    for (const row of rows) found.set(creatorMonth(row.creatorId, row.month), decodeReadings(row.readings));
-  });
-  return (creatorId, month) => found.get(creatorMonth(creatorId, month)) ?? [];
+  const found = new Map<Month, ReadingsByCreator>();
+  for (const month of months) found.set(month, await loadMonth(scope, creatorIds, month));
+  return (creatorId, month) => found.get(month)?.get(creatorId) ?? [];
 }

@@ -3,68 +3,82 @@ import { standingOf } from '@agency/core/standing';
 import { visibleCreators } from '../access/creators';
 import type { WriteScope } from '../access/scope';
 import { touchRoster } from '../agencies/agencies';
-import { inBatches } from '../db/batches';
 import { flag } from '../db/schema';
-import { deleteMonthlyRows, putMonthlyRows } from './monthly-rows';
-import { creatorMonth, loadReadings, type ReadingsLookup } from './read-ledger';
-import type { StandingRow } from './tables';
+import { areFew, deleteMonthlyRows, monthlyRows, putMonthlyRows } from './monthly-rows';
+import { loadMonth, type ReadingsByCreator } from './read-ledger';
+import type { CreatorRow, StandingRow } from './tables';
 
-/** The months whose readings the standings of `months` are made from. */
-export function monthsRead(months: readonly Month[]): Month[] {
-  return [...new Set(months.flatMap((month) => [addMonths(month, -1), month]))];
-}
+export type LedgerCreator = Pick<CreatorRow, 'id' | 'status' | 'joinedOn' | 'wentLive'>;
 
-/** The months whose standings are made from the readings of `months`. */
+/** The months whose standings are made from the readings of `months`, oldest first. */
 export function monthsAffected(months: readonly Month[]): Month[] {
-  return [...new Set(months.flatMap((month) => [month, addMonths(month, 1)]))];
+  return [...new Set(months.flatMap((month) => [month, addMonths(month, 1)]))].sort();
 }
 
-/** Rewrites one batch of creators. A month with no target and no figures in or before it has no row. */
-export async function writeStandings(
-  scope: WriteScope,
-  creatorIds: readonly string[],
-  months: readonly Month[],
-  readingsOf: ReadingsLookup,
-): Promise<void> {
-  const { db } = scope;
-  const agencyId = scope.agency.id;
+/** In the order of their keys, so that each batch of writes touches few pages of an index. */
+export async function loadCreators(scope: WriteScope, ids: readonly string[]): Promise<LedgerCreator[]> {
+  if (ids.length === 0) return [];
+  const wanted = new Set(ids);
   const creators = await visibleCreators(scope)
-    .select(['id', 'status', 'joinedOn'])
-    .where('id', 'in', creatorIds)
+    .select(['id', 'status', 'joinedOn', 'wentLive'])
+    .$if(areFew(ids), (query) => query.where('id', 'in', ids))
     .execute();
-  const targetRows = await db
-    .selectFrom('targets')
-    .select(['creatorId', 'month', 'diamonds', 'carried'])
-    .where('creatorId', 'in', creatorIds)
-    .where('month', 'in', months)
-    .execute();
-  const targets = new Map(targetRows.map((row) => [creatorMonth(row.creatorId, row.month), row]));
+  return creators.filter(({ id }) => wanted.has(id)).sort((one, other) => (one.id < other.id ? -1 : 1));
+}
 
-  for (const month of months) {
-    const lastMonth = addMonths(month, -1);
-    const rows: StandingRow[] = [];
-    const blank: string[] = [];
+/**
+ * A row needs a target or figures of its own, or last month's figures once the month has begun. Otherwise
+ * every import would write the next month too.
+ */
+async function writeMonth(
+  scope: WriteScope,
+  creators: readonly LedgerCreator[],
+  month: Month,
+  current: ReadingsByCreator,
+  last: ReadingsByCreator,
+): Promise<void> {
+  const ids = creators.map(({ id }) => id);
+  const targetRows = await monthlyRows(scope, 'targets', month, ids)
+    .select(['creatorId', 'diamonds', 'carried'])
+    .execute();
+  const targets = new Map(targetRows.map((row) => [row.creatorId, row]));
+  const blank: string[] = [];
+
+  function* rows(): Generator<StandingRow> {
     for (const { id: creatorId, status, joinedOn } of creators) {
-      const { diamonds: target = null, carried = 0 } = targets.get(creatorMonth(creatorId, month)) ?? {};
-      const readings = readingsOf(creatorId, month);
-      const lastMonthReadings = readingsOf(creatorId, lastMonth);
-      if (target === null && readings.length + lastMonthReadings.length === 0) {
+      const { diamonds: target = null, carried = 0 } = targets.get(creatorId) ?? {};
+      const readings = current.get(creatorId) ?? [];
+      const lastMonthReadings = last.get(creatorId) ?? [];
+      const followsFigures = lastMonthReadings.length > 0 && month <= scope.month;
+      if (target === null && readings.length === 0 && !followsFigures) {
         blank.push(creatorId);
         continue;
       }
-      const standing = standingOf({
-        month,
-        readings,
-        lastMonthReadings,
-        target,
-        status,
-        joinedOn,
-      });
+      const standing = standingOf({ month, readings, lastMonthReadings, target, status, joinedOn });
       const stored = { silent: flag(standing.silent), curve: JSON.stringify(standing.curve) };
-      rows.push({ agencyId, creatorId, month, carried, ...standing, ...stored });
+      yield Object.assign(standing, stored, { agencyId: scope.agency.id, creatorId, month, carried });
     }
-    await putMonthlyRows(db, 'standings', rows);
-    await deleteMonthlyRows(db, 'standings', month, blank);
+  }
+  await putMonthlyRows(scope.db, 'standings', rows());
+  await deleteMonthlyRows(scope, 'standings', month, blank);
+}
+
+/**
+ * Rewrites the creators' standings of `months`, which are in order. `readingsIn` is asked once about each of
+ * them and about each month before, and only two months are held at a time.
+ */
+export async function writeStandings(
+  scope: WriteScope,
+  creators: readonly LedgerCreator[],
+  months: readonly Month[],
+  readingsIn: (month: Month) => Promise<ReadingsByCreator>,
+): Promise<void> {
+  let held: { month: Month; readings: ReadingsByCreator } | undefined;
+  for (const month of creators.length > 0 ? months : []) {
+    const lastMonth = addMonths(month, -1);
+    const last = held?.month === lastMonth ? held.readings : await readingsIn(lastMonth);
+    held = { month, readings: await readingsIn(month) };
+    await writeMonth(scope, creators, month, held.readings, last);
   }
 }
 
@@ -87,10 +101,23 @@ export async function refreshStandings(
 ): Promise<void> {
   if (creatorIds.length === 0) return;
   const months = only ? [only] : monthsAffected(await recordedMonths(scope));
-  await inBatches(months.length > 0 ? [...new Set(creatorIds)] : [], async (batch) =>
-    writeStandings(scope, batch, months, await loadReadings(scope, batch, monthsRead(months))),
-  );
+  const creators = await loadCreators(scope, creatorIds);
+  await writeStandings(scope, creators, months, (month) => loadMonth(scope, creatorIds, month));
   await touchRoster(scope);
+}
+
+/** Writes the standings that were waiting for `month` to begin. */
+export async function openStandings(scope: WriteScope, month: Month): Promise<void> {
+  const waiting = await visibleCreators(scope)
+    .leftJoin('standings', (join) => join.onRef('creatorId', '=', 'creators.id').on('month', '=', month))
+    .select('id')
+    .where('creatorId', 'is', null)
+    .execute();
+  await refreshStandings(
+    scope,
+    waiting.map(({ id }) => id),
+    month,
+  );
 }
 
 /** Throws the agency's standings away and works them out again from figures and targets. */

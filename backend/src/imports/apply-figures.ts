@@ -1,4 +1,4 @@
-import { createHash, randomUUID } from 'node:crypto';
+import { hash, randomUUID } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 import { monthOf, type Month } from '@agency/core/calendar';
 import { FiguresPlan, oldestFirst, startsMidMonth, type CreatorChange } from '@agency/core/figures/plan';
@@ -7,7 +7,8 @@ import { planAllows } from '@agency/core/plan';
 import { FileRefusal } from '@agency/core/table';
 import { insertCreators } from '../access/creators';
 import type { Scope, WriteScope } from '../access/scope';
-import { addReadings } from '../figures/ledger';
+import type { Flag } from '../db/schema';
+import { addReadings, hadLive } from '../figures/ledger';
 import { loadReadings } from '../figures/read-ledger';
 import { refreshStandings } from '../figures/standings';
 import { notFound, refuse } from '../refusal';
@@ -40,10 +41,13 @@ export function requireMayLoadFigures(scope: Scope): void {
   });
 }
 
-/** A UUID that depends on the seed alone, so a new creator has the same id in a preview and when applied. */
-function idFrom(seed: string): string {
-  const hex = createHash('sha256').update(seed).digest('hex');
-  return hex.replace(/^(.{8})(.{4})(.{3})(.{3})(.{12}).*/, '$1-$2-8$3-8$4-$5');
+/**
+ * A UUID that depends on import and seed alone, so a new creator has the same id in a preview and when
+ * applied. An import's ids start alike, which keeps its rows together in every index.
+ */
+function idFrom(importId: string, seed: string): string {
+  const hex = hash('sha256', importId + seed);
+  return `${importId.slice(0, 8)}-${hex.slice(0, 4)}-8${hex.slice(4, 7)}-8${hex.slice(7, 10)}-${hex.slice(10, 22)}`;
 }
 
 /** Matches reports to the agency as it stands, or refuses them. */
@@ -59,7 +63,7 @@ export async function planFigures(
     known.map(({ id }) => id),
     [...continued],
   );
-  const newId = (seed: string): string => idFrom(identity.id + seed);
+  const newId = (seed: string): string => idFrom(identity.id, seed);
   const plan = new FiguresPlan({ known, stored, importNumber: identity.number, newId });
   try {
     for (const report of oldestFirst(reports)) {
@@ -90,10 +94,16 @@ export async function applyFigures(
   if (!markLeft.every((id) => plan.has(id))) notFound();
   // In the order of their keys, so that each batch of writes touches few pages of an index.
   const changes = plan.changes(markLeft).sort((one, other) => (one.after.id < other.after.id ? -1 : 1));
-  const readings = plan.readings().sort((one, other) => (one.creatorId < other.creatorId ? -1 : 1));
+  const readings = plan.readings();
   await setImmediate();
 
-  const added = changes.flatMap(({ before, after }) => (before ? [] : [{ ...after, agentId: null }]));
+  const months = [...readings.keys()];
+  // Given now, the flag need not be written to each new creator a second time.
+  const wentLive = (id: string): Flag =>
+    hadLive(months.flatMap((month) => readings.get(month)?.get(id) ?? []));
+  const added = changes.flatMap(({ before, after }) =>
+    before ? [] : [{ wentLive: wentLive(after.id), ...after }],
+  );
   const outdated = await rewriteFacts(
     scope,
     changes.flatMap(({ before, after }) => (before ? [{ before, after }] : [])),
@@ -105,5 +115,5 @@ export async function applyFigures(
     scope,
     added.map(({ id }) => id),
   );
-  return { listed: plan.listed.size, changes, months: [...new Set(readings.map(({ month }) => month))] };
+  return { listed: plan.listed.size, changes, months };
 }

@@ -13,10 +13,19 @@ const FACTS = [
   'listedAt',
 ] as const;
 
+/** PostgreSQL may walk the whole agency for each statement, so they are few and large. */
+const IDS_PER_UPDATE = 2500;
+
 export function loadFacts(scope: Scope): Promise<CreatorFacts[]> {
   return visibleCreators(scope)
     .select(['id', ...FACTS])
     .execute();
+}
+
+/** The facts of `one` that `other` does not share. */
+export function differenceOf(one: CreatorFacts, other: CreatorFacts): Partial<CreatorFacts> {
+  const differing = FACTS.filter((fact) => one[fact] !== other[fact]);
+  return Object.fromEntries(differing.map((fact) => [fact, one[fact]]));
 }
 
 /** Writes what differs, and returns the creators whose standings that puts out of date. */
@@ -25,19 +34,15 @@ export async function rewriteFacts(
   changes: readonly { before: CreatorFacts; after: CreatorFacts }[],
 ): Promise<string[]> {
   // Usually nothing but the stamp changes, and alike for everyone, so equal changes share a statement.
-  await inBatches(changes, async (batch) => {
-    const idsByChange = new Map<string, string[]>();
-    for (const { before, after } of batch) {
-      const differing = FACTS.filter((fact) => before[fact] !== after[fact]);
-      if (differing.length === 0) continue;
-      const change = JSON.stringify(after, differing);
-      if (!idsByChange.get(change)?.push(after.id)) idsByChange.set(change, [after.id]);
-    }
-    for (const [change, ids] of idsByChange) {
-      await updateCreators(scope)
-        .set(JSON.parse(change) as Partial<CreatorFacts>)
-        .where('id', 'in', ids)
-        .execute();
+  const idsByChange = new Map<string, string[]>();
+  for (const { before, after } of changes) {
+    const change = JSON.stringify(differenceOf(after, before));
+    if (change !== '{}' && !idsByChange.get(change)?.push(after.id)) idsByChange.set(change, [after.id]);
+  }
+  await inBatches([...idsByChange], async (batch) => {
+    for (const [change, ids] of batch) {
+      const update = updateCreators(scope).set(JSON.parse(change) as Partial<CreatorFacts>);
+      await inBatches(ids, (some) => update.where('id', 'in', some).execute(), IDS_PER_UPDATE);
     }
   });
   return changes

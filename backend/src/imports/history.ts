@@ -11,7 +11,7 @@ import { refreshStandings } from '../figures/standings';
 import { clearRefusedUpload } from '../portal/upload-key';
 import { notFound, refuse } from '../refusal';
 import { applyFigures, requireMayLoadFigures } from './apply-figures';
-import { loadFacts, rewriteFacts } from './creator-facts';
+import { differenceOf, loadFacts, rewriteFacts } from './creator-facts';
 import { periodOf } from './preview';
 import type { ReportFile } from './read-files';
 import type { ImportRow } from './tables';
@@ -20,8 +20,8 @@ const MOST_LISTED = 100;
 
 interface UndoRecord {
   months: Month[];
-  /** Each creator that the import touched: the stamp it left, and their facts before (`null` if it made them). */
-  creators: [id: string, listedAt: string | null, before: CreatorFacts | null][];
+  /** Each creator that the import touched: the stamp it left, and the facts it replaced (`null` if it made them). */
+  creators: [id: string, listedAt: string | null, replaced: Partial<CreatorFacts> | null][];
 }
 
 export interface NewImport {
@@ -74,7 +74,11 @@ export async function applyImport(
 
   const undo: UndoRecord = {
     months,
-    creators: changes.map(({ before, after }) => [after.id, after.listedAt, before]),
+    creators: changes.map(({ before, after }) => [
+      after.id,
+      after.listedAt,
+      before && differenceOf(before, after),
+    ]),
   };
   const { from, through } = periodOf(reports);
   const row: ImportRow = {
@@ -121,7 +125,7 @@ export async function undoImport(scope: WriteScope, id: string): Promise<ImportR
   for (const [creatorId, listedAt, earlier] of creators) {
     const creator = current.get(creatorId);
     if (!creator || creator.listedAt !== listedAt) continue;
-    if (earlier) restored.push({ before: creator, after: earlier });
+    if (earlier) restored.push({ before: creator, after: { ...creator, ...earlier } });
     else made.push(creatorId);
   }
   const outdated = await rewriteFacts(scope, restored);

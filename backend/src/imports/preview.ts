@@ -3,12 +3,11 @@ import { setImmediate } from 'node:timers/promises';
 import type { ImportPreview } from '@agency/core/api/imports';
 import type { Month } from '@agency/core/calendar';
 import type { Period } from '@agency/core/figures/cells';
-import type { FiguresPlan } from '@agency/core/figures/plan';
 import type { Report } from '@agency/core/figures/report';
-import { latestValue } from '@agency/core/readings';
+import { latestValue, type Reading } from '@agency/core/readings';
 import type { Scope, WriteScope } from '../access/scope';
 import { inBatches } from '../db/batches';
-import { loadReadings } from '../figures/read-ledger';
+import { loadMonth } from '../figures/read-ledger';
 import { planFigures } from './apply-figures';
 import { rowsIn, type ReadFile, type ReportFile } from './read-files';
 
@@ -27,8 +26,8 @@ function named<Name>(names: Name[]): { count: number; handles: Name[] } {
 
 async function totalsAround(
   scope: Scope,
-  plan: FiguresPlan,
   month: Month,
+  added: ReadonlyMap<string, readonly Reading[]>,
 ): Promise<ImportPreview['months'][number]> {
   const { before } = await scope.db
     .selectFrom('standings')
@@ -37,21 +36,14 @@ async function totalsAround(
     .where('month', '=', month)
     .executeTakeFirstOrThrow();
   let after = before;
-  await inBatches(
-    plan.readings().filter((entry) => entry.month === month),
-    async (batch) => {
-      const stored = await loadReadings(
-        scope,
-        batch.map(({ creatorId }) => creatorId),
-        [month],
-      );
-      for (const { creatorId, readings } of batch) {
-        const old = stored(creatorId, month);
-        const total = latestValue([...old, ...readings], 'diamonds');
-        if (total !== null) after = (after ?? 0) + total - (latestValue(old, 'diamonds') ?? 0);
-      }
-    },
-  );
+  const stored = await loadMonth(scope, [...added.keys()], month);
+  await inBatches([...added], async (batch) => {
+    for (const [creatorId, readings] of batch) {
+      const old = stored.get(creatorId) ?? [];
+      const total = latestValue([...old, ...readings], 'diamonds');
+      if (total !== null) after = (after ?? 0) + total - (latestValue(old, 'diamonds') ?? 0);
+    }
+  });
   return { month, before, after };
 }
 
@@ -70,8 +62,8 @@ export async function previewOf(
       .map(({ after }) => after.handle);
 
   const months: ImportPreview['months'] = [];
-  for (const month of [...new Set(plan.readings().map((entry) => entry.month))].sort().reverse()) {
-    months.push(await totalsAround(scope, plan, month));
+  for (const [month, added] of [...plan.readings()].sort(([one], [other]) => (one < other ? 1 : -1))) {
+    months.push(await totalsAround(scope, month, added));
   }
   return {
     id,

@@ -116,7 +116,7 @@ export async function undoTargets(
   });
 
   const unset = intact.filter((edit) => edit.wasState === 'unset').map((edit) => edit.creatorId);
-  await deleteMonthlyRows(scope.db, 'targets', month, unset);
+  await deleteMonthlyRows(scope, 'targets', month, unset);
   await refreshStandings(scope, unset, month);
   await putTargets(
     scope,

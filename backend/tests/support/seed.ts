@@ -118,15 +118,18 @@ export function dailyReadings(first, values) {
 /** `readingsByCreator` maps a creator's id to readings made by `reading` or `dailyReadings`. */
 export function seedReadings(server, owner, readingsByCreator) {
   return server.write(owner.agencyId, (scope) => {
-    const entries = Object.entries(readingsByCreator).flatMap(([creatorId, readings]) => {
-      const byMonth = new Map();
+    const added = new Map();
+    for (const [creatorId, readings] of Object.entries(readingsByCreator)) {
       for (const { month, takenAt = scope.now.getTime(), ...rest } of readings) {
-        if (!byMonth.has(month)) byMonth.set(month, []);
-        byMonth.get(month).push({ ...rest, takenAt });
+        if (!added.has(month)) added.set(month, new Map());
+        if (!added.get(month).has(creatorId)) added.get(month).set(creatorId, []);
+        added
+          .get(month)
+          .get(creatorId)
+          .push({ ...rest, takenAt });
       }
-      return [...byMonth].map(([month, list]) => ({ creatorId, month, readings: list }));
-    });
-    return addReadings(scope, entries, null);
+    }
+    return addReadings(scope, added, null);
   });
 }
 

@@ -109,19 +109,28 @@ export class CreatorRegister {
 
   private create({ handle, row, portalCreatorId }: Listing, stamp: string): CreatorFacts {
     if (this.creators.size >= LIMITS.creators) throw tooManyCreators();
-    const unknown = { portalCreatorId: null, joinedOn: null, manager: null, listedAt: null };
     const id = this.newId([stamp, row, portalCreatorId, handle].join());
-    return { id, handle, displayName: handle, status: 'active', ...unknown };
+    return {
+      id,
+      portalCreatorId,
+      handle,
+      displayName: handle,
+      status: 'active',
+      joinedOn: null,
+      manager: null,
+      listedAt: null,
+    };
   }
 
   private put(creator: CreatorFacts): void {
     const before = this.creators.get(creator.id);
+    this.creators.set(creator.id, creator);
+    if (before?.handle === creator.handle && before.portalCreatorId === creator.portalCreatorId) return;
     for (const key of before ? keysOf(before) : []) this.byHandle.get(key)?.delete(creator.id);
     for (const key of keysOf(creator)) {
       this.byHandle.set(key, (this.byHandle.get(key) ?? new Set<string>()).add(creator.id));
     }
     if (creator.portalCreatorId !== null) this.byPortalId.set(creator.portalCreatorId, creator.id);
-    this.creators.set(creator.id, creator);
   }
 }
 

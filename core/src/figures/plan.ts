@@ -18,11 +18,8 @@ export interface CreatorChange {
   after: CreatorFacts;
 }
 
-export interface MonthReadings {
-  creatorId: string;
-  month: Month;
-  readings: Reading[];
-}
+/** Readings by month, then by creator. */
+export type NewReadings = ReadonlyMap<Month, ReadonlyMap<string, readonly Reading[]>>;
 
 /** The order in which reports must be added. Equals stay as uploaded. */
 export function oldestFirst(reports: readonly Report[]): Report[] {
@@ -41,7 +38,7 @@ export class FiguresPlan {
   readonly listed = new Set<string>();
   private readonly inputs: PlanInputs;
   private readonly register: CreatorRegister;
-  private readonly added = new Map<string, MonthReadings>();
+  private readonly added = new Map<Month, Map<string, Reading[]>>();
   private newest: Pick<Report, 'through' | 'takenAt'> | null = null;
   private listedInNewest = new Set<string>();
 
@@ -62,7 +59,7 @@ export class FiguresPlan {
       this.listedInNewest.add(id);
       const joinedOn = listing.joinedOn ?? this.register.creators.get(id)?.joinedOn ?? null;
       if (listing.lastMonth && (joinedOn === null || joinedOn <= lastMonthEnd)) {
-        this.record(id, report, { ...listing.lastMonth, through: lastMonthEnd, tier: null, tierMove: null });
+        this.record(id, report, { through: lastMonthEnd, tier: null, tierMove: null, ...listing.lastMonth });
       }
       const countsFromZero = !startsMidMonth(report) || (joinedOn !== null && joinedOn >= report.from);
       const before = countsFromZero ? null : this.totalsBefore(id, listing, report);
@@ -70,8 +67,8 @@ export class FiguresPlan {
     }
   }
 
-  readings(): MonthReadings[] {
-    return [...this.added.values()];
+  readings(): NewReadings {
+    return this.added;
   }
 
   has(creatorId: string): boolean {
@@ -104,10 +101,11 @@ export class FiguresPlan {
     const { through, diamonds, liveMinutes, liveDays, tier, tierMove } = totals;
     const month = monthOf(through);
     const { importNumber } = this.inputs;
-    const entry = this.added.get(month + creatorId) ?? { creatorId, month, readings: [] };
-    if (entry.readings.length === 0) this.added.set(month + creatorId, entry);
     const day = dayOfMonth(through);
-    entry.readings.push({ day, takenAt, importNumber, diamonds, liveMinutes, liveDays, tier, tierMove });
+    const reading = { day, takenAt, importNumber, diamonds, liveMinutes, liveDays, tier, tierMove };
+    const ofMonth = this.added.get(month) ?? new Map<string, Reading[]>();
+    if (ofMonth.size === 0) this.added.set(month, ofMonth);
+    if (!ofMonth.get(creatorId)?.push(reading)) ofMonth.set(creatorId, [reading]);
   }
 
   private totalsBefore(creatorId: string, listing: Listing, report: Report): Amounts {
@@ -115,7 +113,7 @@ export class FiguresPlan {
     const month = monthOf(eve);
     const readings = [
       ...this.inputs.stored(creatorId, month),
-      ...(this.added.get(month + creatorId)?.readings ?? []),
+      ...(this.added.get(month)?.get(creatorId) ?? []),
     ];
     const [diamonds = null, liveMinutes = null, liveDays = null] = MEASURES.map(
       (measure) => prevailing(readings, measure)[dayOfMonth(eve)]?.[measure],

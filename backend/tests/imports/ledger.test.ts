@@ -1,0 +1,65 @@
+import { describe, expect, test } from 'vitest';
+import { BATCH_SIZE } from '../../src/db/batches';
+import { freshServer } from '../support/fresh-server';
+import { seedAgency, signInAgain } from '../support/seed';
+import { exportOf, importFiles, rosterOf } from './exports';
+
+// Few creators are looked up by id and many with the whole agency, so each case runs both ways.
+describe.each([2, BATCH_SIZE + 10])('with %i creators', (count) => {
+  async function setUp() {
+    const server = await freshServer({ now: '2027-04-30T12:00:00Z' });
+    const [owner, neighbour] = [await seedAgency(server), await seedAgency(server)];
+    const fileOf = (through, figures) =>
+      exportOf(
+        through,
+        Array.from({ length: count }, (_, id) => ({ id, handle: `c${id}`, ...figures })),
+      );
+    await importFiles(neighbour, fileOf('2027-04-29', { diamonds: 7, duration: '1h' }));
+    const load = (through, figures) => importFiles(owner, fileOf(through, figures));
+    return { server, owner, neighbour, load };
+  }
+
+  async function expectEveryone(owner, month, expected) {
+    expect(Object.values(await rosterOf(owner, month))).toMatchObject(new Array(count).fill(expected));
+  }
+
+  test('a month has its tier before it begins, and its silence from the first request on', async () => {
+    const { server, owner, load } = await setUp();
+    await load('2027-04-20', { diamonds: 250_000, duration: '9h' });
+    await load('2027-04-29', { diamonds: 250_000, duration: '9h' });
+    const { c0 } = await rosterOf(owner);
+    const targets = [{ creatorId: c0.id, diamondsTarget: 1000 }];
+    await owner.call('setTargets', { body: { month: '2027-05', targets } });
+    const brought = { lastMonthDiamonds: 250_000, tier: '3', recentDaily: 0, diamonds: null };
+    await expectEveryone(owner, '2027-05', { ...brought, silent: false });
+    await expectEveryone(owner, '2027-06', { lastMonthDiamonds: null, tier: null });
+
+    server.clock.advance({ days: 1 });
+    await expectEveryone(await signInAgain(server, owner), '2027-05', { ...brought, silent: true });
+  });
+
+  test('"never LIVE" follows every month, through corrections and undo', async () => {
+    const { owner, load } = await setUp();
+    const idle = { diamonds: 0, duration: '0s' };
+    await load('2027-04-20', idle);
+    await expectEveryone(owner, '2027-04', { neverLive: true });
+    const { id } = await load('2026-11-30', { diamonds: 5 });
+    await expectEveryone(owner, '2027-04', { neverLive: false });
+    await owner.call('undoImport', { params: { id } });
+    await expectEveryone(owner, '2027-04', { neverLive: true });
+    await load('2026-11-30', { diamonds: 5 });
+    await load('2027-04-21', idle);
+    await expectEveryone(owner, '2027-04', { neverLive: false });
+  });
+
+  test('creators outside the import, and other agencies, are left alone', async () => {
+    const { owner, neighbour, load } = await setUp();
+    await importFiles(owner, exportOf('2027-04-10', [{ id: 9999, handle: 'other', diamonds: 40 }]));
+    const before = await rosterOf(owner);
+    const { id } = await load('2027-04-20', { diamonds: 5 });
+    expect((await rosterOf(owner)).other).toEqual(before.other);
+    await owner.call('undoImport', { params: { id } });
+    expect(await rosterOf(owner)).toEqual(before);
+    await expectEveryone(neighbour, '2027-04', { diamonds: 7, liveMinutes: 60 });
+  });
+});
