@@ -1,4 +1,5 @@
-import { MD3LightTheme, type MD3Theme } from 'react-native-paper';
+// Paper's Babel plugin does not know the name MD3LightTheme, and would bundle all of Paper for it.
+import { DefaultTheme, type MD3Theme } from 'react-native-paper';
 
 export const colors = {
   primary: '#7C3AED',
@@ -16,7 +17,6 @@ export const colors = {
   tintMid: '#DDD6FE',
   tintStrong: '#C4B5FD',
   error: '#C2414B',
-  errorFill: '#FEF2F2',
   scrim: 'rgba(32, 27, 44, 0.5)',
 } as const;
 
@@ -48,9 +48,9 @@ export const shadows = {
 export const TOUCH_TARGET = 44;
 
 export const paperTheme: MD3Theme = {
-  ...MD3LightTheme,
+  ...DefaultTheme,
   colors: {
-    ...MD3LightTheme.colors,
+    ...DefaultTheme.colors,
     primary: colors.primary,
     primaryContainer: colors.tint,
     onPrimaryContainer: colors.dark,
