@@ -47,7 +47,9 @@ async function onPhone(name) {
       owner
         .call('verifySubscription', { body: { store: name, receipt } })
         .finally(world.server.services.settled);
-    return createBillingService(phone, { getAgency: () => owner.call('getAgency'), verify }, owner.agencyId);
+    const getAgency = () => owner.call('getAgency');
+    const getSubscription = () => owner.call('getSubscription');
+    return createBillingService(phone, { getAgency, getSubscription, verify }, owner.agencyId);
   }
   return { ...world, phone, billingFor, billing: billingFor(world.owner) };
 }
@@ -120,6 +122,23 @@ inEachStore("%s: one agency's plan is never changed by buying for another", asyn
   const { status, error } = await second.purchase(9);
   expect([status, error.message]).toEqual(['unverified', expect.stringContaining('purchase_taken')]);
   expect(phone.orders).toHaveLength(1);
+});
+
+inEachStore('%s: a second store account buys nothing until the running plan is cancelled', async (name) => {
+  const { billing, phone, subscribe, agencyAt } = await onPhone(name);
+  const first = await subscribe(2);
+  expect(await billing.purchase(5)).toEqual({ status: 'other_account' });
+  expect(phone.orders).toEqual([]);
+  first.cancel();
+  await agencyAt('2027-04-11T12:00:00Z');
+  expect(await billing.purchase(5)).toEqual({ status: 'applied' });
+  expect((await billing.getState()).seatsPaid).toBe(5);
+});
+
+inEachStore("%s: a store reviewer's test purchase on another account is not in the way", async (name) => {
+  const { billing, subscribe } = await onPhone(name);
+  await subscribe(2, { sandbox: true });
+  expect(await billing.purchase(5)).toEqual({ status: 'applied' });
 });
 
 inEachStore('%s: restoring finds a purchase, or says that there is none', async (name) => {

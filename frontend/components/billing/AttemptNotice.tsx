@@ -11,6 +11,7 @@ const TONES = {
   cancelled: 'grey',
   nothing_found: 'grey',
   pending: 'amber',
+  other_account: 'amber',
   unverified: 'amber',
   refused: 'red',
   failed: 'red',

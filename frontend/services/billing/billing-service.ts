@@ -1,4 +1,5 @@
 import type { Agency } from '@agency/core/api/agency';
+import type { SubscriptionDetails } from '@agency/core/api/billing';
 import { planAllows } from '@agency/core/plan';
 import { productOf, seatsOfProduct } from '@agency/core/purchases';
 import type { OwnedPurchase, StoreModule } from './store-module';
@@ -11,6 +12,8 @@ export interface Price {
 
 export type BillingOutcome =
   | { status: 'applied' | 'cancelled' | 'refused' | 'pending' | 'nothing_found' }
+  /** Nothing was bought: the running plan renews on a store account other than this device's. */
+  | { status: 'other_account' }
   /** Paid, but the server has not accepted the receipt. The store keeps it for another try. */
   | { status: 'unverified'; error: unknown };
 
@@ -24,8 +27,9 @@ export interface BillingService {
   recover(): () => void;
 }
 
-export interface BillingServer {
+interface BillingServer {
   getAgency(): Promise<Agency>;
+  getSubscription(): Promise<SubscriptionDetails>;
   verify(receipt: string): Promise<unknown>;
 }
 
@@ -70,6 +74,11 @@ export function createBillingService(
       doubtful.length > 0
     ) {
       return earlier;
+    }
+    if (hasPlan(agency) && owned.length === 0) {
+      // A store replaces only its own account's plan, so the other would go on being charged.
+      const { renews, sandbox } = await server.getSubscription();
+      if (renews && !sandbox) return { status: 'other_account' };
     }
     const checkout = await store.purchase({
       productId: productOf(seats),

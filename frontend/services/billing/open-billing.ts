@@ -3,7 +3,7 @@ import type { PlanSource, Store } from '@agency/core/purchases';
 import { requireOptionalNativeModule } from 'expo';
 import { Platform } from 'react-native';
 import { callApi } from '@/services/api';
-import type { Failure } from '@/services/failure';
+import type { Failure, Outcome } from '@/services/failure';
 import { createBillingService, type BillingService } from './billing-service';
 import { localStore, type LocalAnswer } from './local-store';
 import type { StoreModule } from './store-module';
@@ -23,7 +23,7 @@ export class ServerFailure extends Error {
   }
 }
 
-async function dataOf<T>(call: Promise<{ ok: true; data: T } | { ok: false; error: Failure }>): Promise<T> {
+async function dataOf<T>(call: Promise<Outcome<T>>): Promise<T> {
   const outcome = await call;
   if (!outcome.ok) throw new ServerFailure(outcome.error);
   return outcome.data;
@@ -46,6 +46,7 @@ export function openBilling(
     (store !== 'local' && nativeStore) || localStore(agency, localCheckout),
     {
       getAgency: () => dataOf(callApi('getAgency', undefined, { membershipId })),
+      getSubscription: () => dataOf(callApi('getSubscription', undefined, { membershipId })),
       verify: (receipt) =>
         dataOf(callApi('verifySubscription', { body: { store, receipt } }, { membershipId })),
     },
