@@ -116,8 +116,18 @@ test('acceptance 9', async () => {
   await expectPage(locked.getByText('Active', { exact: true })).toBeVisible();
   await app.server.runJobs();
   expect((await agencyNow()).figuresThrough).toBe('2027-06-09');
-  // A reload this soon could start from the stored, still locked agency, and open on Plan.
-  await expectTopEarner(await openAfresh('/creators', owner), owner);
+  await locked.goto('/creators');
+  await expectTopEarner(locked, owner);
+});
+
+test('a device that last saw the agency locked opens the wanted screen once the plan is paid', async () => {
+  const owner = await seedAgency(app.server, { plan: 'locked' });
+  const page = await app.open('/plan', { as: owner });
+  await expectPage.poll(() => page.evaluate(() => localStorage['persist:replies:0'])).toContain('"locked"');
+  await page.goto('about:blank');
+  await setPlan(app.server, owner.agencyId, 'active');
+  await page.goto('/pipeline');
+  await expectPage(page.getByRole('heading', { level: 1 })).toHaveText('Pipeline');
 });
 
 test('deleting an agency needs its name, and leaves the owner signed in', async () => {

@@ -1,7 +1,7 @@
 import { opensOnSetup } from '@agency/core/setup';
 import type { Href } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
-import { StartOver } from '@/components/shell/Gate';
+import { StartOver } from '@/components/shell/StartOver';
 import { Waiting } from '@/components/shell/Waiting';
 import { useOptionalAgency } from '@/hooks/use-agency';
 import { useSession } from '@/hooks/use-session';

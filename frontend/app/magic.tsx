@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EntryCard } from '@/components/auth/EntryCard';
 import { useLinkToken } from '@/components/auth/use-link-token';
-import { StartOver } from '@/components/shell/Gate';
+import { StartOver } from '@/components/shell/StartOver';
 import { Button, FailureNotice, Notice } from '@/components/ui';
 import { useAction } from '@/hooks/use-action';
 import { signIn } from '@/services/session';

@@ -10,11 +10,11 @@ import { useOptionalAgency } from '@/hooks/use-agency';
 import { useSession } from '@/hooks/use-session';
 import { signOut, switchMembership } from '@/services/session';
 import { leftToRight } from '@/utils/bidi';
+import { startOver } from '@/utils/start-over';
 
 function open(membershipId: string): void {
   switchMembership(membershipId);
-  if (router.canDismiss()) router.dismissAll();
-  router.replace('/');
+  startOver('/');
 }
 
 export default function ProfileScreen(): ReactElement {

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { EntryCard } from '@/components/auth/EntryCard';
 import { RoleChoices } from '@/components/auth/RoleChoices';
 import { UnsentCard } from '@/components/chat/UnsentCard';
-import { StartOver } from '@/components/shell/Gate';
+import { StartOver } from '@/components/shell/StartOver';
 import { Button } from '@/components/ui';
 import { useSession } from '@/hooks/use-session';
 

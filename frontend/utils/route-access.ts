@@ -18,9 +18,8 @@ const PERSONAL = [
   'settings/password',
   'settings/delete-account',
 ];
-const WHILE_LOCKED = ['plan'];
 
-export type Verdict = 'show' | 'wait' | { redirect: Href };
+type Verdict = 'show' | 'wait' | 'locked' | { redirect: Href };
 
 /** Decides what is drawn. What may be read or written is the server's decision. */
 export function verdictFor(
@@ -36,7 +35,5 @@ export function verdictFor(
   if (PERSONAL.includes(route)) return 'show';
   if (membershipId === null) return { redirect: '/role' };
   if (!agency) return 'wait';
-  return agency.subscriptionState === 'locked' && !WHILE_LOCKED.includes(route)
-    ? { redirect: '/plan' }
-    : 'show';
+  return agency.subscriptionState === 'locked' && route !== 'plan' ? 'locked' : 'show';
 }

@@ -10,6 +10,7 @@ import { useFormat } from '@/hooks/use-format';
 import { useOnline } from '@/hooks/use-session';
 import { viewAsAgent } from '@/services/session';
 import { isolate } from '@/utils/bidi';
+import { startOver } from '@/utils/start-over';
 
 const STALE_AFTER_DAYS = 2;
 
@@ -27,8 +28,7 @@ function ViewAsBanner(): ReactElement | null {
 
   function stop(): void {
     viewAsAgent(null);
-    if (router.canDismiss()) router.dismissAll();
-    router.replace('/team');
+    startOver('/team');
   }
 
   return (
