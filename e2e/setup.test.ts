@@ -62,3 +62,30 @@ test('an owner can create another agency', async () => {
   await expectPage(page.getByText('Step 2 of 4')).toBeVisible();
   expect((await owner.call('getAccount')).memberships).toHaveLength(2);
 });
+
+test.each([
+  ['Asia/Riyadh', 'ar-SA', 'SA'],
+  ['Asia/Riyadh', 'en-US', null],
+  ['Europe/Berlin', 'en-US', null],
+  ['Asia/Kuala_Lumpur', 'en-US', null],
+])('a device in %s set to %s suggests the country %s', async (timeZone, language, country) => {
+  const user = await seedUser(app.server);
+  const page = await app.open('/setup', { as: user, timeZone, language });
+  await page.getByRole('textbox').fill('Aurora Live');
+  await page.getByRole('textbox').press('Enter');
+  if (country) await expectPage.poll(async () => (await user.send('getAgency')).body.country).toBe(country);
+  else await expectPage(page.getByText('Fill this in.')).toHaveCount(1);
+});
+
+test('choosing a country brings its only time zone, and asks for one among several', async () => {
+  const page = await app.open('/setup', { as: await seedUser(app.server) });
+  for (const [country, zone] of [
+    ['France', 'Europe/Paris'],
+    ['Spain', 'Choose'],
+  ]) {
+    await page.getByRole('button', { name: 'Country:' }).click();
+    await page.getByLabel('Search', { exact: true }).fill(country);
+    await page.getByRole('radio', { name: country }).click();
+    await expectPage(page.getByRole('button', { name: `Time zone: ${zone}` })).toBeVisible();
+  }
+});

@@ -2,6 +2,7 @@ import { api } from '@agency/core/api';
 import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { zoneOptions } from '@/components/setup/place';
 import { Loaded, Select, Text, TextField, toast } from '@/components/ui';
 import { useAction } from '@/hooks/use-action';
 import { useAgency } from '@/hooks/use-agency';
@@ -45,12 +46,7 @@ export default function AgencyScreen(): ReactElement {
           <>
             <Select
               label={t('setup.agency.timeZone')}
-              options={[
-                ...new Set([agency.timeZone, ...countries.flatMap(({ timeZones }) => timeZones).sort()]),
-              ].map((value) => ({
-                value,
-                label: value.replaceAll('_', ' '),
-              }))}
+              options={zoneOptions(countries, [agency.timeZone])}
               disabled={!canEdit}
               {...form.field('timeZone')}
             />

@@ -1,5 +1,4 @@
-import { api, type Api } from '@agency/core/api';
-import type { ReplyOf } from '@agency/core/api/endpoint';
+import { api } from '@agency/core/api';
 import { getCalendars, getLocales } from 'expo-localization';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
@@ -8,17 +7,7 @@ import { Button, Card, FailureNotice, Select, TextField } from '@/components/ui'
 import { useAction } from '@/hooks/use-action';
 import { useForm } from '@/hooks/use-form';
 import { refreshAccount } from '@/services/session';
-
-type Country = ReplyOf<Api['listRegions']>['countries'][number];
-
-/** The device's time zone says more about where someone works than their language does. */
-function placeOfDevice(countries: Country[]): { country: string; timeZone: string } {
-  const timeZone = getCalendars()[0]?.timeZone ?? 'UTC';
-  const inZone = countries.filter(({ timeZones }) => timeZones.includes(timeZone));
-  const ofLanguage = (among: Country[]): Country | undefined =>
-    among.find(({ code }) => code === getLocales()[0]?.regionCode);
-  return { country: (ofLanguage(inZone) ?? inZone[0] ?? ofLanguage(countries))?.code ?? '', timeZone };
-}
+import { countryOfDevice, zoneIn, zoneOptions, type Country } from './place';
 
 type Props = { countries: Country[] };
 
@@ -27,19 +16,19 @@ export function AgencyForm({ countries }: Props): ReactElement {
   const create = useAction('createAgency', { quiet: true });
   // Stays busy until the next step shows, so that a second press cannot create a second agency.
   const [created, setCreated] = useState(false);
-  const form = useForm(api.createAgency.body, { name: '', ...placeOfDevice(countries) });
-  const { country, timeZone } = form.values;
-  const zonesOf = (wanted: string): string[] =>
-    countries.find(({ code }) => code === wanted)?.timeZones ?? [];
-  const zones = new Set([
-    ...zonesOf(country),
-    timeZone,
-    ...countries.flatMap(({ timeZones }) => timeZones).sort(),
-  ]);
+  const deviceZone = getCalendars()[0]?.timeZone ?? 'UTC';
+  const form = useForm(api.createAgency.body, {
+    name: '',
+    country: countryOfDevice(countries, deviceZone, getLocales()[0]?.regionCode),
+    timeZone: deviceZone,
+  });
+  const countryOf = (wanted: string): Country | undefined => countries.find(({ code }) => code === wanted);
+  const likelyZones = [...(countryOf(form.values.country)?.timeZones ?? []), deviceZone];
 
   function chooseCountry(code: string): void {
+    const country = countryOf(code);
     form.set('country', code);
-    if (!zonesOf(code).includes(timeZone)) form.set('timeZone', zonesOf(code)[0] ?? timeZone);
+    if (country) form.set('timeZone', zoneIn(country, form.values.timeZone));
   }
 
   const save = form.submit(async (body) => {
@@ -62,10 +51,10 @@ export function AgencyForm({ countries }: Props): ReactElement {
       />
       <Select
         label={t('setup.agency.timeZone')}
-        options={[...zones].map((zone) => ({ value: zone, label: zone.replaceAll('_', ' ') }))}
+        options={zoneOptions(countries, likelyZones)}
         {...form.field('timeZone')}
       />
-      {create.error && <FailureNotice error={create.error} />}
+      <FailureNotice error={create.error} />
       <Button label={t('setup.agency.create')} loading={create.pending || created} onPress={save} />
     </Card>
   );
