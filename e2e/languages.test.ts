@@ -40,6 +40,30 @@ test('acceptance 12: Arabic flips the layout and translates every label', async 
   }
 });
 
+/** The characters of a one-line text, as they stand on screen from left to right. */
+function asDrawn(locator) {
+  return locator.evaluate(({ firstChild: text }) => {
+    const range = document.createRange();
+    return [...text.data]
+      .map((character, index) => {
+        range.setStart(text, index);
+        range.setEnd(text, index + 1);
+        return { character, box: range.getBoundingClientRect() };
+      })
+      .filter(({ box }) => box.width > 0)
+      .sort((a, b) => a.box.x - b.box.x)
+      .map(({ character }) => character)
+      .join('');
+  });
+}
+
+test('in Arabic a Latin name and a currency sign keep their order', async () => {
+  const owner = await seedAgency(app.server, { name: '21 Stars Inc.', country: 'GB' });
+  const page = await app.open('/plan', { as: owner, language: 'ar' });
+  expect(await asDrawn(page.getByText('Stars'))).toBe('21 Stars Inc.');
+  expect(await asDrawn(page.getByText('£'))).toContain('UK£');
+});
+
 test("the device's language is the default, and a choice made before signing in is kept", async () => {
   const arabic = await app.open('/', { language: 'ar-EG' });
   await expectPage(arabic.getByRole('button', { name: ar.auth.signIn })).toBeVisible();

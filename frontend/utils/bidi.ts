@@ -13,5 +13,10 @@ export function leftToRight(text: string): string {
   return isRtl ? `\u2066${text}\u2069` : text;
 }
 
+/** Arabic ends an amount with "US$" or "UK£", whose sign would otherwise move to the other side. */
+export function amountInOrder(amount: string): string {
+  return isRtl ? amount.replace(/[A-Z][$£¥]$/, '$&\u200e') : amount;
+}
+
 /** react-native-web resolves start and end from the nearest view with these props. Phones ignore them. */
 export const directionProps: object = { dir: isRtl ? 'rtl' : 'ltr' };

@@ -1,6 +1,6 @@
 import type { Day, Month } from '@agency/core/calendar';
 import type { Language } from '@agency/core/languages';
-import { leftToRight } from './bidi';
+import { amountInOrder, leftToRight } from './bidi';
 
 type Maybe<T> = T | null | undefined;
 
@@ -62,7 +62,8 @@ export const formatFor = once((language: Language): Format => {
       value ? leftToRight(`${value > 0 ? '+' : '−'}${plain(Math.abs(value), 0)}`) : plain(value, 0),
     compact: (value) => short(value, 1),
     percent: (fraction, decimals = 0) => share(fraction, decimals),
-    currency: (amount, code) => money(typeof amount === 'string' ? Number(amount) : amount, code),
+    currency: (amount, code) =>
+      amountInOrder(money(typeof amount === 'string' ? Number(amount) : amount, code)),
     // Rounded down, so that 599 minutes never read as the ten hours that a milestone asks for.
     hours: (minutes) => plain(minutes && Math.floor(minutes / 6) / 10, 1),
     day: dates({ ...dayAndMonth, timeZone: 'UTC' }),

@@ -4,7 +4,7 @@ import { useAgency } from '@/hooks/use-agency';
 import type { BillingOutcome, BillingService, Price } from '@/services/billing/billing-service';
 import type { LocalAnswer } from '@/services/billing/local-store';
 import { openBilling } from '@/services/billing/open-billing';
-import { isolate } from '@/utils/bidi';
+import { amountInOrder, isolate } from '@/utils/bidi';
 
 type Task = 'purchase' | 'restore';
 
@@ -63,6 +63,6 @@ export function useBilling(store: Store): Billing {
 async function pricesOf(service: BillingService): Promise<Price[]> {
   const prices = await service.getPrices(SEAT_COUNTS).catch(() => []);
   return prices
-    .map(({ seats, price }) => ({ seats, price: isolate(price) }))
+    .map(({ seats, price }) => ({ seats, price: isolate(amountInOrder(price)) }))
     .sort((a, b) => a.seats - b.seats);
 }

@@ -18,6 +18,14 @@ const [START, END] =
 const TEXT_ALIGN = { start: START, center: 'center', end: END } as const;
 
 const ARABIC = /[\u0600-\u06FF]/;
+const LATIN_OR_CYRILLIC = /[A-Za-z\u0400-\u04FF]/;
+const DIRECTION_MARK = /[\u200f\u2066-\u2069]/;
+
+/** In an Arabic layout, "21 Stars Inc." keeps its order, and a line that is cut short loses its own end. */
+function readsFromLeft({ children: text, numberOfLines }: Props): boolean {
+  if (typeof text !== 'string' || ARABIC.test(text)) return false;
+  return numberOfLines === 1 || (LATIN_OR_CYRILLIC.test(text) && !DIRECTION_MARK.test(text));
+}
 
 export function Text({
   variant = 'body',
@@ -29,9 +37,6 @@ export function Text({
   ...rest
 }: Props): ReactElement {
   const ink = color ?? (tone ? tones[tone].text : muted ? colors.muted : undefined);
-  // A Latin name in an Arabic layout is cut short at its own end.
-  const latin =
-    isRtl && rest.numberOfLines === 1 && typeof rest.children === 'string' && !ARABIC.test(rest.children);
   return (
     <PaperText
       {...rest}
@@ -40,7 +45,7 @@ export function Text({
         variants[variant],
         { textAlign: TEXT_ALIGN[align] },
         ink !== undefined && { color: ink },
-        latin && styles.latin,
+        isRtl && readsFromLeft(rest) && styles.latin,
         style,
       ]}
     />
