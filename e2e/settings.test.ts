@@ -52,3 +52,11 @@ test("the owner changes the agency's name, time zone and currency", async () => 
     currency: 'BRL',
   });
 });
+
+test('the reminder turns on over plain HTTP, where browsers have no randomUUID', async () => {
+  const page = await app.device({ as: await seedAgency(app.server) });
+  await page.addInitScript(() => delete Crypto.prototype.randomUUID);
+  await page.goto('/settings');
+  await page.getByRole('button', { name: 'Turn on reminder' }).click();
+  await expectPage(page.getByText('The reminder is on.')).toBeVisible();
+});

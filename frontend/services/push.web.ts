@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { randomUUID } from 'expo-crypto';
 import type { DailyReminder, Notice, PushService } from './push-service';
+import { newUuid } from './uuid';
 
 const TOKEN_KEY = 'push-token';
 
@@ -26,7 +26,7 @@ export const push: PushService = {
   },
 
   async requestPermission() {
-    await AsyncStorage.setItem(TOKEN_KEY, `local-${randomUUID()}`);
+    await AsyncStorage.setItem(TOKEN_KEY, `local-${newUuid()}`);
     return 'granted';
   },
 
