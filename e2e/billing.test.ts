@@ -47,6 +47,18 @@ test('an owner sees the price, subscribes and adds agents at once', async () => 
   expect(await owner.call('getAgency')).toMatchObject({ seatsPaid: 2, seatsPending: null });
 });
 
+test('the terms open beside the app', async () => {
+  await app.restartWith({ env: { TERMS_URL: 'https://terms.invalid/' } });
+  const page = await app.open('/plan', { as: await seedAgency(app.server) });
+  await page.context().route('https://terms.invalid/', (route) => route.fulfill({ body: 'Terms' }));
+  const [terms] = await Promise.all([
+    page.context().waitForEvent('page'),
+    button(page, 'Terms of use').click(),
+  ]);
+  await expectPage(terms).toHaveURL('https://terms.invalid/');
+  await expectPage(page).toHaveURL('/plan');
+});
+
 test('a cancelled or refused purchase changes nothing and says so', async () => {
   const owner = await seedAgency(app.server, { plan: 'none' });
   const page = await app.open('/plan', { as: owner });
