@@ -43,6 +43,17 @@ test('without the server the stored roster stays readable, and the app recovers 
   await expectPage(page.getByText('You are offline')).toBeHidden();
 });
 
+test('signing in without the server says so, and promises no saved data', async () => {
+  const page = await app.device();
+  await page.route('**/api/**', (route) => route.abort());
+  await page.goto('/welcome');
+  await page.getByRole('textbox', { name: 'E-mail' }).fill('nia@example.com');
+  await page.getByRole('textbox', { name: 'Password' }).fill('a long password');
+  await page.getByRole('button', { name: 'Sign in' }).click();
+  await expectPage(page.getByText('The server cannot be reached.')).toBeVisible();
+  await expectPage(page.getByText('Showing saved data')).toBeHidden();
+});
+
 test('an unchanged roster is not sent again, and a damaged cache is ignored', async () => {
   const owner = await seedAgency(app.server);
   await seedCreators(app.server, owner, [{ handle: 'luna', displayName: 'Luna Sings' }]);

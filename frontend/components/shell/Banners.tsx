@@ -7,7 +7,7 @@ import { FiguresBanner } from '@/components/portal/FiguresBanner';
 import { Banner } from '@/components/ui';
 import { useAgency } from '@/hooks/use-agency';
 import { useFormat } from '@/hooks/use-format';
-import { useOnline } from '@/hooks/use-session';
+import { useOnline, useSession } from '@/hooks/use-session';
 import { viewAsAgent } from '@/services/session';
 import { isolate } from '@/utils/bidi';
 import { startOver } from '@/utils/start-over';
@@ -16,9 +16,10 @@ const STALE_AFTER_DAYS = 2;
 
 export function OfflineBanner(): ReactElement | null {
   const { t } = useTranslation();
-  return useOnline() ? null : (
-    <Banner tone="grey" icon="cloud-offline-outline" message={t('banners.offline')} />
-  );
+  const online = useOnline();
+  const { user } = useSession();
+  if (online || !user) return null;
+  return <Banner tone="grey" icon="cloud-offline-outline" message={t('banners.offline')} />;
 }
 
 function ViewAsBanner(): ReactElement | null {
