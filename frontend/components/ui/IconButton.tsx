@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { colors, TOUCH_TARGET } from '@/constants/theme';
 import { Icon, type IconName } from './Icon';
@@ -12,6 +13,11 @@ export function IconButton({ icon, label, onPress, disabled, color = colors.dark
       <Icon name={icon} size={22} color={color} />
     </Touchable>
   );
+}
+
+export function ClearButton(props: Pick<Props, 'onPress' | 'disabled'>): ReactElement {
+  const { t } = useTranslation();
+  return <IconButton icon="close-circle" color={colors.muted} label={t('common.clear')} {...props} />;
 }
 
 const styles = StyleSheet.create({

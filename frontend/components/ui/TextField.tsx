@@ -1,11 +1,10 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { colors, space } from '@/constants/theme';
 import { isRtl } from '@/utils/bidi';
 import { Field, inputStyles, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
-import { IconButton } from './IconButton';
+import { ClearButton } from './IconButton';
 
 type Props = FieldProps &
   TextInputProps & {
@@ -77,15 +76,7 @@ export function NumberField({ decimal, ...rest }: Props & { decimal?: boolean })
 }
 
 export function SearchField(props: Props): ReactElement {
-  const { t } = useTranslation();
-  const clear = props.value ? (
-    <IconButton
-      icon="close-circle"
-      color={colors.muted}
-      label={t('common.clear')}
-      onPress={() => props.onChangeText?.('')}
-    />
-  ) : null;
+  const clear = props.value ? <ClearButton onPress={() => props.onChangeText?.('')} /> : null;
   return (
     <TextField
       hideLabel

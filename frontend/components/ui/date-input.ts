@@ -1,11 +1,13 @@
 import type { Day } from '@agency/core/calendar';
-import type { FieldProps } from './Field';
+import type { ReactNode } from 'react';
 
-export type DateFieldProps = FieldProps & {
+export interface DateInputProps {
+  label: string;
   value: Day | null;
   onChange: (day: Day | null) => void;
   min?: Day;
   max?: Day;
-  clearable?: boolean;
   disabled?: boolean;
-};
+  invalid: boolean;
+  trailing: ReactNode;
+}
