@@ -8,7 +8,7 @@ import type { Outcome } from './failure';
 import type { AnyInput, CallName, Input, Reply } from './http';
 import { saveFile } from './save-file';
 
-export interface CallOptions {
+interface CallOptions {
   /** Whether what is on screen is read again after a write. It is, by default. */
   refetch?: boolean;
   idempotencyKey?: string;

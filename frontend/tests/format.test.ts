@@ -19,3 +19,8 @@ test('days and months are Gregorian labels', () => {
   expect(formatFor('en').fullDay('2027-01-01')).toBe('Jan 1, 2027');
   expect(formatFor('ar').month('2027-01')).toMatch(/^يناير/);
 });
+
+test('a time of day follows the language', () => {
+  expect(formatFor('en').timeOfDay('20:30')).toMatch(/^8:30\sPM$/);
+  expect(formatFor('de').timeOfDay('20:30')).toBe('20:30');
+});

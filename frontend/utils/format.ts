@@ -15,8 +15,9 @@ export interface Format {
   hours(minutes: Maybe<number>): string;
   day(day: Maybe<Day>): string;
   fullDay(day: Maybe<Day>): string;
-  weekday(day: Maybe<Day>): string;
   month(month: Maybe<Month>): string;
+  /** A time of day such as `08:30`, which never shifts either. */
+  timeOfDay(time: string): string;
   /** Instants are shown in the device's time zone; days and months are labels and never shift. */
   instant(iso: Maybe<string>): string;
   date(iso: Maybe<string>): string;
@@ -54,6 +55,7 @@ export const formatFor = once((language: Language): Format => {
   const money = numbers((currency: string) => ({ style: 'currency', currency }));
   const dayAndMonth = { day: 'numeric', month: 'short' } as const;
   const clock = { hour: 'numeric', minute: '2-digit' } as const;
+  const utcTime = dates({ ...clock, timeZone: 'UTC' });
 
   return {
     language,
@@ -68,8 +70,8 @@ export const formatFor = once((language: Language): Format => {
     hours: (minutes) => plain(minutes && Math.floor(minutes / 6) / 10, 1),
     day: dates({ ...dayAndMonth, timeZone: 'UTC' }),
     fullDay: dates({ ...dayAndMonth, year: 'numeric', timeZone: 'UTC' }),
-    weekday: dates({ weekday: 'long', day: 'numeric', month: 'long', timeZone: 'UTC' }),
     month: dates({ month: 'long', year: 'numeric', timeZone: 'UTC' }),
+    timeOfDay: (time) => utcTime(`1970-01-01T${time}:00Z`),
     instant: dates({ ...dayAndMonth, ...clock }),
     date: dates({ ...dayAndMonth, year: 'numeric' }),
     time: dates(clock),

@@ -7,7 +7,7 @@ import { appStoreClient } from './stores/app-store';
 import { googlePlayClient } from './stores/google-play';
 import type { StoreClient } from './stores/store-client';
 
-export interface BillingConfig {
+interface BillingConfig {
   /** A client for each store that is set up. */
   clients: Partial<Record<Store, StoreClient>>;
   termsUrl: string | null;

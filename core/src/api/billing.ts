@@ -4,7 +4,7 @@ import { agency } from './agency';
 import type { Endpoints, Refusals } from './endpoint';
 import { text } from './fields';
 
-export const subscriptionDetails = z.object({
+const subscriptionDetails = z.object({
   /** Where the current plan came from, or null before the first one. */
   source: z.enum(PLAN_SOURCES).nullable(),
   renews: z.boolean(),

@@ -87,9 +87,7 @@ export function Offer({ store, onSubscribed }: OfferProps): ReactElement {
           <Text muted>{t('plan.timing')}</Text>
         </>
       )}
-      <Text variant="caption" muted>
-        {t('plan.disclosure')}
-      </Text>
+      <Text variant="caption">{t('plan.disclosure')}</Text>
       {restore}
       {answerCheckout && <TestStoreSheet order={chosen} onAnswer={answerCheckout} />}
     </Column>

@@ -59,11 +59,7 @@ export function PlanSummary(): ReactElement {
           )}
         </Properties>
       )}
-      {details?.sandbox && subscribed && (
-        <Text variant="caption" muted>
-          {t('plan.sandbox')}
-        </Text>
-      )}
+      {details?.sandbox && subscribed && <Text variant="caption">{t('plan.sandbox')}</Text>}
       {seller && <LinkButton label={t('plan.manage', { store: seller.name })} url={seller.manageUrl} />}
     </Card>
   );

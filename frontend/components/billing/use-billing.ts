@@ -11,7 +11,7 @@ type Task = 'purchase' | 'restore';
 /** `failed`: something went wrong before anything was paid. */
 export type Attempt = BillingOutcome | { status: 'failed'; error: unknown };
 
-export interface Billing {
+interface Billing {
   /** Null while loading, and empty when the store gave none. */
   prices: Price[] | null;
   reloadPrices(): void;

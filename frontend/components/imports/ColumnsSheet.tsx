@@ -58,7 +58,7 @@ export function ColumnsSheet({ layout, onSaved, onClose }: Props): ReactElement 
       }
     >
       <Text muted>{t('imports.columns.help')}</Text>
-      {save.error && <FailureNotice error={save.error} />}
+      <FailureNotice error={save.error} />
       {EXPORT_FIELDS.map((field) => {
         const column = fields.indexOf(field);
         const none = REQUIRED_FIELDS.includes(field)
@@ -74,7 +74,7 @@ export function ColumnsSheet({ layout, onSaved, onClose }: Props): ReactElement 
               onChange={(value) => place(field, Number(value))}
             />
             {column >= 0 && (
-              <Text variant="caption" muted numberOfLines={1}>
+              <Text variant="caption" numberOfLines={1}>
                 {samplesOf(column)}
               </Text>
             )}

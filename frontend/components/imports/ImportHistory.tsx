@@ -2,13 +2,12 @@ import type { ImportRecord } from '@agency/core/api/imports';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, Card, Row, Tag, Text, toast } from '@/components/ui';
+import { Button, Card, ConfirmButton, Row, Tag, Text, toast } from '@/components/ui';
 import { colors, space } from '@/constants/theme';
 import { useAction } from '@/hooks/use-action';
 import { useAgency } from '@/hooks/use-agency';
 import { useFormat } from '@/hooks/use-format';
 import { isolate } from '@/utils/bidi';
-import { ConfirmButton } from './ConfirmButton';
 
 const FIRST_SHOWN = 5;
 
@@ -51,10 +50,10 @@ export function ImportHistory({ imports }: Props): ReactElement {
             )}
           </Row>
           <Text>{t('imports.counts', { creators: record.creators, added: record.added })}</Text>
-          <Text variant="caption" muted numberOfLines={2}>
+          <Text variant="caption" numberOfLines={2}>
             {record.fileNames.map(isolate).join(' · ')}
           </Text>
-          <Text variant="caption" muted>
+          <Text variant="caption">
             {[isolate(record.appliedBy ?? t('portal.key.title')), format.instant(record.appliedAt)].join(
               ' · ',
             )}

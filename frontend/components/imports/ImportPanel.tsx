@@ -58,7 +58,7 @@ export function ImportPanel({ onApplied }: Props): ReactElement {
               disabled={!canEdit}
               onPress={flow.choose}
             />
-            <Text variant="caption" muted align="center">
+            <Text variant="caption" align="center">
               {t('imports.formats')}
             </Text>
           </View>

@@ -21,13 +21,11 @@ export function MonthTotals({ months }: Props): ReactElement {
             <Text variant="strong">{t('imports.diamondsIn', { month: format.month(month) })}</Text>
             <Row spread wrap>
               <View>
-                <Text variant="caption" muted>
-                  {t('imports.before')}
-                </Text>
+                <Text variant="caption">{t('imports.before')}</Text>
                 <Text variant="rowTitle">{format.number(before)}</Text>
               </View>
               <View>
-                <Text variant="caption" muted align="end">
+                <Text variant="caption" align="end">
                   {t('imports.after')}
                 </Text>
                 <Text variant="total" align="end">

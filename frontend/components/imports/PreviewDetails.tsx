@@ -47,7 +47,7 @@ export function PreviewDetails({
           {t('imports.period', { from: format.day(preview.from), through: format.fullDay(preview.through) })}
         </Text>
         {files.map(({ name }, index) => (
-          <Text key={index} variant="caption" muted>
+          <Text key={index} variant="caption">
             {name}
           </Text>
         ))}

@@ -6,7 +6,7 @@ import { useAction } from '@/hooks/use-action';
 import type { Failure } from '@/services/failure';
 import { pickFiles, type PickedFile } from '@/services/files';
 
-export interface ImportFlow {
+interface ImportFlow {
   preview: ImportPreview | null;
   failure: Failure | null;
   /** The columns of the refused file, when choosing them might mend it. */

@@ -24,14 +24,9 @@ const STATUS_LOOKS = {
   error: { tone: 'red', icon: 'alert-circle-outline' },
 } as const;
 
-type Props = {
-  /** Called when the first pull has ended. */
-  onConnected?: () => void;
-};
-
 /** Connects the portal, and then shows how its sync stands. */
-export function ConnectPortalPanel({ onConnected }: Props): ReactElement {
-  const sources = useFigureSources(onConnected);
+export function ConnectPortalPanel(): ReactElement {
+  const sources = useFigureSources();
   return <Loaded query={sources}>{(data) => <PortalState sources={data} />}</Loaded>;
 }
 
@@ -68,7 +63,7 @@ function PortalState({ sources }: { sources: FigureSources }): ReactElement {
       {failure === 'blocked' ? (
         <Notice tone="red" message={t('portal.blocked')} />
       ) : (
-        failure && <FailureNotice error={failure} />
+        <FailureNotice error={failure} />
       )}
       {needsConsent && (
         <Button

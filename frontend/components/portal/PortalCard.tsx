@@ -1,8 +1,7 @@
 import type { FigureSources } from '@agency/core/api/portal';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmButton } from '@/components/imports/ConfirmButton';
-import { Button, Card, Row, Text } from '@/components/ui';
+import { Button, Card, ConfirmButton, Row, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useAction } from '@/hooks/use-action';
 import { useAgency } from '@/hooks/use-agency';
@@ -42,9 +41,7 @@ export function PortalCard({ sources: { status, problem, paused, refreshAt } }: 
         </Row>
       )}
       {refreshAt !== null && status !== 'error' && (
-        <Text variant="caption" muted>
-          {t('portal.refreshAt', { time: format.time(refreshAt) })}
-        </Text>
+        <Text variant="caption">{t('portal.refreshAt', { time: format.time(refreshAt) })}</Text>
       )}
     </Card>
   );

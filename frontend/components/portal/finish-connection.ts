@@ -2,7 +2,7 @@ import type { Failure } from '@/services/failure';
 import { callApi } from '@/services/api';
 
 /** What the portal put in the return address. */
-export type PortalAnswer = { state?: unknown; code?: unknown };
+type PortalAnswer = { state?: unknown; code?: unknown };
 
 const REFUSED: Failure = { code: 'portal_refused', status: 400, details: {} };
 const exchanges = new Map<string, Promise<Failure | null>>();

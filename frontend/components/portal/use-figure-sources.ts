@@ -6,7 +6,7 @@ import { refetchCalls } from '@/store/cache';
 const WHILE_SYNCING_MS = 1500;
 
 /** The portal's state, followed closely during a pull. When one ends, everything on show is read again. */
-export function useFigureSources(onSynced?: () => void): Query<FigureSources> {
+export function useFigureSources(): Query<FigureSources> {
   const sources = useCall('getFigureSources');
   const { status, problem, paused } = sources.data ?? {};
   const pulling = status === 'syncing' && !problem && !paused;
@@ -16,9 +16,7 @@ export function useFigureSources(onSynced?: () => void): Query<FigureSources> {
   useEffect(() => {
     const arrived = status === 'ok' && previous.current !== undefined && previous.current !== 'ok';
     previous.current = status;
-    if (!arrived) return;
-    refetchCalls();
-    onSynced?.();
-  }, [status, onSynced]);
+    if (arrived) void refetchCalls();
+  }, [status]);
   return sources;
 }

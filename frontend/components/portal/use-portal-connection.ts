@@ -10,7 +10,7 @@ import { finishConnection } from './finish-connection';
 /** Leaves at least half of a consent page's life for signing in to the portal. */
 const FRESH_MS = (AUTHORIZATION_MINUTES / 2) * 60_000;
 
-export interface PortalConnection {
+interface PortalConnection {
   connect(): Promise<void>;
   connecting: boolean;
   failure: Failure | 'blocked' | null;

@@ -56,9 +56,7 @@ export default function AgencyScreen(): ReactElement {
               disabled={!canEdit}
               {...form.field('currency')}
             />
-            <Text variant="caption" muted>
-              {t('settings.agencyHelp')}
-            </Text>
+            <Text variant="caption">{t('settings.agencyHelp')}</Text>
           </>
         )}
       </Loaded>

@@ -33,10 +33,7 @@ export function Preferences({ user }: PreferencesProps): ReactElement {
       <Select
         label={t('settings.briefingTime')}
         value={user.briefingTime}
-        options={times.map((value) => ({
-          value,
-          label: format.time(new Date(`2027-01-15T${value}`).toISOString()),
-        }))}
+        options={times.map((value) => ({ value, label: format.timeOfDay(value) }))}
         onChange={chooseTime}
       />
     </Card>

@@ -29,6 +29,11 @@ export function toast(message: string, options: Options = {}): void {
   showLatest();
 }
 
+function dismissToast(): void {
+  latest = undefined;
+  Toast.hide();
+}
+
 function setHosts(next: string[]): void {
   hosts = next;
   watchers.forEach((watcher) => watcher());
@@ -58,7 +63,7 @@ function ToastCard({ message, tone, action }: Options & { message?: string }): R
       {action && (
         <Touchable
           onPress={() => {
-            Toast.hide();
+            dismissToast();
             action.onPress();
           }}
           style={styles.action}

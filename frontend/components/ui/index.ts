@@ -2,6 +2,7 @@ export { Avatar } from './Avatar';
 export { Button } from './Button';
 export { Card } from './Card';
 export { Chip, ChipRow } from './Chip';
+export { ConfirmButton } from './ConfirmButton';
 export { ConfirmDialog } from './ConfirmDialog';
 export { DateField } from './DateField';
 export { Icon, type IconName } from './Icon';

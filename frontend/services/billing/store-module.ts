@@ -7,7 +7,7 @@ export interface OwnedPurchase {
   finished: boolean;
 }
 
-export interface StoreOrder {
+interface StoreOrder {
   productId: string;
   accountId: string;
   /** Google Play only, as the App Store works both out itself: the receipt to replace, and whether at renewal. */
@@ -15,8 +15,7 @@ export interface StoreOrder {
   deferred: boolean;
 }
 
-export type Checkout =
-  { status: 'paid'; purchase: OwnedPurchase } | { status: 'cancelled' | 'refused' | 'pending' };
+type Checkout = { status: 'paid'; purchase: OwnedPurchase } | { status: 'cancelled' | 'refused' | 'pending' };
 
 /** A store as the app sees it. store-modules/store-billing implements this in Swift and Kotlin. */
 export interface StoreModule {

@@ -25,6 +25,5 @@ jest.mock('expo-secure-store', () => {
 jest.mock('expo-notifications', () => ({
   getPermissionsAsync: async () => ({ granted: false, canAskAgain: true }),
   cancelScheduledNotificationAsync: async () => {},
-  setNotificationHandler: () => {},
 }));
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');

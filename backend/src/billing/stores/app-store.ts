@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { readSigned } from './apple-signature';
 import { callStore, readReply, StoreError, type StoreClient, type StoreReport } from './store-client';
 
-export interface AppStoreSettings {
+interface AppStoreSettings {
   bundleId: string;
   issuerId: string;
   keyId: string;

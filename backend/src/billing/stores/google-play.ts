@@ -13,7 +13,7 @@ import {
   type StoreReport,
 } from './store-client';
 
-export interface GooglePlaySettings {
+interface GooglePlaySettings {
   packageName: string;
   clientEmail: string;
   privateKey: KeyObject;

@@ -1,5 +1,6 @@
 import { useState, type ComponentProps, type ReactElement } from 'react';
-import { Button, ConfirmDialog } from '@/components/ui';
+import { Button } from './Button';
+import { ConfirmDialog } from './ConfirmDialog';
 
 type Props = Pick<ComponentProps<typeof Button>, 'label' | 'variant' | 'icon' | 'compact'> & {
   /** The question; the label unless given. */
