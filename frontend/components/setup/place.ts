@@ -1,16 +1,17 @@
 import type { Api } from '@agency/core/api';
 import type { ReplyOf } from '@agency/core/api/endpoint';
+import { getTimezone } from 'countries-and-timezones';
 
 export type Country = ReplyOf<Api['listRegions']>['countries'][number];
 
 /**
- * The country decides the currency, so it is left empty unless the device leaves no doubt. Countries share
- * zones (Riyadh's is also Antarctica's), and many devices speak US English wherever they are.
+ * The time zone says more about where someone works than their language does. Countries share zones, so the
+ * language's region chooses among them, and otherwise it is the country of the zone's own city.
  */
 export function countryOfDevice(countries: Country[], timeZone: string, region?: string | null): string {
-  const inZone = countries.filter(({ timeZones }) => timeZones.includes(timeZone));
-  const sure = inZone.length === 1 ? inZone[0] : inZone.find(({ code }) => code === region);
-  return sure?.code ?? '';
+  const inZone: string[] = getTimezone(timeZone)?.countries ?? [];
+  const likely = inZone.find((code) => code === region) ?? inZone[0] ?? region;
+  return countries.find(({ code }) => code === likely)?.code ?? '';
 }
 
 /** The zone to show once a country is chosen. Among several that do not fit the device, the owner picks. */
