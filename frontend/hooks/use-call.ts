@@ -9,6 +9,8 @@ export interface Query<Data> {
   /** The last reply, also while offline or reading again. */
   data: Data | undefined;
   error: Failure | undefined;
+  /** There is nothing to show yet. */
+  loading: boolean;
   fetching: boolean;
   refetch: () => void;
 }
@@ -41,6 +43,7 @@ export function useCall<Name extends ReadName>(
   return {
     data: data as Reply<Name> | undefined,
     error: error as Failure | undefined,
+    loading: !skip && data === undefined && error === undefined,
     fetching: isFetching,
     refetch: () => void dispatch(reads.util.invalidateTags([{ type: 'call', id: name }])),
   };
