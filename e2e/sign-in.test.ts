@@ -175,6 +175,10 @@ describe('the session', () => {
   test('a locked agency opens on its plan', async () => {
     const owner = await seedAgency(app.server);
     await setPlan(app.server, owner.agencyId, 'locked');
-    await expectPage(await app.open('/creators', { as: owner })).toHaveURL('/plan');
+    const page = await app.open('/creators', { as: owner });
+    await expectPage(page).toHaveURL('/plan');
+    await button(page, 'Back').click();
+    await expectPage(button(page, 'Settings')).toBeVisible();
+    await expectPage(button(page, 'Import figures')).toBeHidden();
   });
 });

@@ -20,7 +20,7 @@ function open(membershipId: string): void {
 export default function ProfileScreen(): ReactElement {
   const { t } = useTranslation();
   const { user, memberships, membership } = useSession();
-  const isOwner = useOptionalAgency()?.isOwner;
+  const place = useOptionalAgency();
   return (
     <Screen narrow title={t('nav.profile')} back="/">
       {user && (
@@ -41,10 +41,10 @@ export default function ProfileScreen(): ReactElement {
         </Card>
       )}
       <Column>
-        {isOwner && (
+        {place?.isOwner && (
           <ListRow icon="card-outline" title={t('nav.plan')} onPress={() => router.push('/plan')} />
         )}
-        {isOwner && (
+        {place?.isOwner && place.allows('read') && (
           <ListRow
             icon="cloud-upload-outline"
             title={t('nav.import')}
