@@ -54,6 +54,17 @@ test('setup can be left at each step, and resumes at the first unfinished one', 
   await expect.poll(devices, { timeout: 30_000 }).toMatchObject([{ userId: user.userId, platform: 'local' }]);
 });
 
+test('connecting the portal finishes step 2, and no second load is offered before the plan', async () => {
+  const page = await app.open('/setup', { as: await seedAgency(app.server, { plan: 'none' }) });
+  const popup = page.waitForEvent('popup');
+  await page.getByRole('button', { name: 'Connect portal' }).click();
+  await (await popup).getByRole('link', { name: 'Allow' }).click();
+  await expectPage(page.getByText('Connected', { exact: true })).toBeVisible();
+  await expectPage(page.getByRole('button', { name: 'Choose files' })).toBeHidden();
+  await page.getByRole('button', { name: 'Continue', exact: true }).click();
+  await expectPage(page.getByText('Step 3 of 4')).toBeVisible();
+});
+
 test('an owner can create another agency', async () => {
   const owner = await seedAgency(app.server);
   const page = await app.open('/setup?new=1', { as: owner, timeZone: 'Europe/Istanbul' });

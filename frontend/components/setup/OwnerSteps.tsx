@@ -68,9 +68,11 @@ export function OwnerSteps({ unfinished }: Props): ReactElement {
           <Card>
             <ConnectPortalPanel />
           </Card>
-          <Card title={t('nav.import')} icon="cloud-upload-outline">
-            <ImportPanel onApplied={moveOn} />
-          </Card>
+          {!isDone && (
+            <Card title={t('nav.import')} icon="cloud-upload-outline">
+              <ImportPanel onApplied={moveOn} />
+            </Card>
+          )}
         </>
       )}
       {step === 'plan' && (
