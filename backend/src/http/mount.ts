@@ -21,7 +21,8 @@ export function mountRoutes(app: FastifyInstance, services: Services, routes: re
     const options: Parameters<FastifyInstance['route']>[0] = {
       method: endpoint.method,
       url: `/api${endpoint.path}`,
-      exposeHeadRoute: false,
+      // Monitors, and the app's own check of its connection, ask for the health route with HEAD.
+      exposeHeadRoute: door.who === 'public',
       // Large replies are made per request, where the fastest level is the best trade.
       compress: { encodings: ['gzip'], zlibOptions: { level: 1 } },
       async onRequest(request, reply) {

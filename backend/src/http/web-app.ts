@@ -4,6 +4,7 @@ import { notFound } from '../refusal';
 
 /** Expo puts a hash of the content in the name of everything under these folders. */
 const HASHED = /[\\/](_expo[\\/]static|assets)[\\/]/;
+const API_OR_FILE = /^\/(api|_expo|assets)(\/|\?|$)|^[^?]*\.\w+(\?|$)/;
 
 /** Serves the web build, if there is one, and answers every address that nothing else does. */
 export async function mountWebApp(app: FastifyInstance, webDir: string | undefined): Promise<void> {
@@ -19,8 +20,7 @@ export async function mountWebApp(app: FastifyInstance, webDir: string | undefin
     });
   }
   app.setNotFoundHandler((request, reply) => {
-    const isPage =
-      request.method === 'GET' && !/^\/(api|_expo|assets)(\/|\?|$)|^[^?]*\.\w+(\?|$)/.test(request.url);
+    const isPage = ['GET', 'HEAD'].includes(request.method) && !API_OR_FILE.test(request.url);
     return isPage && webDir !== undefined ? reply.sendFile('index.html') : notFound();
   });
 }

@@ -148,6 +148,9 @@ test("the web app's pages are served, its hashed files cached, and the data fold
   expect(await look('/_expo/static/app-1234.js')).toEqual(['code', 'public, max-age=31536000, immutable']);
   expect([await look('/_expo/static/gone.js'), await look('/api/nowhere')]).toEqual([404, 404]);
   expect(await look('/..%2Fagency.sqlite')).toBeGreaterThanOrEqual(400);
+  for (const address of ['/api/health', '/creators']) {
+    expect((await fetch(server.url + address, { method: 'HEAD' })).status, `HEAD ${address}`).toBe(200);
+  }
 });
 
 test('a route without a door stops the server from starting', async () => {
