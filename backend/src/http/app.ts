@@ -73,7 +73,8 @@ export async function buildApp(services: Services, webDir: string | undefined): 
     });
   }
   await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
-  await app.register(multipart, { limits: { fileSize: LIMITS.uploadBytes } });
+  // No route reads a form's text fields, and at their default size a thousand would hold a gigabyte.
+  await app.register(multipart, { limits: { fileSize: LIMITS.uploadBytes, fieldSize: 1024 } });
 
   mountRoutes(app, services, ROUTES);
   if (local) await mountStandInPortal(app, services);

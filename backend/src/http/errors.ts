@@ -10,6 +10,9 @@ const DATABASE_LOST = /^(SQLITE_(BUSY|CANTOPEN|IOERR)\w*|ECONN\w+|EPIPE|ETIMEDOU
 const CONNECTION_LOST =
   /^(Connection terminated|timeout exceeded when trying to connect|Client .* not queryable)/;
 
+/** Nor does the multipart reader, when a form has no boundary or is cut short. */
+const BROKEN_FORM = /^Multipart: |unexpected end of multipart data$/i;
+
 function megabytes(bytes: number): number {
   return bytes / 1024 / 1024;
 }
@@ -18,6 +21,10 @@ function tooLarge(what: string, bytes: number): Refusal {
   return new Refusal('too_large', `${what} can be at most ${megabytes(bytes)} MB`, {
     megabytes: megabytes(bytes),
   });
+}
+
+export function wrongBodyType(): Refusal {
+  return new Refusal('invalid_request', 'Send a body as application/json, and a file as multipart/form-data');
 }
 
 function badInput({ issues }: ZodError): Refusal {
@@ -35,7 +42,9 @@ export function refusalFor(error: unknown, log: Pick<Logger, 'error'>): Refusal 
   const { code = '', statusCode = 500, message = '' } = error as Partial<FastifyError>;
   if (code === 'FST_ERR_CTP_BODY_TOO_LARGE') return tooLarge('A request', LIMITS.jsonBytes);
   if (statusCode === 413) return tooLarge('An upload', LIMITS.uploadBytes);
-  if (statusCode >= 400 && statusCode < 500) return new Refusal('invalid_request', message);
+  if (statusCode === 415) return wrongBodyType();
+  if ((statusCode >= 400 && statusCode < 500) || BROKEN_FORM.test(message))
+    return new Refusal('invalid_request', message);
 
   // A database error's other fields can quote the row that failed.
   log.error({ code, stack: (error as Error).stack }, message);

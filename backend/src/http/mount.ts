@@ -1,6 +1,7 @@
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { admit, type Pass, type Route } from '../access/route';
 import type { Services } from '../services';
+import { wrongBodyType } from './errors';
 import { RawReply } from './raw-reply';
 
 function hasBody({ headers }: FastifyRequest): boolean {
@@ -32,6 +33,8 @@ export function mountRoutes(app: FastifyInstance, services: Services, routes: re
         passes.set(request, await admit(services, door, request));
       },
       async handler(request, reply) {
+        // A form leaves no body, which would pass for a call whose fields are all optional.
+        if (request.isMultipart() && !endpoint.upload) throw wrongBodyType();
         const result = await handle({
           ...passes.get(request),
           services,

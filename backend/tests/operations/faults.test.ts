@@ -181,6 +181,9 @@ test('each limit is refused by name, under a cap on memory', async () => {
     await refusal('setTargets', { body: { month, targets: [{ creatorId, diamondsTarget: 1e9 + 1 }] } }),
   ).toMatch(/1,?000,?000,?000/);
   expect(await refusal('updateAgency', { body: { name: 'a'.repeat(2 ** 21) } })).toContain('2 MB');
+  const megabyte = 'a'.repeat(2 ** 20 - 1);
+  const textFields = Object.fromEntries(Array.from({ length: 300 }, (_, field) => [field, megabyte]));
+  expect(await refusal('previewImport', { body: textFields, files: [] })).toContain('field "file"');
   expect(await owner.outcome('getAgency')).toBe('200');
 
   const status = `/proc/${pid}/status`;

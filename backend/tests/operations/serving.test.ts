@@ -128,6 +128,12 @@ test('bad requests get a refusal in the usual form', async () => {
     expect(await post('/agency', body), body).toBe('400 invalid_request');
   }
   expect(await post('/agency', '<a/>', 'text/xml')).toBe('400 invalid_request');
+  const form = 'multipart/form-data; boundary=x';
+  const part = '--x\r\nContent-Disposition: form-data; name="file"; filename="a.csv"\r\n\r\nabc';
+  expect(await post('/imports', part, 'multipart/form-data')).toBe('400 invalid_request');
+  expect(await post('/imports', 'no parts', form)).toBe('400 invalid_request');
+  expect(await post('/imports', part, form)).toBe('400 invalid_request');
+  expect(await owner.outcome('updateAgency', { body: { name: 'B' }, files: [] })).toBe('400 invalid_request');
   expect(await post('/%E0%A4%A', '{}')).toBe('400 invalid_request');
   expect(await post('/nowhere', '{}')).toBe('404 not_found');
   expect(await owner.outcome('listCreators', { query: { month: '2027-13' } })).toBe('400 invalid_request');
