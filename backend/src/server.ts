@@ -49,5 +49,9 @@ export async function startServer(config: Config, options: ServerOptions = {}): 
   const { port } = app.server.address() as AddressInfo;
   const url = `http://${(config.lan && lanAddresses()[0]) || 'localhost'}:${port}`;
   services.publicUrl = config.publicUrl ?? url;
+  const appIsElsewhere = config.mode === 'local' && options.webDir === undefined;
+  services.serverUrl = appIsElsewhere
+    ? `http://${new URL(services.publicUrl).hostname}:${port}`
+    : services.publicUrl;
   return { app, services, jobs: jobRunner(services, JOBS), url, close };
 }

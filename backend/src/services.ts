@@ -16,6 +16,8 @@ export interface Services {
   log: Logger;
   /** Where people open the app, with no trailing slash. Known for certain once the server listens. */
   publicUrl: string;
+  /** Where browsers and programs reach this server. In development the app has another port. */
+  serverUrl: string;
   /** Aborts when the server is stopping, so that outside calls end early. */
   stopping: AbortSignal;
   /** Work that outlives its request. A failure is logged, and shutdown waits for it. */
@@ -37,6 +39,7 @@ export async function openServices(config: Config, options: ServiceOptions = {})
   const log = pino({ level: config.logLevel }, options.logTo);
   const database = await openDatabase(config, { clock, log, inMemory: options.inMemory });
   const running = new Set<Promise<unknown>>();
+  const publicUrl = config.publicUrl ?? `http://localhost:${config.port}`;
   return {
     config,
     database,
@@ -44,7 +47,8 @@ export async function openServices(config: Config, options: ServiceOptions = {})
     secrets: await secretsFrom(config.secret ?? (await storedSecret(database))),
     sendMail: mailFor(config),
     log,
-    publicUrl: config.publicUrl ?? `http://localhost:${config.port}`,
+    publicUrl,
+    serverUrl: publicUrl,
     stopping: options.stopping ?? new AbortController().signal,
     background(work) {
       const tracked = work

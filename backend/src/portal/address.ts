@@ -12,7 +12,7 @@ export interface PortalAddress {
 }
 
 /** The operator's portal; failing that, local mode's stand-in. */
-export function portalAddress({ config, publicUrl }: Services): PortalAddress | null {
+export function portalAddress({ config, serverUrl }: Services): PortalAddress | null {
   const {
     PORTAL_AUTHORIZE_URL: authorizeUrl,
     PORTAL_TOKEN_URL: tokenUrl,
@@ -23,7 +23,7 @@ export function portalAddress({ config, publicUrl }: Services): PortalAddress | 
     return { kind: 'configured', authorizeUrl, tokenUrl, feedUrl, clientId };
   }
   if (config.mode !== 'local') return null;
-  const base = publicUrl + STAND_IN_PATH;
+  const base = serverUrl + STAND_IN_PATH;
   return {
     kind: 'stand_in',
     authorizeUrl: `${base}/authorize`,
@@ -33,6 +33,6 @@ export function portalAddress({ config, publicUrl }: Services): PortalAddress | 
   };
 }
 
-export function redirectUri({ publicUrl }: Services): string {
-  return `${publicUrl}/api${api.returnFromPortal.path}`;
+export function redirectUri({ serverUrl }: Services): string {
+  return `${serverUrl}/api${api.returnFromPortal.path}`;
 }

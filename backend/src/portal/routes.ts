@@ -37,7 +37,7 @@ export const portalRoutes: Route[] = [
 
   route('createUploadKey', { who: 'owner', plan: 'edit' }, async ({ services, write }) => ({
     key: await write(createUploadKey),
-    url: `${services.publicUrl}/api${api.importWithKey.path}`,
+    url: `${services.serverUrl}/api${api.importWithKey.path}`,
   })),
 
   route('revokeUploadKey', { who: 'owner', plan: 'read' }, async ({ write }) => {

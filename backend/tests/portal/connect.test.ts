@@ -24,6 +24,14 @@ test('local mode connects to its own stand-in', async () => {
   expect((await owner.call('getAgency')).portalStatus).toBe('ok');
 });
 
+test("in development, where the app has a port of its own, the server's addresses keep the server's", async () => {
+  const server = await freshServer({ env: { PUBLIC_URL: 'http://localhost:8081' } });
+  const owner = await seedAgency(server);
+  expect((await owner.call('createUploadKey')).url).toBe(`${server.url}/api/imports/automatic`);
+  await connectPortal(server, owner);
+  expect((await owner.call('getAgency')).portalStatus).toBe('ok');
+});
+
 test('tokens, the code and the verifier are neither stored in the clear nor logged', async () => {
   const { server, portal, owner, lines } = await setUp();
   const secrets = [];
