@@ -18,7 +18,7 @@ function requirePortal(services: Services): PortalAddress {
   );
 }
 
-function refuseAuthorization(): never {
+export function refuseAuthorization(): never {
   refuse('portal_refused', 'This authorisation is no longer valid. Connect again');
 }
 

@@ -1,7 +1,13 @@
 import { api } from '@agency/core/api';
 import { route, type Route } from '../access/route';
 import { RawReply } from '../http/raw-reply';
-import { beginAuthorization, claimAuthorization, redeemCode, returnAddress } from './authorization';
+import {
+  beginAuthorization,
+  claimAuthorization,
+  redeemCode,
+  refuseAuthorization,
+  returnAddress,
+} from './authorization';
 import { connect, disconnect, figureSourcesOf, refresh } from './connection';
 import { clearRefusedUpload, createUploadKey, revokeUploadKey } from './upload-key';
 
@@ -21,9 +27,11 @@ export const portalRoutes: Route[] = [
   ),
 
   route('finishPortalConnection', { who: 'owner', plan: 'edit' }, async ({ services, body, write }) => {
-    const verifier = await write((scope) => claimAuthorization(scope, body.state));
-    const tokens = await redeemCode(services, body.code, verifier);
-    return write((scope) => connect(services, scope, tokens));
+    // A repeated request claims nothing, and so redeems nothing: a portal may revoke a code that is used twice.
+    let verifier: string | undefined;
+    await write(async (scope) => void (verifier = await claimAuthorization(scope, body.state)));
+    const tokens = verifier === undefined ? null : await redeemCode(services, body.code, verifier);
+    return write((scope) => connect(services, scope, tokens ?? refuseAuthorization()));
   }),
 
   route('refreshPortal', { who: 'owner', plan: 'edit' }, ({ services, write }) =>

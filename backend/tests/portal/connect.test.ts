@@ -58,6 +58,14 @@ test('a state works once, for its own agency, for ten minutes, with its own code
   expect(await finish(late)).toBe('400 portal_refused');
 });
 
+test('a repeated request is answered again without redeeming the code again', async () => {
+  const { server, portal, owner } = await setUp();
+  const input = { body: await consent(server, owner), headers: { 'idempotency-key': 'once' } };
+  const first = await owner.call('finishPortalConnection', input);
+  expect(await owner.call('finishPortalConnection', input)).toEqual(first);
+  expect(portal.requests.filter(({ path }) => path === '/token')).toHaveLength(1);
+});
+
 test('a denial reaches the app, and a portal that is down connects nothing', async () => {
   const { server, portal, owner } = await setUp();
   expect(await consent(server, owner, 'Deny')).toEqual({ error: 'access_denied', state: expect.any(String) });
