@@ -13,7 +13,8 @@ const proxyAddress = z.union([z.literal('loopback'), z.ipv4(), z.ipv6(), z.cidrv
 function isAddressList(list: string): boolean {
   return list
     .split(',')
-    .every((entry) => proxyAddress.safeParse(entry.trim()).success && !entry.endsWith('/0'));
+    .map((entry) => entry.trim())
+    .every((entry) => proxyAddress.safeParse(entry).success && !entry.endsWith('/0'));
 }
 
 const serverSettings = ((mode: Mode) => {

@@ -26,6 +26,18 @@ export interface Server {
   close(): Promise<void>;
 }
 
+function listenProblem(error: NodeJS.ErrnoException, { host, port }: Config): Error {
+  if (error.code === 'EADDRINUSE') {
+    return new SetupError(`Port ${port} is in use. Stop what is using it, or set PORT to another.`);
+  }
+  if (error.code === 'EACCES')
+    return new SetupError(`This user may not listen on port ${port}. Set PORT to another.`);
+  if (error.code === 'EADDRNOTAVAIL' || error.syscall === 'getaddrinfo') {
+    return new SetupError(`HOST (${host}) is not an address of this machine`);
+  }
+  return error;
+}
+
 export async function startServer(config: Config, options: ServerOptions = {}): Promise<Server> {
   const stopping = new AbortController();
   const services = await openServices(config, { ...options, stopping: stopping.signal });
@@ -43,8 +55,7 @@ export async function startServer(config: Config, options: ServerOptions = {}): 
     await app.listen({ host: config.host, port: config.port });
   } catch (error) {
     await close();
-    if ((error as NodeJS.ErrnoException).code !== 'EADDRINUSE') throw error;
-    throw new SetupError(`Port ${config.port} is in use. Stop what is using it, or set PORT to another.`);
+    throw listenProblem(error as NodeJS.ErrnoException, config);
   }
   const { port } = app.server.address() as AddressInfo;
   const url = `http://${(config.lan && lanAddresses()[0]) || 'localhost'}:${port}`;

@@ -15,7 +15,9 @@ export async function serve({ apiOnly = false, lan = false }): Promise<void> {
 
   if (config.mode === 'local') {
     console.log(`\nReady: ${server.url}${apiOnly ? '/api' : ''}`);
-    console.log(`Local mode: plans are free and e-mails are printed here. Data is in ${config.dataDir}`);
+    const mail = config.smtpUrl ? 'sent over SMTP' : 'printed here';
+    const data = config.databaseUrl ? 'PostgreSQL' : config.dataDir;
+    console.log(`Local mode: plans are free and e-mails are ${mail}. Data is in ${data}`);
     if (lan) console.log('Anyone on this network can open it.');
   }
   let closing: Promise<void> | undefined;

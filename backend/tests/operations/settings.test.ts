@@ -24,6 +24,7 @@ test.each([
   ['PUBLIC_URL', 'https://agency.example.com/app'],
   ['TRUST_PROXY', 'true'],
   ['TRUST_PROXY', '0.0.0.0/0'],
+  ['TRUST_PROXY', '0.0.0.0/0 , loopback'],
   ['DATABASE_URL', 'mysql://localhost/agency'],
   ['PORT', 'eighty'],
   ['APP_MODE', 'prod'],
@@ -32,7 +33,7 @@ test.each([
   expect(() => loadConfig({ ...PRODUCTION, [setting]: value })).toThrow(setting);
 });
 
-test('an unusable data folder or a busy port stops the start with one clear line', async () => {
+test('an unusable data folder, port or host stops the start with one clear line', async () => {
   const file = path.join(scratchFolder(), 'a file');
   writeFileSync(file, '');
   expect(await cli({ DATA_DIR: file }, 'serve', '--api-only')).toEqual({
@@ -43,5 +44,10 @@ test('an unusable data folder or a busy port stops the start with one clear line
   expect(await cli({ DATA_DIR: scratchFolder(), PORT }, 'serve', '--api-only')).toEqual({
     code: 1,
     output: `Port ${PORT} is in use. Stop what is using it, or set PORT to another.`,
+  });
+  const elsewhere = { ...PRODUCTION, DATA_DIR: scratchFolder(), HOST: '192.0.2.1', LOG_LEVEL: 'silent' };
+  expect(await cli(elsewhere, 'serve', '--api-only')).toEqual({
+    code: 1,
+    output: 'HOST (192.0.2.1) is not an address of this machine',
   });
 });
