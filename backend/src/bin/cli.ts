@@ -56,6 +56,9 @@ program
   .description('copy the SQLite installation in DATA_DIR to DATABASE_URL; stop the server first')
   .action(printing(operator.moveInstallation));
 
+// The database holds password hashes, and DATA_DIR may be a folder that others can list.
+process.umask(0o077);
+
 try {
   await program.parseAsync();
 } catch (error) {

@@ -1,9 +1,10 @@
-import { writeFileSync } from 'node:fs';
+import { statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { expect, test } from 'vitest';
 import { loadConfig } from '../../src/config';
 import { freshServer } from '../support/fresh-server';
-import { cli, scratchFolder } from '../support/process';
+import { freePort } from '../support/postgres';
+import { cli, scratchFolder, serveInProcess } from '../support/process';
 import { PRODUCTION } from '../support/production';
 
 test('with nothing set, the server is in local mode on loopback', () => {
@@ -50,4 +51,12 @@ test('an unusable data folder, port or host stops the start with one clear line'
     code: 1,
     output: 'HOST (192.0.2.1) is not an address of this machine',
   });
+});
+
+test('only its own user can read the database that the server makes', async () => {
+  const DATA_DIR = scratchFolder();
+  await serveInProcess({ DATA_DIR, PORT: String(await freePort()) });
+  for (const name of ['agency.sqlite', 'agency.sqlite-wal']) {
+    expect(statSync(path.join(DATA_DIR, name)).mode & 0o777, name).toBe(0o600);
+  }
 });
