@@ -4,30 +4,35 @@ import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
 import { DAY_MS } from '@agency/core/calendar';
-import { after } from '../clock';
+import { after, HOUR_MS } from '../clock';
 import { ensureWritable } from '../config';
 import { checkIntegrity, checksumOf, snapshot } from './snapshot';
 
 const KEPT_DAYS = 30;
-const BACKUP_FILE = /^agency-\d{8}T\d{9}Z\.sqlite\.gz(\.sha256)?$/;
+const BACKUP_FILE = /^agency-(\d{8}T\d{9}Z)\.sqlite\.gz(\.sha256)?$/;
+const SCRATCH_FOLDER = /^\.partial-(\d{8}T\d{9}Z)-/;
+/** A scratch folder this old was left by a process that was killed. A newer one may be another's, at work. */
+const ABANDONED_MS = 6 * HOUR_MS;
 
-/** Names sort by age. */
-function nameAt(instant: Date): string {
-  return `agency-${instant.toISOString().replace(/[-:.]/g, '')}.sqlite.gz`;
+/** Stamps sort by age. */
+function stampOf(instant: Date): string {
+  return instant.toISOString().replace(/[-:.]/g, '');
 }
 
-async function dropOldBackups(folder: string, now: Date): Promise<void> {
-  const oldestKept = nameAt(after(now, -KEPT_DAYS * DAY_MS));
-  const old = (await readdir(folder)).filter((name) => BACKUP_FILE.test(name) && name < oldestKept);
-  await Promise.all(old.map((name) => rm(path.join(folder, name))));
+/** `kind` matches the names to look at, and captures their stamp. */
+async function dropOlder(folder: string, kind: RegExp, limit: Date): Promise<void> {
+  const oldestKept = stampOf(limit);
+  const old = (await readdir(folder)).filter((name) => (kind.exec(name)?.[1] ?? oldestKept) < oldestKept);
+  await Promise.all(old.map((name) => rm(path.join(folder, name), { recursive: true, force: true })));
 }
 
 /** Returns the backup's path. It gets its name only once it is whole, and only then do old ones go. */
 export async function backUp(databaseFile: string, folder: string, now: Date): Promise<string> {
   ensureWritable(folder, 'BACKUP_DIR');
-  const name = nameAt(now);
+  await dropOlder(folder, SCRATCH_FOLDER, after(now, -ABANDONED_MS));
+  const name = `agency-${stampOf(now)}.sqlite.gz`;
   const backup = path.join(folder, name);
-  const scratch = await mkdtemp(path.join(folder, '.partial-'));
+  const scratch = await mkdtemp(path.join(folder, `.partial-${stampOf(now)}-`));
   try {
     const copy = path.join(scratch, 'copy');
     const packed = path.join(scratch, 'packed');
@@ -43,6 +48,6 @@ export async function backUp(databaseFile: string, folder: string, now: Date): P
   } finally {
     await rm(scratch, { recursive: true, force: true });
   }
-  await dropOldBackups(folder, now);
+  await dropOlder(folder, BACKUP_FILE, after(now, -KEPT_DAYS * DAY_MS));
   return backup;
 }

@@ -1,4 +1,4 @@
-import { appendFileSync, readdirSync } from 'node:fs';
+import { appendFileSync, mkdirSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 import { sql } from 'kysely';
 import { describe, expect, onTestFinished, test } from 'vitest';
@@ -87,6 +87,23 @@ describe('backups of SQLite', () => {
       counts.push(backupsOf(server).length);
     }
     expect(counts).toEqual([1, 1, 2, 3, 3]);
+  });
+
+  test('one clears what a killed one left behind, and nothing else', async () => {
+    const server = await freshServer({ onDisk: true, env: SQLITE });
+    const folder = path.join(server.env.DATA_DIR, 'backups');
+    const [killed, ...others] = [
+      '.partial-20270409T120000000Z-a',
+      '.partial-20270410T115900000Z-b',
+      '0 mine',
+    ];
+    for (const name of [killed, ...others]) mkdirSync(path.join(folder, name, 'copy'), { recursive: true });
+    await server.runJobs();
+    expect(
+      readdirSync(folder)
+        .filter((name) => !name.startsWith('agency-'))
+        .sort(),
+    ).toEqual(others);
   });
 
   test('one is made before a migration, and a failed migration changes nothing', async () => {
