@@ -1,4 +1,4 @@
-import { pino, type DestinationStream, type Logger } from 'pino';
+import { pino, stdSerializers, type DestinationStream, type Logger } from 'pino';
 import { systemClock, type Clock } from './clock';
 import type { Config } from './config';
 import type { Database } from './db/database';
@@ -34,9 +34,15 @@ export interface ServiceOptions {
   stopping?: AbortSignal;
 }
 
+/** A database error's other fields can quote the row that failed. */
+function loggableError(error: Error): object {
+  const { message, code, stack } = stdSerializers.err(error) ?? {};
+  return { message, code, stack };
+}
+
 export async function openServices(config: Config, options: ServiceOptions = {}): Promise<Services> {
   const clock = options.clock ?? systemClock;
-  const log = pino({ level: config.logLevel }, options.logTo);
+  const log = pino({ level: config.logLevel, serializers: { err: loggableError } }, options.logTo);
   const database = await openDatabase(config, { clock, log, inMemory: options.inMemory });
   const running = new Set<Promise<unknown>>();
   const publicUrl = config.publicUrl ?? `http://localhost:${config.port}`;

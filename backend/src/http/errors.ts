@@ -5,7 +5,8 @@ import { ZodError } from 'zod';
 import { Refusal } from '../refusal';
 
 const DISK_FULL = /^(SQLITE_FULL|SQLITE_IOERR_(WRITE|SHMSIZE)|ENOSPC|EDQUOT|53100)$/;
-const DATABASE_LOST = /^(SQLITE_(BUSY|CANTOPEN|IOERR)\w*|ECONN\w+|EPIPE|ETIMEDOUT|08\w{3}|57P0\d|53300)$/;
+const DATABASE_LOST =
+  /^(SQLITE_(BUSY|CANTOPEN|IOERR)\w*|ECONN\w+|E(HOST|NET)UNREACH|ENOTFOUND|EAI_AGAIN|EPIPE|ETIMEDOUT|08\w{3}|57P0\d|53300)$/;
 /** node-postgres gives these faults no code. */
 const CONNECTION_LOST =
   /^(Connection terminated|timeout exceeded when trying to connect|Client .* not queryable)/;
@@ -46,8 +47,7 @@ export function refusalFor(error: unknown, log: Pick<Logger, 'error'>): Refusal 
   if ((statusCode >= 400 && statusCode < 500) || BROKEN_FORM.test(message))
     return new Refusal('invalid_request', message);
 
-  // A database error's other fields can quote the row that failed.
-  log.error({ code, stack: (error as Error).stack }, message);
+  log.error({ err: error }, message);
   if (DISK_FULL.test(code))
     return new Refusal('storage_full', "The server's disk is full. Nothing was saved");
   if (DATABASE_LOST.test(code) || CONNECTION_LOST.test(message)) {

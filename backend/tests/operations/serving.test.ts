@@ -3,7 +3,7 @@ import { get } from 'node:http';
 import path from 'node:path';
 import { api } from '@agency/core/api';
 import { SMTPServer } from 'smtp-server';
-import { describe, expect, onTestFinished, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { buildApp } from '../../src/http/app';
 import { openApiOf } from '../../src/http/openapi';
 import { ROUTES } from '../../src/routes';
@@ -105,6 +105,19 @@ describe('production', () => {
     const [, token] = /https:\/\/agency\.example\.com\/magic#token=(\S+)/.exec(unwrapped);
     expect(await server.anonymous.outcome('exchangeMagicLink', { body: { token } })).toBe('200');
   });
+});
+
+test('a fault is logged without the row that it quotes, in a request and in the background', async () => {
+  const lines = [];
+  const logTo = { write: (line) => lines.push(line) };
+  const server = await freshServer({ env: { LOG_LEVEL: 'error' }, logTo });
+  const fault = Object.assign(new Error('no such host'), { code: 'ENOTFOUND', detail: 'Failing row' });
+  server.services.background(Promise.reject(fault));
+  vi.spyOn(server.services.database, 'transact').mockRejectedValue(fault);
+  expect(await server.anonymous.outcome('register', { body: registration })).toBe('503 database_unavailable');
+  expect(lines.map((line) => JSON.parse(line).err)).toEqual(
+    new Array(2).fill({ message: fault.message, code: fault.code, stack: fault.stack }),
+  );
 });
 
 test('bad requests get a refusal in the usual form', async () => {
