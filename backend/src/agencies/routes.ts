@@ -1,7 +1,7 @@
 import { route, type Route } from '../access/route';
 import { reloaded } from '../access/scope';
 import { restateBonusRules } from '../bonus/rules';
-import { resetJobs } from '../jobs/job';
+import { wakeAllJobs } from '../jobs/job';
 import { agencyReply, createAgency, updateAgency } from './agencies';
 import { regionsIn, requireCurrency } from './regions';
 
@@ -22,7 +22,7 @@ export const agenciesRoutes: Route[] = [
       requireCurrency(currency);
       await updateAgency(scope, { name, timeZone, currency });
       if (currency !== scope.agency.currency) await restateBonusRules(scope, currency);
-      if (timeZone !== scope.agency.timeZone) await resetJobs(scope);
+      if (timeZone !== scope.agency.timeZone) await wakeAllJobs(scope);
       return agencyReply(await reloaded(scope));
     }),
   ),

@@ -47,11 +47,11 @@ export async function wakeSkippedJobs(scope: WriteScope): Promise<void> {
     .execute();
 }
 
-/** Forgets the agency's due times, so that each job runs once and then follows its schedule afresh. */
-export async function resetJobs(scope: WriteScope): Promise<void> {
+/** Makes all the agency's jobs due at once, so that each then works out its next turn afresh. */
+export async function wakeAllJobs(scope: WriteScope): Promise<void> {
   await scope.db
-    .deleteFrom('jobs')
+    .updateTable('jobs')
+    .set({ dueAt: scope.now.toISOString() })
     .where('agencyId', '=', scope.agency.id)
-    .where('heldUntil', 'is', null)
     .execute();
 }

@@ -272,6 +272,17 @@ test('before a plan there is one sync, and the next follows the purchase', async
   expect(pulls()).toHaveLength(2);
 });
 
+test('a change of time zone does not put off a pull that is waiting to be tried again', async () => {
+  const { portal, owner, at, sources } = await connected();
+  portal.fault = onFeed((_, reply) => reply.code(500).send());
+  await owner.call('refreshPortal');
+  await at('2027-04-10T12:01:00Z');
+  portal.fault = undefined;
+  await owner.call('updateAgency', { body: { timeZone: 'Europe/London' } });
+  await at('2027-04-10T12:15:00Z');
+  expect(await sources()).toMatchObject({ problem: null, lastSyncAt: '2027-04-10T12:15:00.000Z' });
+});
+
 test('a pull that is under way when the owner disconnects writes nothing', async () => {
   const { portal, owner, at, sources } = await connected();
   const before = await rosterOf(owner);
