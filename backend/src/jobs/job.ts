@@ -1,6 +1,7 @@
 import type { PlanNeed } from '@agency/core/plan';
 import type { WriteScope } from '../access/scope';
 import type { Services } from '../services';
+import type { JobRow } from '../system/tables';
 
 /** Runs on its own schedule in each agency. A thrown error is logged and the job tried again later. */
 export interface AgencyJob {
@@ -26,14 +27,18 @@ export function jobId(kind: string, agencyId: string | null): string {
   return `${kind}:${agencyId ?? ''}`;
 }
 
+export function newJobRow(kind: string, agencyId: string | null, due: Date): JobRow {
+  const idle = { heldUntil: null, failures: 0, skipped: 0 } as const;
+  return { id: jobId(kind, agencyId), kind, agencyId, dueAt: due.toISOString(), ...idle };
+}
+
 /** Sets when an agency's job runs next. */
 export async function scheduleJob(scope: WriteScope, kind: string, due: Date): Promise<void> {
-  const agencyId = scope.agency.id;
-  const dueAt = due.toISOString();
+  const row = newJobRow(kind, scope.agency.id, due);
   await scope.db
     .insertInto('jobs')
-    .values({ id: jobId(kind, agencyId), kind, agencyId, dueAt, failures: 0, skipped: 0 })
-    .onConflict((conflict) => conflict.column('id').doUpdateSet({ dueAt }))
+    .values(row)
+    .onConflict((conflict) => conflict.column('id').doUpdateSet({ dueAt: row.dueAt }))
     .execute();
 }
 

@@ -7,7 +7,7 @@ import { inBatches } from '../db/batches';
 import { flag } from '../db/schema';
 import type { Services } from '../services';
 import type { JobRow } from '../system/tables';
-import { jobId, type Job } from './job';
+import { newJobRow, type Job } from './job';
 
 const TICK_MS = 15_000;
 /** A claim that is not renewed runs out, so the job of an instance that died is taken over. */
@@ -23,29 +23,30 @@ export interface JobRunner {
   start(): void;
 }
 
-async function addMissingRows({ database, clock }: Services, job: Job): Promise<void> {
-  const { kind } = job;
-  const existing = database.reader.selectFrom('jobs').select('agencyId').where('kind', '=', kind);
-  const row = (agencyId: string | null, due: Date): JobRow => ({
-    id: jobId(kind, agencyId),
-    kind,
-    agencyId,
-    dueAt: due.toISOString(),
-    heldUntil: null,
-    failures: 0,
-    skipped: 0,
-  });
-  const agencies = database.reader.selectFrom('agencies').select(['id', 'createdAt', 'timeZone']);
-  const rows =
-    'next' in job
-      ? (await agencies.where('id', 'not in', existing).execute()).map((agency) =>
-          row(agency.id, job.next(new Date(agency.createdAt), agency.timeZone)),
-        )
-      : (await existing.executeTakeFirst())
-        ? []
-        : [row(null, clock())];
+/** When the job first runs, wherever it has no row yet. */
+async function firstTurns(
+  { database, clock }: Services,
+  job: Job,
+): Promise<{ agencyId: string | null; due: Date }[]> {
+  const existing = database.reader.selectFrom('jobs').select('agencyId').where('kind', '=', job.kind);
+  if (!('next' in job)) return (await existing.executeTakeFirst()) ? [] : [{ agencyId: null, due: clock() }];
+  const agencies = await database.reader
+    .selectFrom('agencies')
+    .select(['id', 'createdAt', 'timeZone'])
+    .where('id', 'not in', existing)
+    .execute();
+  return agencies.map(({ id, createdAt, timeZone }) => ({
+    agencyId: id,
+    due: job.next(new Date(createdAt), timeZone),
+  }));
+}
+
+async function addMissingRows(services: Services, job: Job): Promise<void> {
+  const rows = (await firstTurns(services, job)).map(({ agencyId, due }) =>
+    newJobRow(job.kind, agencyId, due),
+  );
   await inBatches(rows, (batch) =>
-    database.transact((db) =>
+    services.database.transact((db) =>
       db
         .insertInto('jobs')
         .values(batch)
@@ -70,8 +71,10 @@ async function perform(
   return { next: asked ?? job.next(now, agency.timeZone), ran };
 }
 
-async function claimAndRun(services: Services, job: Job, id: string): Promise<void> {
-  const { database, clock, log } = services;
+/** Runs the job of one row, if it is due and nobody else holds it. */
+export async function claimAndRun(services: Services, job: Job, id: string): Promise<void> {
+  const { database, clock, log, stopping } = services;
+  if (stopping.aborted) return;
   const hold = (milliseconds: number): string => after(clock(), milliseconds).toISOString();
   const now = clock().toISOString();
   const claimed = await database.transact((db) =>
@@ -127,8 +130,7 @@ export function jobRunner(services: Services, jobs: readonly Job[]): JobRunner {
       .filter(({ id }) => !underWay.has(id))
       .map(({ id }) => {
         underWay.add(id);
-        const run = limit(async () => services.stopping.aborted || claimAndRun(services, job, id));
-        return run.finally(() => underWay.delete(id));
+        return limit(claimAndRun, services, job, id).finally(() => underWay.delete(id));
       });
     await finishAll(runs);
   }

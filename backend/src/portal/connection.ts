@@ -4,14 +4,14 @@ import { reloaded, type Scope, type WriteScope } from '../access/scope';
 import { updateAgency } from '../agencies/agencies';
 import { after, MINUTE_MS } from '../clock';
 import { mayLoadFigures, requireMayLoadFigures } from '../imports/apply-figures';
-import { scheduleJob } from '../jobs/job';
-import { jobRunner } from '../jobs/runner';
+import { jobId, scheduleJob } from '../jobs/job';
+import { claimAndRun } from '../jobs/runner';
 import { refuse } from '../refusal';
 import type { Services } from '../services';
 import { portalAddress } from './address';
-import { portalJobs } from './jobs';
+import { pullJob } from './jobs';
 import type { Tokens } from './oauth';
-import { PULL_JOB, REFRESH_MINUTES } from './schedule';
+import { REFRESH_MINUTES } from './schedule';
 import { connectionOf, updateConnection } from './sync';
 import { uploadKeyState } from './upload-key';
 
@@ -32,8 +32,8 @@ export async function figureSourcesOf(services: Services, scope: Scope): Promise
 /** The pull is a due job, so it survives a restart. It is started here so as not to wait for the next tick. */
 async function pullNow(services: Services, scope: WriteScope): Promise<FigureSources> {
   await updateAgency(scope, { portalStatus: mayLoadFigures(scope) ? 'syncing' : 'ok' });
-  await scheduleJob(scope, PULL_JOB, scope.now);
-  scope.afterCommit(() => jobRunner(services, portalJobs).runDue());
+  await scheduleJob(scope, pullJob.kind, scope.now);
+  scope.afterCommit(() => claimAndRun(services, pullJob, jobId(pullJob.kind, scope.agency.id)));
   return figureSourcesOf(services, await reloaded(scope));
 }
 

@@ -1,7 +1,6 @@
 import { addMonths, DAY_MS, firstDayOf, monthOf, utcDay, type Day } from '@agency/core/calendar';
 import { after, MINUTE_MS, nextHourInZone } from '../clock';
 
-export const PULL_JOB = 'portal-pull';
 export const REFRESH_MINUTES = 15;
 
 /** An hour before the morning list is built. */

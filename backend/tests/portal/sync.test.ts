@@ -245,6 +245,17 @@ test('Refresh works once per 15 minutes, however many ask at once', async () => 
   expect(await owner.outcome('refreshPortal')).toBe('200');
 });
 
+test("Refresh pulls for its own agency, and leaves the others' due pulls to the runner", async () => {
+  const { server, owner, pulls } = await connected();
+  await connectPortal(server, await seedAgency(server));
+  server.clock.set('2027-04-10T17:00:00Z');
+  await owner.call('refreshPortal');
+  await server.services.settled();
+  expect(pulls()).toHaveLength(3);
+  await server.runJobs();
+  expect(pulls()).toHaveLength(4);
+});
+
 test('nothing is pulled while lapsed, and the gap is caught up on resubscribing', async () => {
   const { server, owner, at, pulls } = await connected();
   await setPlan(server, owner.agencyId, 'lapsed_readonly');
