@@ -1,17 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import type { ActivityKind } from '@agency/core/activity';
 import type { TargetChange, TargetEdit } from '@agency/core/api/targets';
-import { addMonths, type Month } from '@agency/core/calendar';
+import { addMonths, monthOf, type Month } from '@agency/core/calendar';
 import { MONTHS_AHEAD } from '@agency/core/target-rules';
 import { requireCreator, visibleCreators } from '../access/creators';
 import type { Scope, WriteScope } from '../access/scope';
 import { logActivity } from '../agencies/activity';
+import { dayInZone } from '../clock';
 import { inBatches } from '../db/batches';
 import { deleteMonthlyRows } from '../figures/monthly-rows';
 import { refreshStandings } from '../figures/standings';
 import { notFound, refuse } from '../refusal';
 import { memberNames } from '../team/members';
-import { putTargets, recordChanges, type Change } from './store';
+import { carryTargets, putTargets, recordChanges, type Change } from './store';
 import type { TargetChangesTable } from './tables';
 
 type Before = Pick<TargetChangesTable, 'was' | 'wasState'>;
@@ -100,10 +101,10 @@ export async function undoTargets(
 ): Promise<{ restored: number; kept: number }> {
   const batch = await scope.db
     .selectFrom('targetChanges')
-    .select(['creatorId', 'month', 'was', 'wasState', 'diamonds'])
+    .select(['creatorId', 'month', 'was', 'wasState', 'diamonds', 'at'])
     .where((row) => row.and({ agencyId: scope.agency.id, batchId }))
     .execute();
-  const { month } = batch[0] ?? notFound();
+  const { month, at } = batch[0] ?? notFound();
   requireOpen(scope, month);
   const stored = await storedTargets(
     scope,
@@ -129,6 +130,9 @@ export async function undoTargets(
     return { ...stored(creatorId), creatorId, diamonds: was, cause: 'undo' };
   });
   if (changes.length > 0) await logChanges(scope, 'targets_undone', month, changes);
+  // Set ahead, they stood in the way of a carry-over that has since taken place.
+  const wasAhead = monthOf(dayInZone(new Date(at), scope.agency.timeZone)) < month;
+  if (wasAhead && month === scope.month && scope.agency.carryTargets) await carryTargets(scope, month, unset);
   return { restored: intact.length, kept: batch.length - intact.length };
 }
 

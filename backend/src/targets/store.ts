@@ -54,8 +54,12 @@ export async function recordChanges(
 }
 
 /** Starts `month` with the month before's targets, for active creators with none set or cleared ahead. */
-export async function carryTargets(scope: WriteScope, month: Month): Promise<void> {
-  const carried = await visibleCreators(scope)
+export async function carryTargets(
+  scope: WriteScope,
+  month: Month,
+  onlyIds?: readonly string[],
+): Promise<void> {
+  const open = await visibleCreators(scope)
     .innerJoin('targets as ended', (join) =>
       join.onRef('ended.creatorId', '=', 'creators.id').on('ended.month', '=', addMonths(month, -1)),
     )
@@ -67,6 +71,8 @@ export async function carryTargets(scope: WriteScope, month: Month): Promise<voi
     .where('ended.diamonds', 'is not', null)
     .where('ahead.creatorId', 'is', null)
     .execute();
+  const only = onlyIds && new Set(onlyIds);
+  const carried = only ? open.filter(({ creatorId }) => only.has(creatorId)) : open;
   await putTargets(
     scope,
     month,

@@ -137,6 +137,14 @@ test('a new month carries over active creators, unless set or cleared ahead, and
   expect(await targetsOf(later, APRIL)).toEqual({ ana: 100, bo: 200, cy: 300, gone: 400 });
 });
 
+test('undoing targets set ahead, once their month has begun, gives the ones that would have carried over', async () => {
+  const { server, owner, ana, bo, cy } = await setUp();
+  const ahead = await owner.call('setTargets', edits(MAY, [ana, 5], [bo, null], [cy, 7]));
+  server.clock.set('2027-05-01T00:00:00Z');
+  await undo(owner, ahead);
+  expect(await targetsOf(owner)).toEqual({ ana: '100 carried', bo: '200 carried' });
+});
+
 test('carry-over can be switched off', async () => {
   const { server, owner } = await setUp();
   const agency = await owner.call('updateTargetSettings', { body: { carryTargets: false } });
