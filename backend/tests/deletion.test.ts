@@ -4,22 +4,16 @@ import { addMessage } from '../src/chat/messages';
 import { seedWorld } from './access/world';
 import { freshServer } from './support/fresh-server';
 import { PASSWORD, seedAgency, setPlan } from './support/seed';
+import { everyRow } from './support/tables';
 
 /** What belongs to people or to the installation, and so outlives an agency. */
 const NOT_AN_AGENCYS = ['installation', 'users', 'sessions', 'devices', 'mailLinks', 'attempts'];
 
-async function tablesOf({ services }) {
-  return (await services.database.admin.introspection.getTables()).map(({ name }) => name);
-}
-
 /** Every row of every table, as text. */
-async function everyRow(server) {
-  const lines = [];
-  for (const table of await tablesOf(server)) {
-    const rows = await server.services.database.admin.selectFrom(table).selectAll().execute();
-    lines.push(...rows.map((row) => ({ table, id: row.id, text: `${table} ${JSON.stringify(row)}` })));
-  }
-  return lines.sort((a, b) => (a.text < b.text ? -1 : 1));
+async function allRows(server) {
+  return Object.entries(await everyRow(server)).flatMap(([table, rows]) =>
+    rows.map((text) => ({ table, id: JSON.parse(text).id, text })),
+  );
 }
 
 const mentions = (traces) => (row) => traces.some((trace) => row.text.includes(trace));
@@ -29,7 +23,7 @@ describe('deleting an agency', () => {
     const server = await freshServer();
     const { ours, theirs } = await seedWorld(server);
     await server.runJobs();
-    const before = await everyRow(server);
+    const before = await allRows(server);
     const named = mentions([ours.owner.agencyId, ...Object.values(ours.mark)]);
     const inAgency = (row) => !NOT_AN_AGENCYS.includes(row.table);
     const ids = before
@@ -40,7 +34,7 @@ describe('deleting an agency', () => {
 
     await ours.owner.call('deleteAgency', { body: { name: ours.mark.agency } });
 
-    expect(await everyRow(server)).toEqual(before.filter((row) => !isOurs(row)));
+    expect(await allRows(server)).toEqual(before.filter((row) => !isOurs(row)));
     expect(await ours.agent.outcome('listCreators')).toBe('403 no_membership');
     expect((await ours.agent.call('getAccount')).memberships).toEqual([]);
     expect((await theirs.owner.call('listCreators')).creators).toHaveLength(3);
@@ -55,9 +49,11 @@ describe('deleting an agency', () => {
     const reached = new Set(['agencies']);
     for (const table of reached)
       cascades.filter(({ parent }) => parent === table).forEach(({ child }) => reached.add(child));
-    expect((await tablesOf(server)).filter((table) => !reached.has(table)).sort()).toEqual(
-      NOT_AN_AGENCYS.toSorted(),
-    );
+    expect(
+      Object.keys(await everyRow(server))
+        .filter((table) => !reached.has(table))
+        .sort(),
+    ).toEqual(NOT_AN_AGENCYS.toSorted());
   });
 
   test('needs its name', async () => {
@@ -78,7 +74,7 @@ describe('deleting an account', () => {
 
     await agent.call('deleteAccount');
 
-    expect((await everyRow(server)).filter(mentions([agent.userId, agent.email, agent.displayName]))).toEqual(
+    expect((await allRows(server)).filter(mentions([agent.userId, agent.email, agent.displayName]))).toEqual(
       [],
     );
     expect(await agent.outcome('getAccount')).toBe('401 unauthorized');

@@ -71,6 +71,8 @@ test("the roster's ETag covers the caller, the data and the date", async () => {
   expect([await changed(owner), await changed(owner), await changed(agent)]).toEqual([true, false, true]);
   await seedReadings(server, owner, { [id]: [reading('2027-04-09', 9_000)] });
   expect([await changed(owner), await changed(owner)]).toEqual([true, false]);
+  await owner.call('updateTargetSettings', { body: { tierFloors: [0, 5] } });
+  expect([await changed(owner), await changed(owner)]).toEqual([true, false]);
   server.clock.advance({ days: 1 });
   expect(await changed(owner)).toBe(true);
 });

@@ -91,6 +91,17 @@ export async function getCreator(scope: Scope, month: Month, id: string): Promis
   return creator ?? notFound();
 }
 
+/** By `agentId`, in order of first appearance. */
+export function groupedByAgent(creators: readonly Creator[]): Map<string | null, Creator[]> {
+  const groups = new Map<string | null, Creator[]>();
+  for (const creator of creators) {
+    const group = groups.get(creator.agentId);
+    if (group) group.push(creator);
+    else groups.set(creator.agentId, [creator]);
+  }
+  return groups;
+}
+
 /** The creators whom a month credits to the caller: for an agent's past month, those it ended with. */
 function creditedTo(scope: Scope, month: Month): CreatorsQuery {
   const { agentId } = scope;

@@ -11,14 +11,7 @@ const READ = { who: 'member', plan: 'read' } as const;
 
 export const creatorsRoutes: Route[] = [
   route('listCreators', READ, async ({ scope, query: { month = scope.month }, request, services }) => {
-    const covered = [
-      RELEASE,
-      scope.member.id,
-      scope.agency.rosterVersion,
-      scope.agency.tierFloors,
-      scope.today,
-      month,
-    ];
+    const covered = [RELEASE, scope.member.id, scope.agency.rosterVersion, scope.today, month];
     const etag = `W/"${services.secrets.fingerprint(covered.join())}"`;
     if (request.headers['if-none-match']?.includes(etag.slice(2))) return new RawReply(304, { etag });
     const body = JSON.stringify(await rosterOf(scope, month));

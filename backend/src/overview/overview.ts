@@ -6,8 +6,9 @@ import { countPaces, summaryOf } from '@agency/core/roster-summary';
 import { totalsOf } from '@agency/core/totals';
 import { visibleCreators } from '../access/creators';
 import { wholeAgency, type Scope } from '../access/scope';
-import { creditedCreators, rosterOf } from '../creators/roster';
+import { creditedCreators, groupedByAgent, rosterOf } from '../creators/roster';
 import { inBatches } from '../db/batches';
+import { memberNames } from '../team/members';
 
 async function groupCurve(scope: Scope, creators: readonly Creator[], month: Month): Promise<Curve> {
   const ids = creators.map(({ id }) => id);
@@ -29,24 +30,12 @@ function countAtRisk(creators: readonly Creator[]): number {
 
 /** Most diamonds first, and those without an agent last. */
 async function agentRows(scope: Scope, creators: readonly Creator[], month: Month): Promise<OverviewAgent[]> {
-  const members = await scope.db
-    .selectFrom('memberships')
-    .innerJoin('users', 'users.id', 'memberships.userId')
-    .select(['memberships.id', 'displayName'])
-    .where('agencyId', '=', scope.agency.id)
-    .execute();
-  const names = new Map<string | null, string>(members.map(({ id, displayName }) => [id, displayName]));
-  const groups = new Map<string | null, Creator[]>();
-  for (const creator of creators) {
-    const group = groups.get(creator.agentId);
-    if (group) group.push(creator);
-    else groups.set(creator.agentId, [creator]);
-  }
+  const named = await memberNames(scope);
   const rank = (row: OverviewAgent): number => (row.agentId === null ? -1 : (row.totals.diamonds ?? 0));
-  return [...groups]
+  return [...groupedByAgent(creators)]
     .map(([agentId, group]) => ({
       agentId,
-      displayName: names.get(agentId) ?? null,
+      displayName: named(agentId)?.displayName ?? null,
       totals: totalsOf(group, month),
       atRisk: countAtRisk(group),
       reached: group.filter((creator) => creator.pace === 'reached').length,

@@ -5,8 +5,8 @@ import { naturalSort, sortRoster } from '@agency/core/roster-sort';
 import { summaryOf } from '@agency/core/roster-summary';
 import { totalsOf, type Totals } from '@agency/core/totals';
 import type { Scope } from '../access/scope';
-import { rosterOf } from '../creators/roster';
-import { listMembers } from '../team/members';
+import { groupedByAgent, rosterOf } from '../creators/roster';
+import { memberNames } from '../team/members';
 import type { Translate } from '../translator';
 import { sheetOf, type ReportSheet } from './sheet';
 
@@ -20,13 +20,13 @@ export interface MonthReport {
 }
 
 export async function monthReport(scope: Scope, month: Month, t: Translate): Promise<MonthReport> {
-  const names = new Map((await listMembers(scope)).map(({ id, displayName }) => [id, displayName]));
+  const named = await memberNames(scope);
   // An agent's roster also has no agent for a creator who ended the month with someone else.
   const nobody = scope.agentId === null ? t('figures.unassigned') : null;
   return {
     roster: await rosterOf(scope, month),
     agentId: scope.agentId,
-    agentName: (id) => (id === null ? nobody : (names.get(id) ?? t('reports.formerAgent'))),
+    agentName: (id) => (id === null ? nobody : (named(id)?.displayName ?? t('reports.formerAgent'))),
     t,
   };
 }
@@ -96,12 +96,9 @@ interface Group {
 function groupsOf({ roster, agentId, agentName, t }: MonthReport): Group[] {
   const { totals } = summaryOf(roster, agentId);
   if (agentId !== null) return [{ name: agentName(agentId), totals }];
-  const groups = [...new Set(roster.creators.map((creator) => creator.agentId))].map((id) => ({
+  const groups = [...groupedByAgent(roster.creators)].map(([id, creators]) => ({
     name: agentName(id),
-    totals: totalsOf(
-      roster.creators.filter((creator) => creator.agentId === id),
-      roster.month,
-    ),
+    totals: totalsOf(creators, roster.month),
   }));
   groups.sort((a, b) => (b.totals.diamonds ?? 0) - (a.totals.diamonds ?? 0));
   return [...groups, { name: t('reports.total'), totals }];

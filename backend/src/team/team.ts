@@ -5,7 +5,7 @@ import { totalsOf } from '@agency/core/totals';
 import type { Scope } from '../access/scope';
 import { summariseBonus } from '../bonus/projection';
 import { bonusTermsIn } from '../bonus/rules';
-import { listCreators } from '../creators/roster';
+import { groupedByAgent, listCreators } from '../creators/roster';
 import { notFound } from '../refusal';
 import { releasedCreators } from './assignments';
 import { listMembers, type Member } from './members';
@@ -23,10 +23,7 @@ export async function teamOf(scope: Scope, month: Month): Promise<Team> {
   const members = await listMembers(scope);
   const termsOf = await bonusTermsIn(scope, month);
   const released = await releasedCreators(scope);
-  const rosters = new Map<string | null, Creator[]>(
-    [null, ...members.map(({ id }) => id)].map((id) => [id, []]),
-  );
-  for (const creator of await listCreators(scope, month)) rosters.get(creator.agentId)?.push(creator);
+  const rosters = groupedByAgent(await listCreators(scope, month));
 
   const present = ({ id, displayName, email, confirmedAt, joinedAt }: Member): TeamMember => ({
     id,
