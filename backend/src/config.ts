@@ -6,7 +6,7 @@ import { billingSettings } from './billing/settings';
 import { portalSettings } from './portal/settings';
 
 export type Mode = 'local' | 'production';
-export type Environment = Record<string, string | undefined>;
+type Environment = Record<string, string | undefined>;
 
 const proxyAddress = z.union([z.literal('loopback'), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
 

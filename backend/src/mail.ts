@@ -4,7 +4,7 @@ import path from 'node:path';
 import { createTransport } from 'nodemailer';
 import type { Config } from './config';
 
-export interface Mail {
+interface Mail {
   to: string;
   subject: string;
   text: string;

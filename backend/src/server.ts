@@ -10,12 +10,12 @@ import { openServices, type ServiceOptions, type Services } from './services';
 
 const SHUTDOWN_GRACE_MS = 15_000;
 
-export interface ServerOptions extends Omit<ServiceOptions, 'stopping'> {
+interface ServerOptions extends Omit<ServiceOptions, 'stopping'> {
   /** The exported web app. Without it only the API is served. */
   webDir?: string;
 }
 
-export interface Server {
+interface Server {
   app: FastifyInstance;
   services: Services;
   /** Not started: call `jobs.start()` to run them on a timer. */

@@ -17,7 +17,7 @@ import type { Scope, WriteScope } from './scope';
 // Feature code's handle has no `creators` table. These functions are the way to it, and each applies the scope.
 
 export type CreatorsQuery = SelectQueryBuilder<Tables, 'creators', object>;
-export type NewCreator = Omit<Insertable<CreatorsTable>, 'agencyId'>;
+type NewCreator = Omit<Insertable<CreatorsTable>, 'agencyId'>;
 
 function unguarded(scope: Scope): Kysely<Tables> {
   return scope.db as Kysely<Tables>;

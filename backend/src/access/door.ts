@@ -27,7 +27,7 @@ export interface Credentials {
 }
 
 /** What a caller holds once past the door. */
-export interface Admission<S extends Scope> {
+interface Admission<S extends Scope> {
   scope: S;
   /** One transaction. Access and plan are checked again once the agency's lock is held. */
   write<T>(work: (scope: WriteScope<S>) => Promise<T>, request?: RequestKey | null): Promise<T>;

@@ -24,7 +24,7 @@ interface PassByWho {
 
 export type Pass = PassByWho[Door['who']];
 
-export type Call<E extends Endpoint, Who extends Door['who']> = ParsedOf<E> &
+type Call<E extends Endpoint, Who extends Door['who']> = ParsedOf<E> &
   PassByWho[Who] & { services: Services; request: FastifyRequest };
 
 export interface Route {

@@ -6,7 +6,7 @@ import type { Services } from '../services';
 const WINDOW_MINUTES = 15;
 
 /** At most `most` tries per subject in any 15 minutes. Kept in the database, so instances share it. */
-export interface Allowance {
+interface Allowance {
   subject: string;
   most: number;
 }

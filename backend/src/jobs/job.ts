@@ -4,7 +4,7 @@ import type { Services } from '../services';
 import type { JobRow } from '../system/tables';
 
 /** Runs on its own schedule in each agency. A thrown error is logged and the job tried again later. */
-export interface AgencyJob {
+interface AgencyJob {
   kind: string;
   /** In other plan states its turns are skipped. */
   plan: PlanNeed;

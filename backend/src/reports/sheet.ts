@@ -2,7 +2,7 @@
 export type ColumnKind = 'text' | 'day' | 'whole' | 'decimal' | 'share';
 export type Value = string | number | null;
 
-export interface Column {
+interface Column {
   title: string;
   kind: ColumnKind;
   /** In characters. */

@@ -8,7 +8,7 @@ import { putMonthlyRows } from '../figures/monthly-rows';
 import { refreshStandings } from '../figures/standings';
 import type { TargetChangesTable } from './tables';
 
-export interface NewTarget {
+interface NewTarget {
   creatorId: string;
   /** `null` clears the target, which also stops last month's from being carried over. */
   diamonds: number | null;

@@ -7,7 +7,7 @@ import { touchRoster } from '../agencies/agencies';
 import { inBatches } from '../db/batches';
 import { memberNames, requireAssignees } from './members';
 
-export interface Move {
+interface Move {
   creatorId: string;
   fromId: string | null;
   toId: string | null;

@@ -8,9 +8,9 @@ interface Extras {
   files?: { name: string; bytes: Uint8Array | string }[];
 }
 
-export type Input<Name extends keyof Api> = Partial<InputOf<Api[Name]>> & Extras;
+type Input<Name extends keyof Api> = Partial<InputOf<Api[Name]>> & Extras;
 
-export interface Identity {
+interface Identity {
   token?: string;
   membershipId?: string;
   viewAs?: string;

@@ -8,7 +8,7 @@ import { clientFor } from './client';
 import { createDatabase } from './postgres';
 
 /** Day 10 of a 30-day month, as in the pace example. */
-export const DEFAULT_NOW = '2027-04-10T12:00:00Z';
+const DEFAULT_NOW = '2027-04-10T12:00:00Z';
 
 /** Stands still until it is moved. */
 export function testClock(start: string = DEFAULT_NOW) {

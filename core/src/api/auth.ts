@@ -22,7 +22,7 @@ const briefingTime = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Expected HH:
 export const role = z.enum(['owner', 'agent']);
 export type Role = z.infer<typeof role>;
 
-export const user = z.object({
+const user = z.object({
   id,
   email: z.string(),
   displayName: z.string(),

@@ -46,7 +46,7 @@ export const totals = z.object({
   targetedProjected: count.nullable(),
 }) satisfies z.ZodType<Totals>;
 
-export const roster = z.object({
+const roster = z.object({
   month,
   today: day,
   /** For an agent in a past month: the creators it credits them with who have since moved on. */
@@ -55,7 +55,7 @@ export const roster = z.object({
 });
 export type Roster = z.infer<typeof roster>;
 
-export const dailyStat = z.object({ date: day, diamonds: count.nullable(), liveMinutes: count.nullable() });
+const dailyStat = z.object({ date: day, diamonds: count.nullable(), liveMinutes: count.nullable() });
 export type DailyStat = z.infer<typeof dailyStat>;
 
 export const creatorsApi = {

@@ -8,7 +8,7 @@ export const PORTAL_RETURN_ROUTE = 'portal-return';
 /** How long the address of `beginPortalConnection` can be used. */
 export const AUTHORIZATION_MINUTES = 10;
 
-export const SYNC_PROBLEMS = ['expired', 'unreachable', 'bad_feed', 'too_many_creators'] as const;
+const SYNC_PROBLEMS = ['expired', 'unreachable', 'bad_feed', 'too_many_creators'] as const;
 export type SyncProblem = (typeof SYNC_PROBLEMS)[number];
 
 const refusedUpload = z.object({
@@ -19,7 +19,7 @@ const refusedUpload = z.object({
 });
 export type RefusedUpload = z.infer<typeof refusedUpload>;
 
-export const figureSources = z.object({
+const figureSources = z.object({
   /** What this server can connect to. */
   portal: z.enum(['none', 'stand_in', 'configured']),
   status: portalStatus,

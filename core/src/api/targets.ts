@@ -8,7 +8,7 @@ import { count, id, idParams, instant, language, month, monthQuery } from './fie
 /** `null` is no target. */
 const target = z.int().min(1).max(LIMITS.target).nullable();
 
-export const targetEdit = z.object({
+const targetEdit = z.object({
   creatorId: id,
   diamondsTarget: target,
   /** The target that the editor saw. If it has changed since, the whole call is refused. */
@@ -19,7 +19,7 @@ export type TargetEdit = z.infer<typeof targetEdit>;
 /** The `details` of `stale_target`. */
 export const staleTargets = z.object({ current: z.array(targetEdit.omit({ expected: true })) });
 
-export const targetChange = z.object({
+const targetChange = z.object({
   month,
   from: count.nullable(),
   to: count.nullable(),
@@ -30,7 +30,7 @@ export const targetChange = z.object({
 });
 export type TargetChange = z.infer<typeof targetChange>;
 
-export const targetBaseline = z.object({
+const targetBaseline = z.object({
   creatorId: id,
   lastTarget: count.nullable(),
   lastResult: count.nullable(),
@@ -43,7 +43,7 @@ export type TargetBaseline = z.infer<typeof targetBaseline>;
 
 const SHEET_PROBLEMS = ['unmatched', 'repeated', 'unreadable', 'too_large', 'empty'] as const;
 
-export const sheetProblem = z.object({
+const sheetProblem = z.object({
   /** Counted from 1, as the spreadsheet shows it. */
   row: count,
   handle: z.string(),
@@ -52,7 +52,7 @@ export const sheetProblem = z.object({
 });
 export type SheetProblem = z.infer<typeof sheetProblem>;
 
-export const sheetPreview = z.object({
+const sheetPreview = z.object({
   /** Ready to be sent to `PUT /targets`. */
   targets: z.array(targetEdit.required()),
   problems: z.array(sheetProblem),

@@ -24,10 +24,10 @@ const teamMember = group.extend({
 });
 export type TeamMember = z.infer<typeof teamMember>;
 
-export const agent = teamMember.extend({ bonus: bonusSummary });
+const agent = teamMember.extend({ bonus: bonusSummary });
 export type Agent = z.infer<typeof agent>;
 
-export const formerAgent = agent.extend({
+const formerAgent = agent.extend({
   /** Both are `null` once the person has deleted their account. */
   displayName: z.string().nullable(),
   email: z.string().nullable(),
@@ -63,7 +63,7 @@ const assignmentChange = z.object({
 });
 export type AssignmentChange = z.infer<typeof assignmentChange>;
 
-export const manager = z.object({
+const manager = z.object({
   /** As the export's manager column spells it. */
   name: z.string(),
   creatorCount: count,
