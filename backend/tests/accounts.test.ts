@@ -155,6 +155,14 @@ describe('a write sent twice with one key', () => {
     expect((await owner.call('getAccount')).memberships).toHaveLength(1);
   });
 
+  test('is answered the same when it changed the password that it names', async () => {
+    const user = await seedUser(await freshServer());
+    const body = { password: 'another password', currentPassword: PASSWORD };
+    const first = await user.call('setPassword', { body, headers });
+    expect(await user.call('setPassword', { body, headers })).toEqual(first);
+    expect(await user.outcome('setPassword', { body })).toBe('403 wrong_password');
+  });
+
   test('gives nothing to a caller who only knows the key', async () => {
     const server = await freshServer();
     await server.anonymous.call('register', { body: registration, headers });

@@ -105,7 +105,12 @@ export const authRoutes: Route[] = [
     const mayReset = hash === null || (session.mayResetUntil ?? '') > services.clock().toISOString();
     if (!mayReset) {
       const guess = { email, hash, address: request.ip, password: body.currentPassword ?? '' };
-      await checkPassword(services, guess, 'wrong_password');
+      try {
+        await checkPassword(services, guess, 'wrong_password');
+      } catch (refusal) {
+        // A repeat of a change that went through names the password before it, and is owed the first answer.
+        return write(() => Promise.reject(refusal));
+      }
     }
     const passwordHash = await hashPassword(body.password);
     return write(async ({ db }) => {
