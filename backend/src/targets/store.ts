@@ -2,7 +2,7 @@ import { addMonths, type Month } from '@agency/core/calendar';
 import type { Insertable } from 'kysely';
 import { visibleCreators } from '../access/creators';
 import type { WriteScope } from '../access/scope';
-import { inBatches } from '../db/batches';
+import { putRows } from '../db/put-rows';
 import { flag } from '../db/schema';
 import { putMonthlyRows } from '../figures/monthly-rows';
 import { refreshStandings } from '../figures/standings';
@@ -45,11 +45,10 @@ export async function recordChanges(
   changes: readonly Change[],
 ): Promise<void> {
   const shared = { agencyId: scope.agency.id, month, at: scope.now.toISOString() };
-  await inBatches(changes, (batch) =>
-    scope.db
-      .insertInto('targetChanges')
-      .values(batch.map((change) => ({ ...shared, ...change })))
-      .execute(),
+  await putRows(
+    scope.db,
+    'targetChanges',
+    changes.map((change) => ({ ...shared, ...change })),
   );
 }
 

@@ -5,6 +5,7 @@ import type { Scope, WriteScope } from '../access/scope';
 import { logActivity } from '../agencies/activity';
 import { touchRoster } from '../agencies/agencies';
 import { inBatches } from '../db/batches';
+import { putRows } from '../db/put-rows';
 import { memberNames, requireAssignees } from './members';
 
 interface Move {
@@ -35,11 +36,10 @@ export async function moveCreators(
     });
   }
   const stamp = { agencyId: scope.agency.id, cause, at: scope.now.toISOString() };
-  await inBatches(moves, (batch) =>
-    scope.db
-      .insertInto('assignmentChanges')
-      .values(batch.map((move) => ({ ...move, ...stamp })))
-      .execute(),
+  await putRows(
+    scope.db,
+    'assignmentChanges',
+    moves.map((move) => ({ ...move, ...stamp })),
   );
   await touchRoster(scope);
 }

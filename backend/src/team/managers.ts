@@ -3,6 +3,7 @@ import { managerKey, suggestAgent } from '@agency/core/assignment';
 import { visibleCreators } from '../access/creators';
 import type { Scope, WriteScope } from '../access/scope';
 import { inBatches } from '../db/batches';
+import { putRows } from '../db/put-rows';
 import { notFound } from '../refusal';
 import { moveCreators } from './assignments';
 import { listMembers, requireAssignees } from './members';
@@ -83,6 +84,6 @@ export async function matchManagers(
   const rows = [...wanted].flatMap(([key, agentId]) =>
     agentId === null ? [] : [{ agencyId: agency.id, managerKey: key, agentId }],
   );
-  await inBatches(rows, (batch) => db.insertInto('managerMatches').values(batch).execute());
+  await putRows(db, 'managerMatches', rows);
   return assignByManager(scope, waitingIds);
 }
