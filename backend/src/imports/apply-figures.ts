@@ -111,9 +111,6 @@ export async function applyFigures(
   await insertCreators(scope, added);
   await addReadings(scope, readings, identity.number ?? (await undoableNumber(scope)));
   await refreshStandings(scope, outdated);
-  await assignByManager(
-    scope,
-    added.map(({ id }) => id),
-  );
+  await assignByManager(scope, [...plan.listed]);
   return { listed: plan.listed.size, changes, months };
 }

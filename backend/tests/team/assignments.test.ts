@@ -1,6 +1,7 @@
 import { attainmentOf } from '@agency/core/totals';
 import { describe, expect, test } from 'vitest';
 import { assignByManager } from '../../src/team/managers';
+import { exportOf, importFiles } from '../imports/exports';
 import { seedAgency, seedAgent, seedCreators } from '../support/seed';
 import { about, handlesOf, twoAgents } from './two-agents';
 
@@ -133,6 +134,19 @@ describe("the export's manager column", () => {
     await match(null);
     await arrive({ handle: 'later', manager: 'ana@example.com' });
     expect(await handlesOf(ana)).toEqual(['a1', 'a2', 'new', 'waiting']);
+  });
+
+  test('a match takes a creator whose manager a later import names, or who comes back', async () => {
+    const { owner, ana, match } = await withManagers();
+    const manager = 'ana@example.com';
+    const rows = [
+      { id: 1, handle: 'named_later', diamonds: 1 },
+      { id: 2, handle: 'returned', diamonds: 1, manager },
+    ];
+    await importFiles(owner, exportOf('2027-04-08', [rows[0], { ...rows[1], status: 'Quit' }]));
+    await match(ana);
+    await importFiles(owner, exportOf('2027-04-09', [{ ...rows[0], manager }, rows[1]]));
+    expect(await handlesOf(ana)).toEqual(['a1', 'a2', 'named_later', 'returned', 'waiting']);
   });
 
   test('a match ends with its agent, and does not return with them', async () => {
