@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import type { FastifyRequest } from 'fastify';
 import { refuse } from '../refusal';
 
@@ -26,6 +27,8 @@ export async function uploadedFiles(request: FastifyRequest, most: number): Prom
     }
     files.push({ name: (part.filename ?? '').replace(/\p{Cc}/gu, '').slice(-LONGEST_FILE_NAME), bytes });
   }
+  // An Idempotency-Key covers the body, so other files under the same key are another request.
+  request.body = files.map(({ name, bytes }) => [name, hash('sha256', bytes)]);
   const [first, ...rest] = files;
   return first ? [first, ...rest] : refuse('invalid_request', 'Send the file as the multipart field "file"');
 }

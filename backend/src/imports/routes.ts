@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { route, type Route } from '../access/route';
+import { writeAgency } from '../access/scope';
 import { refusalFor } from '../http/errors';
 import { download } from '../http/raw-reply';
 import { agencyOfUploadKey, noteKeyUse } from '../portal/upload-key';
@@ -50,7 +51,7 @@ export const importsRoutes: Route[] = [
   route(
     'importWithKey',
     { who: 'key', plan: 'edit', agencyOf: agencyOfUploadKey },
-    async ({ scope, request, write }) => {
+    async ({ scope, request, services, write }) => {
       requireMayLoadFigures(scope);
       try {
         const files = await readUploadedExports(scope, request);
@@ -59,10 +60,11 @@ export const importsRoutes: Route[] = [
           return applyImport(locked, { id: randomUUID(), files, appliedBy: null });
         });
       } catch (error) {
-        // Nobody watches a scheduled upload, so the owner is told in the app.
+        // Nobody watches a scheduled upload, so the owner is told in the app. Not through `write`, which
+        // would use up the request's key and answer a later try without importing.
         const refusal = refusalFor(error, request.log);
         if (refusal.status === 413 || refusal.status === 422)
-          await write((locked) => noteKeyUse(locked, refusal));
+          await writeAgency(services, scope.agency.id, (locked) => noteKeyUse(locked, refusal));
         throw refusal;
       }
     },

@@ -52,3 +52,23 @@ test('a refused file is shown to the owner until a good one arrives or it is dis
   expect(await script.outcome('importWithKey', { files: [huge] })).toBe('413 too_large');
   expect(await refused()).toMatchObject({ error: 'too_large' });
 });
+
+test('an Idempotency-Key stands for its files, and only once they are in', async () => {
+  const { owner, script } = await setUp();
+  const headers = { 'idempotency-key': 'nightly' };
+  const send = (upload) => script.outcome('importWithKey', { files: [upload], headers });
+  const foreign = { name: 'foreign.csv', bytes: 'A,B,C\n2027-04-01 ~ 2027-04-08,ana,5' };
+  expect(await send(foreign)).toBe('422 unknown_columns');
+  const body = { headers: ['A', 'B', 'C'], fields: ['period', 'handle', 'diamonds'] };
+  await owner.call('saveColumnChoices', { body });
+  expect([await send(foreign), await send(file(700)), await send(file(700))]).toEqual(['200', '200', '200']);
+  expect((await owner.call('listImports')).imports).toMatchObject([
+    { fileNames: ['nightly.csv'] },
+    { fileNames: ['foreign.csv'] },
+  ]);
+
+  await owner.call('previewImport', { files: [file(800)], headers });
+  const { id } = await owner.call('previewImport', { files: [file(900)], headers });
+  await owner.call('applyImport', { params: { id } });
+  expect((await rosterOf(owner)).ana.diamonds).toBe(900);
+});
