@@ -38,6 +38,20 @@ export async function untranslated(page) {
   return ((await wordsOn(page)).join('\n').match(LEFTOVER) ?? []).map((key) => `untranslated: ${key}`);
 }
 
+/** Runs in the page. A browser draws text that is outside a `Text`, where a phone raises an error. */
+export function refuseBareText() {
+  new MutationObserver((changes) => {
+    for (const added of changes.flatMap(({ addedNodes }) => [...addedNodes])) {
+      const texts = document.createTreeWalker(added, NodeFilter.SHOW_TEXT);
+      for (let node = added; node; node = texts.nextNode()) {
+        const holder = node.nodeType === Node.TEXT_NODE && node.parentElement;
+        if (holder && holder.matches('div[class^=css-]:not([dir=auto], [dir=auto] *)'))
+          reportError(new Error(`Text outside a Text: ${JSON.stringify(node.textContent)}`));
+      }
+    }
+  }).observe(document, { childList: true, subtree: true });
+}
+
 export async function seriousViolations(page) {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()

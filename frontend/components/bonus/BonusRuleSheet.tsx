@@ -40,7 +40,6 @@ export function BonusRuleSheet({ agentId, bonus, onClose }: Props): ReactElement
 
   const isExample = bonus.projected === null;
   const earners = isExample ? [{ projected: (threshold ?? 0) + EXAMPLE_DIAMONDS, target: 1 }] : bonus.rows;
-
   const result = rule && projectBonus(rule, earners, minorDigits);
 
   async function store(next: BonusRule | null): Promise<void> {
@@ -57,7 +56,7 @@ export function BonusRuleSheet({ agentId, bonus, onClose }: Props): ReactElement
   return (
     <Sheet
       title={t('bonus.rule')}
-      dirty={typed.value !== initial.value || typed.threshold !== initial.threshold}
+      dirty={JSON.stringify(typed) !== JSON.stringify(initial)}
       onClose={onClose}
       footer={
         <>
@@ -101,7 +100,6 @@ export function BonusRuleSheet({ agentId, bonus, onClose }: Props): ReactElement
       )}
       {rule && result && (
         <>
-          {' '}
           <Text variant="eyebrow">{isExample ? t('bonus.example') : format.month(bonus.month)}</Text>
           <BonusArithmetic rule={rule} result={{ ...result, currency }} />
         </>
