@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { seedAgency, seedAgent, seedCreators } from '../backend/tests/support/seed';
-import { browserApp, expectPage } from './support/app';
+import { browserApp, expectPage, holdAnswer } from './support/app';
 
 const app = browserApp();
 
@@ -43,6 +43,20 @@ test('an agent writes, edits and deletes a note, and its follow-up reaches the a
   await press(page, 'Delete');
   await press(page.getByRole('dialog').last(), 'Delete');
   await expectPage(page.getByText('No coaching notes yet')).toBeVisible();
+});
+
+test('an offline copy that set out before a note was written does not take it off the screen', async () => {
+  const { agent, tab } = await seed();
+  const page = await app.device({ as: agent });
+  const handOver = await holdAnswer(page, '/api/offline/creators', () => page.goto(tab));
+  await press(page, 'New note');
+  await page.getByLabel('Topics').fill('Lighting');
+  await press(page, 'Save');
+  await expectPage(page.getByTestId('note')).toContainText('Amir Agent');
+  // No later read can then put the note back.
+  await page.route('**/api/creators/*/notes', (route) => route.abort());
+  await handOver();
+  expect(await page.getByTestId('note').count()).toBe(1);
 });
 
 test('editing a note without a connection says so and keeps the text', async () => {

@@ -1,9 +1,10 @@
 import { afterAll, afterEach, beforeAll, beforeEach, expect } from 'vitest';
 import { startTestServer, type TestServer } from '../../backend/tests/support/server';
 import { launchBrowser } from './browser';
+import { refuseBareText } from './inspect';
 import { newDevice, WEB_DIR, type Visit } from './pages';
 
-export { expectPage, screenshot, settled } from './pages';
+export { expectPage, holdAnswer, screenshot, settled } from './pages';
 
 /** Gives each test of the file its own backend, serving the web build. `options` are the test server's. */
 export function browserApp(options: Parameters<typeof startTestServer>[0] = {}) {
@@ -22,6 +23,7 @@ export function browserApp(options: Parameters<typeof startTestServer>[0] = {}) 
     async device(visit?: Visit) {
       const page = await newDevice(browser, app.server.url, visit);
       page.context().on('weberror', (event) => uncaught.push(event.error().stack ?? event.error().message));
+      await page.context().addInitScript(refuseBareText);
       return page;
     },
     async open(address: string, visit?: Visit) {

@@ -63,6 +63,21 @@ export async function settled(page) {
   await page.evaluate(() => document.fonts.ready.then(() => new Promise(requestAnimationFrame)));
 }
 
+/** Keeps from the page the answer to a request that `cause` leads to. Gives a function that hands it over. */
+export async function holdAnswer(page, pathname: string, cause: () => Promise<unknown>) {
+  let hold;
+  const held = new Promise((resolve) => (hold = resolve));
+  await page.route((url) => url.pathname === pathname, hold, { times: 1 });
+  await cause();
+  const route = await held;
+  const response = await route.fetch();
+  return async () => {
+    await route.fulfill({ response });
+    await (await route.request().response()).finished();
+    await settled(page);
+  };
+}
+
 export async function screenshot(page, file: string) {
   await settled(page);
   await page.screenshot({ path: file });
