@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { nameOf } from '@/components/creators/pace-look';
 import { Button, EmptyState, IconButton, QueryState, Screen } from '@/components/ui';
 import { space } from '@/constants/theme';
@@ -24,6 +24,14 @@ export function Conversation({ threadId }: Props): ReactElement {
   const { page } = thread;
   const lines = linesOf(thread).reverse();
   const gone = thread.query.error?.code === 'not_found';
+  const earlier = page?.hasEarlier && (
+    <Button
+      variant="text"
+      label={t('chat.earlier')}
+      loading={thread.loadingEarlier}
+      onPress={thread.loadEarlier}
+    />
+  );
 
   return (
     <Screen
@@ -60,21 +68,17 @@ export function Conversation({ threadId }: Props): ReactElement {
           role="log"
           tabIndex={0}
           data={lines}
-          renderItem={({ item }) => <MessageLine line={item} />}
+          // The list draws its rows in batches, which would push a footer away from under a finger.
+          renderItem={({ item, index }) => (
+            <View>
+              {index === lines.length - 1 && earlier}
+              <MessageLine line={item} />
+            </View>
+          )}
           initialNumToRender={20}
           keyboardShouldPersistTaps="handled"
           style={styles.list}
           contentContainerStyle={styles.messages}
-          ListFooterComponent={
-            page?.hasEarlier ? (
-              <Button
-                variant="text"
-                label={t('chat.earlier')}
-                loading={thread.loadingEarlier}
-                onPress={thread.loadEarlier}
-              />
-            ) : null
-          }
         />
       )}
     </Screen>
