@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { addMessage } from '../backend/src/chat/messages';
-import { seedAgency, seedAgent, seedCreators, setPlan } from '../backend/tests/support/seed';
+import { PASSWORD, seedAgency, seedAgent, seedCreators, setPlan } from '../backend/tests/support/seed';
 import { wholeThread } from '../backend/tests/support/sockets';
 import { browserApp, expectPage } from './support/app';
 
@@ -22,6 +22,14 @@ async function say(page, text) {
   await page.getByRole('button', { name: 'Send', exact: true }).click();
 }
 
+async function sayOffline(member, address, text) {
+  const page = await app.open(address, { as: member });
+  await expectPage(page.getByText('Write to everyone')).toBeVisible();
+  await page.context().setOffline(true);
+  await say(page, text);
+  return page;
+}
+
 function seedMessages(sender, threadId, texts) {
   return app.server.write(sender.agencyId, async (scope) => {
     for (const body of texts)
@@ -31,10 +39,7 @@ function seedMessages(sender, threadId, texts) {
 
 test('acceptance 10: a message written offline shows as pending and is delivered once online', async () => {
   const { owner, agent, team } = await seed();
-  const page = await app.open(team, { as: agent });
-  await expectPage(page.getByText('Write to everyone')).toBeVisible();
-  await page.context().setOffline(true);
-  await say(page, 'Back in an hour');
+  const page = await sayOffline(agent, team, 'Back in an hour');
   await expectPage(bubble(page, 'Back in an hour')).toContainText('Pending');
   expect(await bodies(owner, owner.agencyId)).toEqual([]);
 
@@ -77,7 +82,8 @@ test('reconnecting fetches what was missed, and earlier pages load on request', 
   );
   const page = await app.open(team, { as: agent });
   await expectPage(bubble(page, 'Line 55.')).toBeVisible();
-  await page.getByRole('button', { name: 'Show earlier messages' }).click();
+  // As long as a finger takes, so the button has to stay put while the list is still being drawn.
+  await page.getByRole('button', { name: 'Show earlier messages' }).click({ delay: 100 });
   await expectPage(bubble(page, 'Line 1.')).toHaveCount(1);
 
   await seedMessages(owner, owner.agencyId, ['Never announced']);
@@ -108,12 +114,42 @@ test("a creator's thread is a log on their detail, with a safe messenger link", 
   expect(await page.evaluate(() => window.opened)).toBe('https://chat.example/luna');
 });
 
-test('a message refused after a lapse shows "Not sent" with its text, and the input is disabled', async () => {
+test('a draft that is sent from the full thread is gone from the detail underneath', async () => {
+  const { agent, creatorId } = await seed();
+  await seedMessages(agent, creatorId, [...'123456789']);
+  const page = await app.open(`/creator/${creatorId}?tab=chat`, { as: agent });
+  await input(page).fill('Only once');
+  await page.getByRole('button', { name: 'Show earlier messages' }).click();
+  await expectPage(page).toHaveURL(/\/chat\//);
+  await expectPage(input(page)).toHaveValue('Only once');
+  await page.getByRole('button', { name: 'Send', exact: true }).click();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expectPage(page).toHaveURL(/\/creator\//);
+  await expectPage(input(page)).toHaveValue('');
+});
+
+test("an agent's draft is not shown to the owner who views as them on the same device", async () => {
   const { owner, agent, team } = await seed();
   const page = await app.open(team, { as: agent });
-  await expectPage(page.getByText('Write to everyone')).toBeVisible();
-  await page.context().setOffline(true);
-  await say(page, 'Just too late');
+  const press = (role, name) => page.getByRole(role, { name }).click();
+  await input(page).fill('Better left unsaid');
+  await press('button', 'Back');
+  await press('button', 'Profile');
+  await press('button', 'Sign out');
+  await page.getByRole('textbox', { name: /e-mail/i }).fill(owner.email);
+  await page.locator('input[type=password]').fill(PASSWORD);
+  await press('button', /^Sign in$/);
+  await press('tab', 'Team');
+  await page.getByTestId('agent-row').filter({ hasText: 'Amir Agent' }).click();
+  await press('button', 'View as this agent');
+  await press('tab', 'Chat');
+  await press('link', 'Team channel');
+  await expectPage(input(page)).toHaveValue('');
+});
+
+test('a message refused after a lapse shows "Not sent" with its text, and the input is disabled', async () => {
+  const { owner, agent, team } = await seed();
+  const page = await sayOffline(agent, team, 'Just too late');
   await setPlan(app.server, owner.agencyId, 'lapsed_readonly');
   await page.context().setOffline(false);
   await expectPage(bubble(page, 'Just too late')).toContainText('Not sent');
@@ -128,10 +164,7 @@ test('a message refused after a lapse shows "Not sent" with its text, and the in
 
 test('an agent removed while offline keeps their unsent text, and nobody else is shown it', async () => {
   const { owner, agent, team } = await seed();
-  const page = await app.open(team, { as: agent });
-  await expectPage(page.getByText('Write to everyone')).toBeVisible();
-  await page.context().setOffline(true);
-  await say(page, 'Parting words');
+  const page = await sayOffline(agent, team, 'Parting words');
   await owner.call('removeAgent', { params: { id: agent.membershipId } });
   await page.context().setOffline(false);
   await expectPage(page).toHaveURL(/role/);

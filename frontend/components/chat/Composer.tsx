@@ -1,6 +1,6 @@
 import { socketEvents } from '@agency/core/api/chat';
 import { LIMITS } from '@agency/core/limits';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View, type TextInputKeyPressEvent } from 'react-native';
 import { Column, IconButton, Text, TextField } from '@/components/ui';
@@ -8,11 +8,10 @@ import { colors, space } from '@/constants/theme';
 import { useAgency } from '@/hooks/use-agency';
 import { useLayout } from '@/hooks/use-layout';
 import { useOutbox } from '@/hooks/use-outbox';
+import { useDraft } from './use-draft';
 
 type Props = { threadId: string; onSent?: () => void };
 
-/** By membership and thread, so that leaving a screen loses nothing that was typed. */
-const drafts = new Map<string, string>();
 const messageBody = socketEvents['message:send'].payload.shape.body;
 
 /** A phone's field grows with its text by itself; a browser's has to be told. */
@@ -22,19 +21,13 @@ function linesFor(text: string, wide: boolean): number {
 
 export function Composer({ threadId, onSent }: Props): ReactElement {
   const { t } = useTranslation();
-  const { agency, canEdit } = useAgency();
+  const { canEdit } = useAgency();
   const { wide } = useLayout();
   const { queue } = useOutbox();
-  const draftKey = `${agency.membershipId} ${threadId}`;
-  const [text, setText] = useState(() => drafts.get(draftKey) ?? '');
+  const [text, type] = useDraft(threadId);
   const checked = messageBody.safeParse(text);
   const problem = text.trim() === '' ? undefined : checked.error?.issues[0]?.code;
   const tooLong = t('form.tooLong', { limit: LIMITS.messageCharacters });
-
-  function type(typed: string): void {
-    drafts.set(draftKey, typed);
-    setText(typed);
-  }
 
   function send(): void {
     if (!checked.success || !canEdit) return;
