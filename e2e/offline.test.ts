@@ -33,6 +33,7 @@ test('with the server down, a restarted app shows lists and unvisited creators, 
     .toBe(true);
   expect(requests.filter((path) => path.startsWith('/api/creators/'))).toEqual([]);
   await app.server.stop();
+  await expectPage(first.getByText('You are offline')).toBeVisible();
   const page = await first.context().newPage();
   await first.close();
 

@@ -75,6 +75,8 @@ export function goLive(token: string, membershipId: string): () => void {
     sender.hurry();
     void refetchCalls('listThreads', 'listMessages');
   });
+  // The answer, or the lack of one, decides whether the offline banner shows.
+  socket.on('disconnect', () => socket.active && callApi('getHealth'));
   socket.on('message:new', (message) =>
     showsOwnView(membershipId) ? showMessage(message) : refetchCalls('listThreads', 'listMessages'),
   );
