@@ -152,6 +152,27 @@ test('two tabs that queue offline keep both their messages', async () => {
   expect((await bodiesIn(owner)).sort()).toEqual(['Tab 0', 'Tab 1']);
 });
 
+test.each(['{"kind":"mess', 'null'])('a stored row damaged to %s holds up no other', async (row) => {
+  const server = await freshServer();
+  const owner = await seedAgency(server);
+  const { agencyId, userId, membershipId } = owner;
+  const entry = {
+    kind: 'message',
+    threadId: agencyId,
+    body: 'Kept',
+    clientId: 'kept',
+    queuedAt: 1,
+    refusal: null,
+  };
+  const disk = new Map([
+    ['outbox:damaged', row],
+    ['outbox:kept', JSON.stringify({ ...entry, userId, membershipId })],
+  ]);
+  await launch(server, owner, disk);
+  await until(() => expect(disk.has('outbox:kept')).toBe(false));
+  expect(await bodiesIn(owner)).toEqual(['Kept']);
+});
+
 test('an entry that keeps failing the server is set aside for the next', async () => {
   vi.useFakeTimers();
   onTestFinished(() => void vi.useRealTimers());

@@ -9,6 +9,16 @@ interface Storage {
   removeItem(key: string): Promise<void>;
 }
 
+/** A damaged row must not keep the others from being sent. */
+function entriesIn(row: string | null): Queued[] {
+  try {
+    const entry = JSON.parse(row ?? '') as Queued;
+    return entry.clientId ? [entry] : [];
+  } catch {
+    return [];
+  }
+}
+
 /**
  * Restores the outbox and from then on stores every change. Each entry has a key of its own, so that two
  * browser tabs never overwrite each other's and no row nears Android's size limit.
@@ -34,9 +44,7 @@ export async function keepOutbox(store: OutboxStore, storage: Storage, onFault: 
   try {
     const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(PREFIX));
     const rows = keys.length > 0 ? await storage.multiGet(keys) : [];
-    store.dispatch(
-      outboxActions.restored(rows.flatMap(([, row]) => (row ? [JSON.parse(row) as Queued] : []))),
-    );
+    store.dispatch(outboxActions.restored(rows.flatMap(([, row]) => entriesIn(row))));
   } catch {
     onFault();
   }
