@@ -55,3 +55,24 @@ test('a recruit is edited, moved across the board, rechecked under new criteria 
   await expectPage(page.getByText('No recruits yet')).toBeVisible();
   expect((await owner.call('listRecruits')).recruits).toEqual([]);
 });
+
+test('the edit form shows what has changed since it was cached, and saves only what was edited', async () => {
+  const owner = await seedAgency(app.server);
+  const agent = await seedAgent(app.server, owner);
+  const { id } = await agent.call('createRecruit', { body: { name: 'Mia', handle: 'mia', followers: 600 } });
+  const edit = (body) => owner.call('updateRecruit', { params: { id }, body });
+  const page = await app.open(`/recruit/${id}/edit`, { as: agent });
+  await page.waitForFunction(() => Object.values(localStorage).join('').includes('getRecruit'));
+  await edit({ followers: 700 });
+  await page.reload();
+  await expectPage(page.getByLabel('Followers')).toHaveValue('700');
+
+  await page.getByLabel('Name', { exact: true }).fill('Mia Moon');
+  await edit({ notes: 'Call after six' });
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expectPage(page.getByRole('heading', { name: 'Mia Moon' })).toBeVisible();
+  expect(await agent.call('getRecruit', { params: { id } })).toMatchObject({
+    followers: 700,
+    notes: 'Call after six',
+  });
+});

@@ -7,7 +7,7 @@ import { Button, Card, Loaded, NumberField, Screen, Switch, toast } from '@/comp
 import { useAction } from '@/hooks/use-action';
 import { useAgency } from '@/hooks/use-agency';
 import { useCall } from '@/hooks/use-call';
-import { useForm } from '@/hooks/use-form';
+import { useEditForm } from '@/hooks/use-edit-form';
 import { useFormat } from '@/hooks/use-format';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 
@@ -29,7 +29,7 @@ function CriteriaForm({ criteria }: Props): ReactElement {
   const { isOwner, canEdit } = useAgency();
   const editable = isOwner && canEdit;
   const store = useAction('setEligibilityCriteria');
-  const form = useForm(
+  const form = useEditForm(
     eligibilityCriteria,
     { ...criteria, minFollowers: asTyped(criteria.minFollowers, language) },
     (typed) => ({ ...typed, minFollowers: readWhole(typed.minFollowers, language) }),

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Card, Checkbox, FailureNotice, NumberField, TextField } from '@/components/ui';
 import { useAction } from '@/hooks/use-action';
 import { useAgency } from '@/hooks/use-agency';
-import { useForm } from '@/hooks/use-form';
+import { useEditForm } from '@/hooks/use-edit-form';
 import { useFormat } from '@/hooks/use-format';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 
@@ -22,7 +22,7 @@ export function RecruitForm({ recruit }: Props): ReactElement {
   const create = useAction('createRecruit', { quiet: true });
   const update = useAction('updateRecruit', { quiet: true });
   const { error, pending } = recruit ? update : create;
-  const form = useForm(
+  const form = useEditForm(
     fields,
     {
       name: recruit?.name ?? '',
@@ -42,7 +42,11 @@ export function RecruitForm({ recruit }: Props): ReactElement {
   const guard = useLeaveGuard(form.dirty);
 
   const save = form.submit(async (body) => {
-    const outcome = await (recruit ? update.run({ params: { id: recruit.id }, body }) : create.run({ body }));
+    // The owner and the agent can both edit a recruit, so neither sends back the fields they left alone.
+    const edits = Object.fromEntries(Object.entries(body).filter(([name]) => form.isEdited(name)));
+    const outcome = await (recruit
+      ? update.run({ params: { id: recruit.id }, body: edits })
+      : create.run({ body }));
     if (!outcome.ok) return;
     guard.allow();
     router.dismissTo(`/recruit/${outcome.data.id}`);

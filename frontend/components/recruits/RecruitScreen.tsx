@@ -2,6 +2,7 @@ import { RECRUIT_STAGES, type Recruit } from '@agency/core/api/recruits';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { WrittenText } from '@/components/chat/WrittenText';
 import {
   Button,
   Card,
@@ -13,7 +14,6 @@ import {
   Properties,
   PropertyRow,
   Screen,
-  Text,
 } from '@/components/ui';
 import { useAction } from '@/hooks/use-action';
 import { useAgency } from '@/hooks/use-agency';
@@ -95,7 +95,7 @@ function RecruitDetail({ recruit }: Props): ReactElement {
       </Card>
       {recruit.notes !== '' && (
         <Card title={t('recruits.notes')} icon="document-text-outline">
-          <Text selectable>{recruit.notes}</Text>
+          <WrittenText text={recruit.notes} />
         </Card>
       )}
       <Button

@@ -8,7 +8,7 @@ import { Button, Card, Loaded, NumberField, Screen, toast } from '@/components/u
 import { useAction } from '@/hooks/use-action';
 import { useAgency } from '@/hooks/use-agency';
 import { useCall } from '@/hooks/use-call';
-import { useForm } from '@/hooks/use-form';
+import { useEditForm } from '@/hooks/use-edit-form';
 import { useFormat } from '@/hooks/use-format';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 
@@ -45,7 +45,7 @@ function CriteriaForm({ criteria }: Props): ReactElement {
   const { isOwner, canEdit } = useAgency();
   const editable = isOwner && canEdit;
   const store = useAction('setMilestoneCriteria');
-  const form = useForm(
+  const form = useEditForm(
     fields,
     {
       t14Days: asTyped(criteria.t14.liveDays, language),
