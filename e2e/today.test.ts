@@ -1,5 +1,12 @@
 import { expect, test } from 'vitest';
-import { dailyReadings, seedAgency, seedAgent, seedCreators, setPlan } from '../backend/tests/support/seed';
+import {
+  dailyReadings,
+  reading,
+  seedAgency,
+  seedAgent,
+  seedCreators,
+  setPlan,
+} from '../backend/tests/support/seed';
 import { browserApp, expectPage } from './support/app';
 
 const app = browserApp({ now: '2027-04-10T05:00:00Z' });
@@ -62,6 +69,15 @@ test('acceptance 6', async () => {
   await item.click();
   await expectPage(page.getByRole('heading', { name: 'Tier history' })).toBeVisible();
   await expectPage(page.getByText('Not met', { exact: true }).filter({ visible: true })).toHaveCount(1);
+});
+
+test("a day that has barely begun shows the projection at last night's close too", async () => {
+  const { target, readings } = earning(1_000);
+  const { agent } = await morningWith([
+    { handle: 'steady', target, readings: [...readings, reading('2027-04-10', 9_000)] },
+  ]);
+  const page = await app.open('/today', { as: agent });
+  await expectPage(page.getByText(/projected 27,000\sAt last night's close: 30,000/)).toBeVisible();
 });
 
 test.each(['en', 'ar'])('a swipe marks done or snoozes, and opens nothing (%s)', async (language) => {

@@ -151,6 +151,51 @@ describe('the action list', () => {
     server.clock.advance({ days: 1 });
     expect(await listed(agent)).toEqual([]);
   });
+
+  async function followUpOnTwoLists(perDay) {
+    const { server, owner, agent } = await team();
+    const [creatorId] = await seedCreators(server, owner, [{ handle: 'a', agent, ...earning(perDay) }]);
+    const note = { creatorId, date: '2027-04-10', topics: ['Schedule'], actions: '', followUp: '2027-04-10' };
+    const params = { id: (await agent.call('createNote', { body: note })).id };
+    return { owner, agent, isClosed: async () => (await agent.call('getNote', { params })).followUpDone };
+  }
+
+  test.each(['open', 'snoozed'])(
+    'a follow-up that another closed leaves a list where it is %s',
+    async (status) => {
+      const { owner, agent } = await followUpOnTwoLists(1_000);
+      await mark(agent, 'a', status);
+      await mark(owner, 'a', 'done');
+      expect([await listed(agent), await listed(owner)]).toEqual([[], ['a follow_up done']]);
+    },
+  );
+
+  test("the owner's undo does not reopen a follow-up that the agent is done with", async () => {
+    const { owner, agent, isClosed } = await followUpOnTwoLists(800);
+    await mark(agent, 'a', 'done');
+    await mark(owner, 'a', 'done');
+    await mark(owner, 'a', 'open');
+    expect(await isClosed()).toBe(true);
+    await mark(agent, 'a', 'open');
+    expect(await isClosed()).toBe(false);
+  });
+});
+
+test("while a day is running, the briefing also gives the projection at last night's close", async () => {
+  const { server, owner } = await team();
+  const ids = await seedCreators(server, owner, [
+    { handle: 'on_pace', ...earning(1_000) },
+    { handle: 'no_target', readings: earning(500).readings },
+  ]);
+  expect((await owner.call('getToday')).briefing.targetedProjectedAtClose).toBeNull();
+  await seedReadings(server, owner, {
+    [ids[0]]: [reading('2027-04-10', 9_000)],
+    [ids[1]]: [reading('2027-04-10', 4_500)],
+  });
+  expect((await owner.call('getToday')).briefing).toMatchObject({
+    totals: { targetedProjected: 27_000 },
+    targetedProjectedAtClose: 30_000,
+  });
 });
 
 describe('the briefing reports the last finished day by its date', () => {

@@ -43,9 +43,15 @@ export async function briefingOf(
     .sort(
       (a, b) => Number(hasReached(a)) - Number(hasReached(b)) || a.displayName.localeCompare(b.displayName),
     );
+  const targeted = totalsOf(
+    creators.filter(({ target }) => target !== null),
+    month,
+  );
   return {
     lastClose: (await lastCloseIn(scope, month)) ?? (await lastCloseIn(scope, addMonths(month, -1))),
     totals: totalsOf(creators, month),
+    targetedProjectedAtClose:
+      targeted.projectedAtClose === targeted.projected ? null : targeted.projectedAtClose,
     atRisk: active.filter(({ atRisk }) => atRisk).length,
     withoutTarget: active.filter(({ target }) => target === null).length,
     unassigned: active.filter(({ agentId }) => agentId === null).length,

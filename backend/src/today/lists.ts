@@ -9,6 +9,7 @@ import { notFound } from '../refusal';
 import { RELEASE } from '../release';
 import { buildMorning, type ListInputs } from './build';
 import { criteriaChanges } from './milestones';
+import type { MarkRow } from './tables';
 
 type PersonScope = Scope & { member: MembershipRow };
 
@@ -24,6 +25,13 @@ export function oldestMarkDay({ today }: Scope): Day {
   return addDays(today, 1 - MILESTONE_LISTED_DAYS);
 }
 
+/** By creator id. */
+function statusesToday({ today }: Scope, marks: readonly MarkRow[]): Map<string, ActionStatus> {
+  return new Map(
+    marks.filter(({ date }) => date === today).map(({ creatorId, status }) => [creatorId, status]),
+  );
+}
+
 async function inputsOf(scope: PersonScope): Promise<ListInputs> {
   const marks = await scope.db
     .selectFrom('actionMarks')
@@ -31,13 +39,11 @@ async function inputsOf(scope: PersonScope): Promise<ListInputs> {
     .where('membershipId', '=', scope.member.id)
     .where('date', '>=', oldestMarkDay(scope))
     .execute();
-  // A follow-up that was closed today stays on the list of whoever marked it, so that they can undo that.
-  const markedToday = new Set(
-    marks.filter(({ date }) => date === scope.today).map(({ creatorId }) => creatorId),
-  );
+  // A follow-up that was closed today stays on the list of whoever marked it done, so that they can undo that.
+  const statuses = statusesToday(scope, marks);
   const followUps = new Map<string, Day>();
   for (const { creatorId, followUp, closed } of await dueFollowUps(scope)) {
-    if (!closed || markedToday.has(creatorId)) followUps.set(creatorId, followUp);
+    if (!closed || statuses.get(creatorId) === 'done') followUps.set(creatorId, followUp);
   }
   return { marks, followUps, changes: await criteriaChanges(scope) };
 }
@@ -59,11 +65,7 @@ export async function listFor(scope: PersonScope): Promise<PersonalList> {
     .where('basis', '=', basis)
     .executeTakeFirst();
   const morning = stored ? (JSON.parse(stored.list) as Morning) : await buildMorning(scope, inputs);
-  const statuses = new Map(
-    inputs.marks
-      .filter(({ date }) => date === scope.today)
-      .map(({ creatorId, status }) => [creatorId, status]),
-  );
+  const statuses = statusesToday(scope, inputs.marks);
   const actions = morning.actions.map((item) => ({
     ...item,
     status: statuses.get(item.creatorId) ?? 'open',
@@ -81,6 +83,16 @@ export async function storeList(
     .values({ agencyId: scope.agency.id, membershipId, ...built })
     .onConflict((conflict) => conflict.column('membershipId').doUpdateSet(built))
     .execute();
+}
+
+/** The owner and the creator's agent each have the creator on a list of their own. */
+async function isDoneOnAnyList({ db, today }: Scope, creatorId: string): Promise<boolean> {
+  const mark = await db
+    .selectFrom('actionMarks')
+    .select('status')
+    .where((row) => row.and({ creatorId, date: today, status: 'done' }))
+    .executeTakeFirst();
+  return mark !== undefined;
 }
 
 export async function markAction(
@@ -104,7 +116,7 @@ export async function markAction(
     .onConflict((conflict) => conflict.columns(['membershipId', 'date', 'creatorId']).doUpdateSet(mark))
     .execute();
   if (status === 'done') await closeFollowUps(scope, creatorId);
-  else if (item.status === 'done') await reopenFollowUps(scope, creatorId);
+  else if (!(await isDoneOnAnyList(scope, creatorId))) await reopenFollowUps(scope, creatorId);
   await storeList(scope, list);
   return { ...item, status };
 }

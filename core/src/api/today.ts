@@ -39,6 +39,8 @@ const briefing = z.object({
   lastClose: lastClose.nullable(),
   /** The month so far, leavers included. */
   totals,
+  /** While a day is running, what `totals.targetedProjected` was at the last close. */
+  targetedProjectedAtClose: count.nullish(),
   atRisk: count,
   withoutTarget: count,
   unassigned: count,

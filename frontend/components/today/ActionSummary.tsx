@@ -4,6 +4,7 @@ import { reachedShare } from '@agency/core/pace-display';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { PACE_LOOK } from '@/components/creators/pace-look';
 import { Column, Row, Tag, Text } from '@/components/ui';
 import { colors, space } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
@@ -11,10 +12,10 @@ import { useLayout } from '@/hooks/use-layout';
 import { useMilestoneText } from './use-milestone-text';
 
 const REASON_TAGS = {
-  at_risk: { key: 'pace.at_risk', tone: 'red', icon: 'alert-circle' },
+  at_risk: { key: 'pace.at_risk', ...PACE_LOOK.at_risk },
   milestone_due: { key: 'today.reason.milestone', tone: 'violet', icon: 'flag' },
-  behind_pace: { key: 'pace.behind', tone: 'amber', icon: 'trending-down' },
-  no_live_3_days: { key: 'pace.silent', tone: 'grey', icon: 'videocam-off' },
+  behind_pace: { key: 'pace.behind', ...PACE_LOOK.behind },
+  no_live_3_days: { key: 'pace.silent', tone: 'red', icon: 'videocam-off' },
   follow_up: { key: 'today.reason.followUp', tone: 'blue', icon: 'chatbubble-ellipses' },
 } as const satisfies Record<ActionReason, object>;
 

@@ -18,7 +18,7 @@ export function BriefingCards({ briefing, date }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { twoColumns } = useLayout();
-  const { totals, lastClose, atRisk, milestonesDue } = briefing;
+  const { totals, lastClose, atRisk, milestonesDue, targetedProjectedAtClose: atClose = null } = briefing;
   const share = reachedShare({ diamonds: totals.targetedDiamonds, target: totals.target });
   const reached = t('pace.percentReached', { percent: format.percent(share) });
   const part = twoColumns && styles.part;
@@ -49,6 +49,7 @@ export function BriefingCards({ briefing, date }: Props): ReactElement {
                 target: format.number(totals.target),
                 projected: format.number(totals.targetedProjected),
               })}
+              {atClose !== null && `\n${t('pace.atClose', { value: format.number(atClose) })}`}
             </Text>
           </>
         )}
