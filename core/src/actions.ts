@@ -44,7 +44,7 @@ export interface Candidate {
   followUpOn: Day | null;
 }
 
-export interface RankedAction extends Candidate {
+interface RankedAction extends Candidate {
   reason: ActionReason;
   priority: number;
   /** The other reasons that apply. */

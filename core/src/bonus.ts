@@ -21,7 +21,7 @@ export interface Earner {
   target: number | null;
 }
 
-export interface BonusProjection {
+interface BonusProjection {
   /** The sum of the creators' projected diamonds. */
   projected: number;
   /** What the rule's value applies to: diamonds above the threshold, or creators on target. */

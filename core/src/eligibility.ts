@@ -13,7 +13,7 @@ export const DEFAULT_ELIGIBILITY_CRITERIA: EligibilityCriteria = {
 
 export const ELIGIBILITY_CHECKS = ['age', 'followers', 'no_other_agency'] as const;
 
-export interface RecruitFacts {
+interface RecruitFacts {
   ageConfirmed: boolean;
   followers: number;
   noOtherAgency: boolean;

@@ -1,9 +1,9 @@
 import { outboxActions, type OutboxStore, type Queued } from '../store/outbox';
 
 /** Resolves to null once the server has stored the entry, or else to a refusal code or `offline`. */
-export type Deliver = (entry: Queued) => Promise<string | null>;
+type Deliver = (entry: Queued) => Promise<string | null>;
 
-export interface Sender {
+interface Sender {
   /** Ends the wait before the next try, as when the connection is back. */
   hurry(): void;
   stop(): void;

@@ -2,7 +2,7 @@ import { createAdapter } from '@socket.io/postgres-adapter';
 import pg from 'pg';
 import type { Logger } from 'pino';
 
-export interface SharedAdapter {
+interface SharedAdapter {
   adapter: ReturnType<typeof createAdapter>;
   close(): Promise<void>;
 }

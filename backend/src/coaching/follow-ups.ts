@@ -2,7 +2,7 @@ import type { Day } from '@agency/core/calendar';
 import { requireCreator, visibleCreators } from '../access/creators';
 import type { Scope, WriteScope } from '../access/scope';
 
-export interface DueFollowUp {
+interface DueFollowUp {
   creatorId: string;
   followUp: Day;
   closed: boolean;

@@ -6,7 +6,7 @@ import { count, id, idParams, instant, text } from './fields';
 
 export const MESSAGE_PAGE = 50;
 
-export const message = z.object({
+const message = z.object({
   id,
   threadId: id,
   /** The message's place in its thread: 1, 2, 3 and so on, with no gaps. */
@@ -24,7 +24,7 @@ export type Message = z.infer<typeof message>;
  * The Team channel has its agency's id and a creator's thread has the creator's, so the app can write
  * to a thread that it has never loaded.
  */
-export const thread = z.object({
+const thread = z.object({
   id,
   kind: z.enum(['team', 'creator']),
   /** Null for the Team channel. */
@@ -35,7 +35,7 @@ export const thread = z.object({
 });
 export type Thread = z.infer<typeof thread>;
 
-export const messagePage = z.object({
+const messagePage = z.object({
   /** Oldest first. */
   messages: z.array(message),
   hasEarlier: z.boolean(),
@@ -78,7 +78,7 @@ export const SOCKET_PATH = '/api/socket';
 /** The `auth` of a socket's handshake. A user with one membership need not name it. */
 export const socketCredentials = z.object({ token: z.string().optional(), membershipId: id.optional() });
 
-export const unreadUpdate = z.object({
+const unreadUpdate = z.object({
   threadId: id,
   unread: count,
   /** The thread's newest position when this was counted, since updates can overtake each other. */

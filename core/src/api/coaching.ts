@@ -23,10 +23,10 @@ export const noteContent = z
 export type NoteContent = z.output<typeof noteContent>;
 
 /** A note sent again with the same `clientId` is stored once. */
-export const newNote = noteContent.safeExtend({ creatorId: id, clientId: id.optional() });
+const newNote = noteContent.safeExtend({ creatorId: id, clientId: id.optional() });
 export type NewNote = z.output<typeof newNote>;
 
-export const note = z.object({
+const note = z.object({
   id,
   creatorId: id,
   clientId: id,

@@ -12,7 +12,7 @@ import { todayApi } from './today';
 export const OFFLINE_COPY = { creators: 200, messages: 10, page: 25 } as const;
 
 /** The reads behind Creator detail, each with its default query. */
-export const detailReplies = z.object({
+const detailReplies = z.object({
   getCreatorStats: creatorsApi.getCreatorStats.reply,
   getCreatorCurves: overviewApi.getCreatorCurves.reply,
   listTargetChanges: targetsApi.listTargetChanges.reply,
