@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
 import { addMessage } from '../backend/src/chat/messages';
 import { PASSWORD, seedAgency, seedAgent, seedCreators, setPlan } from '../backend/tests/support/seed';
-import { wholeThread } from '../backend/tests/support/sockets';
-import { browserApp, expectPage } from './support/app';
+import { connectAs, wholeThread } from '../backend/tests/support/sockets';
+import { browserApp, expectPage, holdAnswer } from './support/app';
 
 const app = browserApp({ onDisk: true });
 
@@ -112,6 +112,44 @@ test("a creator's thread is a log on their detail, with a safe messenger link", 
   await page.evaluate(() => void (window.open = (address) => void (window.opened = address)));
   await page.getByRole('button', { name: 'Open messenger' }).click();
   expect(await page.evaluate(() => window.opened)).toBe('https://chat.example/luna');
+});
+
+test('a list that set out before a live message does not take it off the screen', async () => {
+  const { owner, agent } = await seed();
+  const page = await app.device({ as: agent });
+  const admitted = page
+    .waitForEvent('websocket')
+    .then((socket) => socket.waitForEvent('framereceived', ({ payload }) => payload.startsWith('40')));
+  await Promise.all([admitted, page.goto('/chat')]);
+  const byOwner = await connectAs(app.server, owner);
+  const row = page.getByRole('link', { name: /Team channel/ });
+  await expectPage(row).toContainText('No messages yet');
+  const handOver = await holdAnswer(page, '/api/threads', () =>
+    page.evaluate(() => document.dispatchEvent(new Event('visibilitychange'))),
+  );
+  await byOwner.say(owner.agencyId, 'Just now');
+  await expectPage(row).toContainText('Unread: 1');
+  await handOver();
+  expect(await row.innerText()).toMatch(/Just now\s+Unread: 1/);
+});
+
+test("a creator's thread stays unread behind another tab, and keeps its draft", async () => {
+  const { owner, agent, creatorId } = await seed();
+  const page = await app.open(`/creator/${creatorId}?tab=chat`, { as: agent, size: 'laptop' });
+  const show = (name) => page.getByRole('main').getByText(name, { exact: true }).click();
+  const chat = page.getByRole('banner').getByRole('tab', { name: /Chat/ });
+  await input(page).fill('Half a thought');
+  await show('Notes');
+  const byOwner = await connectAs(app.server, owner);
+  await byOwner.say(creatorId, 'Any news?');
+  await expectPage(chat).toHaveText('Chat1');
+  await byOwner.say(owner.agencyId, 'Morning');
+  await expectPage(chat).toHaveText('Chat2');
+  expect((await agent.call('listThreads')).threads.map(({ unread }) => unread)).toEqual([1, 1]);
+
+  await show('Chat');
+  await expectPage(chat).toHaveText('Chat1');
+  await expectPage(input(page)).toHaveValue('Half a thought');
 });
 
 test('a draft that is sent from the full thread is gone from the detail underneath', async () => {

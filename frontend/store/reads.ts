@@ -27,6 +27,8 @@ export async function fetchReply(store: ReadingStore, { input, ...read }: Read):
   const { status, data, headers } = outcome.data;
   const etag: string | undefined = headers.etag;
   const held = now.replies.byKey[read.key];
+  // What came meanwhile, such as a live message, may be newer than this reply.
+  if (held !== before) return fetchReply(store, { input, ...read });
   // Unchanged parts keep their identity, so nothing redraws. A roster has its ETag for that.
   const fresh = status === 304 ? before?.data : etag ? data : copyWithStructuralSharing(held?.data, data);
   if (fresh === held?.data) return null;

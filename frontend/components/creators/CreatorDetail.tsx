@@ -3,9 +3,8 @@ import type { CreatorCurves } from '@agency/core/api/overview';
 import { monthOf, type Month } from '@agency/core/calendar';
 import { isProjecting, type Period } from '@agency/core/pace-display';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { CumulativeChart } from '@/components/charts/CumulativeChart';
 import { DailyChart } from '@/components/charts/DailyChart';
 import { DayTable } from '@/components/charts/DayTable';
@@ -98,9 +97,6 @@ export function CreatorDetail(props: Props): ReactElement {
   const params = useLocalSearchParams();
   const tab = TABS.find((each) => each === params.tab) ?? 'pace';
   const creatorId = props.creator.id;
-  // The thread stays mounted once opened, so that a half-typed message survives a look at the figures.
-  const [chatOpened, setChatOpened] = useState(false);
-  if (tab === 'chat' && !chatOpened) setChatOpened(true);
   return (
     <>
       <Segmented<Tab>
@@ -110,11 +106,7 @@ export function CreatorDetail(props: Props): ReactElement {
         onChange={(value) => router.setParams({ tab: value === 'pace' ? undefined : value })}
       />
       {tab === 'pace' && <PaceTab {...props} />}
-      {chatOpened && (
-        <View style={{ display: tab === 'chat' ? 'flex' : 'none' }}>
-          <CreatorThread creatorId={creatorId} />
-        </View>
-      )}
+      {tab === 'chat' && <CreatorThread creatorId={creatorId} />}
       {tab === 'notes' && <NotesTab creatorId={creatorId} />}
     </>
   );
