@@ -53,6 +53,17 @@ test("the owner changes the agency's name, time zone and currency", async () => 
   });
 });
 
+test("the agency's form shows what the server has, not what this device last saw", async () => {
+  const owner = await seedAgency(app.server, { name: 'Before' });
+  const page = await app.open('/settings/agency', { as: owner });
+  await expectPage(page.getByLabel('Agency name')).toHaveValue('Before');
+  await expectPage.poll(() => page.evaluate(() => Object.values(localStorage).join())).toContain('Before');
+  await owner.call('updateAgency', { body: { name: 'After' } });
+  await page.reload();
+  await expectPage(page.getByLabel('Agency name')).toHaveValue('After');
+  await expectPage(page.getByRole('button', { name: 'Save' })).toBeDisabled();
+});
+
 test('the reminder turns on over plain HTTP, where browsers have no randomUUID', async () => {
   const page = await app.device({ as: await seedAgency(app.server) });
   await page.addInitScript(() => delete Crypto.prototype.randomUUID);

@@ -9,7 +9,7 @@ import { useForm, type Form } from './use-form';
 export function useEditForm<Schema extends z.ZodType, Values extends object>(
   schema: Schema,
   stored: Values,
-  toInput: (values: Values) => unknown,
+  toInput?: (values: Values) => unknown,
 ): Form<Values, z.output<Schema>> & { isEdited: (name: string) => boolean } {
   const form = useForm(schema, stored, toInput);
   const [shown, setShown] = useState(stored);

@@ -6,7 +6,7 @@ import { nameOf } from '@/components/creators/pace-look';
 import { Button, Card, DateField, Screen, TextField } from '@/components/ui';
 import { useAgency } from '@/hooks/use-agency';
 import { useCall } from '@/hooks/use-call';
-import { useForm } from '@/hooks/use-form';
+import { useEditForm } from '@/hooks/use-edit-form';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 
 type Props = {
@@ -31,7 +31,7 @@ export function NoteForm({ title, creatorId, initial, saving, onSave, below }: P
   const { canEdit } = useAgency();
   const creator = useCall('listCreators', { query: {} }).data?.creators.find(({ id }) => id === creatorId);
   const { date, topics, actions, followUp } = initial;
-  const form = useForm(
+  const form = useEditForm(
     noteContent,
     { date: date as string | null, topics: topics.join(', '), actions, followUp },
     (values) => ({ ...values, topics: topicsIn(values.topics) }),

@@ -7,7 +7,7 @@ import { Loaded, Select, Text, TextField, toast } from '@/components/ui';
 import { useAction } from '@/hooks/use-action';
 import { useAgency } from '@/hooks/use-agency';
 import { useCall } from '@/hooks/use-call';
-import { useForm } from '@/hooks/use-form';
+import { useEditForm } from '@/hooks/use-edit-form';
 import { useFormat } from '@/hooks/use-format';
 import { refreshAccount } from '@/services/session';
 import { SettingsForm } from './SettingsForm';
@@ -16,7 +16,7 @@ export default function AgencyScreen(): ReactElement {
   const { t } = useTranslation();
   const { agency, isOwner, canEdit } = useAgency();
   const regions = useCall('listRegions', { query: { locale: useFormat().language } });
-  const form = useForm(api.updateAgency.body, {
+  const form = useEditForm(api.updateAgency.body, {
     name: agency.name,
     timeZone: agency.timeZone,
     currency: agency.currency,

@@ -3,14 +3,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextField, toast } from '@/components/ui';
 import { useAction } from '@/hooks/use-action';
-import { useForm } from '@/hooks/use-form';
+import { useEditForm } from '@/hooks/use-edit-form';
 import { useSession } from '@/hooks/use-session';
 import { storeAccount } from '@/services/session';
 import { SettingsForm } from './SettingsForm';
 
 export default function NameScreen(): ReactElement {
   const { t } = useTranslation();
-  const form = useForm(api.updateProfile.body, { displayName: useSession().user?.displayName ?? '' });
+  const form = useEditForm(api.updateProfile.body, { displayName: useSession().user?.displayName ?? '' });
   const update = useAction('updateProfile', { quiet: true });
   const save = form.submit(async (body) => {
     const saved = await update.run({ body });
