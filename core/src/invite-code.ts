@@ -1,3 +1,5 @@
+import { plainText } from './typed-text';
+
 /** Letters and digits that survive being read aloud or retyped: no 0, O, 1, I or L. */
 const ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 
@@ -15,10 +17,9 @@ export function newInviteCode(randomInt: (below: number) => number): string {
  * full-width characters and Arabic or Persian digits as their plain forms.
  */
 export function normaliseInviteCode(typed: string): string {
-  return typed
+  return plainText(typed)
     .normalize('NFKC')
-    .replace(/[\s\u00ad\u200b-\u200f\u202a-\u202e\u2066-\u2069\u2010-\u2015\u2212\u30fc\u0640-]/g, '')
-    .replace(/[\u0660-\u0669\u06f0-\u06f9]/g, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace(/[\s\u2010-\u2015\u2212\u30fc\u0640-]/g, '')
     .toUpperCase();
 }
 

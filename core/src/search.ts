@@ -1,6 +1,8 @@
-/** Accents, Arabic vowel signs and hamzas, the stretching stroke, and invisible direction marks. */
+import { plainText } from './typed-text';
+
+/** Accents, Arabic vowel signs and hamzas, the stretching stroke, and the emoji selector. */
 // eslint-disable-next-line no-misleading-character-class -- each mark is matched by itself on purpose
-const IGNORED = /[\u0300-\u036f\u0640\u064b-\u065f\u0670\u200b-\u200f\u202a-\u202e\u2066-\u2069\ufe0f]/g;
+const IGNORED = /[\u0300-\u036f\u0640\u064b-\u065f\u0670\ufe0f]/g;
 
 /** Letters that Unicode does not decompose, but that people type as one another. */
 const VARIANTS: Record<string, string> = {
@@ -20,17 +22,13 @@ const VARIANTS: Record<string, string> = {
 };
 const VARIANT = new RegExp(`[${Object.keys(VARIANTS).join('')}]`, 'g');
 
-/** Both Arabic digit blocks start at a multiple of 16. */
-const ARABIC_DIGIT = /[\u0660-\u0669\u06f0-\u06f9]/g;
-
 /** Text as it is compared in a search, the same whatever the device's language. */
 export function foldText(text: string): string {
-  return text
+  return plainText(text)
     .normalize('NFKD')
     .toLowerCase()
     .replace(IGNORED, '')
-    .replace(VARIANT, (letter) => VARIANTS[letter] ?? letter)
-    .replace(ARABIC_DIGIT, (digit) => String(digit.charCodeAt(0) % 16));
+    .replace(VARIANT, (letter) => VARIANTS[letter] ?? letter);
 }
 
 export interface Named {

@@ -4,6 +4,7 @@ import { handleKey } from './figures/report';
 import type { Language } from './languages';
 import type { Cell, Table, TableRow } from './table';
 import { asTarget, readTarget, type TypedTarget } from './target-rules';
+import { withoutInvisibles } from './typed-text';
 
 type Listed = Pick<Creator, 'id' | 'handle' | 'status' | 'target'>;
 
@@ -30,7 +31,7 @@ function textOf(cell: Cell | undefined): string {
 
 /** Also ignores direction marks, and the apostrophe that keeps a report's cell text. */
 function keyOf(cell: Cell | undefined): string {
-  return handleKey(textOf(cell).replace(/^'|[\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g, ''));
+  return handleKey(withoutInvisibles(textOf(cell)).replace(/^'/, ''));
 }
 
 /** Letters alone, so that case (Turkish included), accents and punctuation do not matter. */

@@ -1,4 +1,5 @@
 import type { Language } from './languages';
+import { plainText } from './typed-text';
 
 /** The marks are a table because Hermes on iOS cannot take a formatted number apart. */
 interface Marks {
@@ -24,16 +25,11 @@ const MARKS: Record<Language, Marks> = {
   ru: SPACED,
 };
 
-/** Arabic, Persian and full-width digits. Each run starts at a multiple of 16. */
-const OTHER_DIGITS = /[\u0660-\u0669\u06f0-\u06f9\uff10-\uff19]/g;
-const INVISIBLE = /[\u061c\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g;
 const WHOLE_PART = /^(\d+|[1-9]\d{0,2}([ .,])\d{3}(?:\2\d{3})*)$/;
 
 function inAscii(text: string, marks: Marks): string {
-  return text
-    .replace(INVISIBLE, '')
+  return plainText(text)
     .trim()
-    .replace(OTHER_DIGITS, (digit) => String(digit.charCodeAt(0) % 16))
     .replace(/[\u00a0\u2009\u202f'\u2019\u066c]/g, ' ')
     .replace(/[\u060c\uff0c]/g, ',')
     .replace(/\uff0e/g, '.')

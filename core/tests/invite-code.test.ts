@@ -15,6 +15,7 @@ test.each([
   ['abcd\u20132345', 'a dash that the keyboard lengthened'],
   ['ＡＢＣＤ－２３４５', 'a full-width keyboard'],
   ['\u200fabcd-٢٣٤٥\u200e', 'Arabic digits and direction marks'],
+  ['\u061cABCD\u2060-2345', 'an Arabic letter mark and a word joiner'],
   ['ABCD۲۳۴۵', 'Persian digits'],
 ])('%j is read as ABCD2345: %s', (typed) => {
   expect(normaliseInviteCode(typed)).toBe('ABCD2345');

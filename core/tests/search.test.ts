@@ -22,6 +22,7 @@ test.each([
   ['luna', '✨𝓛𝓾𝓷𝓪✨'],
   ['小雨', '林小雨'],
   ['\u2066@night.owl\u2069', ''],
+  ['\u061c@night.owl', ''],
   ['7301234567890123456', ''],
   ['   ', 'anyone'],
 ])('"%s" finds "%s"', (typed, displayName) => {

@@ -85,3 +85,10 @@ test('no filled row is dropped silently', () => {
     }),
   );
 });
+
+test('invisible marks copied along with a handle do not hide its creator', () => {
+  expect(read(cells('\u061cbo|5\n\u2066@meta\u2069\u2060|6'))).toEqual({
+    targets: { bo: 5, meta: 6 },
+    problems: [],
+  });
+});
