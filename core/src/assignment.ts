@@ -13,7 +13,7 @@ export interface Handout {
 }
 
 /** An agent's active creators and the sum of their targets. */
-export interface Workload {
+interface Workload {
   creators: number;
   target: number;
 }

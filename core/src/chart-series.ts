@@ -43,7 +43,7 @@ export function axisTop(highest: number): number {
   return unit * (steps.find((step) => step * unit >= highest) ?? 100);
 }
 
-export interface DayRow {
+interface DayRow {
   date: Day;
   diamonds: number | null;
   total: number | null;

@@ -25,6 +25,10 @@ export function isPast({ month, today }: Period): boolean {
   return month < monthOf(today);
 }
 
+export function isAhead({ month, today }: Period): boolean {
+  return month > monthOf(today);
+}
+
 /** The month is over, but its last day is not yet covered and finished. */
 export function awaitsFinalFigures(progress: Pick<Progress, 'finishedThrough'>, period: Period): boolean {
   return isPast(period) && !isFinal(progress, period.month);

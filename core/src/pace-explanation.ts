@@ -47,7 +47,7 @@ export function isRunningDay(
   return figuresThrough !== null && monthOf(day) === monthOf(figuresThrough) && day > (finishedThrough ?? '');
 }
 
-export type RunningDayNote = 'on_pace_at_close' | 'behind_at_close' | 'lifted_today';
+type RunningDayNote = 'on_pace_at_close' | 'behind_at_close' | 'lifted_today';
 
 /** Why the badge is what it is, when last night's close and the running day lead to different verdicts. */
 export function runningDayNote(progress: Progress, period: Period): RunningDayNote | null {
@@ -70,14 +70,14 @@ export interface ProjectionSum extends RunRate {
 }
 
 /** (target − diamonds) ÷ days = daily */
-export interface RequiredSum {
+interface RequiredSum {
   remaining: number;
   from: Day;
   days: number;
   daily: number;
 }
 
-export interface PaceArithmetic {
+interface PaceArithmetic {
   projection: ProjectionSum | null;
   /** Only while a later day is running. */
   atClose: ProjectionSum | null;
@@ -107,6 +107,14 @@ export function arithmeticOf(progress: Progress, period: Period): PaceArithmetic
     required:
       daily && remaining ? { remaining, from: dayIn(month, monthDays - days + 1), days, daily } : null,
   };
+}
+
+/** The share of the target that last night's close projected, when that and not today's gave the badge. */
+export function decidingShareAtClose(progress: Progress, period: Period): number | null {
+  const note = runningDayNote(progress, period);
+  return note === null || note === 'lifted_today'
+    ? null
+    : (arithmeticOf(progress, period).atClose?.share ?? null);
 }
 
 /** The one day that brought more than half of the month so far. Early on, one always does. */

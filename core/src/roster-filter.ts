@@ -1,5 +1,5 @@
 import type { Creator } from './api/creators';
-import { shownPace, type Period, type ShownPace } from './pace-display';
+import { isAhead, isPast, shownPace, type Period, type ShownPace } from './pace-display';
 import { searchFor } from './search';
 
 /** The `agent` filter's value for creators who have none. */
@@ -16,6 +16,14 @@ export const VIEWS = [
   'never_live',
 ] as const;
 export type View = (typeof VIEWS)[number];
+
+/** The views that can list anyone: a month has a pace only while it runs. */
+export function viewsIn(period: Period): readonly View[] {
+  if (isAhead(period)) return ['all', 'no_target', 'never_live'];
+  return isPast(period)
+    ? ['all', 'reached', 'missed', 'no_target']
+    : VIEWS.filter((view) => view !== 'missed');
+}
 
 const IN_VIEW: Record<View, (creator: Creator, pace: ShownPace) => boolean> = {
   all: () => true,
@@ -39,7 +47,11 @@ export interface RosterFilter {
 }
 
 /** Keeps the order. */
-export function filterRoster(creators: readonly Creator[], filter: RosterFilter, period: Period): Creator[] {
+export function filterRoster<Row extends Creator>(
+  creators: readonly Row[],
+  filter: RosterFilter,
+  period: Period,
+): Row[] {
   const { search = '', view = 'all', pace, tier, agent } = filter;
   const matchesSearch = searchFor(search);
   return creators.filter((creator) => {

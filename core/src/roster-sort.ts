@@ -64,7 +64,10 @@ function compare<T extends number | string>(a: T, b: T): number {
 }
 
 /** Unknown values come last in both directions, and ties go by name. */
-export function sortRoster(creators: readonly Creator[], { key, descending }: RosterSort): Creator[] {
+export function sortRoster<Row extends Creator>(
+  creators: readonly Row[],
+  { key, descending }: RosterSort,
+): Row[] {
   const sign = descending ? -1 : 1;
   return creators
     .map((creator) => ({ creator, value: VALUE_OF[key](creator), name: foldedName(creator) }))

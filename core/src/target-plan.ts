@@ -1,7 +1,7 @@
 import type { Creator } from './api/creators';
 import type { TargetBaseline, TargetEdit } from './api/targets';
 import type { Month } from './calendar';
-import { paceOf, requiredDailyOf } from './pace';
+import { isAtRisk, paceOf, requiredDailyOf } from './pace';
 import type { Period } from './pace-display';
 import { outcomeOf, type SkipReason, type TargetRule } from './target-rules';
 import { totalsOf, type Totals } from './totals';
@@ -18,7 +18,7 @@ const NO_BASELINE = { lastTarget: null, lastResult: null, estimated: false, will
 export function withTarget(row: PlanRow, target: number | null, { month, today }: Period): PlanRow {
   const next = { ...row, target, storedTarget: target, carriedOver: false, willCarry: false };
   const pace = paceOf(next, month);
-  const atRisk = row.atRisk && (row.silent || pace === 'at_risk');
+  const atRisk = isAtRisk({ ...next, pace }, month, today);
   return { ...next, pace, atRisk, requiredDaily: requiredDailyOf(next, month, today) };
 }
 
@@ -42,7 +42,7 @@ export interface PlannedChange {
   target: number | null;
 }
 
-export interface RulePreview {
+interface RulePreview {
   changes: PlannedChange[];
   skipped: Map<SkipReason | 'left', number>;
 }
@@ -89,7 +89,7 @@ export function growthOf({ target, lastResult }: Pick<PlanRow, 'target' | 'lastR
 
 type Summed = 'target' | 'lastTarget' | 'lastResult' | 'requiredDaily';
 
-export interface PlanTotals extends Totals, Pick<PlanRow, Summed> {
+interface PlanTotals extends Totals, Pick<PlanRow, Summed> {
   /** Over the creators who have both a target and a result to compare it with. */
   growth: number | null;
 }

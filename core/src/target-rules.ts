@@ -9,7 +9,7 @@ export type RuleKind = (typeof RULE_KINDS)[number];
 
 export const ROUNDING_STEPS = [1, 100, 1000] as const;
 
-export interface Adjustment {
+interface Adjustment {
   /** Exact and signed, such as `"-12.5"`. */
   percent: string;
   /** The result is rounded half up to a multiple of this. */
@@ -24,14 +24,14 @@ export type TargetRule =
   | { kind: 'next_tier' | 'clear' };
 
 /** What a rule may start from: the creator's month before the one being planned. */
-export interface Baseline {
+interface Baseline {
   lastTarget: number | null;
   /** The final total or, until the month is final, its projection. */
   lastResult: number | null;
 }
 
 export type SkipReason = 'no_result' | 'no_last_target' | 'top_tier' | 'too_large';
-export type RuleOutcome = { target: number | null } | { skipped: SkipReason };
+type RuleOutcome = { target: number | null } | { skipped: SkipReason };
 
 function adjusted(base: number | null, adjustment: Adjustment, lacking: SkipReason): RuleOutcome {
   const { percent, step, minimum } = adjustment;

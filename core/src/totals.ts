@@ -1,5 +1,6 @@
 import type { Month } from './calendar';
 import { projectedAtClose, projectedOf, type Progress } from './pace';
+import { reachedShare } from './pace-display';
 
 /** A group of creators in one month. Sums of what nobody has are `null`. */
 export interface Totals {
@@ -61,6 +62,10 @@ export function shareOfTarget(diamonds: number | null, target: number | null): n
   return diamonds === null || target === null ? null : diamonds / target;
 }
 
-export function attainmentOf(totals: Totals): number | null {
-  return shareOfTarget(totals.targetedDiamonds, totals.target);
+/** Of a group's percentage. A creator's has none. */
+export const GROUP_DECIMALS = 1;
+
+/** The share of a group's target that its creators with a target have earned, ready to print. */
+export function attainmentOf({ targetedDiamonds, target }: Totals): number | null {
+  return reachedShare({ diamonds: targetedDiamonds, target }, GROUP_DECIMALS);
 }

@@ -1,7 +1,14 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { expectedShare, projectedShare, reachedShare, shownPace } from '../src/pace-display';
-import { arithmeticOf, asOfDay, dominantDay, isEarlyEstimate, runningDayNote } from '../src/pace-explanation';
+import {
+  arithmeticOf,
+  asOfDay,
+  decidingShareAtClose,
+  dominantDay,
+  isEarlyEstimate,
+  runningDayNote,
+} from '../src/pace-explanation';
 import { anyCreatorInPeriod, APRIL_10, creatorWith } from './support/creators';
 
 test.each([
@@ -30,7 +37,9 @@ test('a printed share never contradicts the badge beside it', () => {
       if (creator.pace === 'at_risk') expect(projected).toBeLessThan(0.9);
       if (creator.pace === 'behind') expect(projected).toBeLessThan(1);
       const floor = { on_pace: 1, behind: 0.9 }[shownPace(creator, period)] ?? 0;
-      if (projected < floor) expect(runningDayNote(creator, period)).toBe(`${creator.pace}_at_close`);
+      if (projected >= floor) return;
+      expect(runningDayNote(creator, period)).toBe(`${creator.pace}_at_close`);
+      expect(decidingShareAtClose(creator, period)).toBeGreaterThanOrEqual(floor);
     }),
     { numRuns: 2000 },
   );
