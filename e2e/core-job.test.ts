@@ -41,7 +41,7 @@ test("a new owner goes from the portal's workbook to a creator's diamonds, proje
   await expectPage(page).toHaveURL('/today');
   await page.getByRole('tab', { name: 'Creators' }).click();
   await shown('1,234');
-  await page.getByText('ana.live').filter({ visible: true }).first().click();
+  await page.getByRole('link', { name: /^ana\.live,/ }).click();
   await press('Set target');
   await type('Target for April', '42000');
   await press('Save');

@@ -100,6 +100,12 @@ test('the owner filters by agent, and acts on a selection', async () => {
   await shown(page, 'Selected: 2');
   await button(page, /^Assign$/).click();
   await expectPage(page.getByRole('dialog')).toContainText('Ana');
+
+  // Those two now leave the filter, and must not go along with the next selection.
+  await button(page.getByRole('dialog'), 'Ana').click();
+  await button(page.getByRole('dialog'), /^Assign$/).click();
+  await shown(page, 'Showing 1 of 5');
+  await shown(page, 'Selected: 0');
 });
 
 test("the overview's counts and agents open the list that they count", async () => {
@@ -138,6 +144,11 @@ test('detail says what limits its projection', async () => {
     await page.goto(`/creator/${id}`);
     for (const text of texts) await shown(page, text);
   }
+
+  const list = await app.open('/creators', { as: owner, size: 'laptop' });
+  await expectPage(row(list, 'morning')).toContainText("At last night's close: Projected 100%");
+  await expectPage(row(list, 'morning')).toContainText('Projected 90%');
+  await expectPage(row(list, 'luna')).not.toContainText('last night');
 });
 
 test('the charts read a day, and progress is shared in another language', async () => {
@@ -177,6 +188,26 @@ test('a creator who was never opened still opens offline', async () => {
   await page.context().setOffline(true);
   await row(page, 'luna').click();
   await expectPage(button(page, /^Required daily: 952/)).toBeVisible();
+
+  await button(page, 'Previous month').click();
+  await expectPage(button(page, /^Required daily/)).toHaveCount(0);
+  await button(page, 'Next month').click();
+  await expectPage(button(page, /^Required daily: 952/)).toBeVisible();
+});
+
+test('offline, a message in a language that is not downloaded waits for the connection', async () => {
+  const { owner, luna } = await seedRoster();
+  const page = await app.open(`/creator/${luna}`, { as: owner });
+  await button(page, 'Share progress').click();
+  await shown(page, 'Hi luna!');
+  await page.context().setOffline(true);
+  const sheet = page.getByRole('dialog');
+  await sheet.getByLabel(/Message language/).click();
+  await page.getByText('Deutsch').click();
+  await expectPage(sheet).toContainText('It will load when you reconnect');
+  await expectPage(button(sheet, /^Copy$/)).toHaveCount(0);
+  await page.context().setOffline(false);
+  await shown(page, /luna.*10\.000/);
 });
 
 test('a past month awaits its figures, closes, and keeps its agents', async () => {
@@ -204,6 +235,13 @@ test('a past month awaits its figures, closes, and keeps its agents', async () =
   await shown(page, 'Creators who have since moved (1)');
   await shown(page, '60,999', true);
   await expectListed(page, ['luna']);
+});
+
+test('a month from before the first figures awaits nothing', async () => {
+  const { owner } = await seedRoster();
+  const page = await app.open('/creators?month=2026-06', { as: owner });
+  await shown(page, 'No figures yet');
+  await expectPage(page.getByText('Awaiting final figures')).toHaveCount(0);
 });
 
 test('an empty list says what to do next', async () => {

@@ -7,17 +7,19 @@ import {
   type Period,
   type ShownPace,
 } from '@agency/core/pace-display';
+import { decidingShareAtClose } from '@agency/core/pace-explanation';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon, Text, Touchable } from '@/components/ui';
-import { colors, radii, space, tones } from '@/constants/theme';
+import { colors, space, tones } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { useLayout } from '@/hooks/use-layout';
 import { isolate, leftToRight } from '@/utils/bidi';
 import { nameOf } from './pace-look';
 import { PaceBadge } from './PaceBadge';
+import { rowFrame } from './row-frame';
 import { TargetBar } from './TargetBar';
 import { useCreatorNotes } from './use-creator-notes';
 
@@ -27,35 +29,41 @@ const TOO_LONG_FOR_A_PHONE = 1_000_000;
 const WORDY: ShownPace[] = ['awaiting', 'too_early', 'no_figures'];
 
 /** Rows are all one height, so that a list of thousands never has to measure them. */
-export function useRowHeight(): number {
+export function useRowHeight(stacked = false): number {
   const { fontScale } = useWindowDimensions();
-  return Math.round((useLayout().twoColumns ? 84 : 116) * Math.max(1, fontScale)) + ROW_GAP;
+  const { twoColumns } = useLayout();
+  return Math.round((twoColumns && !stacked ? 84 : 116) * Math.max(1, fontScale)) + ROW_GAP;
 }
 
 type Props = {
   creator: Creator;
   period: Period;
   linkMonth: Month | undefined;
-  agentLabel: string | null;
+  agentLabel?: string | null;
+  /** Keeps the phone's layout, for a narrow column of a wide screen. */
+  stacked?: boolean;
   /** Given only while selecting. */
   selected?: boolean;
   onToggle?: (id: string) => void;
 };
 
 export const CreatorRow = memo(function CreatorRow(props: Props): ReactElement {
-  const { creator, period, linkMonth, agentLabel, selected, onToggle } = props;
+  const { creator, period, linkMonth, agentLabel, stacked, selected, onToggle } = props;
   const { t } = useTranslation();
   const { number, compact, percent } = useFormat();
   const { wide, twoColumns } = useLayout();
+  const inColumns = twoColumns && !stacked;
   const fitted = (value: number | null): string =>
     !wide && (value ?? 0) >= TOO_LONG_FOR_A_PHONE ? compact(value) : number(value);
-  const height = useRowHeight() - ROW_GAP;
+  const height = useRowHeight(stacked) - ROW_GAP;
   const [note] = useCreatorNotes(creator, period);
   const selecting = selected !== undefined;
 
   const name = nameOf(creator);
   const share = reachedShare(creator);
   const projected = projectedShare(creator, period);
+  const atClose = inColumns ? decidingShareAtClose(creator, period) : null;
+  const projects = (fraction: number): string => t('pace.percentProjected', { percent: percent(fraction) });
   const reached = share !== null && t('pace.percentReached', { percent: percent(share) });
   const amount =
     creator.target === null
@@ -63,7 +71,7 @@ export const CreatorRow = memo(function CreatorRow(props: Props): ReactElement {
       : t('figures.ofTarget', { diamonds: fitted(creator.diamonds), target: fitted(creator.target) });
   const daily = !!creator.requiredDaily && t('pace.perDay', { daily: number(creator.requiredDaily) });
   const about = [
-    twoColumns && name !== creator.handle && leftToRight(`@${creator.handle}`),
+    inColumns && name !== creator.handle && leftToRight(`@${creator.handle}`),
     creator.tier !== null && t('figures.tierNamed', { tier: creator.tier }),
     agentLabel && isolate(agentLabel),
   ].filter(Boolean);
@@ -114,9 +122,14 @@ export const CreatorRow = memo(function CreatorRow(props: Props): ReactElement {
         accessibilityLabel={[name, reached, amount, daily, note?.label, ...about].filter(Boolean).join(', ')}
         onPress={selecting ? () => onToggle?.(creator.id) : open}
         onLongPress={onToggle && (() => onToggle(creator.id))}
-        style={[styles.card, twoColumns ? styles.wideCard : styles.phoneCard, selected && styles.selected]}
+        style={[
+          rowFrame.plain,
+          styles.fill,
+          inColumns ? styles.wideCard : styles.phoneCard,
+          selected && rowFrame.selected,
+        ]}
       >
-        {twoColumns ? (
+        {inColumns ? (
           <>
             {box}
             <View style={styles.lead}>
@@ -137,10 +150,17 @@ export const CreatorRow = memo(function CreatorRow(props: Props): ReactElement {
               {title}
               {facts}
             </View>
-            <View style={styles.wideProgress}>{progress}</View>
+            <View style={styles.fill}>
+              {progress}
+              {atClose !== null && (
+                <Text variant="caption" muted align="end" numberOfLines={1} style={styles.belowBar}>
+                  {t('pace.atClose', { value: projects(atClose) })}
+                </Text>
+              )}
+            </View>
             <View style={styles.outlook}>
               <Text variant="caption" muted align="end" numberOfLines={1}>
-                {projected !== null && t('pace.percentProjected', { percent: percent(projected) })}
+                {projected !== null && projects(projected)}
               </Text>
             </View>
             <Icon name="chevron-forward" size={18} color={colors.primary} />
@@ -161,7 +181,7 @@ export const CreatorRow = memo(function CreatorRow(props: Props): ReactElement {
           </>
         )}
       </Touchable>
-      <View style={twoColumns ? styles.wideBadge : styles.phoneBadge}>
+      <View style={inColumns ? styles.wideBadge : styles.phoneBadge}>
         <PaceBadge creator={creator} period={period} />
       </View>
     </View>
@@ -169,14 +189,6 @@ export const CreatorRow = memo(function CreatorRow(props: Props): ReactElement {
 });
 
 const styles = StyleSheet.create({
-  card: {
-    flex: 1,
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: radii.row,
-    backgroundColor: colors.card,
-  },
-  selected: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
   phoneCard: { justifyContent: 'space-between', paddingHorizontal: 14, paddingTop: 10, paddingBottom: 13 },
   wideCard: { flexDirection: 'row', alignItems: 'center', gap: space.lg, paddingHorizontal: space.lg },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
@@ -193,9 +205,8 @@ const styles = StyleSheet.create({
   figure: { fontSize: 24, lineHeight: 30, fontWeight: '800' },
   who: { flex: 1, gap: space.xs },
   progress: { gap: space.xs },
-  wideProgress: { flex: 1 },
+  belowBar: { position: 'absolute', top: '100%', start: 0, end: 0, paddingTop: 2 },
   outlook: { width: 150, paddingTop: 30 },
-
   phoneBadge: { position: 'absolute', end: 14, bottom: 0, maxWidth: '60%' },
   wideBadge: { position: 'absolute', end: 58, top: 10 },
 });

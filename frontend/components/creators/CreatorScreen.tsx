@@ -7,6 +7,7 @@ import { useCall } from '@/hooks/use-call';
 import { useMonthParam } from '@/hooks/use-roster-query';
 import { isolate, leftToRight } from '@/utils/bidi';
 import { CreatorDetail } from './CreatorDetail';
+import { MonthPicker } from './MonthPicker';
 import { nameOf } from './pace-look';
 
 /** Reads its creator from the list's own reply, so it opens at once, works offline and agrees with the list. */
@@ -25,6 +26,9 @@ export default function CreatorScreen(): ReactElement {
   if (!roster || !creator) {
     return (
       <Screen title={t('creators.detail.title')} back="/creators">
+        {monthParam.otherMonth && !gone && (
+          <MonthPicker month={monthParam.month} today={agency.today} onChange={monthParam.setMonth} />
+        )}
         {!roster && !gone ? (
           <QueryState query={call} />
         ) : call.fetching && !gone ? (

@@ -17,6 +17,7 @@ import { RosterFilters } from './RosterFilters';
 import { RosterTotals } from './RosterTotals';
 import { SelectionBar } from './SelectionBar';
 import { useAgentNames } from './use-agent-names';
+import { useSelection } from './use-selection';
 
 const NOBODY: Creator[] = [];
 
@@ -28,7 +29,8 @@ export default function CreatorsScreen(): ReactElement {
   const call = useCall('listCreators', { query: { month: monthParam.otherMonth } });
   const agentName = useAgentNames();
   const rowHeight = useRowHeight();
-  const [chosen, setChosen] = useState<ReadonlySet<string> | null>(null);
+  const selection = useSelection();
+  const [wantsSelection, setWantsSelection] = useState(false);
 
   const roster = call.data;
   const creators = roster?.creators ?? NOBODY;
@@ -38,19 +40,22 @@ export default function CreatorsScreen(): ReactElement {
   const shown = roster ? filterRoster(sorted, query.filter, roster) : NOBODY;
 
   const canSelect = isOwner && canEdit && !!roster && !isPast(roster);
-  const selection = canSelect ? chosen : null;
-  const toggle = (id: string): void =>
-    setChosen((before) => {
-      const after = new Set(before);
-      if (!after.delete(id)) after.add(id);
-      return after;
-    });
+  const selecting = canSelect && wantsSelection;
+  const { toggle } = selection;
+  const startOrToggle = (id: string): void => {
+    setWantsSelection(true);
+    toggle(id);
+  };
+  const endSelecting = (): void => {
+    setWantsSelection(false);
+    selection.clear();
+  };
   const isBlank = !!roster && creators.length === 0 && !roster.movedAway && !monthParam.otherMonth;
 
   return (
     <ListScreen
       title={t('nav.creators')}
-      actions={!isBlank && <RosterActions monthParam={monthParam} />}
+      actions={!isBlank && <RosterActions monthParam={monthParam} filter={query.filter} />}
       header={
         <Column gap={space.md}>
           {!isBlank && <RosterTotals roster={roster} monthParam={monthParam} agent={query.filter.agent} />}
@@ -61,19 +66,20 @@ export default function CreatorsScreen(): ReactElement {
                 shown={shown.length}
                 total={creators.length}
                 query={query}
-                onSelect={canSelect && !selection ? () => setChosen(new Set()) : undefined}
+                onSelect={canSelect && !selecting ? () => setWantsSelection(true) : undefined}
               />
             </Column>
           )}
         </Column>
       }
       footer={
-        selection && (
+        selecting && (
           <SelectionBar
             month={monthParam.month}
-            selected={sorted.filter(({ id }) => selection.has(id))}
+            selected={sorted.filter(({ id }) => selection.ids.has(id))}
             shown={shown}
-            onChange={setChosen}
+            selection={selection}
+            onDone={endSelecting}
           />
         )
       }
@@ -90,8 +96,8 @@ export default function CreatorsScreen(): ReactElement {
             agentLabel={
               isOwner || item.agentId !== null ? agentName(item.agentId) : t('creators.notCredited')
             }
-            selected={selection?.has(item.id)}
-            onToggle={canSelect ? toggle : undefined}
+            selected={selecting ? selection.ids.has(item.id) : undefined}
+            onToggle={canSelect ? startOrToggle : undefined}
           />
         ) : null
       }

@@ -16,7 +16,7 @@ type Props = {
   diamonds: number | null;
   progress: Omit<Progress, 'diamondsAtClose'>;
   period: Period;
-  /** Of the percentage. A group's has one. */
+  /** Of the percentage. */
   decimals?: number;
   /** Leaves out the marker's key. */
   compact?: boolean;
@@ -30,6 +30,7 @@ export function Headline({ diamonds, progress, period, decimals = 0, compact = f
   const { target, figuresThrough } = progress;
   const share = reachedShare(progress, decimals);
   const expected = expectedShare(progress, period);
+  const isEmpty = figuresThrough === null && target === null;
   const date = format.day(figuresThrough);
   return (
     <Column gap={space.sm}>
@@ -70,7 +71,7 @@ export function Headline({ diamonds, progress, period, decimals = 0, compact = f
           </Text>
         </Row>
       )}
-      {progress.status === 'active' && awaitsFinalFigures(progress, period) && (
+      {progress.status === 'active' && !isEmpty && awaitsFinalFigures(progress, period) && (
         <Row>
           <Tag label={t('pace.awaiting')} {...PACE_LOOK.awaiting} tone="amber" />
         </Row>

@@ -1,3 +1,4 @@
+import type { RosterFilter } from '@agency/core/roster-filter';
 import { router, type Href } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,10 +9,10 @@ import { useAgency } from '@/hooks/use-agency';
 import { useLayout } from '@/hooks/use-layout';
 import type { MonthParam } from '@/hooks/use-roster-query';
 
-type Props = { monthParam: MonthParam };
+type Props = { monthParam: MonthParam; filter: RosterFilter };
 
 /** The ways on from the list: in the title row where they fit, and otherwise in a sheet. */
-export function RosterActions({ monthParam: { month, otherMonth } }: Props): ReactElement {
+export function RosterActions({ monthParam: { month, otherMonth }, filter }: Props): ReactElement {
   const { t } = useTranslation();
   const { isOwner } = useAgency();
   const { twoColumns } = useLayout();
@@ -20,6 +21,8 @@ export function RosterActions({ monthParam: { month, otherMonth } }: Props): Rea
     setOpen(false);
     router.push(href);
   };
+  const { search, ...narrowing } = filter;
+  const onShow = Object.entries({ ...narrowing, q: search, month: otherMonth }).filter(([, value]) => value);
   const buttons = (
     <>
       <ReportButton month={month} />
@@ -36,7 +39,7 @@ export function RosterActions({ monthParam: { month, otherMonth } }: Props): Rea
             compact
             icon="flag-outline"
             label={t('creators.targets')}
-            onPress={() => go({ pathname: '/targets', params: otherMonth ? { month } : {} })}
+            onPress={() => go({ pathname: '/targets', params: Object.fromEntries(onShow) })}
           />
         </>
       )}

@@ -1,7 +1,6 @@
 import type { Roster } from '@agency/core/api/creators';
-import { isPast } from '@agency/core/pace-display';
-import { countViews, filterRoster, VIEWS, type View } from '@agency/core/roster-filter';
-import { useState, type ReactElement } from 'react';
+import { countViews, filterRoster, VIEWS, viewsIn, type View } from '@agency/core/roster-filter';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View as Box } from 'react-native';
 import { Chip, ChipRow, Column, IconButton, Row, SearchField, Text } from '@/components/ui';
@@ -23,17 +22,6 @@ const VIEW_LABELS = {
   never_live: 'pace.neverLive',
 } as const satisfies Record<View, string>;
 
-const OPEN_MONTH_VIEWS: View[] = [
-  'all',
-  'at_risk',
-  'behind',
-  'within_reach',
-  'reached',
-  'no_target',
-  'never_live',
-];
-const PAST_MONTH_VIEWS: View[] = ['all', 'reached', 'missed', 'no_target'];
-
 type Props = { roster: Roster; query: RosterQuery };
 
 /** Search, the ready-made views with their counts, and the filters that are on. */
@@ -44,8 +32,11 @@ export function RosterFilters({ roster, query }: Props): ReactElement {
   const agentName = useAgentNames();
   const [sheetOpen, setSheetOpen] = useState(false);
   const { search = '', view = 'all', pace, tier, agent } = query.filter;
-  const counts = countViews(filterRoster(roster.creators, { tier, agent }, roster), roster);
-  const offered = isPast(roster) ? PAST_MONTH_VIEWS : OPEN_MONTH_VIEWS;
+  const counts = useMemo(
+    () => countViews(filterRoster(roster.creators, { tier, agent }, roster), roster),
+    [roster, tier, agent],
+  );
+  const offered = viewsIn(roster);
   const narrowing = [
     { part: 'agent', label: agent && (agentName(agent) ?? t('common.agent')) },
     { part: 'tier', label: tier && t('figures.tierNamed', { tier }) },

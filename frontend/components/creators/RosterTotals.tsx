@@ -1,10 +1,11 @@
 import type { Roster } from '@agency/core/api/creators';
 import { filterRoster } from '@agency/core/roster-filter';
-import { groupProgress, summaryOf } from '@agency/core/roster-summary';
+import { summaryOf } from '@agency/core/roster-summary';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { GroupHeadline } from '@/components/overview/GroupHeadline';
 import { GroupTiles } from '@/components/overview/GroupTiles';
 import { MovedAwayRow } from '@/components/overview/MovedAwayRow';
 import { Button, Card, Text } from '@/components/ui';
@@ -12,7 +13,6 @@ import { space } from '@/constants/theme';
 import { useAgency } from '@/hooks/use-agency';
 import { useLayout } from '@/hooks/use-layout';
 import type { MonthParam } from '@/hooks/use-roster-query';
-import { Headline } from './Headline';
 import { MonthPicker } from './MonthPicker';
 import { useAgentNames } from './use-agent-names';
 
@@ -54,13 +54,7 @@ export function RosterTotals({
         <View style={twoColumns && styles.columns}>
           <View style={twoColumns && styles.column}>
             {isOwner && agent && <Text variant="eyebrow">{agentName(agent)}</Text>}
-            <Headline
-              diamonds={summary.totals.diamonds}
-              progress={groupProgress(summary)}
-              period={roster}
-              decimals={1}
-              compact={!twoColumns}
-            />
+            <GroupHeadline summary={summary} period={roster} compact={!twoColumns} />
           </View>
           {twoColumns && (
             <View style={styles.column}>

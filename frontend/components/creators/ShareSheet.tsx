@@ -5,10 +5,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, Row, Select, Sheet, Spinner, Text } from '@/components/ui';
+import { Button, Notice, Row, Select, Sheet, Spinner, Text } from '@/components/ui';
 import { LANGUAGE_NAMES } from '@/constants/languages';
 import { colors, radii, space } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
+import { useOnline } from '@/hooks/use-session';
 import { loadTranslator } from '@/services/i18n';
 import { copyText, shareText } from '@/services/sharing';
 import { isolate } from '@/utils/bidi';
@@ -37,7 +38,10 @@ type Props = { creator: Creator; onClose: () => void };
 export function ShareSheet({ creator, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const [language, setLanguage] = useState(useFormat().language);
-  const [message, setMessage] = useState<string | null>(null);
+  const online = useOnline();
+  // The text is `null` when the language could not be downloaded.
+  const [written, setWritten] = useState<{ language: Language; text: string | null }>();
+  const message = written?.language === language ? written.text : undefined;
 
   useEffect(() => {
     void AsyncStorage.getItem(LANGUAGE_KEY).then((stored) =>
@@ -46,11 +50,13 @@ export function ShareSheet({ creator, onClose }: Props): ReactElement {
   }, []);
   useEffect(() => {
     let wanted = true;
-    void progressMessage(creator, language).then((text) => wanted && setMessage(text));
+    void progressMessage(creator, language)
+      .catch(() => null)
+      .then((text) => wanted && setWritten({ language, text }));
     return () => {
       wanted = false;
     };
-  }, [creator, language]);
+  }, [creator, language, online]);
 
   const choose = (code: Language): void => {
     setLanguage(code);
@@ -61,7 +67,7 @@ export function ShareSheet({ creator, onClose }: Props): ReactElement {
       title={t('creators.share.title')}
       onClose={onClose}
       footer={
-        message !== null && (
+        typeof message === 'string' && (
           <Row gap={space.sm}>
             <Button
               variant="outlined"
@@ -86,9 +92,13 @@ export function ShareSheet({ creator, onClose }: Props): ReactElement {
         options={LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }))}
         onChange={choose}
       />
-      <View style={styles.message}>
-        {message === null ? <Spinner /> : <Text selectable>{isolate(message)}</Text>}
-      </View>
+      {message === null ? (
+        <Notice tone="amber" icon="cloud-offline-outline" message={t('states.offlineHelp')} />
+      ) : (
+        <View style={styles.message}>
+          {message === undefined ? <Spinner /> : <Text selectable>{isolate(message)}</Text>}
+        </View>
+      )}
     </Sheet>
   );
 }

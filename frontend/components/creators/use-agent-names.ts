@@ -1,5 +1,6 @@
 import { UNASSIGNED } from '@agency/core/roster-filter';
 import { useTranslation } from 'react-i18next';
+import { agentNamer } from '@/components/team/names';
 import { useAgency } from '@/hooks/use-agency';
 import { useCall } from '@/hooks/use-call';
 
@@ -8,10 +9,10 @@ export function useAgentNames(): (agentId: string | null) => string | null {
   const { t } = useTranslation();
   const { isOwner } = useAgency();
   const team = useCall('listAgents', { query: {} }, { skip: !isOwner }).data;
-  const members = team ? [team.owner, ...team.agents, ...team.former] : [];
+  const nameOf = team && agentNamer(t, team);
   return (agentId) => {
     if (!isOwner) return null;
     if (agentId === null || agentId === UNASSIGNED) return t('figures.unassigned');
-    return team ? (members.find(({ id }) => id === agentId)?.displayName ?? t('creators.formerAgent')) : null;
+    return nameOf ? nameOf(agentId) : null;
   };
 }

@@ -2,6 +2,7 @@ import type { Overview, OverviewAgent } from '@agency/core/api/overview';
 import { isPast, isProjecting, reachedShare } from '@agency/core/pace-display';
 import { UNASSIGNED, type RosterFilter } from '@agency/core/roster-filter';
 import { groupProgress } from '@agency/core/roster-summary';
+import { attainmentOf, GROUP_DECIMALS } from '@agency/core/totals';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -18,7 +19,7 @@ function AgentRow({ row, overview, onOpen }: Props & { row: OverviewAgent }): Re
   const { number, percent } = useFormat();
   const { totals } = row;
   const progress = groupProgress({ ...overview, totals });
-  const share = reachedShare(progress, 1);
+  const share = attainmentOf(totals);
   const projected = reachedShare({ diamonds: totals.targetedProjected, target: totals.target });
   const name = row.displayName ?? t(row.agentId === null ? 'figures.unassigned' : 'creators.formerAgent');
   const facts = [
@@ -39,7 +40,7 @@ function AgentRow({ row, overview, onOpen }: Props & { row: OverviewAgent }): Re
             {isolate(name)}
           </Text>
           <Text variant="strong" color={colors.dark}>
-            {share !== null && t('pace.percentReached', { percent: percent(share, 1) })}
+            {share !== null && t('pace.percentReached', { percent: percent(share, GROUP_DECIMALS) })}
             {totals.target === null && t('pace.no_target')}
           </Text>
         </Row>

@@ -6,7 +6,6 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CumulativeChart } from '@/components/charts/CumulativeChart';
-import { Headline } from '@/components/creators/Headline';
 import { MonthPicker } from '@/components/creators/MonthPicker';
 import { RosterEmpty } from '@/components/creators/RosterEmpty';
 import { ReportButton } from '@/components/reports/ReportButton';
@@ -16,6 +15,7 @@ import { useAgency } from '@/hooks/use-agency';
 import { useCall } from '@/hooks/use-call';
 import { useMonthParam } from '@/hooks/use-roster-query';
 import { AgentRows } from './AgentRows';
+import { GroupHeadline } from './GroupHeadline';
 import { GroupTiles } from './GroupTiles';
 import { MovedAwayRow } from './MovedAwayRow';
 import { PaceCounts } from './PaceCounts';
@@ -32,7 +32,7 @@ function OverviewCards({ overview, onOpen }: Props): ReactElement {
       main={
         <Column gap={space.lg}>
           <Card>
-            <Headline diamonds={totals.diamonds} progress={progress} period={overview} decimals={1} />
+            <GroupHeadline summary={overview} period={overview} />
             <GroupTiles summary={overview} period={overview} />
             {movedAway && <MovedAwayRow totals={movedAway} />}
           </Card>

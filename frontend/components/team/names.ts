@@ -17,10 +17,12 @@ export function assigneesOf(t: TFunction, { agents, owner }: Team): (TeamMember 
   return [...labelled.sort((a, b) => a.label.localeCompare(b.label)), { ...owner, label: t('team.you') }];
 }
 
-export function assigneeName(t: TFunction, team: Team, id: string | null): string {
-  if (id === null) return t('figures.unassigned');
-  const active = assigneesOf(t, team).find((member) => member.id === id);
-  return (
-    active?.label ?? personName(t, team.former.find((agent) => agent.id === id) ?? { displayName: null })
-  );
+/** Names a creator's agent, present or former. */
+export function agentNamer(t: TFunction, team: Team): (agentId: string | null) => string {
+  const names = new Map([
+    ...team.former.map((agent) => [agent.id, personName(t, agent)] as const),
+    ...assigneesOf(t, team).map(({ id, label }) => [id, label] as const),
+  ]);
+  return (agentId) =>
+    agentId === null ? t('figures.unassigned') : (names.get(agentId) ?? t('creators.formerAgent'));
 }
