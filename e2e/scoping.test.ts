@@ -108,3 +108,14 @@ test('the owner views as an agent, clearly marked and read-only, then sees every
   await page.getByRole('tab', { name: 'Creators' }).click();
   await expectCreators(page).toEqual(['ana_one', 'ana_two', 'ben_one', 'ben_two']);
 });
+
+test("an agent who follows a link to the owner's screens is offered none of their tools", async () => {
+  const { ana } = await twoEach();
+  const page = await app.open('/team', { as: ana });
+  await expectPage(shown(page, 'Your role does not allow this')).toBeVisible();
+  await expectPage(page.getByRole('button', { name: /Assign creators|Activity log/ })).toHaveCount(0);
+  for (const path of ['/assign', '/targets']) {
+    await page.goto(path);
+    await expectPage(page).toHaveURL('/creators');
+  }
+});

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { seedCreators, setPlan } from '../backend/tests/support/seed';
+import { seedAgent, seedCreators, setPlan } from '../backend/tests/support/seed';
 import { handlesOf, seedTwoAgents } from '../backend/tests/team/two-agents';
 import { browserApp, expectPage } from './support/app';
 
@@ -29,22 +29,25 @@ test('the owner spreads a queue of hundreds evenly', async () => {
   await seedCreators(
     app.server,
     owner,
-    Array.from({ length: 299 }, (_, index) => ({ handle: `new${index}` })),
+    Array.from({ length: 1199 }, (_, index) => ({ handle: `new${index}` })),
   );
   const page = await app.open('/assign', { as: owner });
   await page.getByRole('checkbox', { name: 'Select all' }).click();
-  await button(page, 'Assign selected (300)').click();
+  await button(page, 'Assign selected (1,200)').click();
+  await expectPage(sheet(page)).toContainText('Creators: 1,200');
   await sheet(page).getByText('Spread evenly').click();
   await button(sheet(page), 'Assign').click();
 
   await expectPage(page.getByText('Every creator has an agent')).toBeVisible();
-  expect([(await handlesOf(ana)).length, (await handlesOf(ben)).length]).toEqual([152, 151]);
+  expect([(await handlesOf(ana)).length, (await handlesOf(ben)).length]).toEqual([602, 601]);
 });
 
 test('an agent on Team opens their creators, which the owner moves in bulk', async () => {
   const { owner, ben } = await seedTwoAgents(app.server);
   const page = await app.open('/team', { as: owner, size: 'laptop' });
   await page.getByTestId('agent-row').filter({ hasText: 'Ana' }).click();
+  await expectPage(page.getByText('10.8% reached')).toBeVisible();
+  await expectPage(page.getByRole('link', { name: /^a1, 90% reached/ })).toBeVisible();
   await button(page, 'Show creators (2)').click();
   await button(page, 'Select').click();
   await page.getByText('Select all').click();
@@ -54,6 +57,16 @@ test('an agent on Team opens their creators, which the owner moves in bulk', asy
 
   await expectPage(page.getByText('Creators moved: 2')).toBeVisible();
   expect(await handlesOf(ben)).toEqual(['a1', 'a2', 'b1']);
+});
+
+test("two agents of one name are told apart in the list's filter", async () => {
+  const { owner } = await seedTwoAgents(app.server);
+  const agent = await seedAgent(app.server, owner, { displayName: 'Ana', email: 'other@example.com' });
+  await seedCreators(app.server, owner, [{ handle: 'theirs', agent }]);
+  const page = await app.open('/creators', { as: owner });
+  await button(page, 'Filter and sort').click();
+  await button(sheet(page), 'other@example.com').click();
+  await expectPage(button(page, 'Show creators (1)')).toBeVisible();
 });
 
 test('the owner confirms a suggested manager match', async () => {
@@ -73,7 +86,7 @@ test('removing an agent replaces the code, offers the hand-over, and can be lift
   const { owner, ben } = await seedTwoAgents(app.server);
   const page = await app.open('/team', { as: owner });
   const row = page.getByTestId('agent-row').filter({ hasText: 'Ana' });
-  await expectPage(row).toHaveText(/11%.*Creators: 2/);
+  await expectPage(row).toHaveText(/10\.8%.*Creators: 2/);
   await row.click();
   await button(page, 'Remove agent').click();
   await button(page, 'Remove').click();

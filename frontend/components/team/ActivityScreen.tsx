@@ -89,7 +89,9 @@ function Entry({
   const isOwnMove = kind === 'joined' || kind === 'left';
   const name = isolate(personName(t, member ?? actor));
   const facts = [
-    handle === null ? count && t('overview.creatorCount', { number: count }) : leftToRight(`@${handle}`),
+    handle === null
+      ? count && t('overview.creatorCount', { number: format.number(count) })
+      : leftToRight(`@${handle}`),
     month && format.month(month),
     fileName && isolate(fileName),
     !isOwnMove && (actor ? isolate(personName(t, actor)) : t('activity.automatic')),

@@ -1,14 +1,15 @@
 import type { BonusSummary } from '@agency/core/api/bonus';
 import type { Team } from '@agency/core/api/team';
+import { attainmentOf, GROUP_DECIMALS } from '@agency/core/totals';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { bonusAmountText } from '@/components/bonus/bonus-text';
+import { rowFrame } from '@/components/creators/row-frame';
 import { Column, Icon, Row, Tag, Text, Touchable } from '@/components/ui';
-import { colors, radii, space } from '@/constants/theme';
+import { colors, space } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { useLayout } from '@/hooks/use-layout';
-import { shownAttainment } from './attainment';
 
 type Props = {
   name: string;
@@ -28,7 +29,7 @@ export function AgentRow({ name, email, group, tags, action, onPress }: Props): 
 
   const attainment = (
     <Column gap={0} style={wide && styles.lead}>
-      <Text style={styles.figure}>{format.percent(shownAttainment(totals))}</Text>
+      <Text style={styles.figure}>{format.percent(attainmentOf(totals), GROUP_DECIMALS)}</Text>
       <Text variant="caption" muted>
         {totals.target === null ? t('pace.no_target') : t('team.ofTarget')}
       </Text>
@@ -46,7 +47,7 @@ export function AgentRow({ name, email, group, tags, action, onPress }: Props): 
   );
 
   return (
-    <View style={styles.frame}>
+    <View style={[rowFrame.plain, styles.frame]}>
       <Touchable onPress={onPress} style={styles.row} testID="agent-row">
         {wide && attainment}
         <Column gap={space.sm} style={styles.body}>
@@ -67,8 +68,10 @@ export function AgentRow({ name, email, group, tags, action, onPress }: Props): 
             )}
           </Column>
           <Row wrap gap={space.xs}>
-            <Tag tone="violet" label={t('overview.creatorCount', { number: creatorCount })} />
-            {atRiskCount > 0 && <Tag tone="red" label={t('overview.atRiskCount', { number: atRiskCount })} />}
+            <Tag tone="violet" label={t('overview.creatorCount', { number: format.number(creatorCount) })} />
+            {atRiskCount > 0 && (
+              <Tag tone="red" label={t('overview.atRiskCount', { number: format.number(atRiskCount) })} />
+            )}
             {tags}
           </Row>
         </Column>
@@ -81,16 +84,10 @@ export function AgentRow({ name, email, group, tags, action, onPress }: Props): 
 }
 
 const styles = StyleSheet.create({
-  frame: {
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: radii.row,
-    backgroundColor: colors.card,
-    overflow: 'hidden',
-  },
+  frame: { overflow: 'hidden' },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: 16 },
   lead: {
-    width: 104,
+    width: 124,
     alignSelf: 'stretch',
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,10 +1,21 @@
-import type { Agent, FormerAgent } from '@agency/core/api/team';
+import type { Agent } from '@agency/core/api/team';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AgentBonus } from '@/components/bonus/AgentBonus';
 import { MonthPicker } from '@/components/creators/MonthPicker';
-import { Button, Card, Columns, EmptyState, ListRow, QueryState, Row, Screen, Text } from '@/components/ui';
+import {
+  Button,
+  Card,
+  Columns,
+  EmptyState,
+  ListRow,
+  Loaded,
+  QueryState,
+  Row,
+  Screen,
+  Text,
+} from '@/components/ui';
 import { useAgency } from '@/hooks/use-agency';
 import { useCall } from '@/hooks/use-call';
 import { useFormat } from '@/hooks/use-format';
@@ -23,6 +34,7 @@ export default function AgentScreen(): ReactElement {
   const { canEdit } = useAgency();
   const { picker, query, isPresent } = useMonth();
   const team = useCall('listAgents', { query });
+  const roster = useCall('listCreators', { query });
   const [removing, setRemoving] = useState<Agent | null>(null);
   const [released, setReleased] = useState<string[]>([]);
   const active = team.data?.agents.find((agent) => agent.id === id);
@@ -52,9 +64,10 @@ export default function AgentScreen(): ReactElement {
       back="/team"
       actions={<MonthPicker {...picker} />}
     >
-      {former && <FormerNotices agent={former} />}
+      {former && <FormerAgentActions agent={former} />}
+      {former && <HandOverNotice agent={former} />}
       <Columns
-        main={<AgentCreators agent={agent} />}
+        main={<Loaded query={roster}>{(data) => <AgentCreators agentId={id} roster={data} />}</Loaded>}
         side={
           <AgentBonus agentId={id} query={query} editable={active !== undefined && isPresent}>
             {active && <Membership agent={active} onRemove={() => setRemoving(active)} />}
@@ -68,15 +81,6 @@ export default function AgentScreen(): ReactElement {
         <HandOverSheet creatorIds={released} onClose={() => setReleased([])} />
       )}
     </Screen>
-  );
-}
-
-function FormerNotices({ agent }: { agent: FormerAgent }): ReactElement {
-  return (
-    <>
-      <FormerAgentActions agent={agent} />
-      <HandOverNotice agent={agent} />
-    </>
   );
 }
 

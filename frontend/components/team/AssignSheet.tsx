@@ -24,6 +24,7 @@ import {
 import { useAction } from '@/hooks/use-action';
 import { useAgency } from '@/hooks/use-agency';
 import { useCall } from '@/hooks/use-call';
+import { useFormat } from '@/hooks/use-format';
 import { callApi } from '@/services/api';
 import { failureText } from '@/services/failure';
 import { assigneesOf } from './names';
@@ -54,6 +55,7 @@ function planOf(
 
 export function AssignSheet({ creators, onClose, onAssigned, title, to }: Props): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
   const { canEdit } = useAgency();
   const team = useCall('listAgents');
   const roster = useCall('listCreators');
@@ -114,7 +116,7 @@ export function AssignSheet({ creators, onClose, onAssigned, title, to }: Props)
     >
       {team.data && roster.data ? (
         <>
-          <Text muted>{t('overview.creatorCount', { number: creators.length })}</Text>
+          <Text muted>{t('overview.creatorCount', { number: format.number(creators.length) })}</Text>
           {creators.length > 1 && team.data.agents.length > 0 && (
             <Segmented
               label={t('assign.title')}

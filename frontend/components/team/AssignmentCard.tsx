@@ -1,3 +1,4 @@
+import type { Creator } from '@agency/core/api/creators';
 import type { AssignmentChange } from '@agency/core/api/team';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,27 +10,22 @@ import { useCall } from '@/hooks/use-call';
 import { useFormat } from '@/hooks/use-format';
 import { isolate } from '@/utils/bidi';
 import { AssignSheet } from './AssignSheet';
-import { assigneeName, personName } from './names';
+import { agentNamer, personName } from './names';
 
-type Props = { creator: { id: string } };
+type Props = { creator: Creator };
 
 const AT_FIRST = 3;
 
-/** The creator's present agent, whatever month is on show. For the owner alone. */
-export function AssignmentCard({ creator }: Props): ReactElement | null {
-  return useAgency().isOwner ? <Assignment creator={creator} /> : null;
-}
-
-function Assignment({ creator }: Props): ReactElement {
+/** The creator's agent this month and those before, for the owner. */
+export function AssignmentCard({ creator }: Props): ReactElement {
   const { t } = useTranslation();
   const { canEdit } = useAgency();
-  const params = { id: creator.id };
+  const { id, agentId } = creator;
   const team = useCall('listAgents');
-  const agentId = useCall('getCreator', { params }).data?.agentId;
-  const history = useCall('listAssignmentChanges', { params });
+  const history = useCall('listAssignmentChanges', { params: { id } });
   const [assigning, setAssigning] = useState(false);
   const [showAll, setShowAll] = useState(false);
-  const name = team.data && agentId !== undefined ? assigneeName(t, team.data, agentId) : null;
+  const name = team.data ? agentNamer(t, team.data)(agentId) : null;
 
   return (
     <Card

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, Card, Checkbox, Loaded, Notice, Row } from '@/components/ui';
 import { useAgency } from '@/hooks/use-agency';
 import { useCall } from '@/hooks/use-call';
+import { useFormat } from '@/hooks/use-format';
 import { RemoveAgentsDialog } from './RemoveAgentsDialog';
 
 /** Shown to the owner while the plan has fewer seats than there are agents. */
@@ -14,6 +15,7 @@ export function ChooseAgents(): ReactElement | null {
 
 function Choice(): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
   const { seatsPaid, seatsUsed } = useAgency().agency;
   const team = useCall('listAgents');
   const [ticked, setTicked] = useState<string[]>([]);
@@ -31,7 +33,7 @@ function Choice(): ReactElement {
             <Checkbox
               key={id}
               label={displayName}
-              help={t('overview.creatorCount', { number: creatorCount })}
+              help={t('overview.creatorCount', { number: format.number(creatorCount) })}
               value={ticked.includes(id)}
               onChange={(on) => setTicked(on ? [...ticked, id] : ticked.filter((other) => other !== id))}
             />

@@ -1,5 +1,3 @@
-import type { Manager, Team } from '@agency/core/api/team';
-import { previewHandouts } from '@agency/core/assignment';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,35 +7,24 @@ import {
   Card,
   Column,
   EmptyState,
-  FailureNotice,
   ListScreen,
-  Loaded,
-  Properties,
-  PropertyRow,
   QueryState,
   Row,
   Select,
-  Sheet,
   Tag,
   Text,
-  toast,
 } from '@/components/ui';
 import { space } from '@/constants/theme';
-import { useAction } from '@/hooks/use-action';
 import { useAgency } from '@/hooks/use-agency';
 import { useCall } from '@/hooks/use-call';
 import { isolate } from '@/utils/bidi';
-import { assigneeName, assigneesOf } from './names';
-import { WorkloadPreview } from './WorkloadPreview';
-
-type Props = { tabs: ReactElement };
-
-/** A manager with the agent that the screen shows for them, confirmed or not. */
-type Draft = Manager & { chosenId: string | null };
+import type { AssignTabProps } from './assign-tab';
+import { MatchReview, type Draft } from './MatchReview';
+import { assigneesOf } from './names';
 
 const NO_MATCH = 'none';
 
-export function ManagerMatches({ tabs }: Props): ReactElement {
+export function ManagerMatches({ frame, tabs }: AssignTabProps): ReactElement {
   const { t } = useTranslation();
   const { canEdit } = useAgency();
   const managers = useCall('listManagers');
@@ -65,9 +52,7 @@ export function ManagerMatches({ tabs }: Props): ReactElement {
   return (
     <>
       <ListScreen
-        narrow
-        title={t('assign.title')}
-        back="/team"
+        {...frame}
         header={
           <Column>
             {tabs}
@@ -114,7 +99,7 @@ export function ManagerMatches({ tabs }: Props): ReactElement {
         }
       />
       {reviewing && team.data && (
-        <Review team={team.data} drafts={reviewing} onClose={() => setReviewing(null)} />
+        <MatchReview team={team.data} drafts={reviewing} onClose={() => setReviewing(null)} />
       )}
     </>
   );
@@ -141,51 +126,6 @@ function ManagerHeading({ draft }: { draft: Draft }): ReactElement {
       </Row>
       <Text muted>{t('managers.counts', { creators: creatorCount, waiting: waitingIds.length })}</Text>
     </Column>
-  );
-}
-
-function Review({
-  team,
-  drafts,
-  onClose,
-}: {
-  team: Team;
-  drafts: Draft[];
-  onClose: () => void;
-}): ReactElement {
-  const { t } = useTranslation();
-  const roster = useCall('listCreators');
-  const match = useAction('matchManagers', { quiet: true });
-  const handouts = drafts.map(({ chosenId, waitingIds }) => ({ agentId: chosenId, creatorIds: waitingIds }));
-
-  async function confirm(): Promise<void> {
-    const matches = drafts.map(({ name, chosenId }) => ({ name, agentId: chosenId }));
-    const outcome = await match.run({ body: { matches } });
-    if (!outcome.ok) return;
-    toast(outcome.data.moved > 0 ? t('assign.moved', outcome.data) : t('common.saved'));
-    onClose();
-  }
-
-  return (
-    <Sheet
-      title={t('managers.title')}
-      onClose={onClose}
-      footer={<Button label={t('common.confirm')} loading={match.pending} onPress={confirm} />}
-    >
-      {match.error && <FailureNotice error={match.error} />}
-      <Properties>
-        {drafts.map(({ name, chosenId }) => (
-          <PropertyRow
-            key={name}
-            label={name}
-            value={chosenId ? assigneeName(t, team, chosenId) : t('managers.noMatch')}
-          />
-        ))}
-      </Properties>
-      <Loaded query={roster}>
-        {({ creators }) => <WorkloadPreview team={team} changes={previewHandouts(creators, handouts)} />}
-      </Loaded>
-    </Sheet>
   );
 }
 

@@ -24,12 +24,13 @@ const REFRESH_MS = 15_000;
 
 export default function TeamScreen(): ReactElement {
   const { t } = useTranslation();
+  const { agency, isOwner } = useAgency();
   const { picker, query } = useMonth();
   const team = useCall('listAgents', { query }, { every: REFRESH_MS });
   const { twoColumns } = useLayout();
   // As on arriving, so that the card does not fold away while people are scanning it.
-  const [hasAgents] = useState(useAgency().agency.seatsUsed > 0);
-  const tools = (
+  const [hasAgents] = useState(agency.seatsUsed > 0);
+  const tools = isOwner && (
     <>
       <InviteCard collapsible={hasAgents && !twoColumns} />
       <Row wrap>

@@ -1,10 +1,14 @@
 import type { Creator } from '@agency/core/api/creators';
+import { naturalSort, sortRoster } from '@agency/core/roster-sort';
 import { searchFor } from '@agency/core/search';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { nameOf } from '@/components/creators/pace-look';
+import { RosterEmpty } from '@/components/creators/RosterEmpty';
+import { rowFrame } from '@/components/creators/row-frame';
+import { useSelection } from '@/components/creators/use-selection';
 import {
   Button,
   Checkbox,
@@ -19,48 +23,37 @@ import {
   Text,
   Touchable,
 } from '@/components/ui';
-import { colors, radii, space } from '@/constants/theme';
+import { colors, space } from '@/constants/theme';
 import { useAgency } from '@/hooks/use-agency';
 import { useCall } from '@/hooks/use-call';
 import { useFormat } from '@/hooks/use-format';
+import type { AssignTabProps } from './assign-tab';
 import { AssignSheet } from './AssignSheet';
 
-type Props = { tabs: ReactElement; to?: string };
+type Props = AssignTabProps & { to?: string };
 
-export function UnassignedQueue({ tabs, to }: Props): ReactElement {
+export function UnassignedQueue({ frame, tabs, to }: Props): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
   const { canEdit } = useAgency();
   const roster = useCall('listCreators');
   const [search, setSearch] = useState('');
-  const [ticked, setTicked] = useState<ReadonlySet<string>>(new Set());
+  const selection = useSelection();
   const [assigning, setAssigning] = useState<Creator[] | null>(null);
 
-  const queue = (roster.data?.creators ?? [])
-    .filter(({ agentId, status }) => agentId === null && status === 'active')
-    .sort((a, b) => (b.diamonds ?? 0) - (a.diamonds ?? 0) || (a.handle < b.handle ? -1 : 1));
+  const waiting = roster.data?.creators.filter(
+    ({ agentId, status }) => agentId === null && status === 'active',
+  );
+  const queue = sortRoster(waiting ?? [], naturalSort('diamonds'));
   const shown = queue.filter(searchFor(search));
-  const selected = queue.filter(({ id }) => ticked.has(id));
-
-  function tick(creators: readonly Creator[], on: boolean): void {
-    const next = new Set(ticked);
-    for (const { id } of creators) {
-      if (on) next.add(id);
-      else next.delete(id);
-    }
-    setTicked(next);
-  }
+  const selected = queue.filter(({ id }) => selection.ids.has(id));
 
   const empty = !roster.data ? (
     <QueryState query={roster} />
   ) : queue.length > 0 ? (
-    <EmptyState icon="search-outline" title={t('creators.empty.noMatchTitle')} />
+    <RosterEmpty onClear={() => setSearch('')} />
   ) : roster.data.creators.length === 0 ? (
-    <EmptyState
-      icon="people-outline"
-      title={t('creators.empty.ownerTitle')}
-      help={t('creators.empty.ownerHelp')}
-      action={{ label: t('nav.import'), onPress: () => router.push('/import') }}
-    />
+    <RosterEmpty />
   ) : (
     <EmptyState
       icon="checkmark-done-outline"
@@ -73,9 +66,7 @@ export function UnassignedQueue({ tabs, to }: Props): ReactElement {
   return (
     <>
       <ListScreen
-        narrow
-        title={t('assign.title')}
-        back="/team"
+        {...frame}
         header={
           <Column>
             {tabs}
@@ -85,10 +76,10 @@ export function UnassignedQueue({ tabs, to }: Props): ReactElement {
                 <Row spread>
                   <Checkbox
                     label={t('creators.selectAll')}
-                    value={shown.length > 0 && shown.every(({ id }) => ticked.has(id))}
-                    onChange={(on) => tick(shown, on)}
+                    value={selection.hasAll(shown)}
+                    onChange={(on) => selection.setAll(shown, on)}
                   />
-                  <Text muted>{t('overview.creatorCount', { number: shown.length })}</Text>
+                  <Text muted>{t('overview.creatorCount', { number: format.number(shown.length) })}</Text>
                 </Row>
               </>
             )}
@@ -97,7 +88,11 @@ export function UnassignedQueue({ tabs, to }: Props): ReactElement {
         data={shown}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
-          <QueueRow creator={item} ticked={ticked.has(item.id)} onTick={(on) => tick([item], on)} />
+          <QueueRow
+            creator={item}
+            ticked={selection.ids.has(item.id)}
+            onToggle={() => selection.toggle(item.id)}
+          />
         )}
         ListEmptyComponent={empty}
         footer={
@@ -114,7 +109,7 @@ export function UnassignedQueue({ tabs, to }: Props): ReactElement {
         <AssignSheet
           creators={assigning}
           to={to}
-          onAssigned={() => setTicked(new Set())}
+          onAssigned={selection.clear}
           onClose={() => setAssigning(null)}
         />
       )}
@@ -122,17 +117,17 @@ export function UnassignedQueue({ tabs, to }: Props): ReactElement {
   );
 }
 
-type RowProps = { creator: Creator; ticked: boolean; onTick: (on: boolean) => void };
+type RowProps = { creator: Creator; ticked: boolean; onToggle: () => void };
 
-function QueueRow({ creator, ticked, onTick }: RowProps): ReactElement {
+function QueueRow({ creator, ticked, onToggle }: RowProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   return (
     <Touchable
       role="checkbox"
       aria-checked={ticked}
-      onPress={() => onTick(!ticked)}
-      style={[styles.row, ticked && styles.ticked]}
+      onPress={onToggle}
+      style={[rowFrame.plain, styles.row, ticked && rowFrame.selected]}
     >
       <Icon
         name={ticked ? 'checkbox' : 'square-outline'}
@@ -143,7 +138,9 @@ function QueueRow({ creator, ticked, onTick }: RowProps): ReactElement {
         <Text variant="rowTitle" numberOfLines={1}>
           {nameOf(creator)}
         </Text>
-        <Handle handle={creator.handle} variant="caption" muted numberOfLines={1} />
+        {nameOf(creator) !== creator.handle && (
+          <Handle handle={creator.handle} variant="caption" muted numberOfLines={1} />
+        )}
       </Column>
       <Column gap={0}>
         <Text variant="strong" align="end">
@@ -164,11 +161,6 @@ const styles = StyleSheet.create({
     gap: space.md,
     padding: space.md,
     marginBottom: space.sm,
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: radii.row,
-    backgroundColor: colors.card,
   },
-  ticked: { borderColor: colors.primary },
   name: { flex: 1 },
 });

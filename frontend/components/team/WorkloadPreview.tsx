@@ -3,10 +3,11 @@ import type { WorkloadChange } from '@agency/core/assignment';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Column, Icon, Row, Tag, Text } from '@/components/ui';
+import { OldAndNew } from '@/components/targets/OldAndNew';
+import { Column, Row, Tag, Text } from '@/components/ui';
 import { colors, radii, space } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
-import { assigneeName } from './names';
+import { agentNamer } from './names';
 
 type Props = { team: Team; changes: readonly WorkloadChange[] };
 
@@ -15,8 +16,9 @@ export function WorkloadPreview({ team, changes }: Props): ReactElement {
   const format = useFormat();
   if (changes.length === 0) return <Text muted>{t('assign.noChange')}</Text>;
   const loses = ({ before, after }: WorkloadChange): number => Number(after.creators < before.creators);
+  const nameOf = agentNamer(t, team);
   const ordered = changes
-    .map((change) => ({ ...change, name: assigneeName(t, team, change.agentId) }))
+    .map((change) => ({ ...change, name: nameOf(change.agentId) }))
     .sort((a, b) => loses(a) - loses(b) || a.name.localeCompare(b.name));
   return (
     <Column gap={space.sm}>
@@ -42,16 +44,11 @@ export function WorkloadPreview({ team, changes }: Props): ReactElement {
 
 function Shift({ label, before, after }: { label: string; before: number; after: number }): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
   return (
     <View accessible role="group" aria-label={t('assign.shift', { label, before, after })}>
       <Row spread wrap>
         <Text muted>{label}</Text>
-        <Row gap={space.xs}>
-          <Text muted>{format.number(before)}</Text>
-          <Icon name="arrow-forward" size={14} color={colors.muted} />
-          <Text variant="strong">{format.number(after)}</Text>
-        </Row>
+        <OldAndNew from={before} to={after} />
       </Row>
     </View>
   );
