@@ -122,6 +122,58 @@ test('keys move and cancel, and an unreadable or stale cell keeps its text', asy
   await expectPage(page.getByRole('rowheader')).toContainText(['cy', 'bo', 'ana', 'Total (3)']);
 });
 
+test('a column pasted into a cell runs down the rows, and is previewed first', async () => {
+  const { owner } = await smallAgency();
+  const page = await app.open('/targets', { as: owner, size: 'laptop' });
+  await page.evaluate(() => navigator.clipboard.writeText('500\n800\n900\n'));
+  await cell(page, 'bo').press('ControlOrMeta+v');
+  await button(page, 'Preview').click();
+  await expectPage(page.getByText('Row 3: No creator has')).toBeVisible();
+  await button(page, 'Apply changes (2)').click();
+  await expectPage(total(page)).toHaveText('21,300');
+  expect(await targetsOf(owner)).toEqual({ ana: 20_000, bo: 500, cy: 800 });
+});
+
+test('what is typed in a cell is not lost by changing the month or by going back', async () => {
+  const { owner } = await smallAgency();
+  const page = await app.open('/creators', { as: owner, size: 'laptop' });
+  await button(page, 'Set targets').click();
+  await cell(page, 'bo').fill('lots');
+  await button(page, 'Next month').click();
+  await button(page.getByRole('dialog'), 'Cancel').click();
+  await expectPage(cell(page, 'bo')).toHaveValue('lots');
+  await button(page, 'Next month').click();
+  await button(page.getByRole('dialog'), 'Discard').click();
+  await expectPage(page.getByText('Will carry over')).toHaveCount(2);
+
+  await cell(page, 'bo').fill('7000');
+  await page.goBack();
+  await expect.poll(() => targetsOf(owner, '2027-05'), { timeout: 30_000 }).toMatchObject({ bo: 7000 });
+
+  await button(page, 'Set targets').click();
+  await cell(page, 'cy').fill('lots');
+  await page.goBack();
+  await expectPage(page.getByText('Target for cy: Type a whole number')).toBeVisible();
+});
+
+test("the list's filter comes along, so that a rule reaches only those who were on show", async () => {
+  const { owner } = await smallAgency();
+  const page = await app.open('/creators?view=no_target', { as: owner, size: 'laptop' });
+  await button(page, 'Set targets').click();
+  await button(page, 'Set by rule').click();
+  await button(page, 'Apply changes (1)').click();
+  await expectPage(total(page)).toHaveText('39,000');
+});
+
+test('next month is ordered by this one, and has no columns or views about its own diamonds', async () => {
+  const { owner } = await smallAgency();
+  await seedCreators(app.server, owner, [{ handle: 'zed', readings: [reading('2027-04-10', 50_000)] }]);
+  const page = await app.open('/targets?month=2027-05', { as: owner, size: 'laptop' });
+  await expectPage(page.getByRole('rowheader')).toContainText(['zed', 'ana', 'bo', 'cy', 'Total (4)']);
+  await expectPage(page.getByRole('columnheader', { name: 'Diamonds' })).toHaveCount(0);
+  await expectPage(page.getByRole('button', { name: /^At risk/ })).toHaveCount(0);
+});
+
 test('on a phone, the sheet shows the pace that a typed target needs, and refuses a stale edit', async () => {
   const { owner, setAna } = await smallAgency();
   const page = await app.open('/targets', { as: owner });

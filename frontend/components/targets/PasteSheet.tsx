@@ -36,15 +36,20 @@ function ProblemRow({ row, handle, value, problem }: SheetProblem): ReactElement
   );
 }
 
-type Props = { plan: Plan; onApplied: (batch: Batch) => void; onClose: () => void };
+type Props = {
+  plan: Plan;
+  /** Rows to start with. */ pasted: string;
+  onApplied: (batch: Batch) => void;
+  onClose: () => void;
+};
 
 /** Targets from pasted rows or a file: first the list, then what it would change and what it leaves out. */
-export function PasteSheet({ plan, onApplied, onClose }: Props): ReactElement {
+export function PasteSheet({ plan, pasted, onApplied, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const paste = useAction('previewPastedTargets', { quiet: true });
   const upload = useAction('previewTargetFile', { quiet: true });
-  const [text, setText] = useState('');
+  const [text, setText] = useState(pasted);
   const [preview, setPreview] = useState<SheetPreview>();
   const [part, setPart] = useState<'changes' | 'leftOut'>('changes');
   const query = { month: plan.month, locale: format.language };

@@ -3,8 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { nameOf } from '@/components/creators/pace-look';
+import { rowFrame } from '@/components/creators/row-frame';
 import { Checkbox, Icon, Row, Text, Touchable } from '@/components/ui';
-import { colors, radii, space } from '@/constants/theme';
+import { colors, space } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { isolate } from '@/utils/bidi';
 import { useTargetWording } from './wording';
@@ -49,9 +50,9 @@ export function PhoneRow({ row, editable, selected, onToggle, onEdit }: Props): 
       </Row>
     </View>
   );
-  if (!editable) return <View style={[styles.row, styles.plain]}>{content}</View>;
+  if (!editable) return <View style={[rowFrame.plain, styles.row, styles.padded]}>{content}</View>;
   return (
-    <View style={[styles.row, selected && styles.selected]}>
+    <View style={[rowFrame.plain, styles.row, selected && rowFrame.selected]}>
       <Checkbox
         hideLabel
         label={t('targets.select', { name: nameOf(row) })}
@@ -67,17 +68,8 @@ export function PhoneRow({ row, editable, selected, onToggle, onEdit }: Props): 
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginBottom: space.sm,
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: radii.row,
-    backgroundColor: colors.card,
-  },
-  plain: { paddingHorizontal: space.md },
-  selected: { borderColor: colors.primary },
+  row: { flexDirection: 'row', alignItems: 'center', marginBottom: space.sm },
+  padded: { paddingHorizontal: space.md },
   opener: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingEnd: space.sm },
   words: { flex: 1, gap: 2, paddingVertical: space.md },
   name: { flex: 1 },

@@ -9,26 +9,6 @@ import { space } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { useLayout } from '@/hooks/use-layout';
 
-type StatusProps = {
-  text: string;
-  problem?: boolean;
-  action: string;
-  loading?: boolean;
-  onPress: () => unknown;
-};
-
-/** A line of the footer, with the one thing to do about it. */
-export function FooterStatus({ text, problem, action, loading, onPress }: StatusProps): ReactElement {
-  return (
-    <Row spread gap={space.xs}>
-      <Text role="status" variant="strong" tone={problem ? 'red' : undefined}>
-        {text}
-      </Text>
-      <Button compact variant="text" label={action} loading={loading} onPress={onPress} />
-    </Row>
-  );
-}
-
 type Props = {
   rows: PlanRow[];
   month: Month;

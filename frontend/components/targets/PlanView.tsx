@@ -1,46 +1,56 @@
-import { isPast } from '@agency/core/pace-display';
-import { useState, type ComponentProps, type ReactElement, type ReactNode } from 'react';
+import type { Month } from '@agency/core/calendar';
+import { isAhead, isPast } from '@agency/core/pace-display';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RosterFilters } from '@/components/creators/RosterFilters';
-import { EmptyState, ListScreen, Screen, Text } from '@/components/ui';
+import { useSelection } from '@/components/creators/use-selection';
+import { EmptyState, ListScreen, Screen } from '@/components/ui';
+import { DiscardDialog } from '@/components/ui/ConfirmDialog';
 import { useAgency } from '@/hooks/use-agency';
-import { useFormat } from '@/hooks/use-format';
 import { useLayout } from '@/hooks/use-layout';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
-import { useRosterQuery } from '@/hooks/use-roster-query';
+import { useRosterQuery, type RosterQuery } from '@/hooks/use-roster-query';
 import { BulkTargetsSheet } from './BulkTargetsSheet';
 import { PasteSheet } from './PasteSheet';
 import { PhoneRow } from './PhoneRow';
-import { FooterStatus, PlanFooter } from './PlanFooter';
+import { PlanFooter } from './PlanFooter';
+import { PlanStatus } from './PlanStatus';
 import { TargetSheet } from './TargetSheet';
 import { TargetTable } from './TargetTable';
 import { useCellEdits } from './use-cell-edits';
+import { useHeading } from './use-heading';
 import type { Plan } from './use-plan';
-import { useSelection } from './use-selection';
 import { useShownRows } from './use-shown-rows';
-import { useUndo, type Batch } from './use-undo';
+import type { Batch } from './use-undo';
 
-type Props = {
-  plan: Plan;
-  heading: Pick<ComponentProps<typeof Screen>, 'title' | 'back' | 'actions'>;
-  toolbar: ReactNode;
-};
+/** A month ahead has no diamonds to sort by, so the month before stands in. */
+function sortedFor(plan: Plan, query: RosterQuery): RosterQuery {
+  return isAhead(plan) && query.sort.key === 'diamonds'
+    ? { ...query, sort: { ...query.sort, key: 'lastMonth' } }
+    : query;
+}
+
+type Props = { plan: Plan; onMonthChange: (month: Month) => void };
 
 /** One month's targets: a table when there is room, and otherwise rows that open a sheet. */
-export function PlanView({ plan, heading, toolbar }: Props): ReactElement {
+export function PlanView({ plan, onMonthChange }: Props): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
   const { twoColumns } = useLayout();
   const editable = useAgency().canEdit && !isPast(plan);
-  const query = useRosterQuery();
+  const query = sortedFor(plan, useRosterQuery());
   const selection = useSelection();
-  const undoing = useUndo();
   const [lastBatch, setLastBatch] = useState<Batch>();
-  const [sheet, setSheet] = useState<'rule' | 'paste'>();
+  const [sheet, setSheet] = useState<'rule' | { pasted: string }>();
+  const [wantedMonth, setWantedMonth] = useState<Month>();
   const [editingId, setEditingId] = useState<string>();
   const edits = useCellEdits(plan, setLastBatch);
-  const guard = useLeaveGuard(edits.unsaved.size > 0);
-  const { shown, matching, hold, release } = useShownRows(edits.rows, query, plan);
+  const dirty = edits.unsaved.size > 0;
+  const guard = useLeaveGuard(dirty);
+  const { heading, toolbar } = useHeading(plan.month, (wanted) =>
+    dirty && wanted !== plan.month ? setWantedMonth(wanted) : onMonthChange(wanted),
+  );
+  const rows = useShownRows(edits.rows, query, plan);
+  const edited = useMemo(() => ({ ...plan, creators: edits.rows }), [plan, edits.rows]);
   const selected = edits.rows.filter(({ id }) => selection.ids.has(id));
   const editing = plan.creators.find(({ id }) => id === editingId);
   const { month } = plan;
@@ -49,53 +59,24 @@ export function PlanView({ plan, heading, toolbar }: Props): ReactElement {
     setLastBatch(batch);
     setSheet(undefined);
     selection.clear();
-    release();
+    rows.release();
   }
 
-  async function undo(batchId: string): Promise<void> {
-    if (await undoing.undo(batchId)) setLastBatch(undefined);
-  }
-
-  function status(): ReactElement | null {
-    const counted = (number: number): { number: string } => ({ number: format.number(number) });
-    if (isPast(plan)) return <Text variant="caption">{t('targets.closed')}</Text>;
-    if (edits.unsaved.size > 0) {
-      const discard = (): void => edits.discard(...edits.unsaved.keys());
-      return (
-        <FooterStatus
-          problem
-          text={t('targets.unsaved', counted(edits.unsaved.size))}
-          action={t('common.clear')}
-          onPress={discard}
-        />
-      );
-    }
-    if (selected.length > 0) {
-      return (
-        <FooterStatus
-          text={t('targets.selected', counted(selected.length))}
-          action={t('common.clear')}
-          onPress={selection.clear}
-        />
-      );
-    }
-    if (lastBatch?.batchId) {
-      const { batchId, changed } = lastBatch;
-      return (
-        <FooterStatus
-          text={t('targets.changed', counted(changed))}
-          action={t('common.undo')}
-          loading={undoing.pending}
-          onPress={() => undo(batchId)}
-        />
-      );
-    }
-    return twoColumns && editable ? <Text variant="caption">{t('targets.keys')}</Text> : null;
-  }
-
-  const actions = editable ? { onRule: () => setSheet('rule'), onPaste: () => setSheet('paste') } : undefined;
-  const footer = <PlanFooter rows={edits.rows} month={month} status={status()} actions={actions} />;
-  const filters = <RosterFilters roster={{ ...plan, creators: edits.rows }} query={query} />;
+  const actions = editable
+    ? { onRule: () => setSheet('rule'), onPaste: () => setSheet({ pasted: '' }) }
+    : undefined;
+  const status = (
+    <PlanStatus
+      plan={plan}
+      editable={editable}
+      edits={edits}
+      selection={selection}
+      lastBatch={lastBatch}
+      onUndone={() => setLastBatch(undefined)}
+    />
+  );
+  const footer = <PlanFooter rows={edits.rows} month={month} status={status} actions={actions} />;
+  const filters = <RosterFilters roster={edited} query={query} />;
   const empty = (
     <EmptyState
       icon="search-outline"
@@ -109,13 +90,13 @@ export function PlanView({ plan, heading, toolbar }: Props): ReactElement {
         <Screen {...heading} fill footer={footer}>
           {filters}
           <TargetTable
-            rows={shown}
+            rows={rows}
             period={plan}
             editable={editable}
             query={query}
             selection={selection}
             edits={edits}
-            onEditing={hold}
+            onPaste={(pasted) => setSheet({ pasted })}
             empty={empty}
           />
         </Screen>
@@ -129,7 +110,7 @@ export function PlanView({ plan, heading, toolbar }: Props): ReactElement {
               {filters}
             </>
           }
-          data={shown}
+          data={rows.shown}
           keyExtractor={(row) => row.id}
           ListEmptyComponent={empty}
           renderItem={({ item }) => (
@@ -145,14 +126,19 @@ export function PlanView({ plan, heading, toolbar }: Props): ReactElement {
       )}
       {sheet === 'rule' && (
         <BulkTargetsSheet
-          creators={selected.length > 0 ? selected : matching}
+          creators={selected.length > 0 ? selected : rows.matching}
           month={month}
           onApplied={applied}
           onClose={() => setSheet(undefined)}
         />
       )}
-      {sheet === 'paste' && (
-        <PasteSheet plan={plan} onApplied={applied} onClose={() => setSheet(undefined)} />
+      {typeof sheet === 'object' && (
+        <PasteSheet
+          plan={plan}
+          pasted={sheet.pasted}
+          onApplied={applied}
+          onClose={() => setSheet(undefined)}
+        />
       )}
       {editing && (
         <TargetSheet
@@ -160,6 +146,12 @@ export function PlanView({ plan, heading, toolbar }: Props): ReactElement {
           month={month}
           onApplied={setLastBatch}
           onClose={() => setEditingId(undefined)}
+        />
+      )}
+      {wantedMonth && (
+        <DiscardDialog
+          onDiscard={() => onMonthChange(wantedMonth)}
+          onClose={() => setWantedMonth(undefined)}
         />
       )}
       {guard.dialog}

@@ -1,5 +1,5 @@
 import type { PlanRow } from '@agency/core/target-plan';
-import { useState, type ReactElement, type Ref } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, TextInput, type TextInputKeyPressEvent } from 'react-native';
 import { nameOf } from '@/components/creators/pace-look';
@@ -7,28 +7,47 @@ import { colors, radii, space, tones, TOUCH_TARGET } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { isRtl } from '@/utils/bidi';
 import type { Unsaved } from './use-cell-edits';
+import type { RowActions } from './use-row-actions';
 
-export interface CellActions {
-  commit: (row: PlanRow, text: string) => void;
-  discard: (creatorId: string) => void;
-  /** Focuses the cell that many rows on, and says whether there is one. */
-  move: (creatorId: string, step: number) => boolean;
-  /** Typing is about to begin. */
-  enter: () => void;
-}
+type Props = { row: PlanRow; unsaved: Unsaved | undefined; actions: RowActions };
 
-type Props = { row: PlanRow; unsaved: Unsaved | undefined; actions: CellActions; ref: Ref<TextInput> };
+/** What is being typed, and the row as it was when typing began. */
+type Draft = { text: string; basedOn: PlanRow };
 
 /** A target that is edited in place, as in a spreadsheet. Leaving the cell saves it. */
-export function TargetCell({ row, unsaved, actions, ref }: Props): ReactElement {
+export function TargetCell({ row, unsaved, actions }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const [draft, setDraft] = useState<{ text: string; basedOn: PlanRow }>();
+  const [draft, showDraft] = useState<Draft>();
   const [focused, setFocused] = useState(false);
+  const uncommitted = useRef<Draft>(undefined);
+
+  // The browser's Back button takes the cell away without a blur.
+  useEffect(
+    () => () => {
+      if (uncommitted.current) actions.commit(uncommitted.current.basedOn, uncommitted.current.text);
+    },
+    [actions],
+  );
+
+  function setDraft(next: Draft | undefined): void {
+    uncommitted.current = next;
+    showDraft(next);
+  }
 
   function commit(): void {
     if (draft) actions.commit(draft.basedOn, draft.text);
     setDraft(undefined);
+  }
+
+  function takeOver(input: HTMLInputElement): void {
+    input.select();
+    // A one-line field would join a pasted column into one huge number. react-native-web has no prop for this.
+    input.onpaste = (event) => {
+      if (!actions.paste(row.id, event.clipboardData?.getData('text/plain') ?? '')) return;
+      event.preventDefault();
+      input.blur();
+    };
   }
 
   function onKeyPress(event: TextInputKeyPressEvent): void {
@@ -49,7 +68,7 @@ export function TargetCell({ row, unsaved, actions, ref }: Props): ReactElement 
 
   return (
     <TextInput
-      ref={ref}
+      ref={(input) => actions.register(row.id, input)}
       aria-label={t('targets.targetOf', { name: nameOf(row) })}
       aria-invalid={!!unsaved}
       inputMode="numeric"
@@ -64,7 +83,7 @@ export function TargetCell({ row, unsaved, actions, ref }: Props): ReactElement 
       // On the web this option selects a moment later, and would swallow a fast typist's first digit.
       selectTextOnFocus={Platform.OS !== 'web'}
       onFocus={({ target }) => {
-        if (Platform.OS === 'web') (target as unknown as HTMLInputElement).select();
+        if (Platform.OS === 'web') takeOver(target as unknown as HTMLInputElement);
         setFocused(true);
         actions.enter();
       }}

@@ -1,10 +1,14 @@
 import { withTarget, type PlanRow } from '@agency/core/target-plan';
 import { readTarget } from '@agency/core/target-rules';
-import { useRef, useState } from 'react';
+import { useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { nameOf } from '@/components/creators/pace-look';
+import { toast } from '@/components/ui';
 import { useFormat } from '@/hooks/use-format';
 import { callApi } from '@/services/api';
 import { newUuid } from '@/services/uuid';
 import { putCached, refetchCalls } from '@/store/cache';
+import { isolate } from '@/utils/bidi';
 import { planInput, type Plan } from './use-plan';
 import type { Batch } from './use-undo';
 import { currentTargetIn, useTargetWording } from './wording';
@@ -31,13 +35,22 @@ export interface CellEdits {
 
 /** Saves cells one after another, and shows each at once. */
 export function useCellEdits(plan: Plan, onSaved: (batch: Batch) => void): CellEdits {
+  const { t } = useTranslation();
   const { language } = useFormat();
   const wording = useTargetWording();
   const [edits, setEdits] = useState<ReadonlyMap<string, CellEdit>>(new Map());
   const queue = useRef(Promise.resolve());
   const saved = useRef(new Set<CellEdit>());
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const gone = useRef(false);
   const { month, today } = plan;
+
+  useLayoutEffect(() => {
+    gone.current = false;
+    return () => {
+      gone.current = true;
+    };
+  }, []);
 
   const put = (id: string, edit: CellEdit): void => setEdits((all) => new Map(all).set(id, edit));
   const drop = (isDone: (id: string, edit: CellEdit) => boolean): void =>
@@ -49,6 +62,12 @@ export function useCellEdits(plan: Plan, onSaved: (batch: Batch) => void): CellE
     return edit && 'target' in edit && edit.target === target;
   });
   if (arrived.length > 0) drop((id) => arrived.some((row) => row.id === id));
+
+  /** A cell can be refused after the table has been left, when only a toast can still say so. */
+  function refuse(row: PlanRow, text: string, message: string): void {
+    if (!gone.current) return put(row.id, { text, message });
+    toast(`${t('targets.targetOf', { name: isolate(nameOf(row)) })}: ${message}`, { tone: 'red' });
+  }
 
   async function reread(): Promise<void> {
     const input = planInput(month, today);
@@ -75,7 +94,7 @@ export function useCellEdits(plan: Plan, onSaved: (batch: Batch) => void): CellE
     if (outcome.ok || currentTargetIn(outcome.error) === edit.target) {
       saved.current.add(edit);
     } else {
-      put(row.id, { text, message: wording.failure(outcome.error) });
+      refuse(row, text, wording.failure(outcome.error));
       void refetchCalls('listCreators');
     }
     clearTimeout(timer.current);
@@ -84,17 +103,22 @@ export function useCellEdits(plan: Plan, onSaved: (batch: Batch) => void): CellE
 
   function commit(row: PlanRow, text: string): void {
     const typed = readTarget(text, language);
-    if ('problem' in typed) return put(row.id, { text, message: wording.problem(typed.problem) });
+    if ('problem' in typed) return refuse(row, text, wording.problem(typed.problem));
     if (typed.target === row.target) return drop((id, edit) => id === row.id && 'message' in edit);
     put(row.id, typed);
     queue.current = queue.current.then(() => send(row, text, typed));
   }
 
+  const rows = useMemo(
+    () =>
+      plan.creators.map((row) => {
+        const edit = edits.get(row.id);
+        return edit && 'target' in edit ? withTarget(row, edit.target, plan) : row;
+      }),
+    [plan, edits],
+  );
   return {
-    rows: plan.creators.map((row) => {
-      const edit = edits.get(row.id);
-      return edit && 'target' in edit ? withTarget(row, edit.target, plan) : row;
-    }),
+    rows,
     unsaved: new Map([...edits].filter((entry): entry is [string, Unsaved] => 'message' in entry[1])),
     commit,
     discard: (...ids) => drop((id, edit) => ids.includes(id) && 'message' in edit),

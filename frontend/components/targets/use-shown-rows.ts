@@ -5,8 +5,10 @@ import type { PlanRow } from '@agency/core/target-plan';
 import { useMemo, useState } from 'react';
 import type { RosterQuery } from '@/hooks/use-roster-query';
 
-interface ShownRows {
+export interface ShownRows {
   shown: PlanRow[];
+  /** The same rows, in a list that a sort leaves alone, so that they are not added up again. */
+  unordered: PlanRow[];
   /** Those that the filter matches now. */
   matching: PlanRow[];
   /** Keeps rows in place until the filter or sort changes, so that an edited row does not jump away. */
@@ -14,19 +16,30 @@ interface ShownRows {
   release: () => void;
 }
 
+/** The held rows in their places, and then any that have come to match since. */
+function inHeldOrder(ids: ReadonlySet<string>, rows: PlanRow[], matching: PlanRow[]): PlanRow[] {
+  const rowOf = new Map(rows.map((row) => [row.id, row]));
+  return [...[...ids].flatMap((id) => rowOf.get(id) ?? []), ...matching.filter(({ id }) => !ids.has(id))];
+}
+
 export function useShownRows(rows: PlanRow[], { filter, sort }: RosterQuery, period: Period): ShownRows {
-  const [held, setHeld] = useState<{ asked: string; ids: string[] }>();
-  const asked = JSON.stringify([filter, sort, rows.length]);
+  const [held, setHeld] = useState<{ asked: string; ids: ReadonlySet<string> }>();
+  const asked = JSON.stringify([filter, sort]);
   if (held && held.asked !== asked) setHeld(undefined);
 
+  const { search, view, pace, tier, agent } = filter;
   const { key, descending } = sort;
-  const sorted = useMemo(() => sortRoster(rows, { key, descending }), [rows, key, descending]);
-  const rowOf = useMemo(() => new Map(rows.map((row) => [row.id, row])), [rows]);
-  const matching = filterRoster(sorted, filter, period).flatMap(({ id }) => rowOf.get(id) ?? []);
+  const filtered = useMemo(
+    () => filterRoster(rows, { search, view, pace, tier, agent }, period),
+    [rows, search, view, pace, tier, agent, period],
+  );
+  const matching = useMemo(() => sortRoster(filtered, { key, descending }), [filtered, key, descending]);
+  const inPlace = useMemo(() => held && inHeldOrder(held.ids, rows, matching), [held, rows, matching]);
   return {
     matching,
-    shown: held ? held.ids.flatMap((id) => rowOf.get(id) ?? []) : matching,
-    hold: () => setHeld(held ?? { asked, ids: matching.map(({ id }) => id) }),
+    shown: inPlace ?? matching,
+    unordered: inPlace ?? filtered,
+    hold: () => setHeld(held ?? { asked, ids: new Set(matching.map(({ id }) => id)) }),
     release: () => setHeld(undefined),
   };
 }

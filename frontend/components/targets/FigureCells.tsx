@@ -1,0 +1,68 @@
+import type { PlanRow } from '@agency/core/target-plan';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Text } from '@/components/ui';
+import { useFormat } from '@/hooks/use-format';
+import { cells, type ShownColumns } from './table-layout';
+import { useTargetWording } from './wording';
+
+type CellProps = { value: string; note?: string | null; strong: boolean };
+
+function NumberCell({ value, note, strong }: CellProps): ReactElement {
+  return (
+    <View role="cell" style={cells.number}>
+      <Text variant={strong ? 'strong' : 'body'} align="end" numberOfLines={1}>
+        {value}
+      </Text>
+      {note ? (
+        <Text variant="caption" align="end" numberOfLines={1}>
+          {note}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+type Props = {
+  figures: Pick<PlanRow, 'lastTarget' | 'lastResult' | 'diamonds' | 'requiredDaily'>;
+  growth: number | null;
+  /** The share of the target earned, as printed. */
+  reached: string | null;
+  columns: ShownColumns;
+  strong?: boolean;
+  /** What the target's cell holds. */
+  children: ReactNode;
+};
+
+/** The columns between name and pace, for a creator or for the total. */
+export function FigureCells({
+  figures,
+  growth,
+  reached,
+  columns,
+  strong = false,
+  children,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const { number } = useFormat();
+  const wording = useTargetWording();
+  return (
+    <>
+      {columns.comparison && <NumberCell strong={strong} value={number(figures.lastTarget)} />}
+      <NumberCell strong={strong} value={number(figures.lastResult)} />
+      <View role="cell" style={cells.target}>
+        {children}
+      </View>
+      {columns.comparison && <NumberCell strong={strong} value={wording.growth(growth)} />}
+      {columns.diamonds && (
+        <NumberCell
+          strong={strong}
+          value={number(figures.diamonds)}
+          note={reached && t('pace.percentReached', { percent: reached })}
+        />
+      )}
+      {columns.requiredDaily && <NumberCell strong={strong} value={number(figures.requiredDaily)} />}
+    </>
+  );
+}
