@@ -174,6 +174,18 @@ test('next month is ordered by this one, and has no columns or views about its o
   await expectPage(page.getByRole('button', { name: /^At risk/ })).toHaveCount(0);
 });
 
+test('on a phone, a list with no targets leads straight to setting them', async () => {
+  const { owner } = await largeAgency();
+  const page = await app.open('/creators', { as: owner });
+  await button(page, 'Set targets').click();
+  await button(page, 'Set by rule').click();
+  await button(page, 'Apply changes (400)').click();
+  await expectPage(total(page)).toHaveText('80,200,000');
+  await page.goBack();
+  await expectPage(page.getByText(/of 80,200,000/)).toBeVisible();
+  await expectPage(button(page, 'Set targets')).toHaveCount(0);
+});
+
 test('on a phone, the sheet shows the pace that a typed target needs, and refuses a stale edit', async () => {
   const { owner, setAna } = await smallAgency();
   const page = await app.open('/targets', { as: owner });

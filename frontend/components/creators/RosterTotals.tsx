@@ -1,4 +1,5 @@
 import type { Roster } from '@agency/core/api/creators';
+import { isPast } from '@agency/core/pace-display';
 import { filterRoster } from '@agency/core/roster-filter';
 import { summaryOf } from '@agency/core/roster-summary';
 import { router } from 'expo-router';
@@ -30,7 +31,7 @@ export function RosterTotals({
   agent,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const { agency, isOwner } = useAgency();
+  const { agency, isOwner, canEdit } = useAgency();
   const { twoColumns } = useLayout();
   const agentName = useAgentNames();
   const summary =
@@ -38,6 +39,12 @@ export function RosterTotals({
     (isOwner
       ? summaryOf({ ...roster, creators: filterRoster(roster.creators, { agent }, roster) }, null)
       : summaryOf(roster, agency.membershipId));
+  const needsTargets =
+    isOwner &&
+    canEdit &&
+    !!roster &&
+    !isPast(roster) &&
+    roster.creators.every(({ target }) => target === null);
   return (
     <Card style={styles.card}>
       <View style={styles.controls}>
@@ -63,6 +70,16 @@ export function RosterTotals({
           )}
         </View>
       )}
+      {/* The title row has this button only where it fits. */}
+      {needsTargets && !twoColumns && (
+        <Button
+          compact
+          icon="flag-outline"
+          label={t('creators.targets')}
+          onPress={() => router.push('/targets')}
+          style={styles.start}
+        />
+      )}
       {roster?.movedAway && <MovedAwayRow totals={roster.movedAway} />}
     </Card>
   );
@@ -76,6 +93,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     marginHorizontal: -space.md,
   },
+  start: { marginTop: space.xs },
   columns: { flexDirection: 'row', alignItems: 'center', gap: space.xl },
   column: { flex: 1 },
 });
