@@ -135,7 +135,7 @@ test('detail says what limits its projection', async () => {
   const page = await app.device({ as: owner });
   const expected = [
     [morning, "On pace at last night's close; today is still running."],
-    [stale, /As of (7 Apr|Apr 7)/, 'Projected 89%', 'At risk'],
+    [stale, /As of (7 Apr|Apr 7)/, 'Projected 89%', 'At risk', 'A day appears here once'],
     [joiner, /Joined on (8 Apr|Apr 8)/, 'Early estimate'],
     [quiet, /brought 95% of this month's diamonds/, 'No LIVE for 3 days'],
     ['nobody', 'Creator not found'],

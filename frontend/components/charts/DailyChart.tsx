@@ -21,8 +21,9 @@ export function DailyChart({ days, creator }: Props): ReactElement {
   const [pointed, setPointed] = useState<number | null>(null);
   const last = days.length - 1;
   const lastKnown = days.map((each) => each.diamonds !== null).lastIndexOf(true);
-  const index =
-    pointed === null ? (lastKnown < 0 ? last : lastKnown) : Math.min(last, Math.max(0, Math.floor(pointed)));
+  if (lastKnown < 0) return <Text muted>{t('charts.noDays')}</Text>;
+
+  const index = pointed === null ? lastKnown : Math.min(last, Math.max(0, Math.floor(pointed)));
   const shown = days[index];
   const amount = (diamonds: number | null): string =>
     diamonds === null ? t('figures.unknown') : format.number(diamonds);

@@ -71,7 +71,7 @@ export function PaceCard({ creator, period, curve, onMonthChange }: Props): Reac
       <FigureTiles>
         <FigureTile
           label={t('figures.target')}
-          value={number(target)}
+          value={target === null ? t('pace.no_target') : number(target)}
           notes={[
             creator.carriedOver && t('pace.carriedOver'),
             !!remaining && t(open ? 'pace.toGo' : 'pace.short', { diamonds: number(remaining) }),
