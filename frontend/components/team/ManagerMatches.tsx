@@ -2,29 +2,18 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import {
-  Button,
-  Card,
-  Column,
-  EmptyState,
-  ListScreen,
-  QueryState,
-  Row,
-  Select,
-  Tag,
-  Text,
-} from '@/components/ui';
+import { Button, Card, Column, EmptyState, QueryState, Row, Select, Tag, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useAgency } from '@/hooks/use-agency';
 import { useCall } from '@/hooks/use-call';
 import { isolate } from '@/utils/bidi';
-import type { AssignTabProps } from './assign-tab';
+import { AssignList } from './AssignList';
 import { MatchReview, type Draft } from './MatchReview';
 import { assigneesOf } from './names';
 
 const NO_MATCH = 'none';
 
-export function ManagerMatches({ frame, tabs }: AssignTabProps): ReactElement {
+export function ManagerMatches(): ReactElement {
   const { t } = useTranslation();
   const { canEdit } = useAgency();
   const managers = useCall('listManagers');
@@ -51,14 +40,9 @@ export function ManagerMatches({ frame, tabs }: AssignTabProps): ReactElement {
 
   return (
     <>
-      <ListScreen
-        {...frame}
-        header={
-          <Column>
-            {tabs}
-            <Text muted>{t('managers.help')}</Text>
-          </Column>
-        }
+      <AssignList
+        tab="managers"
+        header={<Text muted>{t('managers.help')}</Text>}
         data={team.data ? drafts : []}
         keyExtractor={({ name }) => name}
         renderItem={({ item }) => (

@@ -16,7 +16,6 @@ import {
   EmptyState,
   Handle,
   Icon,
-  ListScreen,
   QueryState,
   Row,
   SearchField,
@@ -27,12 +26,12 @@ import { colors, space } from '@/constants/theme';
 import { useAgency } from '@/hooks/use-agency';
 import { useCall } from '@/hooks/use-call';
 import { useFormat } from '@/hooks/use-format';
-import type { AssignTabProps } from './assign-tab';
+import { AssignList } from './AssignList';
 import { AssignSheet } from './AssignSheet';
 
-type Props = AssignTabProps & { to?: string };
+type Props = { to?: string };
 
-export function UnassignedQueue({ frame, tabs, to }: Props): ReactElement {
+export function UnassignedQueue({ to }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { canEdit } = useAgency();
@@ -65,25 +64,22 @@ export function UnassignedQueue({ frame, tabs, to }: Props): ReactElement {
 
   return (
     <>
-      <ListScreen
-        {...frame}
+      <AssignList
+        tab="queue"
         header={
-          <Column>
-            {tabs}
-            {queue.length > 0 && (
-              <>
-                <SearchField label={t('creators.search')} value={search} onChangeText={setSearch} />
-                <Row spread>
-                  <Checkbox
-                    label={t('creators.selectAll')}
-                    value={selection.hasAll(shown)}
-                    onChange={(on) => selection.setAll(shown, on)}
-                  />
-                  <Text muted>{t('overview.creatorCount', { number: format.number(shown.length) })}</Text>
-                </Row>
-              </>
-            )}
-          </Column>
+          queue.length > 0 && (
+            <>
+              <SearchField label={t('creators.search')} value={search} onChangeText={setSearch} />
+              <Row spread>
+                <Checkbox
+                  label={t('creators.selectAll')}
+                  value={selection.hasAll(shown)}
+                  onChange={(on) => selection.setAll(shown, on)}
+                />
+                <Text muted>{t('overview.creatorCount', { number: format.number(shown.length) })}</Text>
+              </Row>
+            </>
+          )
         }
         data={shown}
         keyExtractor={({ id }) => id}
@@ -129,38 +125,34 @@ function QueueRow({ creator, ticked, onToggle }: RowProps): ReactElement {
       onPress={onToggle}
       style={[rowFrame.plain, styles.row, ticked && rowFrame.selected]}
     >
-      <Icon
-        name={ticked ? 'checkbox' : 'square-outline'}
-        size={24}
-        color={ticked ? colors.primary : colors.outline}
-      />
-      <Column gap={0} style={styles.name}>
-        <Text variant="rowTitle" numberOfLines={1}>
-          {nameOf(creator)}
-        </Text>
-        {nameOf(creator) !== creator.handle && (
-          <Handle handle={creator.handle} variant="caption" muted numberOfLines={1} />
-        )}
-      </Column>
-      <Column gap={0}>
-        <Text variant="strong" align="end">
-          {format.number(creator.diamonds)}
-        </Text>
-        <Text variant="caption" muted align="end">
-          {creator.target === null ? t('pace.no_target') : t('assign.target', { target: creator.target })}
-        </Text>
-      </Column>
+      <Row gap={space.md}>
+        <Icon
+          name={ticked ? 'checkbox' : 'square-outline'}
+          size={24}
+          color={ticked ? colors.primary : colors.outline}
+        />
+        <Column gap={0} style={styles.name}>
+          <Text variant="rowTitle" numberOfLines={1}>
+            {nameOf(creator)}
+          </Text>
+          {nameOf(creator) !== creator.handle && (
+            <Handle handle={creator.handle} variant="caption" muted numberOfLines={1} />
+          )}
+        </Column>
+        <Column gap={0}>
+          <Text variant="strong" align="end">
+            {format.number(creator.diamonds)}
+          </Text>
+          <Text variant="caption" muted align="end">
+            {creator.target === null ? t('pace.no_target') : t('assign.target', { target: creator.target })}
+          </Text>
+        </Column>
+      </Row>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    padding: space.md,
-    marginBottom: space.sm,
-  },
+  row: { padding: space.md, marginBottom: space.sm },
   name: { flex: 1 },
 });
