@@ -3,7 +3,7 @@ import type { Month } from '@agency/core/calendar';
 import { isPast, reachedShare, shownPace } from '@agency/core/pace-display';
 import { naturalSort, sortRoster } from '@agency/core/roster-sort';
 import { summaryOf } from '@agency/core/roster-summary';
-import { totalsOf, type Totals } from '@agency/core/totals';
+import { attainmentOf, totalsOf, type Totals } from '@agency/core/totals';
 import type { Scope } from '../access/scope';
 import { groupedByAgent, rosterOf } from '../creators/roster';
 import { memberNames } from '../team/members';
@@ -31,10 +31,6 @@ export async function monthReport(scope: Scope, month: Month, t: Translate): Pro
   };
 }
 
-function attainment(totals: Totals): number | null {
-  return reachedShare({ diamonds: totals.targetedDiamonds, target: totals.target }, 1);
-}
-
 /** A creator, or the unnamed sum of those who have moved on. */
 interface Line extends Pick<Creator, 'displayName' | 'agentId' | 'target' | 'diamonds' | 'projected'> {
   share: number | null;
@@ -50,7 +46,7 @@ export function byCreator({ roster, agentId, agentName, t }: MonthReport): Repor
   const { movedAway } = roster;
   if (movedAway) {
     const displayName = t('figures.movedAway', { number: movedAway.creators });
-    lines.push({ ...movedAway, displayName, agentId, share: attainment(movedAway) });
+    lines.push({ ...movedAway, displayName, agentId, share: attainmentOf(movedAway) });
   }
   const own =
     (of: (creator: Creator) => string | number | null) =>
@@ -115,7 +111,7 @@ export function byAgent(report: MonthReport): ReportSheet {
       { title: t('figures.diamonds'), kind: 'whole', of: ({ totals }) => totals.diamonds },
       { title: t('figures.target'), kind: 'whole', of: ({ totals }) => totals.target },
       { title: t('reports.towardsTargets'), kind: 'whole', of: ({ totals }) => totals.targetedDiamonds },
-      { title: t('figures.reached'), kind: 'share', of: ({ totals }) => attainment(totals) },
+      { title: t('figures.reached'), kind: 'share', of: ({ totals }) => attainmentOf(totals) },
       { title: t('figures.projected'), kind: 'whole', of: ({ totals }) => (open ? totals.projected : null) },
     ],
     groupsOf(report),

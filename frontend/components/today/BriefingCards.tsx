@@ -1,8 +1,7 @@
 import type { Briefing } from '@agency/core/api/today';
 import type { LastClose } from '@agency/core/briefing';
 import { monthOf, type Day } from '@agency/core/calendar';
-import { reachedShare } from '@agency/core/pace-display';
-import { shareOfTarget } from '@agency/core/totals';
+import { attainmentOf, GROUP_DECIMALS, shareOfTarget } from '@agency/core/totals';
 import { router, type Href } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,8 +18,8 @@ export function BriefingCards({ briefing, date }: Props): ReactElement {
   const format = useFormat();
   const { twoColumns } = useLayout();
   const { totals, lastClose, atRisk, milestonesDue, targetedProjectedAtClose: atClose = null } = briefing;
-  const share = reachedShare({ diamonds: totals.targetedDiamonds, target: totals.target });
-  const reached = t('pace.percentReached', { percent: format.percent(share) });
+  const share = attainmentOf(totals);
+  const reached = t('pace.percentReached', { percent: format.percent(share, GROUP_DECIMALS) });
   const part = twoColumns && styles.part;
 
   return (
