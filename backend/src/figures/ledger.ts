@@ -47,7 +47,7 @@ async function reviseMonth(
       }
     }
   }
-  await putMonthlyRows(scope.db, 'figures', rows());
+  await putMonthlyRows(scope, 'figures', month, rows());
   await deleteMonthlyRows(scope, 'figures', month, emptied);
 }
 

@@ -2,7 +2,6 @@ import type { Month } from '@agency/core/calendar';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Scope, WriteScope } from '../access/scope';
 import { BATCH_SIZE, inBatches } from '../db/batches';
-import type { Db } from '../db/database';
 import { putRows } from '../db/put-rows';
 import type { FigureTables } from './tables';
 
@@ -31,13 +30,21 @@ export function monthlyRows<T extends MonthlyTable>(
     .where('month', '=', month) as unknown as MonthlyQuery<T>;
 }
 
-/** Inserts or replaces. No key may occur twice. */
-export function putMonthlyRows<T extends MonthlyTable>(
-  db: Db,
+/** Inserts or replaces rows of `month`. No creator may occur twice. */
+export async function putMonthlyRows<T extends MonthlyTable>(
+  { db, agency }: WriteScope,
   table: T,
+  month: Month,
   rows: Iterable<FigureTables[T]>,
 ): Promise<void> {
-  return putRows(db, table as MonthlyTable, rows, ['creatorId', 'month']);
+  // A month's first rows have nothing to replace, and a plain insert is a quarter faster.
+  const stored = await db
+    .selectFrom(table as MonthlyTable)
+    .select('month')
+    .where((row) => row.and({ agencyId: agency.id, month }))
+    .limit(1)
+    .executeTakeFirst();
+  await putRows(db, table as MonthlyTable, rows, stored && ['creatorId', 'month']);
 }
 
 export async function deleteMonthlyRows(

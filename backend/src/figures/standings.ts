@@ -59,7 +59,7 @@ async function writeMonth(
       yield Object.assign(standing, stored, { agencyId: scope.agency.id, creatorId, month, carried });
     }
   }
-  await putMonthlyRows(scope.db, 'standings', rows());
+  await putMonthlyRows(scope, 'standings', month, rows());
   await deleteMonthlyRows(scope, 'standings', month, blank);
 }
 

@@ -29,7 +29,7 @@ export async function putTargets(
     diamonds,
     carried: flag(carried),
   }));
-  await putMonthlyRows(scope.db, 'targets', rows);
+  await putMonthlyRows(scope, 'targets', month, rows);
   await refreshStandings(
     scope,
     rows.map((row) => row.creatorId),
