@@ -1,12 +1,10 @@
 import { columnLetter } from '@agency/core/table';
 import { MOST_ROWS, tooManyCells } from './table-limits';
 
-// What is done to a sheet's XML before the library reads it.
+// What is done to a workbook's XML before the library reads it.
 
 const ROW_OR_CELL =
   /<(?:\w{1,20}:)?(row|c)\b(?:[^<>]{0,400}?\sr ?= ?["']([A-Z]{0,9})([^"'<>]{0,20}))?[^<>]{0,1000}>/g;
-
-const ROW_END = '</row>';
 
 /** The library fills in the whole rectangle up to the farthest cell, so that is measured before it runs. */
 export function cellsSpanned(xml: Buffer): number {
@@ -26,20 +24,32 @@ export function cellsSpanned(xml: Buffer): number {
   return lastRow * [...lastColumn].reduce((sum, letter) => sum * 26 + letter.charCodeAt(0) - 64, 0);
 }
 
-/** Where the sheet's first `count` rows end, if it has as many. */
-export function endOfRows(xml: Buffer, count: number): number | undefined {
+/** Where the first `count` elements of this name end, if there are as many. */
+export function endOf(xml: Buffer, element: string, count: number): number | undefined {
+  const closing = `</${element}>`;
   let end = 0;
-  for (let row = 0; row < count; row++) {
-    const found = xml.indexOf(ROW_END, end);
+  for (let seen = 0; seen < count; seen++) {
+    const found = xml.indexOf(closing, end);
     if (found === -1) return undefined;
-    end = found + ROW_END.length;
+    end = found + closing.length;
   }
   return end;
 }
 
-/** The sheet without its rows after `end`. */
-export function cutAt(xml: Buffer, end: number): Buffer {
-  return Buffer.concat([xml.subarray(0, end), xml.subarray(xml.lastIndexOf(ROW_END) + ROW_END.length)]);
+/** Without the elements of this name that come after the first `count`. */
+export function keepingFirst(xml: Buffer, element: string, count: number): Buffer {
+  const end = endOf(xml, element, count);
+  if (end === undefined) return xml;
+  const closing = `</${element}>`;
+  return Buffer.concat([xml.subarray(0, end), xml.subarray(xml.lastIndexOf(closing) + closing.length)]);
+}
+
+/** No cell of the sheet refers to a shared string beyond this many. */
+export function stringsReached(xml: Buffer): number {
+  let most = 0;
+  for (const [, value] of xml.toString('latin1').matchAll(/>([^<>]+)</g))
+    most = Math.max(most, Number(value) || 0);
+  return most + 1;
 }
 
 /** After `start`, drops the plain cells of other columns. A cell in any other form stays, and is read. */

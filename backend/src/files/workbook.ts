@@ -1,12 +1,13 @@
 import type { Cell } from '@agency/core/table';
 import { zipSync } from 'fflate';
 import readWorkbook from 'read-excel-file/node';
-import { cellsSpanned, cutAt, endOfRows, narrowedTo } from './sheet-xml';
+import { cellsSpanned, endOf, keepingFirst, narrowedTo, stringsReached } from './sheet-xml';
 import { MOST_CELLS, tooManyCells } from './table-limits';
 import { unpack, type Parts } from './workbook-parts';
 
 /** Well past the last row in which headers are looked for. */
 const TOP_ROWS = 60;
+const STRINGS = 'xl/sharedStrings.xml';
 
 /** Given the top of a sheet, the only columns that matter below it; `undefined` if that cannot be told. */
 export type ColumnsUsed = (top: Cell[][]) => number[] | undefined;
@@ -34,14 +35,17 @@ async function readParts(parts: Parts): Promise<Cell[][][]> {
 
 /** Reading costs the same for every cell, and an export has three columns for each one that is used. */
 async function narrowed(parts: Parts, columnsUsed: ColumnsUsed): Promise<Parts> {
-  const [long, another] = Object.entries(parts).flatMap(([name, xml]) => {
-    const end = endOfRows(xml, TOP_ROWS);
-    return end === undefined ? [] : [{ name, xml, end }];
-  });
-  if (!long || another) return parts;
-  const [top = [], ...others] = await readParts({ ...parts, [long.name]: cutAt(long.xml, long.end) });
-  const columns = others.length === 0 && columnsUsed(top);
-  return columns ? { ...parts, [long.name]: narrowedTo(columns, long.xml, long.end) } : parts;
+  const [sheet, another] = Object.entries(parts).filter(([, xml]) => xml.includes('sheetData'));
+  if (!sheet || another) return parts;
+  const [name, xml] = sheet;
+  const end = endOf(xml, 'row', TOP_ROWS);
+  if (end === undefined) return parts;
+
+  const topXml = keepingFirst(xml, 'row', TOP_ROWS);
+  const strings = parts[STRINGS] && { [STRINGS]: keepingFirst(parts[STRINGS], 'si', stringsReached(topXml)) };
+  const [top = []] = await readParts({ ...parts, ...strings, [name]: topXml });
+  const columns = columnsUsed(top);
+  return columns ? { ...parts, [name]: narrowedTo(columns, xml, end) } : parts;
 }
 
 /** Every sheet's cells. Those of a single long sheet that `columnsUsed` leaves out may come back empty. */
