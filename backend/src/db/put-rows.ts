@@ -29,13 +29,19 @@ const asValues: Compile = (insert, columns, finish) => {
   };
 };
 
+/** The driver would write this itself, but only once the database is already waiting for it. */
+function arrayText(values: unknown[]): string {
+  const quoted = (text: string): string => `"${text.replace(/["\\]/g, '\\$&')}"`;
+  return `{${values.map((value) => (typeof value === 'string' ? quoted(value) : String(value))).join()}}`;
+}
+
 /** PostgreSQL is slow to plan thousands of parameters, so a column travels as one array, or as its one value. */
 const asArrays: Compile = (insert, columns, finish) => (batch) => {
   const selected = columns.map((column) => {
     const values = batch.map((row) => row[column]);
     if (values.every((value) => value === values[0])) return sql`${values[0]}`;
     const type = values.some((value) => typeof value === 'number') ? 'bigint' : 'text';
-    return sql`unnest(${values}::${sql.raw(type)}[])`;
+    return sql`unnest(${arrayText(values)}::${sql.raw(type)}[])`;
   });
   return finish(insert.columns(columns).expression(sql`select ${sql.join(selected)}`)).compile();
 };

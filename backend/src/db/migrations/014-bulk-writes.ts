@@ -8,8 +8,10 @@ export const up: Migration = async (db, kind) => {
   for (const table of ['figures', 'targets', 'standings']) {
     await db.schema.alterTable(table).dropConstraint(`${table}_agencyId_fkey`).execute();
   }
-  // Every import stamps every creator. With room on the row's own page, that touches no index.
-  await sql`alter table creators set (fillfactor = 50)`.execute(db);
+  // Every import rewrites each creator's rows here. With room on a row's own page, that touches no index.
+  for (const table of ['creators', 'figures', 'standings']) {
+    await sql`alter table ${sql.table(table)} set (fillfactor = 50)`.execute(db);
+  }
   // A preview is read once and deleted, so compressing it is wasted.
   await sql`alter table "previewFiles" alter column reports set storage external`.execute(db);
 };
