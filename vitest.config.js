@@ -32,8 +32,7 @@ export default defineConfig({
         },
       },
       { test: { name: 'package', include: ['scripts/tests/*.test.ts'], testTimeout: 1_800_000 } },
-      // A browser on a busy machine can miss a step; a test that fails three times fails the run.
-      { test: { name: 'e2e', include: ['e2e/**/*.test.ts'], retry: 2, ...slow } },
+      { test: { name: 'e2e', include: ['e2e/**/*.test.ts'], ...slow } },
     ],
   },
 });
