@@ -99,8 +99,10 @@ export async function applyFigures(
 
   const months = [...readings.keys()];
   // Given now, the flag need not be written to each new creator a second time.
-  const wentLive = (id: string): Flag =>
-    hadLive(months.flatMap((month) => readings.get(month)?.get(id) ?? []));
+  const wentLive = (id: string): Flag | null => {
+    const own = months.flatMap((month) => readings.get(month)?.get(id) ?? []);
+    return own.length > 0 ? hadLive(own) : null;
+  };
   const added = changes.flatMap(({ before, after }) =>
     before ? [] : [{ wentLive: wentLive(after.id), ...after }],
   );

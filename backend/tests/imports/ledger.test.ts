@@ -1,5 +1,7 @@
+import { reportOfPage } from '@agency/core/figures/feed';
 import { describe, expect, test } from 'vitest';
 import { BATCH_SIZE } from '../../src/db/batches';
+import { applyFigures } from '../../src/imports/apply-figures';
 import { freshServer } from '../support/fresh-server';
 import { seedAgency, signInAgain } from '../support/seed';
 import { exportOf, importFiles, rosterOf } from './exports';
@@ -62,4 +64,18 @@ describe.each([2, BATCH_SIZE + 10])('with %i creators', (count) => {
     expect(await rosterOf(owner)).toEqual(before);
     await expectEveryone(neighbour, '2027-04', { diamonds: 7, liveMinutes: 60 });
   });
+});
+
+test('a new creator of whom the feed has no days is unknown, not "never LIVE"', async () => {
+  const server = await freshServer();
+  const owner = await seedAgency(server);
+  const now = server.clock();
+  const page = {
+    asOf: now.toISOString(),
+    creators: [{ id: '1', handle: 'ana', status: 'active', days: [] }],
+  };
+  await server.write(owner.agencyId, (scope) =>
+    applyFigures(scope, [reportOfPage(page, '2027-04-01', +now)]),
+  );
+  expect((await rosterOf(owner)).ana).toMatchObject({ diamonds: null, neverLive: false });
 });
