@@ -150,10 +150,10 @@ export const CreatorRow = memo(function CreatorRow(props: Props): ReactElement {
               {title}
               {facts}
             </View>
-            <View style={styles.fill}>
+            <View style={[styles.fill, styles.progress]}>
               {progress}
               {atClose !== null && (
-                <Text variant="caption" muted align="end" numberOfLines={1} style={styles.belowBar}>
+                <Text variant="caption" muted align="end" numberOfLines={1}>
                   {t('pace.atClose', { value: projects(atClose) })}
                 </Text>
               )}
@@ -205,7 +205,6 @@ const styles = StyleSheet.create({
   figure: { fontSize: 24, lineHeight: 30, fontWeight: '800' },
   who: { flex: 1, gap: space.xs },
   progress: { gap: space.xs },
-  belowBar: { position: 'absolute', top: '100%', start: 0, end: 0, paddingTop: 2 },
   outlook: { width: 150, paddingTop: 30 },
   phoneBadge: { position: 'absolute', end: 14, bottom: 0, maxWidth: '60%' },
   wideBadge: { position: 'absolute', end: 58, top: 10 },
