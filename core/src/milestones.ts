@@ -122,3 +122,8 @@ export function milestoneOf(kind: MilestoneKind, inputs: MilestoneInputs): Miles
 export function hasReached({ criteria, liveDays, liveMinutes }: Milestone): boolean {
   return (liveDays?.least ?? 0) >= criteria.liveDays && (liveMinutes?.least ?? 0) >= criteria.liveHours * 60;
 }
+
+/** To a tenth, rounded down, so that 599 minutes never read as the ten hours that a milestone asks for. */
+export function shownHours(minutes: number): number {
+  return Math.floor(minutes / 6) / 10;
+}

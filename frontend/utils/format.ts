@@ -1,5 +1,6 @@
 import type { Day, Month } from '@agency/core/calendar';
 import type { Language } from '@agency/core/languages';
+import { shownHours } from '@agency/core/milestones';
 import { amountInOrder, leftToRight } from './bidi';
 
 type Maybe<T> = T | null | undefined;
@@ -66,8 +67,7 @@ export const formatFor = once((language: Language): Format => {
     percent: (fraction, decimals = 0) => share(fraction, decimals),
     currency: (amount, code) =>
       amountInOrder(money(typeof amount === 'string' ? Number(amount) : amount, code)),
-    // Rounded down, so that 599 minutes never read as the ten hours that a milestone asks for.
-    hours: (minutes) => plain(minutes && Math.floor(minutes / 6) / 10, 1),
+    hours: (minutes) => plain(minutes && shownHours(minutes), 1),
     day: dates({ ...dayAndMonth, timeZone: 'UTC' }),
     fullDay: dates({ ...dayAndMonth, year: 'numeric', timeZone: 'UTC' }),
     month: dates({ month: 'long', year: 'numeric', timeZone: 'UTC' }),

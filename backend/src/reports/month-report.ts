@@ -1,5 +1,6 @@
 import type { Creator, Roster } from '@agency/core/api/creators';
 import type { Month } from '@agency/core/calendar';
+import { shownHours } from '@agency/core/milestones';
 import { isPast, reachedShare, shownPace } from '@agency/core/pace-display';
 import { naturalSort, sortRoster } from '@agency/core/roster-sort';
 import { summaryOf } from '@agency/core/roster-summary';
@@ -53,7 +54,7 @@ export function byCreator({ roster, agentId, agentName, t }: MonthReport): Repor
     ({ creator }: Line) =>
       creator ? of(creator) : null;
   const open = !isPast(roster);
-  const hours = ({ liveMinutes }: Creator): number | null => liveMinutes && Math.round(liveMinutes / 6) / 10;
+  const hours = ({ liveMinutes }: Creator): number | null => liveMinutes && shownHours(liveMinutes);
   const status = (creator: Creator): string => t(creator.status === 'left' ? 'pace.left' : 'reports.active');
   return sheetOf<Line>(
     t('reports.byCreator'),

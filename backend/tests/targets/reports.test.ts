@@ -45,6 +45,14 @@ test('the CSV states each figure, and leaves unknown ones empty', async () => {
   expect(german.text).toContain(';Amy;30000;10000;33,3;');
 });
 
+test('LIVE hours are rounded down, as on screen', async () => {
+  const { server, owner } = await setUp();
+  const readings = [reading('2027-04-10', 1, { liveMinutes: 599 })];
+  await seedCreators(server, owner, [{ handle: 'nearly', readings }]);
+  const rows = await csv(owner, 'getCreatorsCsv');
+  expect(rows.find((row) => row.Handle === 'nearly')['LIVE hours']).toBe('9.9');
+});
+
 test('text that a spreadsheet would run or convert stays text', async () => {
   const { owner } = await setUp();
   const handles = (await csv(owner, 'getCreatorsCsv')).map((row) => row.Handle);
