@@ -2,6 +2,7 @@ import type { Creator } from './api/creators';
 import { daysBetween, type Day } from './calendar';
 import { hasReached, type Milestone } from './milestones';
 import { decidingRate } from './pace';
+import { shortfallOf } from './pace-display';
 
 /** Highest priority first. */
 export const ACTION_REASONS = [
@@ -78,15 +79,15 @@ function reasonsFor({ creator, milestone, followUpOn }: Candidate): ActionReason
   return ACTION_REASONS.filter((reason) => applies[reason]);
 }
 
-function shortfallOf({ target, projected }: Creator): number {
-  return target === null || projected === null ? 0 : Math.max(0, target - projected);
+function diamondsAtStake(creator: Creator): number {
+  return Math.max(0, shortfallOf(creator) ?? 0);
 }
 
 function byRank(a: RankedAction, b: RankedAction): number {
   return (
     b.priority - a.priority ||
     Number(a.creator.neverLive) - Number(b.creator.neverLive) ||
-    shortfallOf(b.creator) - shortfallOf(a.creator) ||
+    diamondsAtStake(b.creator) - diamondsAtStake(a.creator) ||
     (a.creator.id < b.creator.id ? -1 : 1)
   );
 }

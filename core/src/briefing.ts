@@ -12,14 +12,14 @@ export interface LastClose {
   pace: number | null;
 }
 
-export interface Earner {
+export interface Contributor {
   curve: Curve;
   target: number | null;
   finishedThrough: Day | null;
 }
 
 /** `null` when no day of the group's month has finished. */
-export function lastCloseOf(group: readonly Earner[]): LastClose | null {
+export function lastCloseOf(group: readonly Contributor[]): LastClose | null {
   const through = group.reduce(
     (latest, { finishedThrough: day }) => (day && day > latest ? day : latest),
     '',

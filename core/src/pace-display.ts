@@ -82,6 +82,11 @@ export function remainingOf({ diamonds, target }: Against): number | null {
   return target === null ? null : Math.max(0, target - (diamonds ?? 0));
 }
 
+/** How far the projection falls short of the target. Negative when it goes beyond. */
+export function shortfallOf({ target, projected }: Record<'target' | 'projected', number | null>): number | null {
+  return target === null || projected === null ? null : target - projected;
+}
+
 /** The straight line to target at the end of a day of the month. */
 export function targetLineAt(target: number, dayNumber: number, month: Month): number {
   return Math.round((target * dayNumber) / daysInMonth(month));

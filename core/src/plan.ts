@@ -80,6 +80,11 @@ export function planAllows(state: PlanState, need: PlanNeed): boolean {
   return ALLOWED[need].includes(state);
 }
 
+/** An owner with more agents than seats changes nothing else until they have chosen who goes. */
+export function ownerMustChooseFirst(plan: Pick<Entitlement, 'mustChooseAgents'>, need: PlanNeed): boolean {
+  return plan.mustChooseAgents && (need === 'edit' || need === 'paid');
+}
+
 /** Whole days of reading that a lapsed agency has left, counting the one that is running. */
 export function readOnlyDaysLeft(locksAt: string, now: Date): number {
   const days = Math.ceil((Date.parse(locksAt) - now.getTime()) / DAY_MS);

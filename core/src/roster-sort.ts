@@ -1,5 +1,5 @@
 import type { Creator } from './api/creators';
-import { remainingOf } from './pace-display';
+import { remainingOf, shortfallOf } from './pace-display';
 import type { View } from './roster-filter';
 import { foldedName, foldText } from './search';
 import { shareOfTarget } from './totals';
@@ -32,7 +32,7 @@ const VALUE_OF: Record<SortKey, (creator: Creator) => number | string | null> = 
   diamonds: (creator) => creator.diamonds,
   reached: (creator) => shareOfTarget(creator.diamonds, creator.target),
   projected: (creator) => creator.projected,
-  shortfall: ({ target, projected }) => (target === null || projected === null ? null : target - projected),
+  shortfall: shortfallOf,
   remaining: remainingOf,
   requiredDaily: (creator) => creator.requiredDaily,
   target: (creator) => creator.target,

@@ -1,3 +1,5 @@
+export const WORKBOOK_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
+
 /** Text as it stands in the file, or a spreadsheet's own number. An empty cell is `''`; a date is ISO text. */
 export type Cell = string | number;
 

@@ -8,7 +8,11 @@ export function withoutInvisibles(text: string): string {
   return text.replace(INVISIBLE, '');
 }
 
+export function withWesternDigits(text: string): string {
+  return text.replace(OTHER_DIGITS, (digit) => String(digit.charCodeAt(0) % 16));
+}
+
 /** What the typist sees, with the digits of any keyboard as 0 to 9. */
 export function plainText(text: string): string {
-  return withoutInvisibles(text).replace(OTHER_DIGITS, (digit) => String(digit.charCodeAt(0) % 16));
+  return withWesternDigits(withoutInvisibles(text));
 }

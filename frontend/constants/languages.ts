@@ -4,7 +4,7 @@ import { getLocales } from 'expo-localization';
 export const LANGUAGE_KEY = 'language';
 
 /** Each in its own words, so that people find theirs whatever the app is showing. */
-export const LANGUAGE_NAMES: Record<Language, string> = {
+const LANGUAGE_NAMES: Record<Language, string> = {
   en: 'English',
   ar: 'العربية',
   de: 'Deutsch',
@@ -17,7 +17,9 @@ export const LANGUAGE_NAMES: Record<Language, string> = {
   zh: '中文',
 };
 
-function isLanguage(code: string | null): code is Language {
+export const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
+
+export function isLanguage(code: string | null): code is Language {
   return LANGUAGES.some((language) => language === code);
 }
 

@@ -1,6 +1,6 @@
 import type { Agency } from '@agency/core/api/agency';
 import type { Role } from '@agency/core/api/auth';
-import { planAllows, type PlanNeed } from '@agency/core/plan';
+import { ownerMustChooseFirst, planAllows, type PlanNeed } from '@agency/core/plan';
 import { useAppSelector } from '@/store/hooks';
 import { readOf, viewerOf } from '@/store/replies';
 import type { ViewedAgent } from '@/store/session';
@@ -24,11 +24,10 @@ export function useOptionalAgency(): AgencyView | null {
   );
   if (!agency) return null;
   const isOwner = agency.role === 'owner';
-  const mustChoose = isOwner && agency.mustChooseAgents;
   const allows = (need: PlanNeed): boolean =>
     viewingAs === null &&
     planAllows(agency.subscriptionState, need) &&
-    !(mustChoose && (need === 'edit' || need === 'paid'));
+    !(isOwner && ownerMustChooseFirst(agency, need));
   return { agency, role: agency.role, isOwner, viewingAs, canEdit: allows('edit'), allows };
 }
 

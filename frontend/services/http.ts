@@ -45,7 +45,7 @@ function requestFor(endpoint: Endpoint, input: AnyInput, envelope: Envelope): Ax
     method: endpoint.method,
     url: pathOf(endpoint, input.params),
     params: input.query,
-    data: endpoint.upload ? formOf(input.files ?? [], input.body) : writes ? (input.body ?? {}) : undefined,
+    data: endpoint.upload ? formOf(input.files ?? []) : writes ? (input.body ?? {}) : undefined,
     responseType: endpoint.reply === 'file' ? 'arraybuffer' : 'json',
     headers: {
       Authorization: envelope.token && `Bearer ${envelope.token}`,

@@ -1,10 +1,10 @@
-import { planAllows, type PlanNeed } from '@agency/core/plan';
+import { ownerMustChooseFirst, planAllows, type PlanNeed } from '@agency/core/plan';
 import type { MembershipRow } from '../agencies/tables';
 import { findSession, type Session } from '../auth/sessions';
 import type { Reader } from '../db/database';
 import { notFound, refuse } from '../refusal';
 import type { Services } from '../services';
-import { enterAgency, readAgency, type MemberScope, type Scope, type WriteScope } from './scope';
+import { enterAgency, readAgency, seenBy, type MemberScope, type Scope, type WriteScope } from './scope';
 import { once, transact, type RequestKey } from './transact';
 
 export interface MemberDoor {
@@ -39,8 +39,7 @@ function requirePlan(scope: Scope, need: PlanNeed): void {
     if (state === 'locked') refuse('agency_locked', 'The agency is locked until its owner subscribes again');
     refuse('plan_required', 'This needs an active plan', { state });
   }
-  const isEdit = need === 'edit' || need === 'paid';
-  if (isEdit && scope.plan.mustChooseAgents && scope.member?.role === 'owner') {
+  if (scope.member?.role === 'owner' && ownerMustChooseFirst(scope.plan, need)) {
     const message = 'The plan has fewer seats than agents: remove agents or add seats first';
     refuse('plan_required', message, { state, reason: 'choose_agents' });
   }
@@ -87,7 +86,7 @@ export async function admitMember(
 
   const narrow = <S extends Scope>(agency: S, member: MembershipRow): S & MemberScope => {
     if (door.who === 'owner' && member.role !== 'owner') refuse('forbidden', 'Only the owner can do this');
-    const scope = { ...agency, member, user, viewingAs, agentId: member.role === 'agent' ? member.id : null };
+    const scope = { ...seenBy(agency, member), user, viewingAs };
     requirePlan(scope, door.plan);
     return scope;
   };

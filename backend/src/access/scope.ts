@@ -34,6 +34,11 @@ export interface MemberScope extends Scope {
 /** Inside a transaction that holds the agency's row, so an agency's writes run one at a time. */
 export type WriteScope<S extends Scope = Scope> = Omit<S, 'db'> & Writing;
 
+/** The agency as one member sees it: whole for the owner, and only their own creators for an agent. */
+export function seenBy<S extends Scope>(agency: S, member: MembershipRow): S & { member: MembershipRow } {
+  return { ...agency, member, agentId: member.role === 'agent' ? member.id : null };
+}
+
 /** The same scope without an agent's limit, for bookkeeping whose result the agent is not shown. */
 export function wholeAgency<S extends Scope>(scope: S): S {
   return { ...scope, agentId: null };

@@ -3,15 +3,12 @@ import type { Creator } from '@agency/core/api/creators';
 import { bonusShares, minorDigitsOf, projectBonus, sumAmounts } from '@agency/core/bonus';
 import type { Month } from '@agency/core/calendar';
 import { projectedAtClose } from '@agency/core/pace';
+import { hasRunningDay } from '@agency/core/pace-explanation';
 import { totalsOf } from '@agency/core/totals';
 import { visibleCreators } from '../access/creators';
 import type { Scope } from '../access/scope';
 import { creditedCreators } from '../creators/roster';
 import { bonusTermsIn, type BonusTerms } from './rules';
-
-function hasRunningDay({ status, figuresThrough, finishedThrough }: Creator): boolean {
-  return status === 'active' && finishedThrough !== null && finishedThrough !== figuresThrough;
-}
 
 export function summariseBonus(terms: BonusTerms, creators: readonly Creator[], month: Month): BonusSummary {
   const { rule } = terms;
@@ -23,10 +20,11 @@ export function summariseBonus(terms: BonusTerms, creators: readonly Creator[], 
     target: creator.target,
     projected: projectedAtClose(creator, month),
   }));
+  const isRunning = creators.some((creator) => creator.status === 'active' && hasRunningDay(creator));
   return {
     ...unknown,
     ...projectBonus(rule, creators, minorDigits),
-    amountAtClose: creators.some(hasRunningDay) ? projectBonus(rule, atClose, minorDigits).amount : null,
+    amountAtClose: isRunning ? projectBonus(rule, atClose, minorDigits).amount : null,
   };
 }
 

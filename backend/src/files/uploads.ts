@@ -1,4 +1,5 @@
 import { hash } from 'node:crypto';
+import { MEGABYTE } from '@agency/core/limits';
 import type { FastifyRequest } from 'fastify';
 import { refuse } from '../refusal';
 
@@ -20,7 +21,7 @@ export async function uploadedFiles(request: FastifyRequest, most: number): Prom
     }
     const bytes = await part.toBuffer();
     total += bytes.length;
-    if (total > MOST_MEGABYTES * 1024 * 1024) {
+    if (total > MOST_MEGABYTES * MEGABYTE) {
       refuse('too_large', `Files sent together can be at most ${MOST_MEGABYTES} MB`, {
         megabytes: MOST_MEGABYTES,
       });

@@ -1,5 +1,5 @@
 import { inflateRawSync } from 'node:zlib';
-import { LIMITS } from '@agency/core/limits';
+import { LIMITS, MEGABYTE } from '@agency/core/limits';
 import { FileRefusal } from '@agency/core/table';
 import { Unzip, UnzipPassThrough, type UnzipFile } from 'fflate';
 import { tooManyCells } from './table-limits';
@@ -16,7 +16,7 @@ class LeftDeflated extends UnzipPassThrough {
 }
 
 function tooLargeUnpacked(): FileRefusal {
-  const limit = LIMITS.unpackedBytes / 1024 / 1024;
+  const limit = LIMITS.unpackedBytes / MEGABYTE;
   return new FileRefusal('too_large', `The workbook unpacks to more than ${limit} MB.`, {
     what: 'unpacked',
     limit,

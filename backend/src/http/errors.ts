@@ -1,4 +1,4 @@
-import { LIMITS } from '@agency/core/limits';
+import { LIMITS, MEGABYTE } from '@agency/core/limits';
 import type { FastifyError } from 'fastify';
 import type { Logger } from 'pino';
 import { ZodError } from 'zod';
@@ -14,14 +14,9 @@ const CONNECTION_LOST =
 /** Nor does the multipart reader, when a form has no boundary or is cut short. */
 const BROKEN_FORM = /^Multipart: |unexpected end of multipart data$/i;
 
-function megabytes(bytes: number): number {
-  return bytes / 1024 / 1024;
-}
-
 function tooLarge(what: string, bytes: number): Refusal {
-  return new Refusal('too_large', `${what} can be at most ${megabytes(bytes)} MB`, {
-    megabytes: megabytes(bytes),
-  });
+  const megabytes = bytes / MEGABYTE;
+  return new Refusal('too_large', `${what} can be at most ${megabytes} MB`, { megabytes });
 }
 
 export function wrongBodyType(): Refusal {

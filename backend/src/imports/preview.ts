@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 import type { ImportPreview } from '@agency/core/api/imports';
 import type { Month } from '@agency/core/calendar';
-import type { Period } from '@agency/core/figures/cells';
+import type { DataPeriod } from '@agency/core/figures/cells';
 import type { Report } from '@agency/core/figures/report';
 import { latestValue, type Reading } from '@agency/core/readings';
 import type { Scope, WriteScope } from '../access/scope';
@@ -15,7 +15,7 @@ const MOST_NAMED = 50;
 /** Per agency. Older ones make way, so that abandoned previews cannot fill the disk. */
 const MOST_WAITING = 10;
 
-export function periodOf(reports: readonly Report[]): Period {
+export function periodOf(reports: readonly Report[]): DataPeriod {
   const days = reports.flatMap(({ from, through }) => [from, through]).sort();
   return { from: days[0] ?? '', through: days.at(-1) ?? '' };
 }

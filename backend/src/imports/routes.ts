@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { WORKBOOK_TYPE } from '@agency/core/table';
 import { route, type Route } from '../access/route';
 import { writeAgency } from '../access/scope';
 import { refusalFor } from '../http/errors';
@@ -10,8 +11,6 @@ import { applyImport, importRecords, requireImport, undoImport } from './history
 import { keepPreview, previewOf, takePreview } from './preview';
 import { readUploadedExports } from './read-files';
 import { sampleExport } from './sample-export';
-
-const WORKBOOK_TYPE = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
 
 export const importsRoutes: Route[] = [
   route('previewImport', { who: 'owner', plan: 'edit' }, async ({ scope, request, write }) => {

@@ -1,4 +1,5 @@
 import type { Language } from '@agency/core/languages';
+import { WORKBOOK_TYPE } from '@agency/core/table';
 import { route, type Route } from '../access/route';
 import { download } from '../http/raw-reply';
 import { translatorFor } from '../translator';
@@ -6,10 +7,7 @@ import { csvOf } from './csv';
 import { byAgent, byCreator, monthReport, type MonthReport } from './month-report';
 import { workbookOf } from './workbook';
 
-const TYPES = {
-  csv: 'text/csv; charset=utf-8',
-  xlsx: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
-};
+const TYPES = { csv: 'text/csv; charset=utf-8', xlsx: WORKBOOK_TYPE };
 
 function reportRoute(
   name: 'getCreatorsCsv' | 'getAgentsCsv' | 'getMonthWorkbook',

@@ -1,5 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
-import { readAgency, writeAgency } from '../access/scope';
+import { readAgency, seenBy, writeAgency } from '../access/scope';
 import { nextHourInZone } from '../clock';
 import type { Job } from '../jobs/job';
 import type { Services } from '../services';
@@ -18,7 +18,7 @@ async function buildLists(services: Services, agencyId: string): Promise<void> {
     .execute();
   const lists: PersonalList[] = [];
   for (const member of members) {
-    lists.push(await listFor({ ...agency, member, agentId: member.role === 'agent' ? member.id : null }));
+    lists.push(await listFor(seenBy(agency, member)));
     await setImmediate();
   }
   await writeAgency(services, agencyId, async (scope) => {

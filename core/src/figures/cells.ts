@@ -1,5 +1,6 @@
 import { daysInMonth, monthOf, utcDay, type Day } from '../calendar';
 import type { Cell } from '../table';
+import { withWesternDigits } from '../typed-text';
 import { DURATION_UNITS, meaningsOf, wordKey } from './vocabulary';
 
 // Each reader takes a cell that holds something, and gives `undefined` for what it cannot read.
@@ -29,10 +30,8 @@ function valueText(cell: Cell): string {
   const text = textOf(cell);
   if (text.length > LONGEST_VALUE) return '';
   if (PLAIN.test(text)) return text;
-  return text
-    .normalize('NFKC')
+  return withWesternDigits(text.normalize('NFKC'))
     .replace(/^'|^="(.*)"$/, '$1')
-    .replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16))
     .replaceAll('٬', ',')
     .replaceAll('٫', '.');
 }
@@ -105,13 +104,13 @@ function instantFrom(match: RegExpExecArray | null): number | undefined {
   return Date.parse(day) + (Number(hour) * 60 + Number(minute) - offset) * MINUTE_MS;
 }
 
-export interface Period {
+export interface DataPeriod {
   from: Day;
   through: Day;
 }
 
 /** Dates must start with the year: `03/04/2027` could be either of two days. */
-export function readPeriod(cell: Cell): Period | undefined {
+export function readPeriod(cell: Cell): DataPeriod | undefined {
   const match = PERIOD.exec(valueText(cell));
   const from = match && dayFrom(match.slice(1, 4));
   const through = match && dayFrom(match.slice(4));

@@ -12,7 +12,7 @@ import {
   readTimeInName,
   readUtcDay,
   textOf,
-  type Period,
+  type DataPeriod,
 } from './cells';
 import { findColumns, type HeaderChoices, type Layout } from './columns';
 import { badRows, tooManyCreators, unusablePeriod, type BadCell } from './refusals';
@@ -67,7 +67,7 @@ function remembering<Value>(read: (cell: Cell) => Value): (cell: Cell) => Value 
 }
 
 /** Its reader gives `null` for a row that is no creator's, and adds what cannot be read to `faults`. */
-function rowReader(layout: Layout, faults: BadCell[]): (row: TableRow) => [Period, Listing] | null {
+function rowReader(layout: Layout, faults: BadCell[]): (row: TableRow) => [DataPeriod, Listing] | null {
   const columns = new Map(layout.fields.map((field, column) => [field, column]));
   const periodIn = remembering(readPeriod);
   const wordIn = remembering((cell) => wordKey(String(cell)));
@@ -124,7 +124,7 @@ function rowReader(layout: Layout, faults: BadCell[]): (row: TableRow) => [Perio
   };
 }
 
-function checkPeriod(period: Period, today: Day): void {
+function checkPeriod(period: DataPeriod, today: Day): void {
   const monthEnd = lastDayOf(monthOf(period.from));
   const usableThrough = monthEnd < today ? monthEnd : today;
   if (period.through > monthEnd) throw unusablePeriod('crosses_month', period, usableThrough);

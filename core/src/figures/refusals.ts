@@ -1,7 +1,7 @@
 import { firstDayOf, monthOf } from '../calendar';
 import { LIMITS } from '../limits';
 import { FileRefusal } from '../table';
-import type { Period } from './cells';
+import type { DataPeriod } from './cells';
 
 const MOST_SHOWN = 20;
 
@@ -34,7 +34,7 @@ type PeriodFault = keyof typeof PERIOD_FAULTS;
 /** `usableThrough` is the last day of the period to export instead. */
 export function unusablePeriod(
   reason: PeriodFault,
-  { from, through }: Period,
+  { from, through }: DataPeriod,
   usableThrough: string,
   details: Record<string, unknown> = {},
 ): FileRefusal {

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Properties, PropertyRow } from '@/components/ui';
 import { useFormat } from '@/hooks/use-format';
-import { moneyText, percentText } from './bonus-text';
+import { percentText } from './bonus-text';
 
 type Props = { rule: BonusRule; result: Pick<BonusSummary, 'projected' | 'counted' | 'amount' | 'currency'> };
 
@@ -16,7 +16,7 @@ export function BonusArithmetic({
   const { t } = useTranslation();
   const format = useFormat();
   const isPercent = rule.type === 'percent_of_diamonds';
-  const value = isPercent ? percentText(format, rule.value) : moneyText(format, rule.value, currency);
+  const value = isPercent ? percentText(format, rule.value) : format.currency(rule.value, currency);
   const hasThreshold = (rule.threshold ?? 0) > 0;
   return (
     <Properties>
@@ -29,7 +29,7 @@ export function BonusArithmetic({
         total
         label={t('bonus.projected')}
         help={counted === null ? t('pace.no_figures') : t('bonus.product', { value, counted })}
-        value={moneyText(format, amount, currency)}
+        value={format.currency(amount, currency)}
       />
     </Properties>
   );

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { nameOf } from '@/components/creators/pace-look';
 import { Button, Card, Properties, PropertyRow } from '@/components/ui';
 import { useFormat } from '@/hooks/use-format';
-import { moneyText } from './bonus-text';
 
 type Props = { bonus: Bonus; collapsible?: boolean };
 
@@ -32,7 +31,7 @@ export function BonusBreakdown({ bonus, collapsible }: Props): ReactElement | nu
             key={row.creatorId}
             label={nameOf(row)}
             help={basisOf(row.projected, row.target)}
-            value={moneyText(format, row.amount, currency)}
+            value={format.currency(row.amount, currency)}
           />
         ))}
         {rows.length > shown && (
@@ -42,10 +41,10 @@ export function BonusBreakdown({ bonus, collapsible }: Props): ReactElement | nu
           <PropertyRow
             label={t('figures.movedAway', { number: movedAway.creators })}
             help={basisOf(movedAway.projected)}
-            value={moneyText(format, movedAway.amount, currency)}
+            value={format.currency(movedAway.amount, currency)}
           />
         )}
-        <PropertyRow total label={t('bonus.projected')} value={moneyText(format, amount, currency)} />
+        <PropertyRow total label={t('bonus.projected')} value={format.currency(amount, currency)} />
       </Properties>
     </Card>
   );

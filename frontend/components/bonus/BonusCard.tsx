@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Card, Column, Row, Tag, Text } from '@/components/ui';
 import { colors, space } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
-import { bonusAmountText, moneyText } from './bonus-text';
+import { bonusAmountText } from './bonus-text';
 import { BonusArithmetic } from './BonusArithmetic';
 
 type Props = { bonus: Bonus; action?: ReactElement };
@@ -24,7 +24,7 @@ export function BonusCard({ bonus, action }: Props): ReactElement {
           {rule && <Tag tone="blue" label={t('bonus.projection')} />}
         </Row>
         {amountAtClose !== null && (
-          <Text muted>{t('pace.atClose', { value: moneyText(format, amountAtClose, currency) })}</Text>
+          <Text muted>{t('pace.atClose', { value: format.currency(amountAtClose, currency) })}</Text>
         )}
       </Column>
       {rule && <BonusArithmetic rule={rule} result={bonus} />}

@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { Button, FailureNotice, NumberField, Row, Segmented, Sheet, Text, toast } from '@/components/ui';
 import { useAction } from '@/hooks/use-action';
 import { useFormat } from '@/hooks/use-format';
-import { moneyText } from './bonus-text';
 import { BonusArithmetic } from './BonusArithmetic';
 
 type Props = { agentId: string; bonus: Bonus; onClose: () => void };
@@ -64,7 +63,7 @@ export function BonusRuleSheet({ agentId, bonus, onClose }: Props): ReactElement
           {result && !isExample && (
             <Row spread wrap>
               <Text muted>{t('bonus.projected')}</Text>
-              <Text variant="strong">{moneyText(format, result.amount, currency)}</Text>
+              <Text variant="strong">{format.currency(result.amount, currency)}</Text>
             </Row>
           )}
           <Button label={t('common.save')} loading={save.pending} onPress={submit} />

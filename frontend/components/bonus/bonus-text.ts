@@ -1,13 +1,7 @@
 import type { BonusSummary } from '@agency/core/api/bonus';
 import type { Decimal } from '@agency/core/bonus';
 import type { TFunction } from 'i18next';
-import type { formatFor } from '@/utils/format';
-
-type Format = ReturnType<typeof formatFor>;
-
-export function moneyText(format: Format, amount: Decimal | null, currency: string): string {
-  return format.currency(amount === null ? null : Number(amount), currency);
-}
+import type { Format } from '@/utils/format';
 
 /** With every decimal that the owner typed, since 0.005% must not read as 0%. */
 export function percentText(format: Format, percent: Decimal): string {
@@ -19,5 +13,5 @@ export function bonusAmountText(
   format: Format,
   { rule, amount, currency }: BonusSummary,
 ): string {
-  return rule ? moneyText(format, amount, currency) : t('bonus.notSet');
+  return rule ? format.currency(amount, currency) : t('bonus.notSet');
 }

@@ -1,6 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Column, ConfirmDialog, Row, Tag, Text } from '@/components/ui';
+import { Button, Column, ConfirmButton, Row, Tag, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { failureText, type Failure } from '@/services/failure';
 import { copyText } from '@/services/sharing';
@@ -18,7 +18,6 @@ export function textOf(entry: Queued): string {
 export function QueuedStatus({ entry }: Props): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const [discarding, setDiscarding] = useState(false);
   const { clientId, refusal } = entry;
   if (refusal === null) return <Tag label={t('outbox.pending')} tone="amber" icon="time-outline" />;
 
@@ -40,17 +39,14 @@ export function QueuedStatus({ entry }: Props): ReactElement {
           />
         )}
         <Button compact variant="text" label={t('common.copy')} onPress={() => copyText(textOf(entry))} />
-        <Button compact variant="text" label={t('common.delete')} onPress={() => setDiscarding(true)} />
-      </Row>
-      {discarding && (
-        <ConfirmDialog
-          danger
+        <ConfirmButton
+          compact
+          variant="text"
+          label={t('common.delete')}
           title={t('outbox.discard')}
-          confirmLabel={t('common.delete')}
           onConfirm={() => dispatch(outboxActions.removed(clientId))}
-          onClose={() => setDiscarding(false)}
         />
-      )}
+      </Row>
     </Column>
   );
 }

@@ -1,5 +1,4 @@
 import { NOTE_LIMITS, noteContent, type NoteContent } from '@agency/core/api/coaching';
-import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { nameOf } from '@/components/creators/pace-look';
@@ -8,6 +7,7 @@ import { useAgency } from '@/hooks/use-agency';
 import { useCall } from '@/hooks/use-call';
 import { useEditForm } from '@/hooks/use-edit-form';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
+import { goBack } from '@/utils/go-back';
 
 type Props = {
   title: string;
@@ -43,8 +43,7 @@ export function NoteForm({ title, creatorId, initial, saving, onSave, below }: P
 
   function leave(): void {
     guard.allow();
-    if (router.canGoBack()) router.back();
-    else router.replace(back);
+    goBack(back);
   }
 
   const save = form.submit(async (content) => (await onSave(content)) && leave());

@@ -1,12 +1,12 @@
 import type { Creator } from '@agency/core/api/creators';
-import { LANGUAGES, type Language } from '@agency/core/languages';
+import type { Language } from '@agency/core/languages';
 import { reachedShare } from '@agency/core/pace-display';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, Notice, Row, Select, Sheet, Spinner, Text } from '@/components/ui';
-import { LANGUAGE_NAMES } from '@/constants/languages';
+import { isLanguage, LANGUAGE_OPTIONS } from '@/constants/languages';
 import { colors, radii, space } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { useOnline } from '@/hooks/use-session';
@@ -45,7 +45,7 @@ export function ShareSheet({ creator, onClose }: Props): ReactElement {
 
   useEffect(() => {
     void AsyncStorage.getItem(LANGUAGE_KEY).then((stored) =>
-      setLanguage((current) => LANGUAGES.find((code) => code === stored) ?? current),
+      setLanguage((current) => (isLanguage(stored) ? stored : current)),
     );
   }, []);
   useEffect(() => {
@@ -89,7 +89,7 @@ export function ShareSheet({ creator, onClose }: Props): ReactElement {
       <Select
         label={t('creators.share.language')}
         value={language}
-        options={LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }))}
+        options={LANGUAGE_OPTIONS}
         onChange={choose}
       />
       {message === null ? (

@@ -1,6 +1,6 @@
 import { fileLayout, type ImportPreview } from '@agency/core/api/imports';
 import type { Layout } from '@agency/core/figures/columns';
-import { LIMITS } from '@agency/core/limits';
+import { LIMITS, MEGABYTE } from '@agency/core/limits';
 import { useState } from 'react';
 import { useAction } from '@/hooks/use-action';
 import type { Failure } from '@/services/failure';
@@ -47,7 +47,7 @@ export function useImport(onApplied: () => void): ImportFlow {
     setFiles(chosen);
     const oversized = chosen.find(({ size }) => (size ?? 0) > LIMITS.uploadBytes);
     if (oversized) {
-      const details = { fileName: oversized.name, megabytes: LIMITS.uploadBytes / 1024 / 1024 };
+      const details = { fileName: oversized.name, megabytes: LIMITS.uploadBytes / MEGABYTE };
       return setFailure({ code: 'too_large', status: 413, details });
     }
     const outcome = await upload.run({ files: chosen });

@@ -1,14 +1,14 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import * as WebBrowser from 'expo-web-browser';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, FailureNotice, Screen, Spinner } from '@/components/ui';
 import type { Failure } from '@/services/failure';
+import { goBack } from '@/utils/go-back';
 import { finishConnection } from './finish-connection';
 
 function leave(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/settings/figures');
+  goBack('/settings/figures');
 }
 
 /** Where the browser comes back to. In a pop-up it hands the answer to its opener, which closes it. */

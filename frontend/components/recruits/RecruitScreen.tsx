@@ -1,6 +1,6 @@
 import { RECRUIT_STAGES, type Recruit } from '@agency/core/api/recruits';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { WrittenText } from '@/components/chat/WrittenText';
 import {
@@ -8,7 +8,7 @@ import {
   Card,
   Chip,
   ChipRow,
-  ConfirmDialog,
+  ConfirmButton,
   Handle,
   Loaded,
   Properties,
@@ -41,7 +41,6 @@ function RecruitDetail({ recruit }: Props): ReactElement {
   const { isOwner, canEdit } = useAgency();
   const move = useAction('updateRecruit');
   const remove = useAction('deleteRecruit');
-  const [confirming, setConfirming] = useState(false);
   const params = { id: recruit.id };
   const yesOrNo = (value: boolean): string => t(value ? 'common.yes' : 'common.no');
 
@@ -98,23 +97,14 @@ function RecruitDetail({ recruit }: Props): ReactElement {
           <WrittenText text={recruit.notes} />
         </Card>
       )}
-      <Button
+      <ConfirmButton
         label={t('common.delete')}
+        title={t('recruits.confirmDelete', { name: isolate(recruit.name) })}
         variant="text"
         icon="trash-outline"
         disabled={!canEdit}
-        onPress={() => setConfirming(true)}
+        onConfirm={deleteRecruit}
       />
-      {confirming && (
-        <ConfirmDialog
-          title={t('recruits.confirmDelete', { name: isolate(recruit.name) })}
-          confirmLabel={t('common.delete')}
-          danger
-          loading={remove.pending}
-          onConfirm={deleteRecruit}
-          onClose={() => setConfirming(false)}
-        />
-      )}
     </>
   );
 }

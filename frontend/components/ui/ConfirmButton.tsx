@@ -2,11 +2,11 @@ import { useState, type ComponentProps, type ReactElement } from 'react';
 import { Button } from './Button';
 import { ConfirmDialog } from './ConfirmDialog';
 
-type Props = Pick<ComponentProps<typeof Button>, 'label' | 'variant' | 'icon' | 'compact'> & {
+type Props = Pick<ComponentProps<typeof Button>, 'label' | 'variant' | 'icon' | 'compact' | 'disabled'> & {
   /** The question; the label unless given. */
   title?: string;
-  message: string;
-  onConfirm: () => Promise<unknown>;
+  message?: string;
+  onConfirm: () => unknown;
 };
 
 /** A button for something that cannot be taken back, so it asks first. */

@@ -6,6 +6,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { TOUCH_TARGET } from '@/constants/theme';
 import { useLayout } from '@/hooks/use-layout';
 import { useSession } from '@/hooks/use-session';
+import { goBack } from '@/utils/go-back';
 import { Avatar } from './Avatar';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
@@ -16,7 +17,8 @@ export type HeadingProps = {
   title: string;
   subtitle?: string;
   eyebrow?: string;
-  /** Shows a back button, which leads here when there is no history. */ back?: Href;
+  /** Shows a back button, which leads here when there is no history. */
+  back?: Href;
   actions?: ReactNode;
 };
 
@@ -41,7 +43,7 @@ export function ScreenHeading({ title, subtitle, eyebrow, back, actions }: Headi
           <IconButton
             icon="arrow-back"
             label={t('common.back')}
-            onPress={() => (router.canGoBack() ? router.back() : router.replace(back))}
+            onPress={() => goBack(back)}
           />
         </View>
       )}
