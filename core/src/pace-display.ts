@@ -83,7 +83,10 @@ export function remainingOf({ diamonds, target }: Against): number | null {
 }
 
 /** How far the projection falls short of the target. Negative when it goes beyond. */
-export function shortfallOf({ target, projected }: Record<'target' | 'projected', number | null>): number | null {
+export function shortfallOf({
+  target,
+  projected,
+}: Record<'target' | 'projected', number | null>): number | null {
   return target === null || projected === null ? null : target - projected;
 }
 

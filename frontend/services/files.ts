@@ -6,7 +6,9 @@ export type PickedFile = DocumentPickerAsset;
 
 /** Android's file providers disagree on what a CSV file is. */
 const TYPES =
-  Platform.OS === 'web' ? ['.xlsx', '.csv'] : [WORKBOOK_TYPE, 'text/*', 'application/csv', 'application/vnd.ms-excel'];
+  Platform.OS === 'web'
+    ? ['.xlsx', '.csv']
+    : [WORKBOOK_TYPE, 'text/*', 'application/csv', 'application/vnd.ms-excel'];
 
 export async function pickFiles({ multiple = false } = {}): Promise<PickedFile[]> {
   const { assets } = await getDocumentAsync({ type: TYPES, multiple, base64: false });

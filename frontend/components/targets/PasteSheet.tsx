@@ -38,7 +38,8 @@ function ProblemRow({ row, handle, value, problem }: SheetProblem): ReactElement
 
 type Props = {
   plan: Plan;
-  /** Rows to start with. */ pasted: string;
+  /** Rows to start with. */
+  pasted: string;
   onApplied: (batch: Batch) => void;
   onClose: () => void;
 };

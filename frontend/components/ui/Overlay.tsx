@@ -14,7 +14,8 @@ export type OverlayProps = {
   title: string;
   onClose: () => void;
   footer?: ReactNode;
-  /** The content scrolls by itself. */ fill?: boolean;
+  /** The content scrolls by itself. */
+  fill?: boolean;
   children?: ReactNode;
 };
 

@@ -5,7 +5,8 @@ import { colors, tones, type Tone } from '@/constants/theme';
 type Props = {
   value: number;
   label: string;
-  /** Where the bar should be by now. */ marker?: number | null;
+  /** Where the bar should be by now. */
+  marker?: number | null;
   tone?: Tone;
 };
 

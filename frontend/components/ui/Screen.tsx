@@ -120,7 +120,8 @@ export function Screen({
 type ListProps<Item> = FrameProps &
   FlatListProps<Item> & {
     header?: ReactNode;
-    /** With the gap below the row. */ rowHeight?: number;
+    /** With the gap below the row. */
+    rowHeight?: number;
     ref?: Ref<FlatList<Item>>;
   };
 

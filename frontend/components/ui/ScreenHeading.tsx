@@ -40,11 +40,7 @@ export function ScreenHeading({ title, subtitle, eyebrow, back, actions }: Headi
     <Row style={styles.heading}>
       {back && (
         <View style={styles.back}>
-          <IconButton
-            icon="arrow-back"
-            label={t('common.back')}
-            onPress={() => goBack(back)}
-          />
+          <IconButton icon="arrow-back" label={t('common.back')} onPress={() => goBack(back)} />
         </View>
       )}
       <Row wrap spread style={styles.middle}>
