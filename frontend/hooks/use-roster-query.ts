@@ -1,5 +1,3 @@
-import { month as monthField } from '@agency/core/api/fields';
-import { monthOf, type Day, type Month } from '@agency/core/calendar';
 import { SHOWN_PACES } from '@agency/core/pace-display';
 import { VIEWS, type RosterFilter } from '@agency/core/roster-filter';
 import { SORT_KEYS, sortOfView, type RosterSort } from '@agency/core/roster-sort';
@@ -14,7 +12,6 @@ function lenient<T extends z.ZodType>(schema: T): z.ZodCatch<z.ZodOptional<T>> {
 }
 
 const urlParams = z.object({
-  month: lenient(monthField),
   q: lenient(z.string()),
   view: lenient(z.enum(VIEWS)),
   pace: lenient(z.enum(SHOWN_PACES)),
@@ -26,26 +23,6 @@ const urlParams = z.object({
 type UrlParams = z.infer<typeof urlParams>;
 
 const TYPING_PAUSE_MS = 300;
-
-export interface MonthParam {
-  month: Month;
-  /** `undefined` for this month, so that links and cached calls follow the calendar. */
-  otherMonth: Month | undefined;
-  setMonth: (month: Month) => void;
-}
-
-/** The month in the screen's URL. */
-export function useMonthParam(today: Day): MonthParam {
-  const navigation = useNavigation<NavigationProp<ParamListBase>>();
-  const { month = monthOf(today) } = urlParams.parse(useLocalSearchParams());
-  const unlessCurrent = (wanted: Month): Month | undefined =>
-    wanted === monthOf(today) ? undefined : wanted;
-  return {
-    month,
-    otherMonth: unlessCurrent(month),
-    setMonth: (wanted) => navigation.setParams({ month: unlessCurrent(wanted) }),
-  };
-}
 
 export interface RosterQuery {
   filter: RosterFilter;

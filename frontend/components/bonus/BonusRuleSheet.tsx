@@ -106,7 +106,7 @@ export function BonusRuleSheet({ agentId, bonus, onClose }: Props): ReactElement
       <Text variant="caption" muted>
         {t('bonus.applies', { month: format.month(bonus.month) })}
       </Text>
-      {save.error && <FailureNotice error={save.error} />}
+      <FailureNotice error={save.error} />
       {stored && (
         <Button variant="text" label={t('bonus.clear')} disabled={save.pending} onPress={() => store(null)} />
       )}

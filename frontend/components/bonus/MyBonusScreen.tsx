@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MonthPicker } from '@/components/creators/MonthPicker';
-import { useMonth } from '@/components/team/use-month';
 import { Loaded, Screen } from '@/components/ui';
 import { useCall } from '@/hooks/use-call';
+import { useMonth } from '@/hooks/use-month';
 import { BonusBreakdown } from './BonusBreakdown';
 import { BonusCard } from './BonusCard';
 

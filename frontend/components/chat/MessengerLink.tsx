@@ -55,7 +55,7 @@ function LinkSheet({ creatorId, link, onClose }: Props & { onClose: () => void }
         }}
         onSubmitEditing={submit}
       />
-      {save.error && <FailureNotice error={save.error} />}
+      <FailureNotice error={save.error} />
     </Sheet>
   );
 }

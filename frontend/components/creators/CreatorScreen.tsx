@@ -2,9 +2,8 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, QueryState, Screen, Spinner } from '@/components/ui';
-import { useAgency } from '@/hooks/use-agency';
 import { useCall } from '@/hooks/use-call';
-import { useMonthParam } from '@/hooks/use-roster-query';
+import { useMonth } from '@/hooks/use-month';
 import { isolate, leftToRight } from '@/utils/bidi';
 import { CreatorDetail } from './CreatorDetail';
 import { MonthPicker } from './MonthPicker';
@@ -14,9 +13,7 @@ import { nameOf } from './pace-look';
 export default function CreatorScreen(): ReactElement {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { agency } = useAgency();
-  const monthParam = useMonthParam(agency.today);
-  const query = { month: monthParam.otherMonth };
+  const { otherMonth, setMonth, query, picker } = useMonth();
   const call = useCall('listCreators', { query });
   const curves = useCall('getCreatorCurves', { params: { id }, query });
   const roster = call.data;
@@ -26,9 +23,7 @@ export default function CreatorScreen(): ReactElement {
   if (!roster || !creator) {
     return (
       <Screen title={t('creators.detail.title')} back="/creators">
-        {monthParam.otherMonth && !gone && (
-          <MonthPicker month={monthParam.month} today={agency.today} onChange={monthParam.setMonth} />
-        )}
+        {otherMonth && !gone && <MonthPicker {...picker} />}
         {!roster && !gone ? (
           <QueryState query={call} />
         ) : call.fetching && !gone ? (
@@ -51,7 +46,7 @@ export default function CreatorScreen(): ReactElement {
       subtitle={name === creator.handle ? undefined : leftToRight(`@${creator.handle}`)}
       back="/creators"
     >
-      <CreatorDetail creator={creator} period={roster} curves={curves} onMonthChange={monthParam.setMonth} />
+      <CreatorDetail creator={creator} period={roster} curves={curves} onMonthChange={setMonth} />
     </Screen>
   );
 }

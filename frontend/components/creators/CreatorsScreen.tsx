@@ -8,7 +8,8 @@ import { Column, ListScreen, QueryState } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useAgency } from '@/hooks/use-agency';
 import { useCall } from '@/hooks/use-call';
-import { useMonthParam, useRosterQuery } from '@/hooks/use-roster-query';
+import { useMonth } from '@/hooks/use-month';
+import { useRosterQuery } from '@/hooks/use-roster-query';
 import { CreatorRow, useRowHeight } from './CreatorRow';
 import { ListCaption } from './ListCaption';
 import { RosterActions } from './RosterActions';
@@ -23,10 +24,10 @@ const NOBODY: Creator[] = [];
 
 export default function CreatorsScreen(): ReactElement {
   const { t } = useTranslation();
-  const { agency, isOwner, canEdit } = useAgency();
-  const monthParam = useMonthParam(agency.today);
+  const { isOwner, canEdit } = useAgency();
+  const monthParam = useMonth();
   const query = useRosterQuery();
-  const call = useCall('listCreators', { query: { month: monthParam.otherMonth } });
+  const call = useCall('listCreators', { query: monthParam.query });
   const agentName = useAgentNames();
   const rowHeight = useRowHeight();
   const selection = useSelection();

@@ -7,7 +7,7 @@ import { Button, IconButton, Row, Sheet } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useAgency } from '@/hooks/use-agency';
 import { useLayout } from '@/hooks/use-layout';
-import type { MonthParam } from '@/hooks/use-roster-query';
+import type { MonthParam } from '@/hooks/use-month';
 
 type Props = { monthParam: MonthParam; filter: RosterFilter };
 

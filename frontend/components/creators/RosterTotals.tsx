@@ -13,7 +13,7 @@ import { Button, Card, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useAgency } from '@/hooks/use-agency';
 import { useLayout } from '@/hooks/use-layout';
-import type { MonthParam } from '@/hooks/use-roster-query';
+import type { MonthParam } from '@/hooks/use-month';
 import { MonthPicker } from './MonthPicker';
 import { useAgentNames } from './use-agent-names';
 
@@ -25,11 +25,7 @@ type Props = {
 };
 
 /** The card above the list. On a phone it stays short, so that creators show on the first screen. */
-export function RosterTotals({
-  roster,
-  monthParam: { month, otherMonth, setMonth },
-  agent,
-}: Props): ReactElement {
+export function RosterTotals({ roster, monthParam: { query, picker }, agent }: Props): ReactElement {
   const { t } = useTranslation();
   const { agency, isOwner, canEdit } = useAgency();
   const { twoColumns } = useLayout();
@@ -48,13 +44,13 @@ export function RosterTotals({
   return (
     <Card style={styles.card}>
       <View style={styles.controls}>
-        <MonthPicker month={month} today={agency.today} onChange={setMonth} />
+        <MonthPicker {...picker} />
         <Button
           variant="text"
           compact
           icon="stats-chart"
           label={t('overview.title')}
-          onPress={() => router.push({ pathname: '/overview', params: otherMonth ? { month } : {} })}
+          onPress={() => router.push({ pathname: '/overview', params: query })}
         />
       </View>
       {roster && summary && (

@@ -11,9 +11,8 @@ import { RosterEmpty } from '@/components/creators/RosterEmpty';
 import { ReportButton } from '@/components/reports/ReportButton';
 import { Card, Column, Columns, Loaded, Row, Screen, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
-import { useAgency } from '@/hooks/use-agency';
 import { useCall } from '@/hooks/use-call';
-import { useMonthParam } from '@/hooks/use-roster-query';
+import { useMonth } from '@/hooks/use-month';
 import { AgentRows } from './AgentRows';
 import { GroupHeadline } from './GroupHeadline';
 import { GroupTiles } from './GroupTiles';
@@ -64,15 +63,14 @@ function OverviewCards({ overview, onOpen }: Props): ReactElement {
 
 export default function OverviewScreen(): ReactElement {
   const { t } = useTranslation();
-  const { agency } = useAgency();
-  const { month, otherMonth, setMonth } = useMonthParam(agency.today);
-  const call = useCall('getOverview', { query: { month: otherMonth } });
+  const { month, otherMonth, query, picker } = useMonth();
+  const call = useCall('getOverview', { query });
   const openList = (filter: RosterFilter): void =>
-    router.push({ pathname: '/creators', params: { ...filter, ...(otherMonth && { month }) } });
+    router.push({ pathname: '/creators', params: { ...filter, ...query } });
   return (
     <Screen title={t('overview.title')} back="/creators">
       <Row gap={space.sm} wrap spread>
-        <MonthPicker month={month} today={agency.today} onChange={setMonth} />
+        <MonthPicker {...picker} />
         <ReportButton month={month} />
       </Row>
       <Loaded query={call}>

@@ -67,7 +67,7 @@ export function RecruitForm({ recruit }: Props): ReactElement {
       <Checkbox label={t('recruits.criteria.age')} {...form.field('ageConfirmed')} />
       <Checkbox label={t('recruits.criteria.no_other_agency')} {...form.field('noOtherAgency')} />
       <TextField label={t('recruits.notes')} multiline {...form.text('notes')} />
-      {error && <FailureNotice error={error} />}
+      <FailureNotice error={error} />
       <Button label={t('common.save')} disabled={!canEdit} loading={pending} onPress={save} />
       {guard.dialog}
     </Card>

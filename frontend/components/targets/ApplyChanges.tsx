@@ -25,7 +25,7 @@ export function ApplyChanges({ plan, changes, onApplied }: Props): ReactElement 
 
   return (
     <>
-      {save.error && <FailureNotice error={save.error} />}
+      <FailureNotice error={save.error} />
       <Row spread wrap>
         <Text variant="label">{t('targets.agencyTotal')}</Text>
         <OldAndNew total from={total} to={(total ?? 0) + totalShift(changes) || null} />

@@ -89,7 +89,7 @@ export function PasteSheet({ plan, pasted, onApplied, onClose }: Props): ReactEl
           />
         }
       >
-        {failure && <FailureNotice error={failure} />}
+        <FailureNotice error={failure} />
         <TextField
           multiline
           ltr

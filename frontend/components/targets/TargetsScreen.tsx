@@ -3,15 +3,14 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, QueryState, Screen } from '@/components/ui';
 import { useAgency } from '@/hooks/use-agency';
-import { useMonthParam } from '@/hooks/use-roster-query';
+import { useMonth } from '@/hooks/use-month';
 import { PlanView } from './PlanView';
 import { useHeading } from './use-heading';
 import { usePlan } from './use-plan';
 
 function OwnersTargets(): ReactElement {
   const { t } = useTranslation();
-  const { today } = useAgency().agency;
-  const { month, setMonth } = useMonthParam(today);
+  const { month, setMonth } = useMonth();
   const plan = usePlan(month);
   const { heading, toolbar } = useHeading(month, setMonth);
   if (plan.data && plan.data.creators.length > 0) {

@@ -10,7 +10,7 @@ import { GroupHeadline } from '@/components/overview/GroupHeadline';
 import { GroupTiles } from '@/components/overview/GroupTiles';
 import { Button, Card, Column, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/use-format';
-import { useMonth } from './use-month';
+import { useMonth } from '@/hooks/use-month';
 
 const SHOWN = 4;
 

@@ -19,6 +19,7 @@ import {
 import { useAgency } from '@/hooks/use-agency';
 import { useCall } from '@/hooks/use-call';
 import { useFormat } from '@/hooks/use-format';
+import { useMonth } from '@/hooks/use-month';
 import { viewAsAgent } from '@/services/session';
 import { AgentCreators } from './AgentCreators';
 import { FormerAgentActions } from './FormerAgentActions';
@@ -26,13 +27,12 @@ import { HandOverNotice, HandOverSheet } from './HandOver';
 import { MemberTags } from './MemberTags';
 import { personName } from './names';
 import { RemoveAgentsDialog } from './RemoveAgentsDialog';
-import { useMonth } from './use-month';
 
 export default function AgentScreen(): ReactElement {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const { canEdit } = useAgency();
-  const { picker, query, isPresent } = useMonth();
+  const { picker, query, otherMonth } = useMonth();
   const team = useCall('listAgents', { query });
   const roster = useCall('listCreators', { query });
   const [removing, setRemoving] = useState<Agent | null>(null);
@@ -69,7 +69,7 @@ export default function AgentScreen(): ReactElement {
       <Columns
         main={<Loaded query={roster}>{(data) => <AgentCreators agentId={id} roster={data} />}</Loaded>}
         side={
-          <AgentBonus agentId={id} query={query} editable={active !== undefined && isPresent}>
+          <AgentBonus agentId={id} query={query} editable={active !== undefined && !otherMonth}>
             {active && <Membership agent={active} onRemove={() => setRemoving(active)} />}
           </AgentBonus>
         }

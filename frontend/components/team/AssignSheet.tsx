@@ -144,7 +144,7 @@ export function AssignSheet({ creators, onClose, onAssigned, title, to }: Props)
               onChange={setLevel}
             />
           )}
-          {assign.error && <FailureNotice error={assign.error} />}
+          <FailureNotice error={assign.error} />
           {picks.length > 0 ? (
             <WorkloadPreview team={team.data} changes={changes} />
           ) : (

@@ -35,7 +35,7 @@ export function MatchReview({ team, drafts, onClose }: Props): ReactElement {
       onClose={onClose}
       footer={<Button label={t('common.confirm')} loading={match.pending} onPress={confirm} />}
     >
-      {match.error && <FailureNotice error={match.error} />}
+      <FailureNotice error={match.error} />
       <Properties>
         {drafts.map(({ name, chosenId }) => (
           <PropertyRow key={name} label={name} value={chosenId ? nameOf(chosenId) : t('managers.noMatch')} />

@@ -45,7 +45,7 @@ export function RemoveAgentsDialog({ agents, onRemoved, onClose }: Props): React
         value={newCode}
         onChange={setNewCode}
       />
-      {remove.error && <FailureNotice error={remove.error} />}
+      <FailureNotice error={remove.error} />
     </ConfirmDialog>
   );
 }

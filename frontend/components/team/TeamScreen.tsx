@@ -10,6 +10,7 @@ import { space } from '@/constants/theme';
 import { useAgency } from '@/hooks/use-agency';
 import { useCall } from '@/hooks/use-call';
 import { useLayout } from '@/hooks/use-layout';
+import { useMonth } from '@/hooks/use-month';
 import { AgentRow } from './AgentRow';
 import { ChooseAgents } from './ChooseAgents';
 import { FormerAgentActions } from './FormerAgentActions';
@@ -17,7 +18,6 @@ import { HandOverNotice } from './HandOver';
 import { InviteCard } from './InviteCard';
 import { MemberTags } from './MemberTags';
 import { personName } from './names';
-import { useMonth } from './use-month';
 
 /** Often enough for an owner to watch people come in while showing them the code. */
 const REFRESH_MS = 15_000;
@@ -74,12 +74,12 @@ export default function TeamScreen(): ReactElement {
 function Members({ team: { agents, owner, unassigned, former } }: { team: Team }): ReactElement {
   const { t } = useTranslation();
   const { canEdit } = useAgency();
-  const { query, isPresent } = useMonth();
+  const { query, otherMonth } = useMonth();
   const openAgent = (id: string): void => router.push({ pathname: '/agent/[id]', params: { id, ...query } });
   const openCreators = (agent: string): void =>
     router.navigate({ pathname: '/creators', params: { agent, ...query } });
   const assignButton = (to?: string): ReactElement | false =>
-    isPresent &&
+    !otherMonth &&
     canEdit && (
       <Button
         variant="text"
@@ -96,7 +96,7 @@ function Members({ team: { agents, owner, unassigned, former } }: { team: Team }
 
   return (
     <Column>
-      {isPresent && former.map((agent) => <HandOverNotice key={agent.id} agent={agent} />)}
+      {!otherMonth && former.map((agent) => <HandOverNotice key={agent.id} agent={agent} />)}
       {agents.length === 0 && (
         <Card>
           <EmptyState icon="people-outline" title={t('team.emptyTitle')} help={t('team.emptyHelp')} />
