@@ -34,6 +34,16 @@ export function visibleCreators(scope: Scope): CreatorsQuery {
     .where((row) => row.and(limits(scope)));
 }
 
+/** Of rows read from the caller's agency, those about a creator whom the caller may see. */
+export async function onlyVisible<Row extends { creatorId: string }>(
+  scope: Scope,
+  rows: Row[],
+): Promise<Row[]> {
+  if (scope.agentId === null) return rows;
+  const ids = new Set((await visibleCreators(scope).select('id').execute()).map(({ id }) => id));
+  return rows.filter(({ creatorId }) => ids.has(creatorId));
+}
+
 /** The creators with these ids, each once. One that is foreign or missing makes the whole call a 404. */
 export async function requireCreators(scope: Scope, ids: readonly string[]): Promise<CreatorRow[]> {
   const wanted = [...new Set(ids)];

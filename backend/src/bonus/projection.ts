@@ -5,7 +5,7 @@ import type { Month } from '@agency/core/calendar';
 import { projectedAtClose } from '@agency/core/pace';
 import { hasRunningDay } from '@agency/core/pace-explanation';
 import { totalsOf } from '@agency/core/totals';
-import { visibleCreators } from '../access/creators';
+import { onlyVisible } from '../access/creators';
 import type { Scope } from '../access/scope';
 import { creditedCreators } from '../creators/roster';
 import { bonusTermsIn, type BonusTerms } from './rules';
@@ -40,9 +40,10 @@ export async function bonusOf(scope: Scope, agentId: string, month: Month): Prom
     amount: shares[index] ?? null,
   }));
 
-  const isVisible = await visibilityIn(scope, month);
-  const moved = creators.filter(({ id }) => !isVisible(id));
-  const movedShares = rows.flatMap((row) => (isVisible(row.creatorId) ? [] : (row.amount ?? [])));
+  const shown = await onlyVisible(scope, rows);
+  const kept = new Set(shown.map(({ creatorId }) => creatorId));
+  const moved = creators.filter(({ id }) => !kept.has(id));
+  const movedShares = rows.flatMap((row) => (kept.has(row.creatorId) ? [] : (row.amount ?? [])));
   const movedAway = {
     creators: moved.length,
     projected: totalsOf(moved, month).projected,
@@ -52,14 +53,7 @@ export async function bonusOf(scope: Scope, agentId: string, month: Month): Prom
     ...summary,
     month,
     today: scope.today,
-    rows: rows.filter(({ creatorId }) => isVisible(creatorId)),
+    rows: shown,
     movedAway: moved.length > 0 ? movedAway : null,
   };
-}
-
-/** Only an agent's past month can credit them with creators they may no longer see. */
-async function visibilityIn(scope: Scope, month: Month): Promise<(creatorId: string) => boolean> {
-  if (scope.agentId === null || month >= scope.month) return () => true;
-  const ids = new Set((await visibleCreators(scope).select('id').execute()).map(({ id }) => id));
-  return (creatorId) => ids.has(creatorId);
 }

@@ -2,48 +2,60 @@ import type { Thread } from '@agency/core/api/chat';
 import { byRecency, previewOf, unreadOf } from '@agency/core/threads';
 import { visibleCreators } from '../access/creators';
 import type { MemberScope } from '../access/scope';
+import { memberNames } from '../team/members';
+import type { ChatTables } from './tables';
 import { hiddenThrough } from './threads';
+
+type Newest = Pick<ChatTables['messages'], 'position' | 'senderId' | 'body' | 'sentAt'>;
+
+const UNMARKED = { readThrough: null, sentSince: null };
 
 /** One row per thread, so the cost does not grow with the number of messages. */
 export async function listThreads(scope: MemberScope): Promise<Thread[]> {
   const teamId = scope.agency.id;
-  const withNewest = scope.db
+  const hidden = await hiddenThrough(scope, teamId);
+  const team = await scope.db
     .selectFrom('threads')
     .innerJoin('messages', (join) =>
-      join.onRef('messages.threadId', '=', 'threads.id').onRef('position', '=', 'newest'),
+      join.onRef('threadId', '=', 'threads.id').onRef('position', '=', 'newest'),
     )
-    .innerJoin('memberships', 'memberships.id', 'senderId')
-    .leftJoin('users', 'users.id', 'memberships.userId')
-    .leftJoin('readMarks', (join) =>
-      join.onRef('readMarks.threadId', '=', 'threads.id').on('memberId', '=', scope.member.id),
-    )
-    .select(['threads.id', 'position', 'body', 'sentAt', 'readThrough', 'sentSince'])
-    .select('users.displayName as senderName');
-
-  const hidden = await hiddenThrough(scope, teamId);
-  const team = await withNewest
+    .select(['position', 'senderId', 'body', 'sentAt'])
     .where('threads.id', '=', teamId)
     .where('newest', '>', hidden)
     .executeTakeFirst();
-  // Filtering threads by agency as well lets PostgreSQL compare every thread with every creator.
-  const creators = await withNewest
-    .innerJoin(visibleCreators(scope).select(['id', 'displayName']).as('seen'), 'seen.id', 'threads.id')
-    .select('seen.displayName as creatorName')
+  const creators = await visibleCreators(scope)
+    .leftJoin('threads', 'threads.id', 'creators.id')
+    .leftJoin('messages', (join) =>
+      join.onRef('threadId', '=', 'threads.id').onRef('position', '=', 'newest'),
+    )
+    .select(['creators.id', 'displayName', 'position', 'senderId', 'body', 'sentAt'])
     .execute();
+  const markRows = await scope.db
+    .selectFrom('readMarks')
+    .select(['threadId', 'readThrough', 'sentSince'])
+    .where('memberId', '=', scope.member.id)
+    .execute();
+  const marks = new Map(markRows.map((mark) => [mark.threadId, mark]));
+  const named = await memberNames(scope);
 
-  const threads: Thread[] = creators.map((row) => ({
-    id: row.id,
-    kind: 'creator',
-    creatorName: row.creatorName,
-    unread: unreadOf(row.position, 0, row),
-    preview: previewOf(row),
-  }));
+  const stateOf = (id: string, newest: Newest, from: number): Pick<Thread, 'unread' | 'preview'> => ({
+    // A mark may have moved on since the messages were read.
+    unread: Math.max(0, unreadOf(newest.position, from, marks.get(id) ?? UNMARKED)),
+    preview: previewOf({ ...newest, senderName: named(newest.senderId)?.displayName ?? null }),
+  });
+  const threads: Thread[] = creators
+    .filter((row): row is typeof row & Newest => row.position !== null)
+    .map((row) => ({
+      id: row.id,
+      kind: 'creator',
+      creatorName: row.displayName,
+      ...stateOf(row.id, row, 0),
+    }));
   threads.push({
     id: teamId,
     kind: 'team',
     creatorName: null,
-    unread: team ? unreadOf(team.position, hidden, team) : 0,
-    preview: team ? previewOf(team) : null,
+    ...(team ? stateOf(teamId, team, hidden) : { unread: 0, preview: null }),
   });
   return threads.sort(byRecency);
 }

@@ -1,5 +1,5 @@
 import type { Day } from '@agency/core/calendar';
-import { requireCreator, visibleCreators } from '../access/creators';
+import { onlyVisible, requireCreator } from '../access/creators';
 import type { Scope, WriteScope } from '../access/scope';
 
 interface DueFollowUp {
@@ -10,10 +10,10 @@ interface DueFollowUp {
 
 /** One per creator in scope: the oldest open follow-up that is due, or else one that was closed today. */
 export async function dueFollowUps(scope: Scope): Promise<DueFollowUp[]> {
-  const due = visibleCreators(scope)
-    .innerJoin('notes', 'notes.creatorId', 'creators.id')
+  const due = scope.db
+    .selectFrom('notes')
     .select(({ fn }) => ['creatorId', fn.min<Day>('followUp').as('followUp')])
-    .where('notes.agencyId', '=', scope.agency.id)
+    .where('agencyId', '=', scope.agency.id)
     .where('followUp', '<=', scope.today)
     .groupBy('creatorId');
   const closed = await due.where('followUpClosedOn', '=', scope.today).execute();
@@ -22,7 +22,7 @@ export async function dueFollowUps(scope: Scope): Promise<DueFollowUp[]> {
     ...closed.map((row) => ({ ...row, closed: true })),
     ...open.map((row) => ({ ...row, closed: false })),
   ];
-  return [...new Map(all.map((row) => [row.creatorId, row])).values()];
+  return onlyVisible(scope, [...new Map(all.map((row) => [row.creatorId, row])).values()]);
 }
 
 /** Closes the creator's follow-ups that are due. Later ones stay open. */

@@ -6,6 +6,8 @@ import { totalsOf } from '@agency/core/totals';
 import { visibleCreators, type CreatorsQuery } from '../access/creators';
 import { wholeAgency, type Scope } from '../access/scope';
 import { tierFloorsOf } from '../agencies/agencies';
+import { inBatches } from '../db/batches';
+import { withMonth } from '../figures/monthly-rows';
 import { notFound } from '../refusal';
 
 /** Who each creator was with when a past month ended, as far as the caller may know. */
@@ -13,24 +15,20 @@ async function creditedAgents(
   scope: Scope,
   month: Month,
   creators: CreatorsQuery,
-): Promise<Map<string, string>> {
-  const rows = await creators
-    .innerJoin('closedAssignments as closed', 'closed.creatorId', 'creators.id')
-    .select(['closed.creatorId', 'closed.agentId'])
-    .where('closed.month', '=', month)
-    .$if(scope.agentId !== null, (query) => query.where('closed.agentId', '=', scope.agentId))
+): Promise<Map<string, string | null>> {
+  const rows = await withMonth(creators, 'closedAssignments', month)
+    .select(['id', 'closedAssignments.agentId'])
     .execute();
-  return new Map(rows.map((row) => [row.creatorId, row.agentId]));
+  const known = rows.filter(({ agentId }) => scope.agentId === null || agentId === scope.agentId);
+  return new Map(known.map((row) => [row.id, row.agentId]));
 }
 
 type Opening = Pick<Creator, 'lastMonthDiamonds' | 'recentDaily'>;
 
 /** Until a month begins most creators have no standing in it, and bring only this from the month before. */
-async function openingsOf(month: Month, creators: CreatorsQuery): Promise<Map<string, Opening>> {
-  const rows = await creators
-    .innerJoin('standings', 'creatorId', 'creators.id')
+async function openingsOf(month: Month, creators: CreatorsQuery): Promise<Map<string | null, Opening>> {
+  const rows = await withMonth(creators, 'standings', addMonths(month, -1))
     .select(['creatorId', 'diamonds as lastMonthDiamonds', 'recentDaily'])
-    .where('month', '=', addMonths(month, -1))
     .execute();
   return new Map(rows.map(({ creatorId, ...opening }) => [creatorId, opening]));
 }
@@ -40,8 +38,7 @@ async function present(scope: Scope, month: Month, creators: CreatorsQuery): Pro
   const floors = tierFloorsOf(scope);
   const credited = month < scope.month ? await creditedAgents(scope, month, creators) : null;
   const openings = month > scope.month ? await openingsOf(month, creators) : null;
-  const rows = await creators
-    .leftJoin('standings', (join) => join.onRef('creatorId', '=', 'creators.id').on('month', '=', month))
+  const rows = await withMonth(creators, 'standings', month)
     .select(['id', 'portalCreatorId', 'handle', 'displayName', 'agentId', 'status', 'joinedOn', 'wentLive'])
     .select(['diamonds', 'liveMinutes', 'liveDays', 'figuresThrough', 'finishedThrough', 'diamondsAtClose'])
     .select(['lastMonthDiamonds', 'recentDaily', 'target', 'carried', 'projected', 'pace', 'silent'])
@@ -102,21 +99,23 @@ export function groupedByAgent(creators: readonly Creator[]): Map<string | null,
   return groups;
 }
 
-/** The creators whom a month credits to the caller: for an agent's past month, those it ended with. */
-function creditedTo(scope: Scope, month: Month): CreatorsQuery {
+/**
+ * The creators whom a month credits to the caller: for an agent's past month, those it ended with.
+ * For totals only, since they may include creators whom the agent must no longer be shown.
+ */
+export async function creditedCreators(scope: Scope, month: Month): Promise<Creator[]> {
   const { agentId } = scope;
-  if (agentId === null || month >= scope.month) return visibleCreators(scope);
-  const ended = scope.db
+  if (agentId === null || month >= scope.month) return listCreators(scope, month);
+  const ended = await scope.db
     .selectFrom('closedAssignments')
     .select('creatorId')
-    .where('agentId', '=', agentId)
-    .where('month', '=', month);
-  return visibleCreators(wholeAgency(scope)).where('creators.id', 'in', ended);
-}
-
-/** For totals only: an agent's result may include creators they must no longer be shown. */
-export function creditedCreators(scope: Scope, month: Month): Promise<Creator[]> {
-  return present(scope, month, creditedTo(scope, month));
+    .where((row) => row.and({ agentId, month }))
+    .execute();
+  const batches = await inBatches(
+    ended.map(({ creatorId }) => creatorId),
+    (ids) => present(scope, month, visibleCreators(wholeAgency(scope)).where('creators.id', 'in', ids)),
+  );
+  return batches.flat();
 }
 
 async function movedAwayTotals(scope: Scope, month: Month, shown: Creator[]): Promise<Roster['movedAway']> {

@@ -1,4 +1,4 @@
-import { Kysely, PostgresDialect } from 'kysely';
+import { CompiledQuery, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import type { Database, Db } from './database';
@@ -17,11 +17,24 @@ function poolFor(connectionString: string, log: Logger): pg.Pool {
   return pool;
 }
 
+function handleOn(pool: pg.Pool): Db {
+  // A month that is newer than PostgreSQL's statistics looks like one row to it. It would keep that
+  // month's rows in memory and walk them all for each creator, instead of using the key.
+  const useKeys = CompiledQuery.raw('set enable_material = off');
+  const dialect = new PostgresDialect({
+    pool,
+    async onCreateConnection(connection) {
+      await connection.executeQuery(useKeys);
+    },
+  });
+  return new Kysely({ dialect });
+}
+
 export function openPostgres(url: string, log: Logger): Database {
   // Writers queue on their agency's row; with a pool of their own they cannot starve reads.
   const pool = poolFor(url, log);
-  const reader: Db = new Kysely({ dialect: new PostgresDialect({ pool }) });
-  const writer: Db = new Kysely({ dialect: new PostgresDialect({ pool: poolFor(url, log) }) });
+  const reader = handleOn(pool);
+  const writer = handleOn(poolFor(url, log));
   return {
     kind: 'postgres',
     reader,

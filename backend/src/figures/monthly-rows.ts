@@ -1,14 +1,31 @@
 import type { Month } from '@agency/core/calendar';
-import type { SelectQueryBuilder } from 'kysely';
+import type { SelectQueryBuilder, SelectQueryBuilderWithLeftJoin } from 'kysely';
+import type { CreatorsQuery } from '../access/creators';
 import type { Scope, WriteScope } from '../access/scope';
 import { BATCH_SIZE, inBatches } from '../db/batches';
 import { putRows } from '../db/put-rows';
+import type { Tables } from '../db/tables';
 import type { FigureTables } from './tables';
 
 // The tables that are keyed by creator and month. Ids given here are of creators in the caller's scope.
 
-type MonthlyTable = 'figures' | 'targets' | 'standings';
+type MonthlyTable = 'figures' | 'targets' | 'standings' | 'closedAssignments';
 type MonthlyQuery<T extends MonthlyTable> = SelectQueryBuilder<{ row: FigureTables[T] }, 'row', object>;
+type JoinedQuery<T extends MonthlyTable> = SelectQueryBuilderWithLeftJoin<Tables, 'creators', object, T>;
+
+/**
+ * Each creator beside their row of `month`; `creatorId` is null where there is none. Filter on that row
+ * in code: a `where` on it lets PostgreSQL turn the join round and walk the agency once for each row.
+ */
+export function withMonth<T extends MonthlyTable>(
+  creators: CreatorsQuery,
+  table: T,
+  month: Month,
+): JoinedQuery<T> {
+  return creators.leftJoin(table as 'targets', (join) =>
+    join.onRef('creatorId', '=', 'creators.id').on('month', '=', month),
+  ) as unknown as JoinedQuery<T>;
+}
 
 /** A few creators are looked up by id. For more, one pass over the whole agency is faster. */
 export function areFew(creatorIds: readonly string[]): boolean {

@@ -3,7 +3,7 @@ import type { Reading } from '@agency/core/readings';
 import { visibleCreators } from '../access/creators';
 import type { Scope } from '../access/scope';
 import { inBatches } from '../db/batches';
-import { areFew, monthlyRows } from './monthly-rows';
+import { areFew, monthlyRows, withMonth } from './monthly-rows';
 import { decodeReadings } from './readings-codec';
 
 /** A creator's readings for a month; empty where there are none. */
@@ -16,17 +16,13 @@ async function storedMonth(
   scope: Scope,
   creatorIds: readonly string[],
   month: Month,
-): Promise<{ creatorId: string; readings: string }[]> {
+): Promise<{ creatorId: string; readings: string | null }[]> {
   if (scope.agentId === null && !areFew(creatorIds)) {
     return monthlyRows(scope, 'figures', month, creatorIds).select(['creatorId', 'readings']).execute();
   }
   const batches = await inBatches(creatorIds, (batch) =>
-    visibleCreators(scope)
-      .innerJoin('figures', 'figures.creatorId', 'creators.id')
-      .select(['creatorId', 'readings'])
-      // Named on the large table, or PostgreSQL scans all of it for each batch.
-      .where('figures.creatorId', 'in', batch)
-      .where('month', '=', month)
+    withMonth(visibleCreators(scope).where('id', 'in', batch), 'figures', month)
+      .select(['id as creatorId', 'readings'])
       .execute(),
   );
   return batches.flat();
@@ -42,7 +38,7 @@ export async function loadMonth(
   const found: ReadingsByCreator = new Map();
   await inBatches(await storedMonth(scope, creatorIds, month), async (batch) => {
     for (const { creatorId, readings } of batch) {
-      if (wanted.has(creatorId)) found.set(creatorId, decodeReadings(readings));
+      if (readings !== null && wanted.has(creatorId)) found.set(creatorId, decodeReadings(readings));
     }
   });
   return found;

@@ -4,7 +4,7 @@ import { visibleCreators } from '../access/creators';
 import type { WriteScope } from '../access/scope';
 import { touchRoster } from '../agencies/agencies';
 import { flag } from '../db/schema';
-import { areFew, deleteMonthlyRows, monthlyRows, putMonthlyRows } from './monthly-rows';
+import { areFew, deleteMonthlyRows, monthlyRows, putMonthlyRows, withMonth } from './monthly-rows';
 import { loadMonth, type ReadingsByCreator } from './read-ledger';
 import type { CreatorRow, StandingRow } from './tables';
 
@@ -108,8 +108,7 @@ export async function refreshStandings(
 
 /** Writes the standings that were waiting for `month` to begin. */
 export async function openStandings(scope: WriteScope, month: Month): Promise<void> {
-  const waiting = await visibleCreators(scope)
-    .leftJoin('standings', (join) => join.onRef('creatorId', '=', 'creators.id').on('month', '=', month))
+  const waiting = await withMonth(visibleCreators(scope), 'standings', month)
     .select('id')
     .where('creatorId', 'is', null)
     .execute();

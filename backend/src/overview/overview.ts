@@ -8,18 +8,16 @@ import { visibleCreators } from '../access/creators';
 import { wholeAgency, type Scope } from '../access/scope';
 import { creditedCreators, groupedByAgent, rosterOf } from '../creators/roster';
 import { inBatches } from '../db/batches';
+import { withMonth } from '../figures/monthly-rows';
 import { memberNames } from '../team/members';
 
 async function groupCurve(scope: Scope, creators: readonly Creator[], month: Month): Promise<Curve> {
   const ids = creators.map(({ id }) => id);
   const sums = await inBatches(ids, async (batch) => {
-    const rows = await visibleCreators(scope)
-      .innerJoin('standings', 'creatorId', 'creators.id')
+    const rows = await withMonth(visibleCreators(scope).where('id', 'in', batch), 'standings', month)
       .select('curve')
-      .where('creators.id', 'in', batch)
-      .where('month', '=', month)
       .execute();
-    return sumCurves(rows.map((row) => JSON.parse(row.curve) as Curve));
+    return sumCurves(rows.flatMap(({ curve }) => (curve === null ? [] : [JSON.parse(curve) as Curve])));
   });
   return sumCurves(sums);
 }

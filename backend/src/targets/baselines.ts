@@ -3,25 +3,23 @@ import { addMonths, type Month } from '@agency/core/calendar';
 import { isFinal } from '@agency/core/pace';
 import { visibleCreators } from '../access/creators';
 import type { Scope } from '../access/scope';
+import { withMonth } from '../figures/monthly-rows';
+import { openToCarry } from './store';
 
 /** A creator with no standing in the month before is left out. */
 export async function baselinesFor(scope: Scope, month: Month): Promise<TargetBaseline[]> {
   const lastMonth = addMonths(month, -1);
   const carries = scope.agency.carryTargets === 1 && month > scope.month;
-  const rows = await visibleCreators(scope)
-    .innerJoin('standings as ended', (join) =>
-      join.onRef('ended.creatorId', '=', 'creators.id').on('ended.month', '=', lastMonth),
-    )
-    .leftJoin('targets as ahead', (join) =>
-      join.onRef('ahead.creatorId', '=', 'creators.id').on('ahead.month', '=', month),
-    )
-    .select(['id', 'status', 'target', 'projected', 'finishedThrough', 'ahead.month as decided'])
+  const open = carries ? await openToCarry(scope, month) : new Set<string>();
+  const rows = await withMonth(visibleCreators(scope), 'standings', lastMonth)
+    .select(['id', 'creatorId', 'status', 'target', 'projected', 'finishedThrough'])
     .execute();
-  return rows.map((row) => ({
+  const standing = rows.filter(({ creatorId }) => creatorId !== null);
+  return standing.map((row) => ({
     creatorId: row.id,
     lastTarget: row.target,
     lastResult: row.projected,
     estimated: row.status === 'active' && row.projected !== null && !isFinal(row, lastMonth),
-    willCarry: carries && row.status === 'active' && row.target !== null && row.decided === null,
+    willCarry: row.target !== null && open.has(row.id),
   }));
 }

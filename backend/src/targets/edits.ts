@@ -8,7 +8,7 @@ import type { Scope, WriteScope } from '../access/scope';
 import { logActivity } from '../agencies/activity';
 import { dayInZone } from '../clock';
 import { inBatches } from '../db/batches';
-import { deleteMonthlyRows } from '../figures/monthly-rows';
+import { deleteMonthlyRows, withMonth } from '../figures/monthly-rows';
 import { refreshStandings } from '../figures/standings';
 import { notFound, refuse } from '../refusal';
 import { memberNames } from '../team/members';
@@ -24,8 +24,7 @@ async function storedTargets(
   creatorIds: readonly string[],
 ): Promise<(creatorId: string) => Before> {
   const batches = await inBatches(creatorIds, (batch) =>
-    visibleCreators(scope)
-      .leftJoin('targets', (join) => join.onRef('creatorId', '=', 'creators.id').on('month', '=', month))
+    withMonth(visibleCreators(scope), 'targets', month)
       .select(['id', 'diamonds', 'carried'])
       .where('id', 'in', batch)
       .execute(),

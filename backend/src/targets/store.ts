@@ -1,10 +1,10 @@
 import { addMonths, type Month } from '@agency/core/calendar';
 import type { Insertable } from 'kysely';
 import { visibleCreators } from '../access/creators';
-import type { WriteScope } from '../access/scope';
+import type { Scope, WriteScope } from '../access/scope';
 import { putRows } from '../db/put-rows';
 import { flag } from '../db/schema';
-import { putMonthlyRows } from '../figures/monthly-rows';
+import { putMonthlyRows, withMonth } from '../figures/monthly-rows';
 import { refreshStandings } from '../figures/standings';
 import type { TargetChangesTable } from './tables';
 
@@ -52,26 +52,28 @@ export async function recordChanges(
   );
 }
 
-/** Starts `month` with the month before's targets, for active creators with none set or cleared ahead. */
+/** The creators whom a carry-over into `month` is for: active, with no target set or cleared ahead. */
+export async function openToCarry(scope: Scope, month: Month): Promise<Set<string>> {
+  const open = await withMonth(visibleCreators(scope).where('status', '=', 'active'), 'targets', month)
+    .select(['id', 'creatorId'])
+    .execute();
+  return new Set(open.filter(({ creatorId }) => creatorId === null).map(({ id }) => id));
+}
+
+/** Starts `month` with the month before's targets. */
 export async function carryTargets(
   scope: WriteScope,
   month: Month,
   onlyIds?: readonly string[],
 ): Promise<void> {
-  const open = await visibleCreators(scope)
-    .innerJoin('targets as ended', (join) =>
-      join.onRef('ended.creatorId', '=', 'creators.id').on('ended.month', '=', addMonths(month, -1)),
-    )
-    .leftJoin('targets as ahead', (join) =>
-      join.onRef('ahead.creatorId', '=', 'creators.id').on('ahead.month', '=', month),
-    )
-    .select(['ended.creatorId', 'ended.diamonds'])
-    .where('creators.status', '=', 'active')
-    .where('ended.diamonds', 'is not', null)
-    .where('ahead.creatorId', 'is', null)
+  const open = await openToCarry(scope, month);
+  const only = new Set(onlyIds ?? open);
+  const ended = await withMonth(visibleCreators(scope), 'targets', addMonths(month, -1))
+    .select(['id as creatorId', 'diamonds'])
     .execute();
-  const only = onlyIds && new Set(onlyIds);
-  const carried = only ? open.filter(({ creatorId }) => only.has(creatorId)) : open;
+  const carried = ended.filter(
+    ({ creatorId, diamonds }) => diamonds !== null && open.has(creatorId) && only.has(creatorId),
+  );
   await putTargets(
     scope,
     month,

@@ -1,6 +1,6 @@
 import type { AssignmentCause, AssignmentChange } from '@agency/core/api/team';
 import { destinationsOf, handoutsOf, type Handout } from '@agency/core/assignment';
-import { requireCreator, requireCreators, updateCreators, visibleCreators } from '../access/creators';
+import { onlyVisible, requireCreator, requireCreators, updateCreators } from '../access/creators';
 import type { Scope, WriteScope } from '../access/scope';
 import { logActivity } from '../agencies/activity';
 import { touchRoster } from '../agencies/agencies';
@@ -73,9 +73,9 @@ export async function assignmentHistory(scope: Scope, creatorId: string): Promis
 
 /** By former agent: the creators whom their going unassigned, and who have not moved since. */
 export async function releasedCreators(scope: Scope): Promise<Map<string | null, string[]>> {
-  const released = await visibleCreators(scope)
-    .innerJoin('assignmentChanges as release', 'release.creatorId', 'creators.id')
-    .select(['creators.id', 'release.fromId as agentId'])
+  const releases = await scope.db
+    .selectFrom('assignmentChanges as release')
+    .select(['release.creatorId', 'release.fromId'])
     .where('release.agencyId', '=', scope.agency.id)
     .where('release.cause', 'in', ['removed', 'left'])
     .where(({ not, exists, selectFrom }) =>
@@ -89,5 +89,7 @@ export async function releasedCreators(scope: Scope): Promise<Map<string | null,
       ),
     )
     .execute();
+  const visible = await onlyVisible(scope, releases);
+  const released = visible.map(({ creatorId, fromId }) => ({ id: creatorId, agentId: fromId }));
   return new Map(handoutsOf(released).map(({ agentId, creatorIds }) => [agentId, creatorIds]));
 }

@@ -9,20 +9,22 @@ import { totalsOf } from '@agency/core/totals';
 import { visibleCreators } from '../access/creators';
 import type { Scope } from '../access/scope';
 import { inBatches } from '../db/batches';
+import { withMonth } from '../figures/monthly-rows';
 
 async function lastCloseIn(scope: Scope, month: Month): Promise<LastClose | null> {
-  const rows = await visibleCreators(scope)
-    .innerJoin('standings', 'creatorId', 'creators.id')
+  const rows = await withMonth(visibleCreators(scope), 'standings', month)
     .select(['curve', 'target', 'finishedThrough', 'status'])
-    .where('month', '=', month)
     .execute();
   const earners = await inBatches(rows, async (batch) =>
-    batch.map(({ curve, target, finishedThrough, status }) => ({
-      curve: JSON.parse(curve) as Curve,
+    batch.flatMap(({ curve, target, finishedThrough, status }) => {
+      if (curve === null) return [];
       // Nothing more is expected of a creator who has left.
-      target: status === 'active' ? target : null,
-      finishedThrough,
-    })),
+      return {
+        curve: JSON.parse(curve) as Curve,
+        target: status === 'active' ? target : null,
+        finishedThrough,
+      };
+    }),
   );
   return lastCloseOf(earners.flat());
 }

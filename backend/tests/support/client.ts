@@ -20,9 +20,6 @@ function bodyOf({ body, files }) {
   if (!files)
     return { body: body === undefined ? undefined : JSON.stringify(body), type: body !== undefined };
   const form = new FormData();
-  for (const [field, value] of Object.entries(body ?? {})) {
-    form.append(field, typeof value === 'string' ? value : JSON.stringify(value));
-  }
   for (const { name, bytes } of files) form.append('file', new Blob([bytes]), name);
   return { body: form, type: false };
 }
