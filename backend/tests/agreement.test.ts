@@ -13,10 +13,12 @@ import { startTestServer } from './support/server';
 const CREATORS = 4;
 const each = (value) => fc.array(value, { minLength: CREATORS, maxLength: CREATORS });
 
+/** Often the same from one upload to the next, as real totals are. */
+const total = (most) => fc.oneof(fc.constant(most), fc.nat(most));
 const row = fc.record({
-  diamonds: fc.nat(40_000),
+  diamonds: total(40_000),
   minutes: fc.constantFrom(0, 0, 90, 600),
-  lastMonth: fc.option(fc.nat(200_000), { freq: 2, nil: undefined }),
+  lastMonth: fc.option(total(200_000), { freq: 2, nil: undefined }),
   quit: fc.integer({ min: 0, max: 9 }).map((value) => value === 9),
 });
 const upload = fc.record({

@@ -8,7 +8,7 @@ import {
   type Day,
   type Month,
 } from './calendar';
-import { prevailing, type Measure, type Reading } from './readings';
+import { FIELDS, latestValue, prevailing, type Measure, type Reading } from './readings';
 
 /**
  * A month's running total by day number: `curve[0]` is 0, and `curve[5]` the total at the end of the 5th, or
@@ -24,9 +24,26 @@ export interface Series {
   finished: number;
 }
 
+function startOf(month: Month): number {
+  return Date.parse(firstDayOf(month));
+}
+
 /** How many of the month's days were over when a reading was taken. */
 function daysEnded(monthStart: number, reading: Reading): number {
   return Math.floor((reading.takenAt - monthStart) / DAY_MS);
+}
+
+/** Whether `added` only says again what `known` said once those days had ended, and so changes no figure. */
+export function onlyRepeats(added: readonly Reading[], known: readonly Reading[], month: Month): boolean {
+  return added.every((reading) => {
+    const final = known.filter(
+      (other) => other.day === reading.day && daysEnded(startOf(month), other) >= other.day,
+    );
+    return (
+      reading.diamonds !== null &&
+      FIELDS.every((field) => reading[field] === null || reading[field] === latestValue(final, field))
+    );
+  });
 }
 
 /** Works out as much of one measure's running total as the readings prove. */
@@ -46,7 +63,7 @@ export function seriesOf(
   const start = byDay.findIndex(Boolean) > eveOfJoining ? eveOfJoining : 0;
   curve.fill(0, 0, start + 1);
 
-  const monthStart = Date.parse(firstDayOf(month));
+  const monthStart = startOf(month);
   let previous = { day: start, total: 0 };
   for (let day = start + 1; day <= last.day; day++) {
     const reading = byDay[day];

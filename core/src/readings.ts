@@ -17,7 +17,7 @@ export interface Reading extends Record<Measure, number | null> {
 }
 
 type Field = Measure | 'tier' | 'tierMove';
-const FIELDS: Field[] = [...MEASURES, 'tier', 'tierMove'];
+export const FIELDS: readonly Field[] = [...MEASURES, 'tier', 'tierMove'];
 
 /**
  * For each day number, the reading whose `field` counts: the one taken later, then the one added later.

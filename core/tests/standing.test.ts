@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { dayIn, daysFrom } from '../src/calendar';
+import { onlyRepeats } from '../src/curves';
 import { dailyStatsOf } from '../src/daily-stats';
 import { withoutSuperseded } from '../src/readings';
 import { standingOf } from '../src/standing';
@@ -123,6 +124,41 @@ describe('for any readings', () => {
         expect(april(kept)).toEqual(april(readings));
         expect(april(undone(kept))).toEqual(april(undone(readings)));
       }),
+    );
+  });
+});
+
+describe('a repeated reading', () => {
+  test.each([
+    ['the same total, once the day had ended', read(5, 500), true],
+    ['a total that was still running', read(5, 500, { at: '2027-04-05T20:00Z' }), false],
+    ['another total', read(5, 499), false],
+    ['another day', read(4, 500), false],
+  ])('after %s', (_, known, repeats) => {
+    expect(onlyRepeats([read(5, 500)], [known], '2027-04')).toBe(repeats);
+  });
+
+  test("changes neither its month's standing nor the next", () => {
+    const reading = fc
+      .record({
+        day: fc.constantFrom(27, 30),
+        diamonds: fc.constantFrom(5, 5, 6, null),
+        liveMinutes: fc.constantFrom(null, 60),
+        tier: fc.constantFrom(null, null, '2'),
+        at: fc.constantFrom('2027-04-30T08:00Z', '2027-05-01T08:00Z', '2027-05-02T08:00Z'),
+      })
+      .map(({ day, diamonds, ...rest }) => read(day, diamonds, rest));
+    const both = (readings) => [
+      april(readings),
+      april([], { month: '2027-05', lastMonthReadings: readings }),
+    ];
+    fc.assert(
+      fc.property(fc.array(reading), fc.array(reading, { minLength: 1, maxLength: 2 }), (known, added) => {
+        fc.pre(onlyRepeats(added, known, '2027-04'));
+        expect(both([...known, ...added])).toEqual(both(known));
+        expect(both([...added, ...known])).toEqual(both(known));
+      }),
+      { numRuns: 500 },
     );
   });
 });

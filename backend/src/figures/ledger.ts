@@ -1,4 +1,5 @@
 import type { Month } from '@agency/core/calendar';
+import { onlyRepeats } from '@agency/core/curves';
 import type { NewReadings } from '@agency/core/figures/plan';
 import { MEASURES, withoutSuperseded, type Reading } from '@agency/core/readings';
 import { updateCreators, visibleCreators } from '../access/creators';
@@ -7,9 +8,10 @@ import { touchRoster, updateAgency } from '../agencies/agencies';
 import { inBatches } from '../db/batches';
 import { flag, type Flag } from '../db/schema';
 import { deleteMonthlyRows, putMonthlyRows } from './monthly-rows';
-import { loadMonth, type ReadingsByCreator } from './read-ledger';
+import type { ReadingsByCreator } from './read-ledger';
 import { encodeReadings } from './readings-codec';
 import {
+  idsOf,
   loadCreators,
   monthsAffected,
   recordedMonths,
@@ -18,53 +20,61 @@ import {
 } from './standings';
 import type { FigureTables } from './tables';
 
+interface Revised {
+  readings: Reading[];
+  /** They give the same figures as before. Every export repeats last month's, so this spares much work. */
+  sameFigures: boolean;
+}
+
 /** The month's new list, or `null` to leave it alone. */
-type Revision = (readings: Reading[], creatorId: string, month: Month) => Reading[] | null;
+type Revision = (readings: Reading[], creatorId: string, month: Month) => Revised | null;
 
 export function hadLive(readings: readonly Reading[]): Flag {
   return flag(readings.some((reading) => MEASURES.some((measure) => reading[measure])));
 }
 
-/** Revises `stored` in place, and the database with it. */
+/** Revises `stored` in place, and the database with it. Returns the creators whose figures changed. */
 async function reviseMonth(
   scope: WriteScope,
   creators: readonly LedgerCreator[],
   month: Month,
   stored: ReadingsByCreator,
   revise: Revision,
-): Promise<void> {
+): Promise<Set<string>> {
+  const changed = new Set<string>();
   const emptied: string[] = [];
   function* rows(): Generator<FigureTables['figures']> {
     for (const { id: creatorId } of creators) {
       const revised = revise(stored.get(creatorId) ?? [], creatorId, month);
-      if (revised?.length === 0) {
+      if (!revised) continue;
+      if (!revised.sameFigures) changed.add(creatorId);
+      if (revised.readings.length === 0) {
         stored.delete(creatorId);
         emptied.push(creatorId);
-      } else if (revised) {
-        stored.set(creatorId, revised);
-        const readings = encodeReadings(revised);
-        yield { agencyId: scope.agency.id, creatorId, month, hadLive: hadLive(revised), readings };
+      } else {
+        stored.set(creatorId, revised.readings);
+        const readings = encodeReadings(revised.readings);
+        yield { agencyId: scope.agency.id, creatorId, month, hadLive: hadLive(revised.readings), readings };
       }
     }
   }
   await putMonthlyRows(scope, 'figures', month, rows());
   await deleteMonthlyRows(scope, 'figures', month, emptied);
+  return changed;
 }
 
 /** Sets `wentLive` from all of each creator's months. */
 async function recountWentLive(scope: WriteScope, creators: readonly LedgerCreator[]): Promise<void> {
-  await inBatches(
-    creators.map(({ id }) => id),
-    (batch) =>
-      updateCreators(scope)
-        .set((row) => ({
-          wentLive: row
-            .selectFrom('figures')
-            .select((figures) => figures.fn.max('hadLive').as('most'))
-            .whereRef('creatorId', '=', 'creators.id'),
-        }))
-        .where('id', 'in', batch)
-        .execute(),
+  await inBatches(idsOf(creators), (batch) =>
+    updateCreators(scope)
+      .set((row) => ({
+        wentLive: row
+          .selectFrom('figures')
+          .select((figures) => figures.fn.max('hadLive').as('most'))
+          .whereRef('creatorId', '=', 'creators.id'),
+      }))
+      .where('id', 'in', batch)
+      .execute(),
   );
 }
 
@@ -85,16 +95,15 @@ async function newestFigures(scope: WriteScope): Promise<string | null> {
 async function reviseLedger(
   scope: WriteScope,
   creatorIds: string[],
-  months: Month[],
+  months: readonly Month[],
   revise: Revision,
 ): Promise<void> {
   const creators = await loadCreators(scope, creatorIds);
   const wentLive = new Map<string, Flag>();
-  await writeStandings(scope, creators, monthsAffected(months), async (month) => {
-    const stored = await loadMonth(scope, creatorIds, month);
-    if (months.includes(month)) await reviseMonth(scope, creators, month, stored, revise);
+  await writeStandings(scope, creators, monthsAffected(months), async (month, stored) => {
+    const changed = await reviseMonth(scope, creators, month, stored, revise);
     for (const [id, readings] of stored) if (!wentLive.get(id)) wentLive.set(id, hadLive(readings));
-    return stored;
+    return changed;
   });
   // The months that were not read have not changed, so a flag that the others bear out is still right.
   await recountWentLive(
@@ -119,7 +128,11 @@ export async function addReadings(
   const creatorIds = [...new Set([...added.values()].flatMap((ofMonth) => [...ofMonth.keys()]))];
   await reviseLedger(scope, creatorIds, [...added.keys()], (readings, creatorId, month) => {
     const more = added.get(month)?.get(creatorId);
-    return more ? withoutSuperseded([...readings, ...more], undoable) : null;
+    if (!more) return null;
+    return {
+      readings: withoutSuperseded([...readings, ...more], undoable),
+      sameFigures: onlyRepeats(more, readings, month),
+    };
   });
 }
 
@@ -130,13 +143,10 @@ export async function removeReadings(
   months: readonly Month[],
 ): Promise<void> {
   const creators = await visibleCreators(scope).select('id').execute();
-  await reviseLedger(
-    scope,
-    creators.map(({ id }) => id),
-    [...new Set(months)],
-    (readings) => {
-      const kept = readings.filter((reading) => reading.importNumber !== importNumber);
-      return kept.length < readings.length ? kept : null;
-    },
-  );
+  await reviseLedger(scope, idsOf(creators), months, (readings, _, month) => {
+    const removed = readings.filter((reading) => reading.importNumber === importNumber);
+    if (removed.length === 0) return null;
+    const kept = readings.filter((reading) => reading.importNumber !== importNumber);
+    return { readings: kept, sameFigures: onlyRepeats(removed, kept, month) };
+  });
 }

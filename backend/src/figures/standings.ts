@@ -10,6 +10,10 @@ import type { CreatorRow, StandingRow } from './tables';
 
 export type LedgerCreator = Pick<CreatorRow, 'id' | 'status' | 'joinedOn' | 'wentLive'>;
 
+export function idsOf(creators: readonly { id: string }[]): string[] {
+  return creators.map(({ id }) => id);
+}
+
 /** The months whose standings are made from the readings of `months`, oldest first. */
 export function monthsAffected(months: readonly Month[]): Month[] {
   return [...new Set(months.flatMap((month) => [month, addMonths(month, 1)]))].sort();
@@ -37,8 +41,7 @@ async function writeMonth(
   current: ReadingsByCreator,
   last: ReadingsByCreator,
 ): Promise<void> {
-  const ids = creators.map(({ id }) => id);
-  const targetRows = await monthlyRows(scope, 'targets', month, ids)
+  const targetRows = await monthlyRows(scope, 'targets', month, idsOf(creators))
     .select(['creatorId', 'diamonds', 'carried'])
     .execute();
   const targets = new Map(targetRows.map((row) => [row.creatorId, row]));
@@ -64,21 +67,26 @@ async function writeMonth(
 }
 
 /**
- * Rewrites the creators' standings of `months`, which are in order. `readingsIn` is asked once about each of
- * them and about each month before, and only two months are held at a time.
+ * Goes through `months`, which are in order, holding two at a time. `revise` may change a month's readings in
+ * place, and names the creators whose standings of that month and the next are to be rewritten.
  */
 export async function writeStandings(
   scope: WriteScope,
   creators: readonly LedgerCreator[],
   months: readonly Month[],
-  readingsIn: (month: Month) => Promise<ReadingsByCreator>,
+  revise: (month: Month, readings: ReadingsByCreator) => Promise<ReadonlySet<string>>,
 ): Promise<void> {
-  let held: { month: Month; readings: ReadingsByCreator } | undefined;
+  let held: { month: Month; readings: ReadingsByCreator; changed: ReadonlySet<string> } | undefined;
   for (const month of creators.length > 0 ? months : []) {
     const lastMonth = addMonths(month, -1);
-    const last = held?.month === lastMonth ? held.readings : await readingsIn(lastMonth);
-    held = { month, readings: await readingsIn(month) };
-    await writeMonth(scope, creators, month, held.readings, last);
+    const last = held?.month === lastMonth ? held : undefined;
+    const readings = await loadMonth(scope, idsOf(creators), month);
+    const changed = await revise(month, readings);
+    held = { month, readings, changed };
+    const outdated = creators.filter(({ id }) => changed.has(id) || last?.changed.has(id));
+    if (outdated.length === 0) continue;
+    const lastReadings = last?.readings ?? (await loadMonth(scope, idsOf(outdated), lastMonth));
+    await writeMonth(scope, outdated, month, readings, lastReadings);
   }
 }
 
@@ -102,7 +110,7 @@ export async function refreshStandings(
   if (creatorIds.length === 0) return;
   const months = only ? [only] : monthsAffected(await recordedMonths(scope));
   const creators = await loadCreators(scope, creatorIds);
-  await writeStandings(scope, creators, months, (month) => loadMonth(scope, creatorIds, month));
+  await writeStandings(scope, creators, months, async () => new Set(creatorIds));
   await touchRoster(scope);
 }
 
@@ -112,19 +120,12 @@ export async function openStandings(scope: WriteScope, month: Month): Promise<vo
     .select('id')
     .where('creatorId', 'is', null)
     .execute();
-  await refreshStandings(
-    scope,
-    waiting.map(({ id }) => id),
-    month,
-  );
+  await refreshStandings(scope, idsOf(waiting), month);
 }
 
 /** Throws the agency's standings away and works them out again from figures and targets. */
 export async function rebuildStandings(scope: WriteScope): Promise<void> {
   await scope.db.deleteFrom('standings').where('agencyId', '=', scope.agency.id).execute();
   const creators = await visibleCreators(scope).select('id').execute();
-  await refreshStandings(
-    scope,
-    creators.map(({ id }) => id),
-  );
+  await refreshStandings(scope, idsOf(creators));
 }

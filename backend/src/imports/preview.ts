@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 import type { ImportPreview } from '@agency/core/api/imports';
-import type { Month } from '@agency/core/calendar';
+import { dayOfMonth, type Month } from '@agency/core/calendar';
 import type { DataPeriod } from '@agency/core/figures/cells';
 import type { Report } from '@agency/core/figures/report';
-import { latestValue, type Reading } from '@agency/core/readings';
+import { latestValue, prevailing, type Reading } from '@agency/core/readings';
+import type { NotNull } from 'kysely';
 import type { Scope, WriteScope } from '../access/scope';
 import { inBatches } from '../db/batches';
 import { loadMonth } from '../figures/read-ledger';
@@ -24,27 +25,38 @@ function named<Name>(names: Name[]): { count: number; handles: Name[] } {
   return { count: names.length, handles: names.slice(0, MOST_NAMED) };
 }
 
+function sumOf(totals: ReadonlyMap<string, number>): number | null {
+  return totals.size === 0 ? null : [...totals.values()].reduce((sum, total) => sum + total);
+}
+
 async function totalsAround(
   scope: Scope,
   month: Month,
   added: ReadonlyMap<string, readonly Reading[]>,
 ): Promise<ImportPreview['months'][number]> {
-  const { before } = await scope.db
+  const shown = await scope.db
     .selectFrom('standings')
-    .select((row) => row.cast<number | null>(row.fn.sum('diamonds'), 'bigint').as('before'))
+    .select(['creatorId', 'diamonds', 'figuresThrough'])
     .where('agencyId', '=', scope.agency.id)
     .where('month', '=', month)
-    .executeTakeFirstOrThrow();
-  let after = before;
-  const stored = await loadMonth(scope, [...added.keys()], month);
+    .where('diamonds', 'is not', null)
+    .$narrowType<{ diamonds: NotNull; figuresThrough: NotNull }>()
+    .execute();
+  // A total that ends later or says the same needs no stored reading to be weighed against.
+  const contested = shown.flatMap(({ creatorId, diamonds, figuresThrough }) => {
+    const last = prevailing(added.get(creatorId) ?? [], 'diamonds').at(-1);
+    return last && last.diamonds !== diamonds && last.day <= dayOfMonth(figuresThrough) ? creatorId : [];
+  });
+  const stored = await loadMonth(scope, contested, month);
+  const totals = new Map(shown.map((row) => [row.creatorId, row.diamonds]));
+  const before = sumOf(totals);
   await inBatches([...added], async (batch) => {
     for (const [creatorId, readings] of batch) {
-      const old = stored.get(creatorId) ?? [];
-      const total = latestValue([...old, ...readings], 'diamonds');
-      if (total !== null) after = (after ?? 0) + total - (latestValue(old, 'diamonds') ?? 0);
+      const total = latestValue([...(stored.get(creatorId) ?? []), ...readings], 'diamonds');
+      if (total !== null) totals.set(creatorId, total);
     }
   });
-  return { month, before, after };
+  return { month, before, after: sumOf(totals) };
 }
 
 /** What the files would change, as things stand now. */

@@ -186,19 +186,20 @@ describe('undo', () => {
 
   test('after any files, the preview’s total is what lands, and undo is exact', async () => {
     const server = await freshServer();
+    const total = fc.oneof(fc.constant(500), fc.nat(999));
     const rows = fc.uniqueArray(
       fc.record({
         id: fc.nat(3),
         handle: fc.constantFrom('a', 'b', 'c', 'd', 'e'),
-        diamonds: fc.nat(999),
-        lastMonth: fc.option(fc.nat(999)),
+        diamonds: total,
+        lastMonth: fc.option(total),
         status: fc.constantFrom('-', 'Quit'),
       }),
       { minLength: 1, maxLength: 4, selector: ({ id }) => id },
     );
     const file = fc
-      .tuple(fc.nat(6), rows)
-      .map(([offset, list]) => exportOf(addDays('2027-03-29', offset), list));
+      .tuple(fc.nat(6), rows, fc.constantFrom('export.csv', 'Creator data 2027_04_08 09_00 UTC+0.csv'))
+      .map(([offset, list, name]) => exportOf(addDays('2027-03-29', offset), list, name));
     const uploads = fc.array(fc.array(file, { minLength: 1, maxLength: 2 }), { minLength: 1, maxLength: 3 });
     await fc.assert(
       fc.asyncProperty(uploads, async (batches) => {

@@ -11,13 +11,14 @@ describe.each([2, BATCH_SIZE + 10])('with %i creators', (count) => {
   async function setUp() {
     const server = await freshServer({ now: '2027-04-30T12:00:00Z' });
     const [owner, neighbour] = [await seedAgency(server), await seedAgency(server)];
-    const fileOf = (through, figures) =>
+    const fileOf = (through, figures, name?) =>
       exportOf(
         through,
         Array.from({ length: count }, (_, id) => ({ id, handle: `c${id}`, ...figures })),
+        name,
       );
     await importFiles(neighbour, fileOf('2027-04-29', { diamonds: 7, duration: '1h' }));
-    const load = (through, figures) => importFiles(owner, fileOf(through, figures));
+    const load = (through, figures, name?) => importFiles(owner, fileOf(through, figures, name));
     return { server, owner, neighbour, load };
   }
 
@@ -52,6 +53,24 @@ describe.each([2, BATCH_SIZE + 10])('with %i creators', (count) => {
     await load('2026-11-30', { diamonds: 5 });
     await load('2027-04-21', idle);
     await expectEveryone(owner, '2027-04', { neverLive: false });
+  });
+
+  test("last month's total, when repeated, still outranks a file taken before the repeat", async () => {
+    const { owner, load } = await setUp();
+    const taken = (day, lastMonth) =>
+      load('2027-04-09', { diamonds: 5, lastMonth }, `Creator data 2027_04_${day} 09_00 UTC+0.csv`);
+    const expectMarch = async (diamonds) => {
+      await expectEveryone(owner, '2027-03', { diamonds });
+      await expectEveryone(owner, '2027-04', { diamonds: 5, lastMonthDiamonds: diamonds });
+    };
+    await taken(10, 900);
+    await taken(12, 900);
+    await taken(11, 800);
+    await expectMarch(900);
+    const { id } = await taken(13, 700);
+    await expectMarch(700);
+    await owner.call('undoImport', { params: { id } });
+    await expectMarch(900);
   });
 
   test('creators outside the import, and other agencies, are left alone', async () => {
