@@ -1,10 +1,8 @@
 import { createHash } from 'node:crypto';
-import { once } from 'node:events';
 import { createReadStream } from 'node:fs';
-import { createRequire } from 'node:module';
 import { pipeline } from 'node:stream/promises';
-import { Worker } from 'node:worker_threads';
 import Sqlite from 'better-sqlite3';
+import { pragmaOnThread } from '../db/sqlite-thread';
 
 /** Copies a database that is in use, as it stood at one moment. */
 export async function snapshot(file: string, copy: string): Promise<void> {
@@ -18,18 +16,8 @@ export async function snapshot(file: string, copy: string): Promise<void> {
   }
 }
 
-const INTEGRITY_CHECK = `
-  const { parentPort, workerData } = require('node:worker_threads');
-  const database = require(workerData.driver)(workerData.file);
-  const verdict = database.pragma('integrity_check', { simple: true });
-  database.close();
-  parentPort.postMessage(verdict);`;
-
-/** The check reads the whole file in one blocking call, so it runs on a thread of its own. */
 export async function checkIntegrity(file: string): Promise<void> {
-  const driver = createRequire(import.meta.url).resolve('better-sqlite3');
-  const thread = new Worker(INTEGRITY_CHECK, { eval: true, execArgv: [], workerData: { driver, file } });
-  const [verdict] = await once(thread, 'message');
+  const verdict = await pragmaOnThread(file, 'integrity_check');
   if (verdict !== 'ok') throw new Error(`The database copy failed its integrity check: ${verdict}`);
 }
 

@@ -11,9 +11,9 @@ import {
   type SqliteStatement,
 } from 'kysely';
 import type { Database, Db } from './database';
+import { startCheckpoints } from './sqlite-checkpoints';
 
 const KEPT_STATEMENTS = 300;
-const CHECKPOINT_MS = 2_000;
 const LOCK_TRIES = 1_000;
 const LOCK_PAUSE_MS = 20;
 
@@ -92,15 +92,6 @@ function connect(connection: Sqlite.Database): Db {
   return new Kysely({ dialect });
 }
 
-/** Copies the log into the database file. A failure leaves the log whole, and the next write reports the cause. */
-function checkpoint(connection: Sqlite.Database): void {
-  try {
-    if (!connection.inTransaction) connection.pragma('wal_checkpoint(PASSIVE)');
-  } catch (error) {
-    if (!(error instanceof Sqlite.SqliteError)) throw error;
-  }
-}
-
 export function openSqlite(file: string): Database {
   const connection = new Sqlite(file);
   connection.pragma('journal_mode = WAL');
@@ -112,9 +103,7 @@ export function openSqlite(file: string): Database {
   connection.pragma('temp_store = MEMORY');
   // SQLite's own wait for a lock would stop the event loop, so the driver above does the waiting.
   connection.pragma('busy_timeout = 1');
-  // Left to itself, SQLite checkpoints inside a large commit, which doubles the time that the loop stands still.
-  connection.pragma('wal_autocheckpoint = 25000');
-  const checkpoints = setInterval(checkpoint, CHECKPOINT_MS, connection).unref();
+  const stopCheckpoints = startCheckpoints(connection);
   const writer = connect(connection);
   // A second connection keeps reads going while a long write holds the first.
   const reader = connection.memory ? writer : connect(new Sqlite(file, { readonly: true }));
@@ -125,7 +114,7 @@ export function openSqlite(file: string): Database {
     transact: (work) => writer.transaction().execute(work),
     admin: writer as Kysely<unknown>,
     async close() {
-      clearInterval(checkpoints);
+      await stopCheckpoints();
       if (reader !== writer) await reader.destroy();
       await writer.destroy();
     },
