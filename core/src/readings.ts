@@ -42,7 +42,7 @@ export function latestValue<F extends Field>(readings: readonly Reading[], field
 export function withoutSuperseded(readings: readonly Reading[], undoable: number | null): Reading[] {
   const isUndoable = (reading: Reading): boolean => undoable !== null && reading.importNumber === undoable;
   const settled = readings.filter((reading) => !isUndoable(reading));
-  const counting = new Set<Reading | undefined>();
-  for (const field of FIELDS) for (const reading of prevailing(settled, field)) counting.add(reading);
-  return readings.filter((reading) => isUndoable(reading) || counting.has(reading));
+  const counting = FIELDS.map((field) => prevailing(settled, field));
+  const counts = (reading: Reading): boolean => counting.some((byDay) => byDay[reading.day] === reading);
+  return readings.filter((reading) => isUndoable(reading) || counts(reading));
 }
