@@ -21,6 +21,7 @@ export default defineConfig(
   },
   {
     files: ['core/src/**', 'backend/src/**'],
+    ignores: untyped,
     languageOptions: { parserOptions: { project: './tsconfig.json', tsconfigRootDir: import.meta.dirname } },
     rules: { '@typescript-eslint/no-floating-promises': 'error' },
   },

@@ -8,12 +8,13 @@ export default defineConfig({
       {
         test: {
           name: 'core',
-          include: ['core/tests/**/*.test.ts'],
+          include: ['core/src/**/*.test.ts'],
           setupFiles: 'core/tests/seed.ts',
           ...slow,
         },
       },
       {
+        resolve: { alias: { '@': `${import.meta.dirname}/frontend` } },
         test: {
           name: 'backend',
           include: ['backend/tests/**/*.test.ts'],

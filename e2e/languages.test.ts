@@ -1,9 +1,10 @@
 import { expect, test } from 'vitest';
 import { reading, seedAgency, seedCreators } from '../backend/tests/support/seed';
-import ar from '../frontend/locales/ar.json';
+import { labelsOf } from './support/labels';
 import { browserApp, expectPage, settled } from './support/app';
 import { untranslated, wordsOn } from './support/inspect';
 
+const ar = labelsOf('ar');
 const app = browserApp();
 
 async function chooseLanguage(page, name) {

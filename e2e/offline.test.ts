@@ -1,9 +1,10 @@
 import { expect, test } from 'vitest';
 import { dailyReadings, seedAgency, seedAgent, seedCreators } from '../backend/tests/support/seed';
 import { wholeThread } from '../backend/tests/support/sockets';
-import labels from '../frontend/locales/en.json';
+import { labelsOf } from './support/labels';
 import { browserApp, expectPage, settled } from './support/app';
 
+const labels = labelsOf('en');
 const app = browserApp({ onDisk: true });
 
 const kept = (page) => page.evaluate(() => Object.values(localStorage).join(''));

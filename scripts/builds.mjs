@@ -7,14 +7,7 @@ export const SERVER_BUNDLE = 'backend/dist/bin/cli.js';
 
 /** One file per entry point, holding all that the server needs but its two native modules. */
 export async function ensureServerBuilt() {
-  const inputs = [
-    'backend',
-    'core',
-    'frontend/locales',
-    'package.json',
-    'package-lock.json',
-    'scripts/builds.mjs',
-  ];
+  const inputs = ['backend', 'core', 'package.json', 'package-lock.json', 'scripts/builds.mjs'];
   const stamp = stampOf('backend/dist/.stamp', inputs);
   if (stamp.fresh) return;
   console.log('Building the server …');

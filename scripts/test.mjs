@@ -10,6 +10,7 @@ const STAGES = {
   lint() {
     run('prettier --check --log-level warn .');
     run('eslint --max-warnings 0 .');
+    run('depcruise core/src backend/src frontend');
   },
   types() {
     run('tsc');

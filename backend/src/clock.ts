@@ -1,4 +1,4 @@
-import type { Day } from '@agency/core/calendar';
+import type { Day } from '@agency/core/calendar/dates';
 import { Cron } from 'croner';
 import dayjs from 'dayjs';
 import timezone from 'dayjs/plugin/timezone.js';

@@ -1,5 +1,5 @@
 import { REFUSALS, type RefusalCode } from '@agency/core/api';
-import type { RefusalBody } from '@agency/core/api/endpoint';
+import type { RefusalBody } from '@agency/core/contract/endpoint';
 
 /** An answer of "no" that the caller is meant to read. Anything else that is thrown is a fault. */
 export class Refusal extends Error {

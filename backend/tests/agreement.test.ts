@@ -1,7 +1,7 @@
-import { addDays, addMonths, monthOf, utcDay } from '@agency/core/calendar';
-import { isProjecting, SHOWN_PACES } from '@agency/core/pace-display';
-import { filterRoster, UNASSIGNED } from '@agency/core/roster-filter';
-import { summaryOf } from '@agency/core/roster-summary';
+import { addDays, addMonths, monthOf, utcDay } from '@agency/core/calendar/dates';
+import { isProjecting, SHOWN_PACES } from '@agency/core/pace/display';
+import { filterRoster, UNASSIGNED } from '@agency/core/roster/filter';
+import { summaryOf } from '@agency/core/roster/summary';
 import fc from 'fast-check';
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';

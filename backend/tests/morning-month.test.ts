@@ -1,4 +1,4 @@
-import { daysFrom, utcDay } from '@agency/core/calendar';
+import { daysFrom, utcDay } from '@agency/core/calendar/dates';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { dayInZone } from '../src/clock';
 import { todayJobs } from '../src/today/jobs';

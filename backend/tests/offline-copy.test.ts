@@ -1,4 +1,4 @@
-import { DETAIL_CALLS } from '@agency/core/api/offline';
+import { DETAIL_CALLS } from '@agency/core/offline/api';
 import { expect, test } from 'vitest';
 import { freshServer } from './support/fresh-server';
 import { dailyReadings, seedAgency, seedAgent, seedCreators } from './support/seed';

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { configureStore } from '@reduxjs/toolkit';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { ask, openChatSocket } from '../../frontend/services/chat-socket';
-import { startSender } from '../../frontend/services/outbox-sender';
-import { keepOutbox } from '../../frontend/services/outbox-storage';
+import { ask, openChatSocket } from '../../frontend/services/socket';
+import { startSender } from '../../frontend/components/outbox/outbox-sender';
+import { keepOutbox } from '../../frontend/components/outbox/outbox-storage';
 import { outboxActions, outboxReducer } from '../../frontend/store/outbox';
 import { freshServer } from './support/fresh-server';
 import { seedAgency, seedAgent, setPlan, signInAgain } from './support/seed';

@@ -1,4 +1,4 @@
-import { LIMITS } from '@agency/core/limits';
+import { LIMITS } from '@agency/core/contract/limits';
 import { expect, test } from 'vitest';
 import { inBatches } from '../src/db/batches';
 import { freshServer } from './support/fresh-server';

@@ -1,6 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
-import en from '../../frontend/locales/en.json';
+import { labelsOf } from './labels';
 
+const en = labelsOf('en');
 /** Text or controls that reach past the window, unless they are in something that scrolls sideways. */
 export function sidewaysOverflow(page) {
   return page.evaluate(() => {

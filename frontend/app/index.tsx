@@ -1,4 +1,4 @@
-import { opensOnSetup } from '@agency/core/setup';
+import { opensOnSetup } from '@agency/core/setup/steps';
 import type { Href } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StartOver } from '@/components/shell/StartOver';

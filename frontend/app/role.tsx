@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EntryCard } from '@/components/auth/EntryCard';
 import { RoleChoices } from '@/components/auth/RoleChoices';
-import { UnsentCard } from '@/components/chat/UnsentCard';
+import { UnsentCard } from '@/components/outbox/UnsentCard';
 import { StartOver } from '@/components/shell/StartOver';
 import { Button } from '@/components/ui';
 import { useSession } from '@/hooks/use-session';

@@ -1,4 +1,4 @@
-import { LANGUAGES, type Language } from '@agency/core/languages';
+import { LANGUAGES, type Language } from '@agency/core/text/languages';
 import { getLocales } from 'expo-localization';
 
 export const LANGUAGE_KEY = 'language';

@@ -1,6 +1,6 @@
-import type { Agency } from '@agency/core/api/agency';
-import type { Role } from '@agency/core/api/auth';
-import { ownerMustChooseFirst, planAllows, type PlanNeed } from '@agency/core/plan';
+import type { Agency } from '@agency/core/agency/api';
+import type { Role } from '@agency/core/accounts/api';
+import { ownerMustChooseFirst, planAllows, type PlanNeed } from '@agency/core/agency/subscription';
 import { useAppSelector } from '@/store/hooks';
 import { readOf, viewerOf } from '@/store/replies';
 import type { ViewedAgent } from '@/store/session';

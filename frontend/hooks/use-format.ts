@@ -1,4 +1,4 @@
-import type { Language } from '@agency/core/languages';
+import type { Language } from '@agency/core/text/languages';
 import { useTranslation } from 'react-i18next';
 import { formatFor, type Format } from '@/utils/format';
 

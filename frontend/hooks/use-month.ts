@@ -1,5 +1,5 @@
-import { month as monthField } from '@agency/core/api/fields';
-import { monthOf, type Day, type Month } from '@agency/core/calendar';
+import { month as monthField } from '@agency/core/contract/fields';
+import { monthOf, type Day, type Month } from '@agency/core/calendar/dates';
 import type { NavigationProp, ParamListBase } from '@react-navigation/native';
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useAgency } from './use-agency';

@@ -1,4 +1,4 @@
-import type { Membership, User } from '@agency/core/api/auth';
+import type { Membership, User } from '@agency/core/accounts/api';
 import { useAppSelector } from '@/store/hooks';
 import type { ViewedAgent } from '@/store/session';
 

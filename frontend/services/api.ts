@@ -1,5 +1,5 @@
 import { api } from '@agency/core/api';
-import type { Endpoint } from '@agency/core/api/endpoint';
+import type { Endpoint } from '@agency/core/contract/endpoint';
 import type { AxiosResponse } from 'axios';
 import { store } from '@/store';
 import { reads } from '@/store/reads';

@@ -1,4 +1,4 @@
-import type { Language } from '@agency/core/languages';
+import type { Language } from '@agency/core/text/languages';
 import { reloadAppAsync } from 'expo';
 import { I18nManager } from 'react-native';
 import { readsRightToLeft } from '@/constants/languages';

@@ -1,4 +1,4 @@
-import type { Language } from '@agency/core/languages';
+import type { Language } from '@agency/core/text/languages';
 
 export function announceLanguage(language: Language): void {
   document.documentElement.lang = language;

@@ -1,4 +1,4 @@
-import type { Account } from '@agency/core/api/auth';
+import type { Account } from '@agency/core/accounts/api';
 import type { Dispatch } from '@reduxjs/toolkit';
 import type { AxiosResponse } from 'axios';
 import { accountStored, connectionChanged, signedOut, viewedAs, type Session } from '@/store/session';

@@ -1,4 +1,4 @@
-import { WORKBOOK_TYPE } from '@agency/core/table';
+import { WORKBOOK_TYPE } from '@agency/core/text/table';
 import { getDocumentAsync, type DocumentPickerAsset } from 'expo-document-picker';
 import { Platform } from 'react-native';
 

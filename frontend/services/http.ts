@@ -6,7 +6,7 @@ import {
   type InputOf,
   type RefusalBody,
   type ReplyOf,
-} from '@agency/core/api/endpoint';
+} from '@agency/core/contract/endpoint';
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import type { Failure, Outcome } from './failure';
 import { formOf, type PickedFile } from './files';

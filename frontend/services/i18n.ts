@@ -1,17 +1,23 @@
-import type { Language } from '@agency/core/languages';
+import type { Language } from '@agency/core/text/languages';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createInstance, type TFunction } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { LANGUAGE_KEY, languageOrDevice, readsRightToLeft } from '@/constants/languages';
-import en from '@/locales/en.json';
+import * as en from '@/locales/en';
 import { persistor } from '@/store';
 import { isRtl } from '@/utils/bidi';
 import { announceLanguage, restart } from './direction';
 import { LABELS } from './labels';
 
+type AllOf<Files> = { [Name in keyof Files]: (file: Files[Name]) => void }[keyof Files] extends (
+  all: infer All,
+) => void
+  ? All
+  : never;
+
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: typeof en };
+    resources: { translation: AllOf<typeof en> };
   }
 }
 
@@ -22,16 +28,23 @@ export const i18n = createInstance();
 void i18n.use(initReactI18next).init({
   lng: 'en',
   fallbackLng: 'en',
-  resources: { en: { translation: en } },
+  resources: {},
   initAsync: false,
   // React draws text as text.
   interpolation: { escapeValue: false },
 });
 
+/** A language has a file for each feature. */
+function addLabels(language: Language, files: object): void {
+  for (const file of Object.values(files)) i18n.addResourceBundle(language, 'translation', file, true);
+}
+
+addLabels('en', en);
+
 /** Rejects when the web app cannot download the language. */
 export async function loadTranslator(language: Language): Promise<TFunction> {
   if (language !== 'en' && !i18n.hasResourceBundle(language, 'translation')) {
-    i18n.addResourceBundle(language, 'translation', await LABELS[language]());
+    addLabels(language, await LABELS[language]());
   }
   return i18n.getFixedT(language);
 }

@@ -1,13 +1,13 @@
-import type { Language } from '@agency/core/languages';
-import ar from '@/locales/ar.json';
-import de from '@/locales/de.json';
-import es from '@/locales/es.json';
-import fr from '@/locales/fr.json';
-import id from '@/locales/id.json';
-import pt from '@/locales/pt.json';
-import ru from '@/locales/ru.json';
-import tr from '@/locales/tr.json';
-import zh from '@/locales/zh.json';
+import type { Language } from '@agency/core/text/languages';
+import * as ar from '@/locales/ar';
+import * as de from '@/locales/de';
+import * as es from '@/locales/es';
+import * as fr from '@/locales/fr';
+import * as id from '@/locales/id';
+import * as pt from '@/locales/pt';
+import * as ru from '@/locales/ru';
+import * as tr from '@/locales/tr';
+import * as zh from '@/locales/zh';
 
 /** A phone carries every language. */
 export const LABELS: Record<Exclude<Language, 'en'>, () => Promise<object>> = {

@@ -1,4 +1,4 @@
-import type { Account, SignedIn } from '@agency/core/api/auth';
+import type { Account, SignedIn } from '@agency/core/accounts/api';
 import { persistor, restored, store } from '@/store';
 import {
   accountStored,

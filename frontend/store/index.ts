@@ -1,4 +1,4 @@
-import { account } from '@agency/core/api/auth';
+import { account } from '@agency/core/accounts/api';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configureStore, createListenerMiddleware, isAnyOf } from '@reduxjs/toolkit';
 import { persistReducer, persistStore, type PersistConfig, type PersistedState } from 'redux-persist';

@@ -1,4 +1,4 @@
-import type { NoteContent } from '@agency/core/api/coaching';
+import type { NoteContent } from '@agency/core/coaching/api';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 /** A note's `threadId` is its creator's id, like the creator's thread. */

@@ -1,6 +1,6 @@
 import { api } from '@agency/core/api';
-import { creator, type Roster } from '@agency/core/api/creators';
-import type { Endpoint } from '@agency/core/api/endpoint';
+import { creator, type Roster } from '@agency/core/roster/api';
+import type { Endpoint } from '@agency/core/contract/endpoint';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { isOwnReply, type Replies, type StoredReply } from './replies';
 

@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
-import { LANGUAGES } from '@agency/core/languages';
+import { LANGUAGES } from '@agency/core/text/languages';
 import 'intl-pluralrules';
 
 const ROOT = path.join(__dirname, '../..');
@@ -12,7 +12,8 @@ function flatten(tree, prefix = '') {
   );
 }
 
-const labelsOf = (language) => new Map<string, string>(flatten(require(`../locales/${language}.json`)));
+const labelsOf = (language) =>
+  new Map<string, string>(Object.values(require(`../locales/${language}`)).flatMap((file) => flatten(file)));
 const english = labelsOf('en');
 const isPlural = (key) => PLURAL.test(key) && english.has(key.replace(PLURAL, '_one'));
 
@@ -52,7 +53,7 @@ test('every label is used', () => {
   const folders = ['app', 'components', 'hooks', 'services', 'store', 'utils'].map(
     (name) => `frontend/${name}`,
   );
-  const source = [...folders, 'backend/src', 'core/src']
+  const source = folders
     .flatMap((folder) =>
       readdirSync(path.join(ROOT, folder), { recursive: true }).map((file) => path.join(ROOT, folder, file)),
     )

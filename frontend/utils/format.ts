@@ -1,6 +1,6 @@
-import type { Day, Month } from '@agency/core/calendar';
-import type { Language } from '@agency/core/languages';
-import { shownHours } from '@agency/core/milestones';
+import type { Day, Month } from '@agency/core/calendar/dates';
+import type { Language } from '@agency/core/text/languages';
+import { shownHours } from '@agency/core/milestones/milestones';
 import { amountInOrder, leftToRight } from './bidi';
 
 type Maybe<T> = T | null | undefined;

@@ -1,4 +1,4 @@
-import type { Agency } from '@agency/core/api/agency';
+import type { Agency } from '@agency/core/agency/api';
 import type { Href } from 'expo-router';
 import type { Session } from '@/store/session';
 

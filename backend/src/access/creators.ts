@@ -9,8 +9,8 @@ import type {
 } from 'kysely';
 import { inBatches } from '../db/batches';
 import { putRows } from '../db/put-rows';
-import type { Tables } from '../db/tables';
-import type { CreatorRow, CreatorsTable } from '../figures/tables';
+import type { Tables } from '../db/tables/all';
+import type { CreatorRow, CreatorsTable } from '../db/tables/figures';
 import { notFound } from '../refusal';
 import type { Scope, WriteScope } from './scope';
 

@@ -1,16 +1,22 @@
-import { ownerMustChooseFirst, planAllows, type PlanNeed } from '@agency/core/plan';
-import type { MembershipRow } from '../agencies/tables';
-import { findSession, type Session } from '../auth/sessions';
+import { ownerMustChooseFirst, planAllows, type PlanNeed } from '@agency/core/agency/subscription';
+import type { MembershipRow } from '../db/tables/agencies';
+import { findSession, type Session } from './session';
 import type { Reader } from '../db/database';
 import { notFound, refuse } from '../refusal';
-import type { Services } from '../services';
-import { enterAgency, readAgency, seenBy, type MemberScope, type Scope, type WriteScope } from './scope';
+import type { Services } from './services';
+import { enterAgency, readAgency } from './enter';
+import { seenBy, type MemberScope, type Scope, type WriteScope } from './scope';
 import { once, transact, type RequestKey } from './transact';
 
 export interface MemberDoor {
   who: 'member' | 'owner';
   plan: PlanNeed;
 }
+
+export const MEMBER_READS = { who: 'member', plan: 'read' } as const;
+export const MEMBER_EDITS = { who: 'member', plan: 'edit' } as const;
+export const OWNER_READS = { who: 'owner', plan: 'read' } as const;
+export const OWNER_EDITS = { who: 'owner', plan: 'edit' } as const;
 
 /** For a program that holds a key instead of a session. It acts on the whole agency. */
 export interface KeyDoor {

@@ -1,12 +1,13 @@
 import { api, type Api } from '@agency/core/api';
-import { HEADERS, type Endpoint, type ParsedOf, type ReplyOf } from '@agency/core/api/endpoint';
+import { HEADERS, type Endpoint, type ParsedOf, type ReplyOf } from '@agency/core/contract/endpoint';
 import type { FastifyRequest } from 'fastify';
-import { findSession, type Session } from '../auth/sessions';
+import { findSession, type Session } from './session';
 import type { RawReply } from '../http/raw-reply';
-import type { Services } from '../services';
+import type { Services } from './services';
 import { admitKey, admitMember, refuseWhileViewing, type KeyDoor, type MemberDoor } from './door';
 import type { MemberScope, Scope, WriteScope } from './scope';
-import { once, transact, type RequestKey, type Writing } from './transact';
+import type { Writing } from './scope';
+import { once, transact, type RequestKey } from './transact';
 
 /** Who may call a route, and in which plan states. */
 export type Door = ({ who: 'public' } | { who: 'user' } | MemberDoor | KeyDoor) & { localOnly?: true };

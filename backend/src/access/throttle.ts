@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { after, MINUTE_MS } from '../clock';
 import { Refusal, refuse } from '../refusal';
-import type { Services } from '../services';
+import type { Services } from './services';
 
 const WINDOW_MINUTES = 15;
 

@@ -1,18 +1,16 @@
 import { after, HOUR_MS } from '../clock';
-import type { Db } from '../db/database';
-import type { Services } from '../services';
-
-export interface Writing {
-  db: Db;
-  now: Date;
-  /** Runs in the background once the transaction has committed, and never if it fails. */
-  afterCommit(effect: () => unknown): void;
-}
+import type { Writing } from './scope';
+import type { Services } from './services';
 
 export async function transact<T>(services: Services, work: (writing: Writing) => Promise<T>): Promise<T> {
   const effects: (() => unknown)[] = [];
   const result = await services.database.transact((db) =>
-    work({ db, now: services.clock(), afterCommit: (effect) => void effects.push(effect) }),
+    work({
+      db,
+      now: services.clock(),
+      afterCommit: (effect) => void effects.push(effect),
+      turnMonths: services.turnMonths,
+    }),
   );
   for (const effect of effects) services.background(Promise.resolve().then(effect));
   return result;

@@ -1,4 +1,4 @@
-import type { ActivityDetails, ActivityKind } from '@agency/core/activity';
+import type { ActivityDetails, ActivityKind } from '@agency/core/agency/activity';
 import type { WriteScope } from '../access/scope';
 
 /** Adds a line to the owner's activity log, in the name of the scope's member. */

@@ -1,17 +1,18 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import type { Agency } from '@agency/core/api/agency';
-import type { Role } from '@agency/core/api/auth';
-import { monthOf } from '@agency/core/calendar';
-import { newInviteCode } from '@agency/core/invite-code';
-import { readOnlyDaysLeft } from '@agency/core/plan';
-import { defaultTierFloors } from '@agency/core/tiers';
+import type { Agency } from '@agency/core/agency/api';
+import type { Role } from '@agency/core/accounts/api';
+import { monthOf } from '@agency/core/calendar/dates';
+import { newInviteCode } from '@agency/core/agency/invite-code';
+import { readOnlyDaysLeft } from '@agency/core/agency/subscription';
+import { defaultTierFloors } from '@agency/core/tiers/ladder';
 import type { Updateable } from 'kysely';
-import { enterAgency, type Scope, type WriteScope } from '../access/scope';
-import type { Writing } from '../access/transact';
+import { enterAgency } from '../access/enter';
+import type { Scope, WriteScope } from '../access/scope';
+import type { Writing } from '../access/scope';
 import { dayInZone } from '../clock';
 import type { Reader } from '../db/database';
 import { currencyOf } from './regions';
-import type { AgencyRow, MembershipRow } from './tables';
+import type { AgencyRow, MembershipRow } from '../db/tables/agencies';
 
 export async function unusedInviteCode(db: Reader): Promise<string> {
   const code = newInviteCode((below) => randomInt(below));

@@ -1,6 +1,6 @@
 import type { Api } from '@agency/core/api';
-import type { ReplyOf } from '@agency/core/api/endpoint';
-import type { Language } from '@agency/core/languages';
+import type { ReplyOf } from '@agency/core/contract/endpoint';
+import type { Language } from '@agency/core/text/languages';
 import { getAllCountries } from 'countries-and-timezones';
 import countryToCurrency from 'country-to-currency';
 import { refuse } from '../refusal';

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import type { Account } from '@agency/core/api/auth';
-import type { Writing } from '../access/transact';
+import type { Account } from '@agency/core/accounts/api';
+import type { Writing } from '../access/scope';
 import type { Reader } from '../db/database';
-import type { UserRow } from './tables';
+import type { UserRow } from '../db/tables/auth';
 
 type NewUser = Pick<UserRow, 'email' | 'displayName'> &
   Partial<Pick<UserRow, 'passwordHash' | 'locale' | 'timeZone' | 'confirmedAt'>>;

@@ -1,14 +1,15 @@
-import { DAY_MS } from '@agency/core/calendar';
-import type { Language } from '@agency/core/languages';
+import { DAY_MS } from '@agency/core/calendar/dates';
+import type { Language } from '@agency/core/text/languages';
 import { takeTry } from '../access/throttle';
-import { transact, type Writing } from '../access/transact';
+import type { Writing } from '../access/scope';
+import { transact } from '../access/transact';
 import { after, MINUTE_MS } from '../clock';
 import { refuse } from '../refusal';
 import { hashToken, randomToken } from '../secrets';
-import type { Services } from '../services';
-import { translatorFor } from '../translator';
+import type { Services } from '../access/services';
+import { translatorFor } from './labels';
 import { createUser, findUser } from './accounts';
-import type { AuthTables } from './tables';
+import type { AuthTables } from '../db/tables/auth';
 
 type Link = AuthTables['mailLinks'];
 type Purpose = Link['purpose'];

@@ -1,8 +1,8 @@
-import { fitsPasswordLimit } from '@agency/core/api/auth';
+import { fitsPasswordLimit } from '@agency/core/accounts/api';
 import bcrypt from 'bcrypt';
 import { limitGuesses } from '../access/throttle';
 import { refuse } from '../refusal';
-import type { Services } from '../services';
+import type { Services } from '../access/services';
 
 const COST = 11;
 const TRIES_PER_ACCOUNT = 10;

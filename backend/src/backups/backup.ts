@@ -3,9 +3,9 @@ import { mkdtemp, readdir, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
-import { DAY_MS } from '@agency/core/calendar';
+import { DAY_MS } from '@agency/core/calendar/dates';
 import { after, HOUR_MS } from '../clock';
-import { ensureWritable } from '../config';
+import { ensureWritable } from '../config/config';
 import { checkIntegrity, checksumOf, snapshot } from './snapshot';
 
 const KEPT_DAYS = 30;

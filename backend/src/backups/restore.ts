@@ -2,7 +2,7 @@ import { createReadStream, createWriteStream, existsSync } from 'node:fs';
 import { readFile, rename, rm } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 import { createGunzip } from 'node:zlib';
-import { SetupError } from '../config';
+import { SetupError } from '../config/config';
 import { checkIntegrity, checksumOf } from './snapshot';
 
 /** Never replaces a database: restore into a new folder, and switch to it once it looks right. */

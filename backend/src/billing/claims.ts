@@ -1,4 +1,4 @@
-import { isPaid, type PlanSource } from '@agency/core/purchases';
+import { isPaid, type PlanSource } from '@agency/core/billing/purchases';
 import type { WriteScope } from '../access/scope';
 import { refuse } from '../refusal';
 import { purchaseOf } from './subscriptions';

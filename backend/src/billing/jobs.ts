@@ -1,14 +1,15 @@
 import { isDeepStrictEqual } from 'node:util';
-import { DAY_MS } from '@agency/core/calendar';
-import { renewLocally } from '@agency/core/local-receipts';
-import { endPurchase, nextCheck } from '@agency/core/purchases';
-import { writeAgency } from '../access/scope';
+import { DAY_MS } from '@agency/core/calendar/dates';
+import { renewLocally } from '@agency/core/billing/local-receipts';
+import { endPurchase, nextCheck } from '@agency/core/billing/purchases';
+import { writeAgency } from '../access/enter';
 import { after } from '../clock';
 import type { Job } from '../jobs/job';
-import type { Services } from '../services';
+import type { Services } from '../access/services';
 import { servesAnother } from './claims';
-import { applyStoreReport } from './receipts';
+import { applyPurchaseStatus } from './receipts';
 import { currentPurchase, purchaseOf, RECHECK_JOB, savePurchase } from './subscriptions';
+import { storeClients } from './stores/clients';
 
 /** When the store cannot answer this throws, so the plan stays as it is and the runner tries again. */
 async function recheck(services: Services, agencyId: string): Promise<void> {
@@ -21,13 +22,13 @@ async function recheck(services: Services, agencyId: string): Promise<void> {
   }
   if (!held || held.store === 'granted' || !nextCheck(held, services.clock())) return;
 
-  const client = services.config.billing.clients[held.store];
+  const client = storeClients(services.config.billing)[held.store];
   if (!client) throw new Error(`A plan was bought in ${held.store}, whose settings are missing`);
   const report = await client.recheck(held, services.clock());
   await writeAgency(services, agencyId, async (scope) => {
     // A purchase that was verified meanwhile is newer than this answer.
     if (!isDeepStrictEqual(await currentPurchase(scope), held)) return;
-    if (!(await servesAnother(scope, report))) return applyStoreReport(scope, report);
+    if (!(await servesAnother(scope, report))) return applyPurchaseStatus(scope, report);
     await savePurchase(scope, endPurchase(held, scope.now));
   });
 }

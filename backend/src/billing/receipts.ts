@@ -1,11 +1,11 @@
-import { buyLocally, readLocalReceipt } from '@agency/core/local-receipts';
-import { isPaid, settle, STORE_RETRY_MS } from '@agency/core/purchases';
+import { buyLocally, readLocalReceipt } from '@agency/core/billing/local-receipts';
+import { isPaid, settle, STORE_RETRY_MS } from '@agency/core/billing/purchases';
 import type { WriteScope } from '../access/scope';
 import { after } from '../clock';
 import { scheduleJob } from '../jobs/job';
 import { refuse } from '../refusal';
 import { claimPurchase, retirePurchase } from './claims';
-import type { StoreReport } from './stores/store-client';
+import type { PurchaseStatus } from './stores/store-client';
 import { currentPurchase, RECHECK_JOB, savePurchase } from './subscriptions';
 
 /** A local receipt counts once. */
@@ -19,7 +19,7 @@ export async function applyLocalReceipt(scope: WriteScope, receipt: string): Pro
   await savePurchase(scope, buyLocally(await currentPurchase(scope), order, receipt, scope.now));
 }
 
-export async function applyStoreReport(scope: WriteScope, report: StoreReport): Promise<void> {
+export async function applyPurchaseStatus(scope: WriteScope, report: PurchaseStatus): Promise<void> {
   const { purchase, boughtFor, replaces, acknowledge } = report;
   const { store, reference } = purchase;
   const current = await currentPurchase(scope);

@@ -1,20 +1,22 @@
-import { STORES } from '@agency/core/purchases';
+import { STORES } from '@agency/core/billing/purchases';
 import { route, type Route } from '../access/route';
-import { reloaded, type MemberScope } from '../access/scope';
+import { reloaded } from '../access/enter';
+import type { MemberScope } from '../access/scope';
 import { takeTry } from '../access/throttle';
 import { agencyReply } from '../agencies/agencies';
-import type { Config } from '../config';
+import type { Config } from '../config/config';
 import { refuse } from '../refusal';
-import type { Services } from '../services';
-import { applyLocalReceipt, applyStoreReport } from './receipts';
-import type { StoreClient, StoreReport } from './stores/store-client';
+import type { Services } from '../access/services';
+import { applyLocalReceipt, applyPurchaseStatus } from './receipts';
+import type { StoreClient, PurchaseStatus } from './stores/store-client';
 import { currentPurchase } from './subscriptions';
+import { storeClients } from './stores/clients';
 
 /** The stores' quotas are shared by every agency on this server. */
 const STORE_CALLS_PER_WINDOW = 60;
 
 function acceptedStores({ mode, billing }: Config): (typeof STORES)[number][] {
-  return STORES.filter((store) => (store === 'local' ? mode === 'local' : billing.clients[store]));
+  return STORES.filter((store) => (store === 'local' ? mode === 'local' : storeClients(billing)[store]));
 }
 
 async function askStore(
@@ -22,7 +24,7 @@ async function askStore(
   scope: MemberScope,
   client: StoreClient,
   receipt: string,
-): Promise<StoreReport> {
+): Promise<PurchaseStatus> {
   await takeTry(services, [{ subject: `verify:${scope.user.id}`, most: STORE_CALLS_PER_WINDOW }]);
   return client.verify(receipt, scope.now).catch((error: unknown) => {
     services.log.warn({ err: error, agencyId: scope.agency.id }, 'A purchase could not be verified');
@@ -48,10 +50,10 @@ export const billingRoutes: Route[] = [
     if (!acceptedStores(services.config).includes(store)) {
       refuse('store_not_accepted', `This server does not accept ${store} receipts`);
     }
-    const client = services.config.billing.clients[store];
+    const client = storeClients(services.config.billing)[store];
     const report = client && (await askStore(services, scope, client, receipt));
     return write(async (locked) => {
-      await (report ? applyStoreReport(locked, report) : applyLocalReceipt(locked, receipt));
+      await (report ? applyPurchaseStatus(locked, report) : applyLocalReceipt(locked, receipt));
       return agencyReply(await reloaded(locked));
     });
   }),

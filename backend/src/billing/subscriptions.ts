@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { isPaid, monthsAfter, nextCheck, type Purchase } from '@agency/core/purchases';
+import { isPaid, monthsAfter, nextCheck, type Purchase } from '@agency/core/billing/purchases';
 import type { Scope, WriteScope } from '../access/scope';
 import type { Reader } from '../db/database';
 import { scheduleJob, wakeSkippedJobs } from '../jobs/job';

@@ -1,7 +1,7 @@
 #!/usr/bin/env node
-import { LIMITS } from '@agency/core/limits';
+import { LIMITS } from '@agency/core/contract/limits';
 import { InvalidArgumentError, program } from 'commander';
-import { SetupError } from '../config';
+import { SetupError } from '../config/config';
 import { RELEASE } from '../release';
 import * as operator from './operator';
 import { serve } from './serve';

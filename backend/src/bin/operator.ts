@@ -1,17 +1,18 @@
 import { existsSync } from 'node:fs';
-import { email as emailAddress } from '@agency/core/api/auth';
-import { writeAgency } from '../access/scope';
+import { email as emailAddress } from '@agency/core/accounts/api';
+import { writeAgency } from '../access/enter';
 import { findUser } from '../auth/accounts';
 import { issueLink } from '../auth/links';
 import { backUp } from '../backups/backup';
 import { restore } from '../backups/restore';
 import { grantPlan } from '../billing/subscriptions';
 import { systemClock } from '../clock';
-import { ensureWritable, loadConfig, SetupError, type Config } from '../config';
+import { ensureWritable, loadConfig, SetupError, type Config } from '../config/config';
 import { moveToPostgres } from '../db/move-to-postgres';
 import { sqliteFile } from '../db/open';
 import { rebuildStandings } from '../figures/standings';
-import { openServices, type Services } from '../services';
+import { openServices } from '../server/services';
+import type { Services } from '../access/services';
 
 function sqliteConfig(): Config {
   const config = loadConfig(process.env);

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
-import { loadConfig, SetupError } from '../config';
-import { startServer } from '../server';
+import { loadConfig, SetupError } from '../config/config';
+import { startServer } from '../server/start';
 
 /** The same from `backend/src/bin` and from the bundle in `backend/dist/bin`. */
 const WEB_DIR = fileURLToPath(new URL('../../../frontend/dist', import.meta.url));

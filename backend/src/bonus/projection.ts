@@ -1,10 +1,10 @@
-import type { Bonus, BonusRow, BonusSummary } from '@agency/core/api/bonus';
-import type { Creator } from '@agency/core/api/creators';
-import { bonusShares, minorDigitsOf, projectBonus, sumAmounts } from '@agency/core/bonus';
-import type { Month } from '@agency/core/calendar';
-import { projectedAtClose } from '@agency/core/pace';
-import { hasRunningDay } from '@agency/core/pace-explanation';
-import { totalsOf } from '@agency/core/totals';
+import type { Bonus, BonusRow, BonusSummary } from '@agency/core/bonus/api';
+import type { Creator } from '@agency/core/roster/api';
+import { bonusShares, minorDigitsOf, projectBonus, sumAmounts } from '@agency/core/bonus/projection';
+import type { Month } from '@agency/core/calendar/dates';
+import { projectedAtClose } from '@agency/core/pace/pace';
+import { hasRunningDay } from '@agency/core/pace/explanation';
+import { totalsOf } from '@agency/core/pace/totals';
 import { onlyVisible } from '../access/creators';
 import type { Scope } from '../access/scope';
 import { creditedCreators } from '../creators/roster';

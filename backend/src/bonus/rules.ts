@@ -1,8 +1,8 @@
-import { decimalsAllowed, fitsDecimals, minorDigitsOf, type BonusRule } from '@agency/core/bonus';
-import type { Month } from '@agency/core/calendar';
+import { decimalsAllowed, fitsDecimals, minorDigitsOf, type BonusRule } from '@agency/core/bonus/projection';
+import type { Month } from '@agency/core/calendar/dates';
 import type { Scope, WriteScope } from '../access/scope';
 import { refuse } from '../refusal';
-import { requireAgent } from '../team/members';
+import { requireAgent } from '../agencies/members';
 
 export interface BonusTerms {
   rule: BonusRule | null;

@@ -1,4 +1,4 @@
-import type { EventsFromApp, EventsFromServer, Message } from '@agency/core/api/chat';
+import type { EventsFromApp, EventsFromServer, Message } from '@agency/core/chat/api';
 import type { Server } from 'socket.io';
 import type { Scope } from '../access/scope';
 import { audienceOf, type Listener } from './audience';

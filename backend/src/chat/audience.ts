@@ -1,5 +1,5 @@
-import type { UnreadUpdate } from '@agency/core/api/chat';
-import { unreadOf } from '@agency/core/threads';
+import type { UnreadUpdate } from '@agency/core/chat/api';
+import { unreadOf } from '@agency/core/chat/threads';
 import { sql } from 'kysely';
 import { visibleCreators } from '../access/creators';
 import { wholeAgency, type Scope } from '../access/scope';

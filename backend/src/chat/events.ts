@@ -1,4 +1,4 @@
-import type { AnswerOf, Message, PayloadOf, SocketEvent } from '@agency/core/api/chat';
+import type { AnswerOf, Message, PayloadOf, SocketEvent } from '@agency/core/chat/api';
 import type { MemberDoor } from '../access/door';
 import type { MemberScope, WriteScope } from '../access/scope';
 import { addMessage } from './messages';

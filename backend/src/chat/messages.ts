@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { MESSAGE_PAGE, type Message, type MessagePage, type PayloadOf } from '@agency/core/api/chat';
+import { MESSAGE_PAGE, type Message, type MessagePage, type PayloadOf } from '@agency/core/chat/api';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Scope, WriteScope } from '../access/scope';
-import type { Tables } from '../db/tables';
+import type { Tables } from '../db/tables/all';
 import { countOwnMessage } from './read-marks';
 import { hiddenThrough, requireThread, takePosition } from './threads';
 

@@ -1,5 +1,5 @@
-import type { UnreadUpdate } from '@agency/core/api/chat';
-import { unreadOf } from '@agency/core/threads';
+import type { UnreadUpdate } from '@agency/core/chat/api';
+import { unreadOf } from '@agency/core/chat/threads';
 import type { MemberScope, WriteScope } from '../access/scope';
 import { hiddenThrough, requireThread } from './threads';
 

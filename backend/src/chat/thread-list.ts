@@ -1,9 +1,9 @@
-import type { Thread } from '@agency/core/api/chat';
-import { byRecency, previewOf, unreadOf } from '@agency/core/threads';
+import type { Thread } from '@agency/core/chat/api';
+import { byRecency, previewOf, unreadOf } from '@agency/core/chat/threads';
 import { visibleCreators } from '../access/creators';
 import type { MemberScope } from '../access/scope';
-import { memberNames } from '../team/members';
-import type { ChatTables } from './tables';
+import { memberNames } from '../agencies/members';
+import type { ChatTables } from '../db/tables/chat';
 import { hiddenThrough } from './threads';
 
 type Newest = Pick<ChatTables['messages'], 'position' | 'senderId' | 'body' | 'sentAt'>;

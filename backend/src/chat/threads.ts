@@ -1,7 +1,7 @@
 import type { Expression, SelectQueryBuilder } from 'kysely';
 import { requireCreator } from '../access/creators';
 import type { Scope, WriteScope } from '../access/scope';
-import type { Tables } from '../db/tables';
+import type { Tables } from '../db/tables/all';
 
 export function isTeamChannel(scope: Scope, threadId: string): boolean {
   return threadId === scope.agency.id;

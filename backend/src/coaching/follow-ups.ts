@@ -1,4 +1,4 @@
-import type { Day } from '@agency/core/calendar';
+import type { Day } from '@agency/core/calendar/dates';
 import { onlyVisible, requireCreator } from '../access/creators';
 import type { Scope, WriteScope } from '../access/scope';
 

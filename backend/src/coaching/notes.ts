@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import type { NewNote, Note, NoteContent } from '@agency/core/api/coaching';
+import type { NewNote, Note, NoteContent } from '@agency/core/coaching/api';
 import { requireCreator, visibleCreators } from '../access/creators';
 import type { Scope, WriteScope } from '../access/scope';
 import { notFound, refuse } from '../refusal';
-import type { NoteRow } from './tables';
+import type { NoteRow } from '../db/tables/coaching';
 
 type NoteFilter = Partial<Record<'notes.id' | 'creatorId' | 'authorId' | 'clientId', string>>;
 

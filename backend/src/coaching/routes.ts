@@ -1,21 +1,23 @@
+import { MEMBER_EDITS, MEMBER_READS } from '../access/door';
 import { route, type Route } from '../access/route';
 import { addNote, deleteNote, getNote, listNotes, updateNote } from './notes';
 
-const READ = { who: 'member', plan: 'read' } as const;
-const EDIT = { who: 'member', plan: 'edit' } as const;
-
 export const coachingRoutes: Route[] = [
-  route('listNotes', READ, async ({ scope, params }) => ({ notes: await listNotes(scope, params.id) })),
+  route('listNotes', MEMBER_READS, async ({ scope, params }) => ({
+    notes: await listNotes(scope, params.id),
+  })),
 
-  route('getNote', READ, ({ scope, params }) => getNote(scope, params.id)),
+  route('getNote', MEMBER_READS, ({ scope, params }) => getNote(scope, params.id)),
 
-  route('createNote', EDIT, ({ write, body }) => write((scope) => addNote(scope, scope.member.id, body))),
+  route('createNote', MEMBER_EDITS, ({ write, body }) =>
+    write((scope) => addNote(scope, scope.member.id, body)),
+  ),
 
-  route('updateNote', EDIT, ({ write, params, body }) =>
+  route('updateNote', MEMBER_EDITS, ({ write, params, body }) =>
     write((scope) => updateNote(scope, params.id, body)),
   ),
 
-  route('deleteNote', EDIT, async ({ write, params }) => {
+  route('deleteNote', MEMBER_EDITS, async ({ write, params }) => {
     await write((scope) => deleteNote(scope, params.id));
     return {};
   }),

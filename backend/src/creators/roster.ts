@@ -1,8 +1,8 @@
-import type { Creator, Roster } from '@agency/core/api/creators';
-import { addMonths, type Month } from '@agency/core/calendar';
-import { isAtRisk, requiredDailyOf } from '@agency/core/pace';
-import { tierOf } from '@agency/core/tiers';
-import { totalsOf } from '@agency/core/totals';
+import type { Creator, Roster } from '@agency/core/roster/api';
+import { addMonths, type Month } from '@agency/core/calendar/dates';
+import { isAtRisk, requiredDailyOf } from '@agency/core/pace/pace';
+import { tierOf } from '@agency/core/tiers/ladder';
+import { totalsOf } from '@agency/core/pace/totals';
 import { visibleCreators, type CreatorsQuery } from '../access/creators';
 import { wholeAgency, type Scope } from '../access/scope';
 import { tierFloorsOf } from '../agencies/agencies';

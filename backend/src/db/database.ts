@@ -1,6 +1,6 @@
 import type { Kysely } from 'kysely';
 import type { Pool } from 'pg';
-import type { Tables } from './tables';
+import type { Tables } from './tables/all';
 
 /** A transaction. `creators` is left out on purpose: access/creators.ts is the only way to it. */
 export type Db = Kysely<Omit<Tables, 'creators'>>;

@@ -1,5 +1,5 @@
 import { Migrator, type Kysely } from 'kysely';
-import { SetupError } from '../config';
+import { SetupError } from '../config/config';
 import type { Database } from './database';
 import { MIGRATIONS } from './migrations';
 

@@ -1,5 +1,5 @@
 import { sql, type Kysely } from 'kysely';
-import { SetupError } from '../config';
+import { SetupError } from '../config/config';
 import type { Database } from './database';
 
 type Row = Record<string, unknown>;

@@ -1,8 +1,6 @@
 import path from 'node:path';
 import type { Logger } from 'pino';
-import { backUp } from '../backups/backup';
-import type { Clock } from '../clock';
-import { ensureWritable, SetupError, type Config } from '../config';
+import { ensureWritable, SetupError, type Config } from '../config/config';
 import type { Database } from './database';
 import { migrate } from './migrate';
 import { openPostgres } from './postgres';
@@ -13,20 +11,24 @@ export function sqliteFile(config: Config): string {
 }
 
 interface OpenOptions {
-  clock: Clock;
   log: Logger;
   inMemory?: boolean;
+  /** Runs on a SQLite file that holds data and is about to change format. */
+  beforeMigrating(file: string): Promise<unknown>;
 }
 
 /** Connects and brings the schema up to date. */
-export async function openDatabase(config: Config, { clock, log, inMemory }: OpenOptions): Promise<Database> {
+export async function openDatabase(
+  config: Config,
+  { log, inMemory, beforeMigrating }: OpenOptions,
+): Promise<Database> {
   ensureWritable(config.dataDir, 'DATA_DIR');
   if (!config.databaseUrl) ensureWritable(config.backupDir, 'BACKUP_DIR');
   const database = config.databaseUrl
     ? openPostgres(config.databaseUrl, log)
     : openSqlite(inMemory ? ':memory:' : sqliteFile(config));
   try {
-    await migrate(database, async () => database.file && backUp(database.file, config.backupDir, clock()));
+    await migrate(database, async () => database.file && beforeMigrating(database.file));
   } catch (error) {
     await database.close();
     if (error instanceof SetupError) throw error;

@@ -6,12 +6,6 @@ import type { DatabaseKind } from './database';
 
 export type Migration = (db: Kysely<unknown>, kind: DatabaseKind) => Promise<void>;
 
-export type Flag = 0 | 1;
-
-export function flag(value: boolean): Flag {
-  return value ? 1 : 0;
-}
-
 export const key: ColumnBuilderCallback = (column) => column.primaryKey().notNull();
 export const required: ColumnBuilderCallback = (column) => column.notNull();
 

@@ -1,6 +1,6 @@
-import { enterAgency } from '../access/scope';
-import type { Writing } from '../access/transact';
-import type { UserRow } from '../auth/tables';
+import { enterAgency } from '../access/enter';
+import type { Writing } from '../access/scope';
+import type { UserRow } from '../db/tables/auth';
 import { refuse } from '../refusal';
 import { endMembership } from '../team/departures';
 

@@ -1,4 +1,4 @@
-import { confirmsName } from '@agency/core/deletion';
+import { confirmsName } from '@agency/core/deletion/confirmation';
 import { route, type Route } from '../access/route';
 import { refuse } from '../refusal';
 import { deleteAccount } from './accounts';

@@ -1,12 +1,12 @@
-import type { Month } from '@agency/core/calendar';
-import { onlyRepeats } from '@agency/core/curves';
-import type { NewReadings } from '@agency/core/figures/plan';
-import { MEASURES, withoutSuperseded, type Reading } from '@agency/core/readings';
+import type { Month } from '@agency/core/calendar/dates';
+import { onlyRepeats } from '@agency/core/figures/curves';
+import type { NewReadings } from '@agency/core/imports/changes';
+import { MEASURES, withoutSuperseded, type Reading } from '@agency/core/figures/readings';
 import { updateCreators, visibleCreators } from '../access/creators';
 import type { WriteScope } from '../access/scope';
 import { touchRoster, updateAgency } from '../agencies/agencies';
 import { inBatches } from '../db/batches';
-import { flag, type Flag } from '../db/schema';
+import { flag, type Flag } from '../db/flag';
 import { deleteMonthlyRows, putMonthlyRows } from './monthly-rows';
 import type { ReadingsByCreator } from './read-ledger';
 import { encodeReadings } from './readings-codec';
@@ -18,7 +18,7 @@ import {
   writeStandings,
   type LedgerCreator,
 } from './standings';
-import type { FigureTables } from './tables';
+import type { FigureTables } from '../db/tables/figures';
 
 interface Revised {
   readings: Reading[];

@@ -1,16 +1,15 @@
-import type { Month } from '@agency/core/calendar';
+import type { Month } from '@agency/core/calendar/dates';
 import type { SelectQueryBuilder, SelectQueryBuilderWithLeftJoin } from 'kysely';
 import type { CreatorsQuery } from '../access/creators';
 import type { Scope, WriteScope } from '../access/scope';
 import { BATCH_SIZE, inBatches } from '../db/batches';
 import { putRows } from '../db/put-rows';
-import type { Tables } from '../db/tables';
-import type { FigureTables } from './tables';
+import type { Tables } from '../db/tables/all';
 
 // The tables that are keyed by creator and month. Ids given here are of creators in the caller's scope.
 
 type MonthlyTable = 'figures' | 'targets' | 'standings' | 'closedAssignments';
-type MonthlyQuery<T extends MonthlyTable> = SelectQueryBuilder<{ row: FigureTables[T] }, 'row', object>;
+type MonthlyQuery<T extends MonthlyTable> = SelectQueryBuilder<{ row: Tables[T] }, 'row', object>;
 type JoinedQuery<T extends MonthlyTable> = SelectQueryBuilderWithLeftJoin<Tables, 'creators', object, T>;
 
 /**
@@ -52,7 +51,7 @@ export async function putMonthlyRows<T extends MonthlyTable>(
   { db, agency }: WriteScope,
   table: T,
   month: Month,
-  rows: Iterable<FigureTables[T]>,
+  rows: Iterable<Tables[T]>,
 ): Promise<void> {
   // A month's first rows have nothing to replace, and a plain insert is a quarter faster.
   const stored = await db

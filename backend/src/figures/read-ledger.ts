@@ -1,5 +1,5 @@
-import type { Month } from '@agency/core/calendar';
-import type { Reading } from '@agency/core/readings';
+import type { Month } from '@agency/core/calendar/dates';
+import type { Reading } from '@agency/core/figures/readings';
 import { visibleCreators } from '../access/creators';
 import type { Scope } from '../access/scope';
 import { inBatches } from '../db/batches';

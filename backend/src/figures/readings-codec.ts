@@ -1,4 +1,4 @@
-import type { Reading, TierMove } from '@agency/core/readings';
+import type { Reading, TierMove } from '@agency/core/figures/readings';
 
 type Count = number | null;
 

@@ -1,12 +1,13 @@
-import { addMonths, type Month } from '@agency/core/calendar';
-import { standingOf } from '@agency/core/standing';
+import { addMonths, type Month } from '@agency/core/calendar/dates';
+import { standingOf } from '@agency/core/pace/standing';
 import { visibleCreators } from '../access/creators';
 import type { WriteScope } from '../access/scope';
 import { touchRoster } from '../agencies/agencies';
-import { flag } from '../db/schema';
+import { flag } from '../db/flag';
 import { areFew, deleteMonthlyRows, monthlyRows, putMonthlyRows, withMonth } from './monthly-rows';
 import { loadMonth, type ReadingsByCreator } from './read-ledger';
-import type { CreatorRow, StandingRow } from './tables';
+import type { StandingRow } from '../db/tables/standings';
+import type { CreatorRow } from '../db/tables/figures';
 
 export type LedgerCreator = Pick<CreatorRow, 'id' | 'status' | 'joinedOn' | 'wentLive'>;
 

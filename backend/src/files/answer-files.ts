@@ -1,5 +1,5 @@
 import { parentPort } from 'node:worker_threads';
-import { FileRefusal, type FileProblem } from '@agency/core/table';
+import { FileRefusal, type FileProblem } from '@agency/core/text/table';
 
 export type Answer<Output> = { output: Output } | { problem: FileProblem };
 

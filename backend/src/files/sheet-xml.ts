@@ -1,4 +1,4 @@
-import { columnLetter } from '@agency/core/table';
+import { columnLetter } from '@agency/core/text/table';
 import { MOST_ROWS, tooManyCells } from './table-limits';
 
 // What is done to a workbook's XML before the library reads it.

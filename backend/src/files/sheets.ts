@@ -1,4 +1,4 @@
-import { FileRefusal, type Cell, type Table } from '@agency/core/table';
+import { FileRefusal, type Cell, type Table } from '@agency/core/text/table';
 import Papa from 'papaparse';
 import { MOST_CELLS, MOST_ROWS, tooManyCells } from './table-limits';
 import { workbookSheets } from './workbook';

@@ -1,4 +1,4 @@
-import { FileRefusal } from '@agency/core/table';
+import { FileRefusal } from '@agency/core/text/table';
 
 /** As many as a spreadsheet has. */
 export const MOST_ROWS = 1_048_576;

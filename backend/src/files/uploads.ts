@@ -1,5 +1,5 @@
 import { hash } from 'node:crypto';
-import { MEGABYTE } from '@agency/core/limits';
+import { MEGABYTE } from '@agency/core/contract/limits';
 import type { FastifyRequest } from 'fastify';
 import { refuse } from '../refusal';
 

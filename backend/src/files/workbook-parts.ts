@@ -1,6 +1,6 @@
 import { inflateRawSync } from 'node:zlib';
-import { LIMITS, MEGABYTE } from '@agency/core/limits';
-import { FileRefusal } from '@agency/core/table';
+import { LIMITS, MEGABYTE } from '@agency/core/contract/limits';
+import { FileRefusal } from '@agency/core/text/table';
 import { Unzip, UnzipPassThrough, type UnzipFile } from 'fflate';
 import { tooManyCells } from './table-limits';
 

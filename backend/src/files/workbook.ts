@@ -1,4 +1,4 @@
-import type { Cell } from '@agency/core/table';
+import type { Cell } from '@agency/core/text/table';
 import { zipSync } from 'fflate';
 import readWorkbook from 'read-excel-file/node';
 import { cellsSpanned, endOf, keepingFirst, narrowedTo, stringsReached } from './sheet-xml';

@@ -1,4 +1,4 @@
-import { LIMITS, MEGABYTE } from '@agency/core/limits';
+import { LIMITS, MEGABYTE } from '@agency/core/contract/limits';
 import type { FastifyError } from 'fastify';
 import type { Logger } from 'pino';
 import { ZodError } from 'zod';

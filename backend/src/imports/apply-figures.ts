@@ -1,13 +1,13 @@
 import { hash, randomUUID } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
-import { monthOf, type Month } from '@agency/core/calendar';
-import { FiguresPlan, oldestFirst, startsMidMonth, type CreatorChange } from '@agency/core/figures/plan';
-import type { Report } from '@agency/core/figures/report';
-import { planAllows } from '@agency/core/plan';
-import { FileRefusal } from '@agency/core/table';
+import { monthOf, type Month } from '@agency/core/calendar/dates';
+import { FigureChanges, oldestFirst, startsMidMonth, type CreatorChange } from '@agency/core/imports/changes';
+import type { SourceFigures } from '@agency/core/imports/source-figures';
+import { planAllows } from '@agency/core/agency/subscription';
+import { FileRefusal } from '@agency/core/text/table';
 import { insertCreators } from '../access/creators';
 import type { Scope, WriteScope } from '../access/scope';
-import type { Flag } from '../db/schema';
+import type { Flag } from '../db/flag';
 import { addReadings, hadLive } from '../figures/ledger';
 import { loadReadings } from '../figures/read-ledger';
 import { refreshStandings } from '../figures/standings';
@@ -51,11 +51,11 @@ function idFrom(importId: string, seed: string): string {
 }
 
 /** Matches reports to the agency as it stands, or refuses them. */
-export async function planFigures(
+export async function figureChanges(
   scope: Scope,
-  reports: readonly Report[],
+  reports: readonly SourceFigures[],
   identity: ImportIdentity,
-): Promise<FiguresPlan> {
+): Promise<FigureChanges> {
   const known = await loadFacts(scope);
   const continued = new Set(reports.filter(startsMidMonth).map((report) => monthOf(report.from)));
   const stored = await loadReadings(
@@ -64,7 +64,7 @@ export async function planFigures(
     [...continued],
   );
   const newId = (seed: string): string => idFrom(identity.id, seed);
-  const plan = new FiguresPlan({ known, stored, importNumber: identity.number, newId });
+  const plan = new FigureChanges({ known, stored, importNumber: identity.number, newId });
   try {
     for (const report of oldestFirst(reports)) {
       await setImmediate();
@@ -86,11 +86,11 @@ async function undoableNumber({ db, agency }: Scope): Promise<number | null> {
 /** The one way that figures get in, whether from a file, the portal's feed or the demo. */
 export async function applyFigures(
   scope: WriteScope,
-  reports: readonly Report[],
+  reports: readonly SourceFigures[],
   identity: ImportIdentity = { id: randomUUID(), number: null },
   markLeft: readonly string[] = [],
 ): Promise<AppliedFigures> {
-  const plan = await planFigures(scope, reports, identity);
+  const plan = await figureChanges(scope, reports, identity);
   if (!markLeft.every((id) => plan.has(id))) notFound();
   // In the order of their keys, so that each batch of writes touches few pages of an index.
   const changes = plan.changes(markLeft).sort((one, other) => (one.after.id < other.after.id ? -1 : 1));

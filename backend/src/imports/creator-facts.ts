@@ -1,4 +1,4 @@
-import type { CreatorFacts } from '@agency/core/figures/matching';
+import type { CreatorFacts } from '@agency/core/imports/matching';
 import { updateCreators, visibleCreators } from '../access/creators';
 import type { Scope, WriteScope } from '../access/scope';
 import { inBatches } from '../db/batches';

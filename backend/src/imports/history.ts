@@ -1,20 +1,20 @@
 import { setImmediate } from 'node:timers/promises';
-import type { ImportRecord } from '@agency/core/api/imports';
-import type { Month } from '@agency/core/calendar';
-import type { CreatorFacts } from '@agency/core/figures/matching';
+import type { ImportRecord } from '@agency/core/imports/api';
+import type { Month } from '@agency/core/calendar/dates';
+import type { CreatorFacts } from '@agency/core/imports/matching';
 import { deleteCreators } from '../access/creators';
 import type { Scope, WriteScope } from '../access/scope';
 import { logActivity } from '../agencies/activity';
 import { inBatches } from '../db/batches';
 import { removeReadings } from '../figures/ledger';
 import { refreshStandings } from '../figures/standings';
-import { clearRefusedUpload } from '../portal/upload-key';
+import { clearRefusedUpload } from './upload-key';
 import { notFound, refuse } from '../refusal';
 import { applyFigures, requireMayLoadFigures } from './apply-figures';
 import { differenceOf, loadFacts, rewriteFacts } from './creator-facts';
 import { periodOf } from './preview';
-import type { ReportFile } from './read-files';
-import type { ImportRow } from './tables';
+import type { ReportFile } from '../exports/read-files';
+import type { ImportRow } from '../db/tables/imports';
 
 const MOST_LISTED = 100;
 

@@ -1,7 +1,7 @@
-import { DAY_MS } from '@agency/core/calendar';
+import { DAY_MS } from '@agency/core/calendar/dates';
 import { after, HOUR_MS } from '../clock';
 import type { Job } from '../jobs/job';
-import type { Services } from '../services';
+import type { Services } from '../access/services';
 
 export const importsJobs: Job[] = [
   {

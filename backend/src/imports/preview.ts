@@ -1,22 +1,22 @@
 import { randomUUID } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
-import type { ImportPreview } from '@agency/core/api/imports';
-import { dayOfMonth, type Month } from '@agency/core/calendar';
-import type { DataPeriod } from '@agency/core/figures/cells';
-import type { Report } from '@agency/core/figures/report';
-import { latestValue, prevailing, type Reading } from '@agency/core/readings';
+import type { ImportPreview } from '@agency/core/imports/api';
+import { dayOfMonth, type Month } from '@agency/core/calendar/dates';
+import type { DataPeriod } from '@agency/core/imports/cells';
+import type { SourceFigures } from '@agency/core/imports/source-figures';
+import { latestValue, prevailing, type Reading } from '@agency/core/figures/readings';
 import type { NotNull } from 'kysely';
 import type { Scope, WriteScope } from '../access/scope';
 import { inBatches } from '../db/batches';
 import { loadMonth } from '../figures/read-ledger';
-import { planFigures } from './apply-figures';
-import { rowsIn, type ReadFile, type ReportFile } from './read-files';
+import { figureChanges } from './apply-figures';
+import { rowsIn, type ReadFile, type ReportFile } from '../exports/read-files';
 
 const MOST_NAMED = 50;
 /** Per agency. Older ones make way, so that abandoned previews cannot fill the disk. */
 const MOST_WAITING = 10;
 
-export function periodOf(reports: readonly Report[]): DataPeriod {
+export function periodOf(reports: readonly SourceFigures[]): DataPeriod {
   const days = reports.flatMap(({ from, through }) => [from, through]).sort();
   return { from: days[0] ?? '', through: days.at(-1) ?? '' };
 }
@@ -66,7 +66,7 @@ export async function previewOf(
   id: string = randomUUID(),
 ): Promise<ImportPreview> {
   const reports = files.flatMap((file) => file.reports);
-  const plan = await planFigures(scope, reports, { id, number: null });
+  const plan = await figureChanges(scope, reports, { id, number: null });
   const changes = plan.changes();
   const moved = (from: string | undefined, to?: string): string[] =>
     changes
@@ -141,7 +141,7 @@ export async function takePreview({ db, agency }: WriteScope, importId: string):
       .returning(['name', 'reports'])
       .executeTakeFirst();
     if (!row) return files;
-    files.push({ name: row.name, reports: JSON.parse(row.reports) as Report[] });
+    files.push({ name: row.name, reports: JSON.parse(row.reports) as SourceFigures[] });
     await setImmediate();
   }
 }

@@ -1,19 +1,20 @@
 import { randomUUID } from 'node:crypto';
-import { WORKBOOK_TYPE } from '@agency/core/table';
+import { WORKBOOK_TYPE } from '@agency/core/text/table';
+import { OWNER_EDITS, OWNER_READS } from '../access/door';
 import { route, type Route } from '../access/route';
-import { writeAgency } from '../access/scope';
+import { writeAgency } from '../access/enter';
 import { refusalFor } from '../http/errors';
 import { download } from '../http/raw-reply';
-import { agencyOfUploadKey, noteKeyUse } from '../portal/upload-key';
+import { agencyOfUploadKey, noteKeyUse } from './upload-key';
 import { mayLoadFigures, requireMayLoadFigures } from './apply-figures';
-import { saveColumnChoices } from './column-choices';
+import { saveColumnChoices } from '../exports/column-choices';
 import { applyImport, importRecords, requireImport, undoImport } from './history';
 import { keepPreview, previewOf, takePreview } from './preview';
-import { readUploadedExports } from './read-files';
-import { sampleExport } from './sample-export';
+import { readUploadedExports } from '../exports/read-files';
+import { sampleExport } from '../sample/sample-export';
 
 export const importsRoutes: Route[] = [
-  route('previewImport', { who: 'owner', plan: 'edit' }, async ({ scope, request, write }) => {
+  route('previewImport', OWNER_EDITS, async ({ scope, request, write }) => {
     requireMayLoadFigures(scope);
     const files = await readUploadedExports(scope, request);
     const preview = await previewOf(scope, files);
@@ -25,7 +26,7 @@ export const importsRoutes: Route[] = [
     return id === preview.id ? preview : previewOf(scope, files, id);
   }),
 
-  route('applyImport', { who: 'owner', plan: 'edit' }, ({ params: { id }, body, write }) =>
+  route('applyImport', OWNER_EDITS, ({ params: { id }, body, write }) =>
     write(async (scope) => {
       const files = await takePreview(scope, id);
       if (files.length === 0) return requireImport(scope, id);
@@ -33,16 +34,14 @@ export const importsRoutes: Route[] = [
     }),
   ),
 
-  route('undoImport', { who: 'owner', plan: 'edit' }, ({ params, write }) =>
-    write((scope) => undoImport(scope, params.id)),
-  ),
+  route('undoImport', OWNER_EDITS, ({ params, write }) => write((scope) => undoImport(scope, params.id))),
 
-  route('listImports', { who: 'owner', plan: 'read' }, async ({ scope }) => ({
+  route('listImports', OWNER_READS, async ({ scope }) => ({
     imports: await importRecords(scope),
     needsPlan: !mayLoadFigures(scope),
   })),
 
-  route('saveColumnChoices', { who: 'owner', plan: 'edit' }, async ({ body, write }) => {
+  route('saveColumnChoices', OWNER_EDITS, async ({ body, write }) => {
     await write((scope) => saveColumnChoices(scope, body));
     return {};
   }),

@@ -1,7 +1,7 @@
-import type { PlanNeed } from '@agency/core/plan';
+import type { PlanNeed } from '@agency/core/agency/subscription';
 import type { WriteScope } from '../access/scope';
-import type { Services } from '../services';
-import type { JobRow } from '../system/tables';
+import type { Services } from '../access/services';
+import type { JobRow } from '../db/tables/system';
 
 /** Runs on its own schedule in each agency. A thrown error is logged and the job tried again later. */
 interface AgencyJob {

@@ -1,12 +1,12 @@
-import { planAllows } from '@agency/core/plan';
+import { planAllows } from '@agency/core/agency/subscription';
 import type { Updateable } from 'kysely';
 import pLimit from 'p-limit';
-import { readAgency } from '../access/scope';
+import { readAgency } from '../access/enter';
 import { after, MINUTE_MS } from '../clock';
 import { inBatches } from '../db/batches';
-import { flag } from '../db/schema';
-import type { Services } from '../services';
-import type { JobRow } from '../system/tables';
+import { flag } from '../db/flag';
+import type { Services } from '../access/services';
+import type { JobRow } from '../db/tables/system';
 import { newJobRow, type Job } from './job';
 
 const TICK_MS = 15_000;

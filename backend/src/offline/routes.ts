@@ -1,6 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
-import { DETAIL_CALLS, OFFLINE_COPY, type DetailReplies } from '@agency/core/api/offline';
+import { DETAIL_CALLS, OFFLINE_COPY, type DetailReplies } from '@agency/core/offline/api';
 import { visibleCreators } from '../access/creators';
+import { MEMBER_READS } from '../access/door';
 import { route, type Route } from '../access/route';
 import { chatRoutes } from '../chat/routes';
 import { coachingRoutes } from '../coaching/routes';
@@ -9,13 +10,11 @@ import { overviewRoutes } from '../overview/routes';
 import { targetsRoutes } from '../targets/routes';
 import { todayRoutes } from '../today/routes';
 
-const READ = { who: 'member', plan: 'read' } as const;
-
 /** The routes' own handlers answer, so a copy never differs from the live reply. Their door must be this one. */
 const DETAIL_ROUTES = [creatorsRoutes, overviewRoutes, targetsRoutes, todayRoutes, coachingRoutes, chatRoutes]
   .flat()
   .filter(({ name }) => DETAIL_CALLS.some((call) => call === name))
-  .filter(({ door }) => door.who === READ.who && door.plan === READ.plan);
+  .filter(({ door }) => door.who === MEMBER_READS.who && door.plan === MEMBER_READS.plan);
 
 async function detailOf(call: object, id: string): Promise<DetailReplies> {
   const replies: Record<string, unknown> = {};
@@ -26,7 +25,7 @@ async function detailOf(call: object, id: string): Promise<DetailReplies> {
 }
 
 export const offlineRoutes: Route[] = [
-  route('getOfflineCopy', READ, async (call) => {
+  route('getOfflineCopy', MEMBER_READS, async (call) => {
     const { scope, query } = call;
     const rows = await visibleCreators(scope)
       .select('id')

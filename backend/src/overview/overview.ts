@@ -1,15 +1,15 @@
-import type { Creator } from '@agency/core/api/creators';
-import type { Overview, OverviewAgent } from '@agency/core/api/overview';
-import { addMonths, type Month } from '@agency/core/calendar';
-import { sumCurves, type Curve } from '@agency/core/curves';
-import { countPaces, summaryOf } from '@agency/core/roster-summary';
-import { totalsOf } from '@agency/core/totals';
+import type { Creator } from '@agency/core/roster/api';
+import type { Overview, OverviewAgent } from '@agency/core/overview/api';
+import { addMonths, type Month } from '@agency/core/calendar/dates';
+import { sumCurves, type Curve } from '@agency/core/figures/curves';
+import { countPaces, summaryOf } from '@agency/core/roster/summary';
+import { totalsOf } from '@agency/core/pace/totals';
 import { visibleCreators } from '../access/creators';
 import { wholeAgency, type Scope } from '../access/scope';
 import { creditedCreators, groupedByAgent, rosterOf } from '../creators/roster';
 import { inBatches } from '../db/batches';
 import { withMonth } from '../figures/monthly-rows';
-import { memberNames } from '../team/members';
+import { memberNames } from '../agencies/members';
 
 async function groupCurve(scope: Scope, creators: readonly Creator[], month: Month): Promise<Curve> {
   const ids = creators.map(({ id }) => id);

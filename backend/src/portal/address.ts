@@ -1,5 +1,5 @@
 import { api } from '@agency/core/api';
-import type { Services } from '../services';
+import type { Services } from '../access/services';
 
 export const STAND_IN_PATH = '/stand-in-portal';
 

@@ -1,10 +1,10 @@
-import { AUTHORIZATION_MINUTES, PORTAL_RETURN_ROUTE } from '@agency/core/api/portal';
+import { AUTHORIZATION_MINUTES, PORTAL_RETURN_ROUTE } from '@agency/core/portal/api';
 import type { WriteScope } from '../access/scope';
 import { outsiderProblem } from '../access/local-guard';
 import { after, MINUTE_MS } from '../clock';
 import { refuse } from '../refusal';
 import { hashToken } from '../secrets';
-import type { Services } from '../services';
+import type { Services } from '../access/services';
 import { portalAddress, type PortalAddress } from './address';
 import { PortalFailure } from './failure';
 import { consentPage, exchangeCode, type Tokens } from './oauth';

@@ -1,19 +1,20 @@
 import { randomUUID } from 'node:crypto';
-import type { FigureSources } from '@agency/core/api/portal';
-import { reloaded, type Scope, type WriteScope } from '../access/scope';
+import type { FigureSources } from '@agency/core/portal/api';
+import { reloaded } from '../access/enter';
+import type { Scope, WriteScope } from '../access/scope';
 import { updateAgency } from '../agencies/agencies';
 import { after, MINUTE_MS } from '../clock';
 import { mayLoadFigures, requireMayLoadFigures } from '../imports/apply-figures';
 import { jobId, scheduleJob } from '../jobs/job';
 import { claimAndRun } from '../jobs/runner';
 import { refuse } from '../refusal';
-import type { Services } from '../services';
+import type { Services } from '../access/services';
 import { portalAddress } from './address';
 import { pullJob } from './jobs';
 import type { Tokens } from './oauth';
 import { REFRESH_MINUTES } from './schedule';
 import { connectionOf, updateConnection } from './sync';
-import { uploadKeyState } from './upload-key';
+import { uploadKeyState } from '../imports/upload-key';
 
 export async function figureSourcesOf(services: Services, scope: Scope): Promise<FigureSources> {
   const { agency, now } = scope;

@@ -1,4 +1,4 @@
-import type { SyncProblem } from '@agency/core/api/portal';
+import type { SyncProblem } from '@agency/core/portal/api';
 
 /** The portal did not give what was asked for. The message is for the log and holds no token. */
 export class PortalFailure extends Error {

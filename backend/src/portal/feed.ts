@@ -1,8 +1,8 @@
-import { daysBetween, utcDay, type Day } from '@agency/core/calendar';
-import { feedPage, reportOfPage } from '@agency/core/figures/feed';
-import type { Report } from '@agency/core/figures/report';
-import { LIMITS } from '@agency/core/limits';
-import type { Services } from '../services';
+import { daysBetween, utcDay, type Day } from '@agency/core/calendar/dates';
+import { feedPage, reportOfPage } from '@agency/core/portal/feed';
+import type { SourceFigures } from '@agency/core/imports/source-figures';
+import { LIMITS } from '@agency/core/contract/limits';
+import type { Services } from '../access/services';
 import type { PortalAddress } from './address';
 import { PortalFailure, unavailable } from './failure';
 
@@ -58,7 +58,7 @@ async function fetchPage(
   }
 }
 
-function readPage(text: string, from: Day, now: Date): { report: Report; next: string | null } {
+function readPage(text: string, from: Day, now: Date): { report: SourceFigures; next: string | null } {
   try {
     const page = feedPage.parse(JSON.parse(text));
     return { report: reportOfPage(page, from, now.getTime()), next: page.next };
@@ -73,12 +73,12 @@ export async function pullFeed(
   portal: PortalAddress,
   access: Access,
   from: Day,
-): Promise<Report[]> {
+): Promise<SourceFigures[]> {
   const days = daysBetween(from, utcDay(services.clock().getTime())) + 1;
   const url = new URL(portal.feedUrl);
   url.searchParams.set('from', from);
   url.searchParams.set('limit', String(Math.min(500, Math.ceil(ROWS_PER_PAGE / days))));
-  const reports: Report[] = [];
+  const reports: SourceFigures[] = [];
   const cursors = new Set<string>();
   let listed = 0;
 

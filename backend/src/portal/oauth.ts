@@ -1,5 +1,5 @@
 import * as oauth from 'openid-client';
-import type { Services } from '../services';
+import type { Services } from '../access/services';
 import { redirectUri, type PortalAddress } from './address';
 import { PortalFailure, unavailable } from './failure';
 

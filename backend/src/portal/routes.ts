@@ -1,4 +1,5 @@
 import { api } from '@agency/core/api';
+import { OWNER_EDITS, OWNER_READS } from '../access/door';
 import { route, type Route } from '../access/route';
 import { RawReply } from '../http/raw-reply';
 import {
@@ -9,14 +10,12 @@ import {
   returnAddress,
 } from './authorization';
 import { connect, disconnect, figureSourcesOf, refresh } from './connection';
-import { clearRefusedUpload, createUploadKey, revokeUploadKey } from './upload-key';
+import { clearRefusedUpload, createUploadKey, revokeUploadKey } from '../imports/upload-key';
 
 export const portalRoutes: Route[] = [
-  route('getFigureSources', { who: 'owner', plan: 'read' }, ({ services, scope }) =>
-    figureSourcesOf(services, scope),
-  ),
+  route('getFigureSources', OWNER_READS, ({ services, scope }) => figureSourcesOf(services, scope)),
 
-  route('beginPortalConnection', { who: 'owner', plan: 'edit' }, async ({ services, body, write }) => ({
+  route('beginPortalConnection', OWNER_EDITS, async ({ services, body, write }) => ({
     url: await write((scope) => beginAuthorization(services, scope, body.returnUrl)),
   })),
 
@@ -26,7 +25,7 @@ export const portalRoutes: Route[] = [
     async ({ services, query }) => new RawReply(303, { location: await returnAddress(services, query) }),
   ),
 
-  route('finishPortalConnection', { who: 'owner', plan: 'edit' }, async ({ services, body, write }) => {
+  route('finishPortalConnection', OWNER_EDITS, async ({ services, body, write }) => {
     // A repeated request claims nothing, and so redeems nothing: a portal may revoke a code that is used twice.
     let verifier: string | undefined;
     await write(async (scope) => void (verifier = await claimAuthorization(scope, body.state)));
@@ -34,26 +33,24 @@ export const portalRoutes: Route[] = [
     return write((scope) => connect(services, scope, tokens ?? refuseAuthorization()));
   }),
 
-  route('refreshPortal', { who: 'owner', plan: 'edit' }, ({ services, write }) =>
-    write((scope) => refresh(services, scope)),
-  ),
+  route('refreshPortal', OWNER_EDITS, ({ services, write }) => write((scope) => refresh(services, scope))),
 
   // Access can be withdrawn even while the agency is read-only.
-  route('disconnectPortal', { who: 'owner', plan: 'read' }, ({ services, write }) =>
+  route('disconnectPortal', OWNER_READS, ({ services, write }) =>
     write((scope) => disconnect(services, scope)),
   ),
 
-  route('createUploadKey', { who: 'owner', plan: 'edit' }, async ({ services, write }) => ({
+  route('createUploadKey', OWNER_EDITS, async ({ services, write }) => ({
     key: await write(createUploadKey),
     url: `${services.serverUrl}/api${api.importWithKey.path}`,
   })),
 
-  route('revokeUploadKey', { who: 'owner', plan: 'read' }, async ({ write }) => {
+  route('revokeUploadKey', OWNER_READS, async ({ write }) => {
     await write(revokeUploadKey);
     return {};
   }),
 
-  route('dismissRefusedUpload', { who: 'owner', plan: 'read' }, async ({ write }) => {
+  route('dismissRefusedUpload', OWNER_READS, async ({ write }) => {
     await write(clearRefusedUpload);
     return {};
   }),

@@ -1,4 +1,4 @@
-import { addMonths, DAY_MS, firstDayOf, monthOf, utcDay, type Day } from '@agency/core/calendar';
+import { addMonths, DAY_MS, firstDayOf, monthOf, utcDay, type Day } from '@agency/core/calendar/dates';
 import { after, MINUTE_MS, nextHourInZone } from '../clock';
 
 export const REFRESH_MINUTES = 15;

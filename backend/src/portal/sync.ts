@@ -1,17 +1,18 @@
-import type { Report } from '@agency/core/figures/report';
+import type { SourceFigures } from '@agency/core/imports/source-figures';
 import type { Updateable } from 'kysely';
-import { readAgency, writeAgency, type Scope, type WriteScope } from '../access/scope';
+import { readAgency, writeAgency } from '../access/enter';
+import type { Scope, WriteScope } from '../access/scope';
 import { updateAgency } from '../agencies/agencies';
 import { after, MINUTE_MS } from '../clock';
 import { applyFigures, mayLoadFigures } from '../imports/apply-figures';
 import { Refusal } from '../refusal';
-import type { Services } from '../services';
+import type { Services } from '../access/services';
 import { portalAddress, type PortalAddress } from './address';
 import { PortalFailure } from './failure';
 import { pullFeed, type Access } from './feed';
 import { renewTokens, type Tokens } from './oauth';
 import { pullRange, retryTime } from './schedule';
-import type { ConnectionRow } from './tables';
+import type { ConnectionRow } from '../db/tables/portal';
 
 /** How soon a connection that waits for the agency's first plan looks again. */
 const AWAITING_PLAN_MS = 5 * MINUTE_MS;
@@ -56,7 +57,7 @@ async function accessFor(
 async function storePull(
   scope: WriteScope,
   connection: ConnectionRow,
-  reports: Report[],
+  reports: SourceFigures[],
   full: boolean,
 ): Promise<void> {
   if (reports.length === 0 && scope.agency.figuresThrough !== null) {

@@ -1,4 +1,4 @@
-import { DEFAULT_ELIGIBILITY_CRITERIA, type EligibilityCriteria } from '@agency/core/eligibility';
+import { DEFAULT_ELIGIBILITY_CRITERIA, type EligibilityCriteria } from '@agency/core/recruits/eligibility';
 import type { Scope, WriteScope } from '../access/scope';
 
 export async function eligibilityCriteriaOf({ db, agency }: Scope): Promise<EligibilityCriteria> {

@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import type { Recruit, RecruitFields, RecruitSummary } from '@agency/core/api/recruits';
-import { eligibilityOf } from '@agency/core/eligibility';
-import { LIMITS } from '@agency/core/limits';
+import type { Recruit, RecruitFields, RecruitSummary } from '@agency/core/recruits/api';
+import { eligibilityOf } from '@agency/core/recruits/eligibility';
+import { LIMITS } from '@agency/core/contract/limits';
 import type { Updateable } from 'kysely';
 import type { Scope, WriteScope } from '../access/scope';
-import { flag } from '../db/schema';
+import { flag } from '../db/flag';
 import { notFound, refuse } from '../refusal';
 import { eligibilityCriteriaOf } from './criteria';
-import type { RecruitRow } from './tables';
+import type { RecruitRow } from '../db/tables/recruits';
 
 /** The recruits that the caller may see, or just the one with this id. Every read and edit starts here. */
 export async function listRecruits(scope: Scope, id?: string): Promise<RecruitSummary[]> {

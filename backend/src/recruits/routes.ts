@@ -1,3 +1,4 @@
+import { MEMBER_EDITS, MEMBER_READS, OWNER_EDITS } from '../access/door';
 import { route, type Route } from '../access/route';
 import { eligibilityCriteriaOf, setEligibilityCriteria } from './criteria';
 import {
@@ -9,34 +10,31 @@ import {
   updateRecruit,
 } from './recruits';
 
-const READ = { who: 'member', plan: 'read' } as const;
-const EDIT = { who: 'member', plan: 'edit' } as const;
-
 export const recruitsRoutes: Route[] = [
-  route('listRecruits', READ, async ({ scope }) => ({ recruits: await listRecruits(scope) })),
+  route('listRecruits', MEMBER_READS, async ({ scope }) => ({ recruits: await listRecruits(scope) })),
 
-  route('getRecruit', READ, ({ scope, params }) => getRecruit(scope, params.id)),
+  route('getRecruit', MEMBER_READS, ({ scope, params }) => getRecruit(scope, params.id)),
 
-  route('createRecruit', EDIT, ({ write, body }) =>
+  route('createRecruit', MEMBER_EDITS, ({ write, body }) =>
     write((scope) => createRecruit(scope, scope.member.id, body)),
   ),
 
-  route('updateRecruit', EDIT, ({ write, params, body }) =>
+  route('updateRecruit', MEMBER_EDITS, ({ write, params, body }) =>
     write((scope) => updateRecruit(scope, params.id, body)),
   ),
 
-  route('deleteRecruit', EDIT, async ({ write, params }) => {
+  route('deleteRecruit', MEMBER_EDITS, async ({ write, params }) => {
     await write((scope) => deleteRecruit(scope, params.id));
     return {};
   }),
 
-  route('checkEligibility', EDIT, ({ write, params }) =>
+  route('checkEligibility', MEMBER_EDITS, ({ write, params }) =>
     write((scope) => checkEligibility(scope, params.id)),
   ),
 
-  route('getEligibilityCriteria', READ, ({ scope }) => eligibilityCriteriaOf(scope)),
+  route('getEligibilityCriteria', MEMBER_READS, ({ scope }) => eligibilityCriteriaOf(scope)),
 
-  route('setEligibilityCriteria', { who: 'owner', plan: 'edit' }, async ({ write, body }) => {
+  route('setEligibilityCriteria', OWNER_EDITS, async ({ write, body }) => {
     await write((scope) => setEligibilityCriteria(scope, body));
     return body;
   }),

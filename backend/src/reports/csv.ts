@@ -1,6 +1,6 @@
-import { monthsFrom } from '@agency/core/calendar';
-import { LANGUAGES, type Language } from '@agency/core/languages';
-import { asTyped } from '@agency/core/typed-numbers';
+import { monthsFrom } from '@agency/core/calendar/dates';
+import { LANGUAGES, type Language } from '@agency/core/text/languages';
+import { asTyped } from '@agency/core/text/typed-numbers';
 import Papa from 'papaparse';
 import type { ColumnKind, ReportSheet, Value } from './sheet';
 

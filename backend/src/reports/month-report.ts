@@ -1,14 +1,14 @@
-import type { Creator, Roster } from '@agency/core/api/creators';
-import type { Month } from '@agency/core/calendar';
-import { shownHours } from '@agency/core/milestones';
-import { isPast, reachedShare, shownPace } from '@agency/core/pace-display';
-import { naturalSort, sortRoster } from '@agency/core/roster-sort';
-import { summaryOf } from '@agency/core/roster-summary';
-import { attainmentOf, totalsOf, type Totals } from '@agency/core/totals';
+import type { Creator, Roster } from '@agency/core/roster/api';
+import type { Month } from '@agency/core/calendar/dates';
+import { shownHours } from '@agency/core/milestones/milestones';
+import { isPast, reachedShare, shownPace } from '@agency/core/pace/display';
+import { naturalSort, sortRoster } from '@agency/core/roster/sort';
+import { summaryOf } from '@agency/core/roster/summary';
+import { attainmentOf, totalsOf, type Totals } from '@agency/core/pace/totals';
 import type { Scope } from '../access/scope';
 import { groupedByAgent, rosterOf } from '../creators/roster';
-import { memberNames } from '../team/members';
-import type { Translate } from '../translator';
+import { memberNames } from '../agencies/members';
+import type { Translate } from './labels';
 import { sheetOf, type ReportSheet } from './sheet';
 
 /** What both reports are made from: the same roster that the screens show. */

@@ -1,8 +1,9 @@
-import type { Language } from '@agency/core/languages';
-import { WORKBOOK_TYPE } from '@agency/core/table';
+import type { Language } from '@agency/core/text/languages';
+import { WORKBOOK_TYPE } from '@agency/core/text/table';
+import { MEMBER_READS } from '../access/door';
 import { route, type Route } from '../access/route';
 import { download } from '../http/raw-reply';
-import { translatorFor } from '../translator';
+import { translatorFor } from './labels';
 import { csvOf } from './csv';
 import { byAgent, byCreator, monthReport, type MonthReport } from './month-report';
 import { workbookOf } from './workbook';
@@ -15,7 +16,7 @@ function reportRoute(
   type: keyof typeof TYPES,
   write: (report: MonthReport, language: Language) => string | Promise<Buffer>,
 ): Route {
-  return route(name, { who: 'member', plan: 'read' }, async ({ scope, query }) => {
+  return route(name, MEMBER_READS, async ({ scope, query }) => {
     const { month = scope.month, locale = scope.user.locale } = query;
     const report = await monthReport(scope, month, translatorFor(locale));
     return download(`${stem}-${month}.${type}`, TYPES[type], await write(report, locale));

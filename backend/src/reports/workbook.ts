@@ -1,4 +1,4 @@
-import type { Language } from '@agency/core/languages';
+import type { Language } from '@agency/core/text/languages';
 import writeExcelFile, { type Cell } from 'write-excel-file/node';
 import type { ColumnKind, ReportSheet, Value } from './sheet';
 

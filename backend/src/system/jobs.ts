@@ -1,4 +1,4 @@
-import { DAY_MS } from '@agency/core/calendar';
+import { DAY_MS } from '@agency/core/calendar/dates';
 import { backUp } from '../backups/backup';
 import { HOUR_MS } from '../clock';
 import type { ServerJob } from '../jobs/job';

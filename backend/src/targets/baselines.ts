@@ -1,6 +1,6 @@
-import type { TargetBaseline } from '@agency/core/api/targets';
-import { addMonths, type Month } from '@agency/core/calendar';
-import { isFinal } from '@agency/core/pace';
+import type { TargetBaseline } from '@agency/core/targets/api';
+import { addMonths, type Month } from '@agency/core/calendar/dates';
+import { isFinal } from '@agency/core/pace/pace';
 import { visibleCreators } from '../access/creators';
 import type { Scope } from '../access/scope';
 import { withMonth } from '../figures/monthly-rows';

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import type { ActivityKind } from '@agency/core/activity';
-import type { TargetChange, TargetEdit } from '@agency/core/api/targets';
-import { addMonths, monthOf, type Month } from '@agency/core/calendar';
-import { MONTHS_AHEAD } from '@agency/core/target-rules';
+import type { ActivityKind } from '@agency/core/agency/activity';
+import type { TargetChange, TargetEdit } from '@agency/core/targets/api';
+import { addMonths, monthOf, type Month } from '@agency/core/calendar/dates';
+import { MONTHS_AHEAD } from '@agency/core/targets/rules';
 import { requireCreator, visibleCreators } from '../access/creators';
 import type { Scope, WriteScope } from '../access/scope';
 import { logActivity } from '../agencies/activity';
@@ -11,9 +11,9 @@ import { inBatches } from '../db/batches';
 import { deleteMonthlyRows, withMonth } from '../figures/monthly-rows';
 import { refreshStandings } from '../figures/standings';
 import { notFound, refuse } from '../refusal';
-import { memberNames } from '../team/members';
+import { memberNames } from '../agencies/members';
 import { carryTargets, putTargets, recordChanges, type Change } from './store';
-import type { TargetChangesTable } from './tables';
+import type { TargetChangesTable } from '../db/tables/targets';
 
 type Before = Pick<TargetChangesTable, 'was' | 'wasState'>;
 

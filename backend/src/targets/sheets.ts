@@ -1,13 +1,13 @@
-import type { SheetPreview } from '@agency/core/api/targets';
-import type { Month } from '@agency/core/calendar';
-import { LANGUAGES, type Language } from '@agency/core/languages';
-import { LIMITS } from '@agency/core/limits';
-import type { Table } from '@agency/core/table';
-import { readTargetSheet, type ColumnTitles } from '@agency/core/target-sheet';
+import type { SheetPreview } from '@agency/core/targets/api';
+import type { Month } from '@agency/core/calendar/dates';
+import { LANGUAGES, type Language } from '@agency/core/text/languages';
+import { LIMITS } from '@agency/core/contract/limits';
+import type { Table } from '@agency/core/text/table';
+import { readTargetSheet, type ColumnTitles } from '@agency/core/targets/sheet';
 import type { MemberScope } from '../access/scope';
 import { listCreators } from '../creators/roster';
 import { refuse } from '../refusal';
-import { translatorFor, type LabelKey } from '../translator';
+import { translatorFor, type LabelKey } from '../reports/labels';
 
 /** Room for a full roster with titles, totals and mistakes. */
 const MOST_ROWS = 2 * LIMITS.creators;

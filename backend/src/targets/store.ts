@@ -1,12 +1,12 @@
-import { addMonths, type Month } from '@agency/core/calendar';
+import { addMonths, type Month } from '@agency/core/calendar/dates';
 import type { Insertable } from 'kysely';
 import { visibleCreators } from '../access/creators';
 import type { Scope, WriteScope } from '../access/scope';
 import { putRows } from '../db/put-rows';
-import { flag } from '../db/schema';
+import { flag } from '../db/flag';
 import { putMonthlyRows, withMonth } from '../figures/monthly-rows';
 import { refreshStandings } from '../figures/standings';
-import type { TargetChangesTable } from './tables';
+import type { TargetChangesTable } from '../db/tables/targets';
 
 interface NewTarget {
   creatorId: string;
@@ -27,6 +27,8 @@ export async function putTargets(
     creatorId,
     month,
     diamonds,
+    days: null,
+    hours: null,
     carried: flag(carried),
   }));
   await putMonthlyRows(scope, 'targets', month, rows);

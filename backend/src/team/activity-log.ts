@@ -1,9 +1,9 @@
-import { ACTIVITY_KINDS, type ActivityDetails } from '@agency/core/activity';
-import { TOPIC_OF, type ActivityEntry, type ActivityTopic } from '@agency/core/api/team';
+import { ACTIVITY_KINDS, type ActivityDetails } from '@agency/core/agency/activity';
+import { TOPIC_OF, type ActivityEntry, type ActivityTopic } from '@agency/core/team/api';
 import { visibleCreators } from '../access/creators';
 import type { Scope } from '../access/scope';
 import { inBatches } from '../db/batches';
-import { memberNames } from './members';
+import { memberNames } from '../agencies/members';
 
 const PAGE_SIZE = 50;
 

@@ -1,12 +1,12 @@
-import type { AssignmentCause, AssignmentChange } from '@agency/core/api/team';
-import { destinationsOf, handoutsOf, type Handout } from '@agency/core/assignment';
+import type { AssignmentCause, AssignmentChange } from '@agency/core/team/api';
+import { destinationsOf, handoutsOf, type Handout } from '@agency/core/team/assignment';
 import { onlyVisible, requireCreator, requireCreators, updateCreators } from '../access/creators';
 import type { Scope, WriteScope } from '../access/scope';
 import { logActivity } from '../agencies/activity';
 import { touchRoster } from '../agencies/agencies';
 import { inBatches } from '../db/batches';
 import { putRows } from '../db/put-rows';
-import { memberNames, requireAssignees } from './members';
+import { memberNames, requireAssignees } from '../agencies/members';
 
 interface Move {
   creatorId: string;

@@ -3,7 +3,7 @@ import { wholeAgency, type WriteScope } from '../access/scope';
 import { logActivity } from '../agencies/activity';
 import { passRecruitsToOwner } from '../recruits/recruits';
 import { moveCreators } from './assignments';
-import { requireAgent } from './members';
+import { requireAgent } from '../agencies/members';
 
 /** Ends an active agent's membership and returns the creators that this unassigned. */
 export async function endMembership(

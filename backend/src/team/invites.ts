@@ -1,15 +1,16 @@
-import type { Membership } from '@agency/core/api/auth';
-import { normaliseInviteCode } from '@agency/core/invite-code';
-import { planAllows } from '@agency/core/plan';
-import { enterAgency, type WriteScope } from '../access/scope';
+import type { Membership } from '@agency/core/accounts/api';
+import { normaliseInviteCode } from '@agency/core/agency/invite-code';
+import { planAllows } from '@agency/core/agency/subscription';
+import { enterAgency } from '../access/enter';
+import type { WriteScope } from '../access/scope';
 import { limitGuesses } from '../access/throttle';
-import type { Writing } from '../access/transact';
+import type { Writing } from '../access/scope';
 import { logActivity } from '../agencies/activity';
 import { addMember, unusedInviteCode, updateAgency } from '../agencies/agencies';
-import type { AgencyRow, MembershipRow } from '../agencies/tables';
+import type { AgencyRow, MembershipRow } from '../db/tables/agencies';
 import type { Reader } from '../db/database';
 import { refuse } from '../refusal';
-import type { Services } from '../services';
+import type { Services } from '../access/services';
 
 /** An address is allowed far more, because a whole team may join, and mistype, from one office. */
 const WRONG_CODES = { perAccount: 15, perAddress: 100 };

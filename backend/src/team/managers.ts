@@ -1,12 +1,12 @@
-import type { Manager } from '@agency/core/api/team';
-import { managerKey, suggestAgent } from '@agency/core/assignment';
+import type { Manager } from '@agency/core/team/api';
+import { managerKey, suggestAgent } from '@agency/core/team/assignment';
 import { visibleCreators } from '../access/creators';
 import type { Scope, WriteScope } from '../access/scope';
 import { inBatches } from '../db/batches';
 import { putRows } from '../db/put-rows';
 import { notFound } from '../refusal';
 import { moveCreators } from './assignments';
-import { listMembers, requireAssignees } from './members';
+import { listMembers, requireAssignees } from '../agencies/members';
 
 type ManagerColumn = Map<string, Pick<Manager, 'name' | 'creatorCount' | 'waitingIds'>>;
 

@@ -1,3 +1,4 @@
+import { OWNER_EDITS, OWNER_READS } from '../access/door';
 import { route, type Route } from '../access/route';
 import { refuse } from '../refusal';
 import { activityPage } from './activity-log';
@@ -6,9 +7,6 @@ import { allowBack, endMembership } from './departures';
 import { invitingAgency, joinByCode, limitCodeGuesses, replaceInviteCode } from './invites';
 import { listManagers, matchManagers } from './managers';
 import { teamOf } from './team';
-
-const READ = { who: 'owner', plan: 'read' } as const;
-const EDIT = { who: 'owner', plan: 'edit' } as const;
 
 export const teamRoutes: Route[] = [
   route('previewInvite', { who: 'user' }, ({ services, session, request, body }) =>
@@ -23,12 +21,14 @@ export const teamRoutes: Route[] = [
     })),
   ),
 
-  route('regenerateInvite', EDIT, async ({ write }) => ({ inviteCode: await write(replaceInviteCode) })),
+  route('regenerateInvite', OWNER_EDITS, async ({ write }) => ({
+    inviteCode: await write(replaceInviteCode),
+  })),
 
-  route('listAgents', READ, ({ scope, query }) => teamOf(scope, query.month ?? scope.month)),
+  route('listAgents', OWNER_READS, ({ scope, query }) => teamOf(scope, query.month ?? scope.month)),
 
   // Shutting someone out must not depend on paying, so this needs only a readable plan.
-  route('removeAgent', READ, ({ write, params, query }) =>
+  route('removeAgent', OWNER_READS, ({ write, params, query }) =>
     write(async (scope) => {
       const releasedIds = await endMembership(scope, params.id, 'removed');
       if (query.newCode === 'true') await replaceInviteCode(scope);
@@ -36,7 +36,7 @@ export const teamRoutes: Route[] = [
     }),
   ),
 
-  route('allowAgentBack', EDIT, async ({ write, params }) => {
+  route('allowAgentBack', OWNER_EDITS, async ({ write, params }) => {
     await write((scope) => allowBack(scope, params.id));
     return {};
   }),
@@ -50,23 +50,23 @@ export const teamRoutes: Route[] = [
     }),
   ),
 
-  route('assignCreators', EDIT, async ({ write, body }) => ({
+  route('assignCreators', OWNER_EDITS, async ({ write, body }) => ({
     moved: await write((scope) => assignCreators(scope, [body])),
   })),
 
-  route('assignHandouts', EDIT, async ({ write, body }) => ({
+  route('assignHandouts', OWNER_EDITS, async ({ write, body }) => ({
     moved: await write((scope) => assignCreators(scope, body.handouts)),
   })),
 
-  route('listAssignmentChanges', READ, async ({ scope, params }) => ({
+  route('listAssignmentChanges', OWNER_READS, async ({ scope, params }) => ({
     changes: await assignmentHistory(scope, params.id),
   })),
 
-  route('listManagers', READ, async ({ scope }) => ({ managers: await listManagers(scope) })),
+  route('listManagers', OWNER_READS, async ({ scope }) => ({ managers: await listManagers(scope) })),
 
-  route('matchManagers', EDIT, async ({ write, body }) => ({
+  route('matchManagers', OWNER_EDITS, async ({ write, body }) => ({
     moved: await write((scope) => matchManagers(scope, body.matches)),
   })),
 
-  route('listActivity', READ, ({ scope, query }) => activityPage(scope, query)),
+  route('listActivity', OWNER_READS, ({ scope, query }) => activityPage(scope, query)),
 ];

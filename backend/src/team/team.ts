@@ -1,14 +1,14 @@
-import type { Creator } from '@agency/core/api/creators';
-import type { Agent, FormerAgent, Team, TeamMember } from '@agency/core/api/team';
-import type { Month } from '@agency/core/calendar';
-import { totalsOf } from '@agency/core/totals';
+import type { Creator } from '@agency/core/roster/api';
+import type { Agent, FormerAgent, Team, TeamMember } from '@agency/core/team/api';
+import type { Month } from '@agency/core/calendar/dates';
+import { totalsOf } from '@agency/core/pace/totals';
 import type { Scope } from '../access/scope';
 import { summariseBonus } from '../bonus/projection';
 import { bonusTermsIn } from '../bonus/rules';
 import { groupedByAgent, listCreators } from '../creators/roster';
 import { notFound } from '../refusal';
 import { releasedCreators } from './assignments';
-import { listMembers, type Member } from './members';
+import { listMembers, type Member } from '../agencies/members';
 
 function groupOf(creators: readonly Creator[], month: Month): Team['unassigned'] {
   return {

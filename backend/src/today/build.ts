@@ -1,14 +1,14 @@
 import { setImmediate } from 'node:timers/promises';
-import { MILESTONE_LISTED_DAYS, needsAttention, rankActions } from '@agency/core/actions';
-import type { Creator } from '@agency/core/api/creators';
-import type { Morning } from '@agency/core/api/today';
-import { addDays, type Day } from '@agency/core/calendar';
-import { MILESTONE_DAYS, type CriteriaChange } from '@agency/core/milestones';
+import { MILESTONE_LISTED_DAYS, needsAttention, rankActions } from '@agency/core/today/actions';
+import type { Creator } from '@agency/core/roster/api';
+import type { Morning } from '@agency/core/today/api';
+import { addDays, type Day } from '@agency/core/calendar/dates';
+import { MILESTONE_DAYS, type CriteriaChange } from '@agency/core/milestones/milestones';
 import type { Scope } from '../access/scope';
 import { listCreators } from '../creators/roster';
 import { briefingOf } from './briefing';
-import { milestonesOf } from './milestones';
-import type { MarkRow } from './tables';
+import { milestonesOf } from '../milestones/milestones';
+import type { MarkRow } from '../db/tables/today';
 
 /** What a list is made from, besides the roster. */
 export interface ListInputs {

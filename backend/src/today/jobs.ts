@@ -1,8 +1,9 @@
 import { setImmediate } from 'node:timers/promises';
-import { readAgency, seenBy, writeAgency } from '../access/scope';
+import { readAgency, writeAgency } from '../access/enter';
+import { seenBy } from '../access/scope';
 import { nextHourInZone } from '../clock';
 import type { Job } from '../jobs/job';
-import type { Services } from '../services';
+import type { Services } from '../access/services';
 import { listFor, oldestMarkDay, storeList, type PersonalList } from './lists';
 
 const MORNING_HOUR = 6;

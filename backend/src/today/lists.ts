@@ -1,15 +1,15 @@
 import { createHash } from 'node:crypto';
-import { MILESTONE_LISTED_DAYS, type ActionStatus } from '@agency/core/actions';
-import type { ActionItem, Morning } from '@agency/core/api/today';
-import { addDays, type Day } from '@agency/core/calendar';
+import { MILESTONE_LISTED_DAYS, type ActionStatus } from '@agency/core/today/actions';
+import type { ActionItem, Morning } from '@agency/core/today/api';
+import { addDays, type Day } from '@agency/core/calendar/dates';
 import type { Scope, WriteScope } from '../access/scope';
-import type { MembershipRow } from '../agencies/tables';
+import type { MembershipRow } from '../db/tables/agencies';
 import { closeFollowUps, dueFollowUps, reopenFollowUps } from '../coaching/follow-ups';
 import { notFound } from '../refusal';
 import { RELEASE } from '../release';
 import { buildMorning, type ListInputs } from './build';
-import { criteriaChanges } from './milestones';
-import type { MarkRow } from './tables';
+import { criteriaChanges } from '../milestones/milestones';
+import type { MarkRow } from '../db/tables/today';
 
 type PersonScope = Scope & { member: MembershipRow };
 

@@ -1,31 +1,30 @@
-import { addMonths } from '@agency/core/calendar';
-import { criteriaOn } from '@agency/core/milestones';
-import { TIER_HISTORY_MONTHS, tierHistoryOf } from '@agency/core/tier-history';
-import { tierOf } from '@agency/core/tiers';
+import { addMonths } from '@agency/core/calendar/dates';
+import { criteriaOn } from '@agency/core/milestones/milestones';
+import { TIER_HISTORY_MONTHS, tierHistoryOf } from '@agency/core/tiers/history';
+import { tierOf } from '@agency/core/tiers/ladder';
 import { requireCreator } from '../access/creators';
+import { MEMBER_EDITS, MEMBER_READS, OWNER_EDITS, OWNER_READS } from '../access/door';
 import { route, type Route } from '../access/route';
 import { tierFloorsOf } from '../agencies/agencies';
-import { registerDevice } from './devices';
+import { registerDevice } from '../devices/devices';
 import { listFor, markAction } from './lists';
-import { criteriaChanges, milestonesOf, setMilestoneCriteria } from './milestones';
-import { finishSetup, isSetupFinished } from './setup';
-
-const READ = { who: 'member', plan: 'read' } as const;
+import { criteriaChanges, milestonesOf, setMilestoneCriteria } from '../milestones/milestones';
+import { finishSetup, isSetupFinished } from '../setup/progress';
 
 export const todayRoutes: Route[] = [
-  route('getToday', READ, async ({ scope }) => (await listFor(scope)).morning),
+  route('getToday', MEMBER_READS, async ({ scope }) => (await listFor(scope)).morning),
 
-  route('markAction', { who: 'member', plan: 'edit' }, ({ write, params, body }) =>
+  route('markAction', MEMBER_EDITS, ({ write, params, body }) =>
     write((scope) => markAction(scope, params.id, body.status)),
   ),
 
-  route('listMilestones', READ, async ({ scope, params }) => {
+  route('listMilestones', MEMBER_READS, async ({ scope, params }) => {
     const creator = await requireCreator(scope, params.id);
     const found = await milestonesOf(scope, [creator], await criteriaChanges(scope));
     return { today: scope.today, milestones: found.get(creator.id) ?? [] };
   }),
 
-  route('getTierHistory', READ, async ({ scope, params }) => {
+  route('getTierHistory', MEMBER_READS, async ({ scope, params }) => {
     const { id } = await requireCreator(scope, params.id);
     const floors = tierFloorsOf(scope);
     const rows = await scope.db
@@ -38,20 +37,20 @@ export const todayRoutes: Route[] = [
     return { months: tierHistoryOf(rows.map((row) => ({ ...row, tier: tierOf(row, floors) }))) };
   }),
 
-  route('getMilestoneCriteria', READ, async ({ scope }) =>
+  route('getMilestoneCriteria', MEMBER_READS, async ({ scope }) =>
     criteriaOn(scope.today, await criteriaChanges(scope)),
   ),
 
-  route('setMilestoneCriteria', { who: 'owner', plan: 'edit' }, async ({ write, body }) => {
+  route('setMilestoneCriteria', OWNER_EDITS, async ({ write, body }) => {
     await write((scope) => setMilestoneCriteria(scope, body));
     return body;
   }),
 
-  route('getSetup', { who: 'owner', plan: 'read' }, async ({ scope }) => ({
+  route('getSetup', OWNER_READS, async ({ scope }) => ({
     finished: await isSetupFinished(scope),
   })),
 
-  route('finishSetup', { who: 'owner', plan: 'read' }, async ({ write }) => {
+  route('finishSetup', OWNER_READS, async ({ write }) => {
     await write(finishSetup);
     return { finished: true };
   }),

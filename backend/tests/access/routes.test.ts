@@ -1,6 +1,6 @@
 import { unzipSync } from 'fflate';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { ROUTES } from '../../src/routes';
+import { ROUTES } from '../../src/server/routes';
 import { clientFor } from '../support/client';
 import { setPlan } from '../support/seed';
 import { startTestServer } from '../support/server';

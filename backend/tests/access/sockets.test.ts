@@ -1,4 +1,4 @@
-import { socketEvents } from '@agency/core/api/chat';
+import { socketEvents } from '@agency/core/chat/api';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { SOCKET_EVENTS } from '../../src/chat/events';
 import { setPlan, signInAgain } from '../support/seed';

@@ -1,6 +1,6 @@
-import { seatsOfProduct } from '@agency/core/purchases';
+import { seatsOfProduct } from '@agency/core/billing/purchases';
 import { expect, test, vi } from 'vitest';
-import { createBillingService } from '../../../frontend/services/billing/billing-service';
+import { createBillingService } from '../../../frontend/components/billing/billing-service';
 import { seedAgency } from '../support/seed';
 import { withStores } from './stores/with-stores';
 

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { loadConfig } from '../../src/config';
+import { loadConfig } from '../../src/config/config';
 import { seedAgency } from '../support/seed';
 import { makeRoot, makeSigner } from './stores/certificates';
 import { withStores } from './stores/with-stores';

@@ -1,4 +1,4 @@
-import { addDays } from '@agency/core/calendar';
+import { addDays } from '@agency/core/calendar/dates';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { readTables } from '../../src/files/read-tables';

@@ -1,4 +1,4 @@
-import { reportOfPage } from '@agency/core/figures/feed';
+import { reportOfPage } from '@agency/core/portal/feed';
 import { describe, expect, test } from 'vitest';
 import { BATCH_SIZE } from '../../src/db/batches';
 import { applyFigures } from '../../src/imports/apply-figures';

@@ -1,11 +1,11 @@
-import { columnsRead } from '@agency/core/figures/columns';
-import { readExport } from '@agency/core/figures/export-file';
+import { columnsRead } from '@agency/core/imports/columns';
+import { readExport } from '@agency/core/imports/export-file';
 import fc from 'fast-check';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { expect, test } from 'vitest';
 import writeWorkbook from 'write-excel-file/node';
 import { sheetsOf } from '../../src/files/sheets';
-import { sampleExport } from '../../src/imports/sample-export';
+import { sampleExport } from '../../src/sample/sample-export';
 
 // A long workbook is read without the columns that the export does not use.
 

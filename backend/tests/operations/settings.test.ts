@@ -1,7 +1,7 @@
 import { statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { expect, test } from 'vitest';
-import { loadConfig } from '../../src/config';
+import { loadConfig } from '../../src/config/config';
 import { freshServer } from '../support/fresh-server';
 import { freePort } from '../support/postgres';
 import { cli, scratchFolder, serveInProcess } from '../support/process';

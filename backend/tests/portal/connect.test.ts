@@ -1,5 +1,5 @@
 import { expect, onTestFinished, test } from 'vitest';
-import { loadConfig } from '../../src/config';
+import { loadConfig } from '../../src/config/config';
 import { rosterOf } from '../imports/exports';
 import { freshServer } from '../support/fresh-server';
 import { seedAgency } from '../support/seed';

@@ -1,6 +1,6 @@
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { wakeSkippedJobs } from '../../src/jobs/job';
-import { sampleExport } from '../../src/imports/sample-export';
+import { sampleExport } from '../../src/sample/sample-export';
 import { exportOf, importFiles, rosterOf } from '../imports/exports';
 import { seedAgency, setPlan, signInAgain } from '../support/seed';
 import { connectPortal, startWithPortal } from './test-portal';

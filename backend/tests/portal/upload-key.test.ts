@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { LIMITS } from '@agency/core/limits';
+import { LIMITS } from '@agency/core/contract/limits';
 import { exportOf, importFiles, rosterOf } from '../imports/exports';
 import { clientFor } from '../support/client';
 import { freshServer } from '../support/fresh-server';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { api, type Api } from '@agency/core/api';
-import { HEADERS, pathOf, type InputOf, type ReplyOf } from '@agency/core/api/endpoint';
+import { HEADERS, pathOf, type InputOf, type ReplyOf } from '@agency/core/contract/endpoint';
 
 interface Extras {
   headers?: Record<string, string>;

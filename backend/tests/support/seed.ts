@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { addDays, DAY_MS, dayOfMonth, monthOf } from '@agency/core/calendar';
+import { addDays, DAY_MS, dayOfMonth, monthOf } from '@agency/core/calendar/dates';
 import bcrypt from 'bcrypt';
 import { insertCreators } from '../../src/access/creators';
 import { transact } from '../../src/access/transact';

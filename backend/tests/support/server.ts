@@ -1,9 +1,9 @@
 import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { writeAgency } from '../../src/access/scope';
-import { loadConfig } from '../../src/config';
-import { startServer } from '../../src/server';
+import { writeAgency } from '../../src/access/enter';
+import { loadConfig } from '../../src/config/config';
+import { startServer } from '../../src/server/start';
 import { clientFor } from './client';
 import { createDatabase } from './postgres';
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { SOCKET_PATH } from '@agency/core/api/chat';
+import { SOCKET_PATH } from '@agency/core/chat/api';
 import { io } from 'socket.io-client';
 
 /**

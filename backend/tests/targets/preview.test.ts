@@ -1,4 +1,11 @@
-import { editOf, planOf, planTotals, previewRule, totalShift, withTarget } from '@agency/core/target-plan';
+import {
+  editOf,
+  planOf,
+  targetTotals,
+  previewRule,
+  totalShift,
+  withTarget,
+} from '@agency/core/targets/table';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { freshServer } from '../support/fresh-server';
@@ -24,7 +31,7 @@ async function setUp() {
 
 test('the totals compare targets only with the results of the same creators', async () => {
   const { rows } = await (await setUp()).plan('2027-04');
-  const totals = planTotals(rows, '2027-04');
+  const totals = targetTotals(rows, '2027-04');
   expect(totals).toMatchObject({ target: 22_500, lastResult: 170_070 });
   expect(totals.growth).toBeCloseTo(0.1);
   const { skipped } = previewRule(rows, { kind: 'last_result', percent: '5', step: 1, minimum: null }, [0]);
@@ -48,8 +55,8 @@ test("what a rule's preview shows is what the server then holds", async () => {
       const saved = await owner.call('setTargets', { body: { month, targets: changes.map(editOf) } });
       expect(saved.changed).toBe(changes.length);
       const after = (await plan(month)).rows;
-      expect(planTotals(after, month).target ?? 0).toBe(
-        (planTotals(rows, month).target ?? 0) + totalShift(changes),
+      expect(targetTotals(after, month).target ?? 0).toBe(
+        (targetTotals(rows, month).target ?? 0) + totalShift(changes),
       );
       for (const { row, target } of changes) {
         expect(shown(after.find(({ id }) => id === row.id))).toEqual(shown(withTarget(row, target, roster)));

@@ -1,11 +1,11 @@
-import { addMonths } from '@agency/core/calendar';
-import { LANGUAGES } from '@agency/core/languages';
+import { addMonths } from '@agency/core/calendar/dates';
+import { LANGUAGES } from '@agency/core/text/languages';
 import fc from 'fast-check';
 import Papa from 'papaparse';
 import readWorkbook from 'read-excel-file/node';
 import { expect, test } from 'vitest';
 import writeExcelFile from 'write-excel-file/node';
-import { translatorFor } from '../../src/translator';
+import { translatorFor } from '../../src/reports/labels';
 import { freshServer } from '../support/fresh-server';
 import { reading, seedAgency, seedAgent, seedCreators, seedReadings, signInAgain } from '../support/seed';
 

@@ -1,4 +1,4 @@
-import { attainmentOf } from '@agency/core/totals';
+import { attainmentOf } from '@agency/core/pace/totals';
 import { describe, expect, test } from 'vitest';
 import { assignByManager } from '../../src/team/managers';
 import { exportOf, importFiles } from '../imports/exports';

@@ -1,4 +1,4 @@
-import { addMonths, monthOf, utcDay } from '@agency/core/calendar';
+import { addMonths, monthOf, utcDay } from '@agency/core/calendar/dates';
 import { expect, test } from 'vitest';
 import { seededRandom } from '../../src/seeded-random';
 import { exportOf, importFiles } from '../imports/exports';

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
-import type { Creator } from '../../src/api/creators';
-import { dayIn } from '../../src/calendar';
-import { isAtRisk, paceOf, projectedOf, requiredDailyOf } from '../../src/pace';
+import type { Creator } from '../../src/roster/api';
+import { dayIn } from '../../src/calendar/dates';
+import { isAtRisk, paceOf, projectedOf, requiredDailyOf } from '../../src/pace/pace';
 
 export const APRIL_10 = { month: '2027-04', today: '2027-04-10' };
 

@@ -1,8 +1,8 @@
-import { searchThreads } from '@agency/core/threads';
+import { searchThreads } from '@agency/core/chat/threads';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ThreadRow } from '@/components/chat/ThreadRow';
-import { UnsentCard } from '@/components/chat/UnsentCard';
+import { UnsentCard } from '@/components/outbox/UnsentCard';
 import { EmptyState, ListScreen, QueryState, SearchField } from '@/components/ui';
 import { useCall } from '@/hooks/use-call';
 

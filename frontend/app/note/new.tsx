@@ -3,7 +3,7 @@ import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NoteForm } from '@/components/coaching/NoteForm';
 import { useAgency } from '@/hooks/use-agency';
-import { useOutbox } from '@/hooks/use-outbox';
+import { useOutbox } from '@/components/outbox/use-outbox';
 
 export default function NewNoteScreen(): ReactElement {
   const { t } = useTranslation();

@@ -1,1 +1,1 @@
-export { default } from '@/components/today/MilestoneSettingsScreen';
+export { default } from '@/components/milestones/MilestoneSettingsScreen';

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Logo } from '@/components/shell/Logo';
+import { Logo } from '@/components/ui/Logo';
 import { Row, Text } from '@/components/ui';
 import { useDocumentTitle } from '@/components/ui/ScreenHeading';
 import { colors, radii, shadows, space, widths } from '@/constants/theme';

@@ -1,5 +1,5 @@
-import { fitsPasswordLimit } from '@agency/core/api/auth';
-import { LIMITS } from '@agency/core/limits';
+import { fitsPasswordLimit } from '@agency/core/accounts/api';
+import { LIMITS } from '@agency/core/contract/limits';
 import { useState, type ReactElement, type ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, TextField } from '@/components/ui';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FailureNotice, Notice } from '@/components/ui';
-import { ServerFailure } from '@/services/billing/open-billing';
+import { ServerFailure } from './open-billing';
 import type { Attempt } from './use-billing';
 
 type AttemptNoticeProps = { attempt: Attempt };

@@ -1,5 +1,5 @@
-import { planAllows } from '@agency/core/plan';
-import type { Store } from '@agency/core/purchases';
+import { planAllows } from '@agency/core/agency/subscription';
+import type { Store } from '@agency/core/billing/purchases';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Column, Notice, Properties, PropertyRow, Spinner, Text } from '@/components/ui';

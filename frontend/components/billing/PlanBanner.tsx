@@ -1,4 +1,4 @@
-import { READ_ONLY_DAYS } from '@agency/core/plan';
+import { READ_ONLY_DAYS } from '@agency/core/agency/subscription';
 import { router, usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,7 +1,7 @@
 import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { UnsentCard } from '@/components/chat/UnsentCard';
+import { UnsentCard } from '@/components/outbox/UnsentCard';
 import { AccountActions } from '@/components/settings/AccountActions';
 import { ChooseAgents } from '@/components/team/ChooseAgents';
 import { Card, Screen } from '@/components/ui';

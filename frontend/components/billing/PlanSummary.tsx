@@ -1,11 +1,11 @@
-import { planAllows } from '@agency/core/plan';
+import { planAllows } from '@agency/core/agency/subscription';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Properties, PropertyRow, Tag, Text } from '@/components/ui';
 import { useAgency } from '@/hooks/use-agency';
 import { useCall } from '@/hooks/use-call';
 import { useFormat } from '@/hooks/use-format';
-import { STORE_PAGES } from '@/services/billing/open-billing';
+import { STORE_PAGES } from './open-billing';
 import { LinkButton } from './LinkButton';
 
 const TONES = {

@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useOptionalAgency } from '@/hooks/use-agency';
 import { useOnline } from '@/hooks/use-session';
 import { callApi } from '@/services/api';
-import { openBilling, storeAmong } from '@/services/billing/open-billing';
+import { openBilling, storeAmong } from './open-billing';
 
 /** Sends an owner's paid but unverified purchase at each start, and on coming back online. */
 export function PurchaseRecovery(): null {

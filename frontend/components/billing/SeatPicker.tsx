@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton, Row, Select } from '@/components/ui';
-import type { Price } from '@/services/billing/billing-service';
+import type { Price } from './billing-service';
 
 type SeatPickerProps = {
   prices: Price[];

@@ -1,11 +1,11 @@
-import type { SubscriptionDetails } from '@agency/core/api/billing';
-import { planAllows } from '@agency/core/plan';
+import type { SubscriptionDetails } from '@agency/core/billing/api';
+import { planAllows } from '@agency/core/agency/subscription';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, Loaded, Notice, Row } from '@/components/ui';
 import { useAgency } from '@/hooks/use-agency';
 import { useCall } from '@/hooks/use-call';
-import { STORE_PAGES, storeAmong } from '@/services/billing/open-billing';
+import { STORE_PAGES, storeAmong } from './open-billing';
 import { LinkButton } from './LinkButton';
 import { Offer } from './Offer';
 

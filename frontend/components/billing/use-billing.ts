@@ -1,9 +1,9 @@
-import { SEAT_COUNTS, type Store } from '@agency/core/purchases';
+import { SEAT_COUNTS, type Store } from '@agency/core/billing/purchases';
 import { useEffect, useMemo, useState } from 'react';
 import { useAgency } from '@/hooks/use-agency';
-import type { BillingOutcome, BillingService, Price } from '@/services/billing/billing-service';
-import type { LocalAnswer } from '@/services/billing/local-store';
-import { openBilling } from '@/services/billing/open-billing';
+import type { BillingOutcome, BillingService, Price } from './billing-service';
+import type { LocalAnswer } from './local-store';
+import { openBilling } from './open-billing';
 import { amountInOrder, isolate } from '@/utils/bidi';
 
 type Task = 'purchase' | 'restore';

@@ -1,5 +1,5 @@
-import type { BonusSummary } from '@agency/core/api/bonus';
-import type { BonusRule } from '@agency/core/bonus';
+import type { BonusSummary } from '@agency/core/bonus/api';
+import type { BonusRule } from '@agency/core/bonus/projection';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Properties, PropertyRow } from '@/components/ui';

@@ -1,7 +1,7 @@
-import type { Bonus } from '@agency/core/api/bonus';
+import type { Bonus } from '@agency/core/bonus/api';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { nameOf } from '@/components/creators/pace-look';
+import { nameOf } from '@/components/pace/pace-look';
 import { Button, Card, Properties, PropertyRow } from '@/components/ui';
 import { useFormat } from '@/hooks/use-format';
 

@@ -1,4 +1,4 @@
-import type { Bonus } from '@agency/core/api/bonus';
+import type { Bonus } from '@agency/core/bonus/api';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';

@@ -1,6 +1,12 @@
-import { BONUS_LIMITS, bonusRule, type Bonus } from '@agency/core/api/bonus';
-import { BONUS_TYPES, decimalsAllowed, fitsDecimals, projectBonus, type BonusRule } from '@agency/core/bonus';
-import { asTyped, readDecimal, readWhole } from '@agency/core/typed-numbers';
+import { BONUS_LIMITS, bonusRule, type Bonus } from '@agency/core/bonus/api';
+import {
+  BONUS_TYPES,
+  decimalsAllowed,
+  fitsDecimals,
+  projectBonus,
+  type BonusRule,
+} from '@agency/core/bonus/projection';
+import { asTyped, readDecimal, readWhole } from '@agency/core/text/typed-numbers';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, FailureNotice, NumberField, Row, Segmented, Sheet, Text, toast } from '@/components/ui';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MonthPicker } from '@/components/creators/MonthPicker';
+import { MonthPicker } from '@/components/pace/MonthPicker';
 import { Loaded, Screen } from '@/components/ui';
 import { useCall } from '@/hooks/use-call';
 import { useMonth } from '@/hooks/use-month';

@@ -1,5 +1,5 @@
-import type { BonusSummary } from '@agency/core/api/bonus';
-import type { Decimal } from '@agency/core/bonus';
+import type { BonusSummary } from '@agency/core/bonus/api';
+import type { Decimal } from '@agency/core/bonus/projection';
 import type { TFunction } from 'i18next';
 import type { Format } from '@/utils/format';
 

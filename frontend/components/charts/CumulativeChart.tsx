@@ -1,5 +1,5 @@
-import { dayIn } from '@agency/core/calendar';
-import { chartDays, type ChartDay, type MonthLines } from '@agency/core/chart-series';
+import { dayIn } from '@agency/core/calendar/dates';
+import { chartDays, type ChartDay, type MonthLines } from '@agency/core/pace/chart-series';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

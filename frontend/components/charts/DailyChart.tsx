@@ -1,5 +1,5 @@
-import type { Creator, DailyStat } from '@agency/core/api/creators';
-import { isRunningDay } from '@agency/core/pace-explanation';
+import type { Creator, DailyStat } from '@agency/core/roster/api';
+import { isRunningDay } from '@agency/core/pace/explanation';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

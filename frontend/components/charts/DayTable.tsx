@@ -1,7 +1,7 @@
-import type { Creator } from '@agency/core/api/creators';
-import type { CreatorCurves } from '@agency/core/api/overview';
-import { dayRows } from '@agency/core/chart-series';
-import { isRunningDay } from '@agency/core/pace-explanation';
+import type { Creator } from '@agency/core/roster/api';
+import type { CreatorCurves } from '@agency/core/overview/api';
+import { dayRows } from '@agency/core/pace/chart-series';
+import { isRunningDay } from '@agency/core/pace/explanation';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

@@ -1,4 +1,4 @@
-import { axisTop } from '@agency/core/chart-series';
+import { axisTop } from '@agency/core/pace/chart-series';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Platform, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Svg, { G, Line, Text as SvgText } from 'react-native-svg';

@@ -1,5 +1,5 @@
-import { socketEvents } from '@agency/core/api/chat';
-import { LIMITS } from '@agency/core/limits';
+import { socketEvents } from '@agency/core/chat/api';
+import { LIMITS } from '@agency/core/contract/limits';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View, type TextInputKeyPressEvent } from 'react-native';
@@ -7,7 +7,7 @@ import { Column, IconButton, Text, TextField } from '@/components/ui';
 import { colors, space } from '@/constants/theme';
 import { useAgency } from '@/hooks/use-agency';
 import { useLayout } from '@/hooks/use-layout';
-import { useOutbox } from '@/hooks/use-outbox';
+import { useOutbox } from '@/components/outbox/use-outbox';
 import { useDraft } from './use-draft';
 
 type Props = { threadId: string; onSent?: () => void };

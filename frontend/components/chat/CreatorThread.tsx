@@ -1,10 +1,10 @@
-import { endOf } from '@agency/core/threads';
+import { endOf } from '@agency/core/chat/threads';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, Card, QueryState, Text } from '@/components/ui';
-import { useThread } from '@/hooks/use-thread';
+import { useThread } from './use-thread';
 import { Composer } from './Composer';
 import { linesOf, MessageLine } from './MessageLine';
 import { MessengerLink } from './MessengerLink';

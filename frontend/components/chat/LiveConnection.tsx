@@ -1,12 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useEffect, useState } from 'react';
 import { toast } from '@/components/ui';
-import { useOfflineCopy } from '@/hooks/use-offline-copy';
+import { useOfflineCopy } from '@/components/offline/use-offline-copy';
 import { useSession } from '@/hooks/use-session';
 import { i18n } from '@/services/i18n';
-import { goLive } from '@/services/live-chat';
+import { goLive } from './live-chat';
 import { keepAppFiles } from '@/services/offline-shell';
-import { keepOutbox } from '@/services/outbox-storage';
+import { keepOutbox } from '@/components/outbox/outbox-storage';
 import { store } from '@/store';
 
 let restoring: Promise<void> | undefined;

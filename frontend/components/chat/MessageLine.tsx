@@ -1,4 +1,4 @@
-import type { Message } from '@agency/core/api/chat';
+import type { Message } from '@agency/core/chat/api';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -6,9 +6,9 @@ import { Text } from '@/components/ui';
 import { colors, radii, space } from '@/constants/theme';
 import { useAgency } from '@/hooks/use-agency';
 import { useFormat } from '@/hooks/use-format';
-import type { OpenThread } from '@/hooks/use-thread';
-import { QueuedStatus } from './QueuedStatus';
-import { WrittenText } from './WrittenText';
+import type { OpenThread } from './use-thread';
+import { QueuedStatus } from '@/components/outbox/QueuedStatus';
+import { WrittenText } from '@/components/ui/WrittenText';
 
 export type Line = { key: string } & (
   { message: Message; previous?: Message } | { entry: OpenThread['queued'][number] }

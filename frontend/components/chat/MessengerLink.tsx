@@ -1,4 +1,4 @@
-import { messengerLinkOf } from '@agency/core/messenger';
+import { messengerLinkOf } from '@agency/core/chat/messenger';
 import * as Linking from 'expo-linking';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import type { Thread } from '@agency/core/api/chat';
+import type { Thread } from '@agency/core/chat/api';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar, Icon, Row, Tag, Text, Touchable } from '@/components/ui';
 import { colors, radii, space } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
-import { WrittenText } from './WrittenText';
+import { WrittenText } from '@/components/ui/WrittenText';
 
 type Props = { thread: Thread };
 

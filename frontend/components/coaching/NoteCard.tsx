@@ -1,8 +1,8 @@
-import type { NoteContent } from '@agency/core/api/coaching';
+import type { NoteContent } from '@agency/core/coaching/api';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { WrittenText } from '@/components/chat/WrittenText';
+import { WrittenText } from '@/components/ui/WrittenText';
 import { Row, Tag, Text } from '@/components/ui';
 import { colors, radii, space } from '@/constants/theme';
 import { useAgency } from '@/hooks/use-agency';

@@ -1,4 +1,4 @@
-import type { Note } from '@agency/core/api/coaching';
+import type { Note } from '@agency/core/coaching/api';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmButton } from '@/components/ui';

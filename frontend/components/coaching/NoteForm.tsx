@@ -1,7 +1,7 @@
-import { NOTE_LIMITS, noteContent, type NoteContent } from '@agency/core/api/coaching';
+import { NOTE_LIMITS, noteContent, type NoteContent } from '@agency/core/coaching/api';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { nameOf } from '@/components/creators/pace-look';
+import { nameOf } from '@/components/pace/pace-look';
 import { Button, Card, DateField, Screen, TextField } from '@/components/ui';
 import { useAgency } from '@/hooks/use-agency';
 import { useCall } from '@/hooks/use-call';

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QueuedStatus } from '@/components/chat/QueuedStatus';
+import { QueuedStatus } from '@/components/outbox/QueuedStatus';
 import { Button, Card, EmptyState, IconButton, QueryState } from '@/components/ui';
 import { useAgency } from '@/hooks/use-agency';
 import { useCall } from '@/hooks/use-call';
-import { useOutbox } from '@/hooks/use-outbox';
+import { useOutbox } from '@/components/outbox/use-outbox';
 import { NoteCard } from './NoteCard';
 
 type Props = { creatorId: string };

@@ -1,10 +1,10 @@
-import type { Creator } from '@agency/core/api/creators';
-import { isPast, type Period } from '@agency/core/pace-display';
+import type { Creator } from '@agency/core/roster/api';
+import { isPast, type Period } from '@agency/core/pace/display';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Properties, PropertyRow } from '@/components/ui';
 import { useFormat } from '@/hooks/use-format';
-import { useAgentNames } from './use-agent-names';
+import { useAgentNames } from '@/components/members/use-agent-names';
 
 type Props = { creator: Creator; period: Period };
 

@@ -1,13 +1,13 @@
-import type { Creator } from '@agency/core/api/creators';
-import type { Month } from '@agency/core/calendar';
+import type { Creator } from '@agency/core/roster/api';
+import type { Month } from '@agency/core/calendar/dates';
 import {
   projectedShare,
   reachedShare,
   shownPace,
   type Period,
   type ShownPace,
-} from '@agency/core/pace-display';
-import { decidingShareAtClose } from '@agency/core/pace-explanation';
+} from '@agency/core/pace/display';
+import { decidingShareAtClose } from '@agency/core/pace/explanation';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,11 +17,11 @@ import { colors, space, tones } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { useLayout } from '@/hooks/use-layout';
 import { isolate, leftToRight } from '@/utils/bidi';
-import { nameOf } from './pace-look';
-import { PaceBadge } from './PaceBadge';
-import { rowFrame } from './row-frame';
-import { TargetBar } from './TargetBar';
-import { useCreatorNotes } from './use-creator-notes';
+import { nameOf } from '@/components/pace/pace-look';
+import { PaceBadge } from '@/components/pace/PaceBadge';
+import { rowFrame } from '@/components/pace/row-frame';
+import { TargetBar } from '@/components/pace/TargetBar';
+import { useCreatorTags } from './use-creator-tags';
 
 const ROW_GAP = space.sm;
 const TOO_LONG_FOR_A_PHONE = 1_000_000;
@@ -56,7 +56,7 @@ export const CreatorRow = memo(function CreatorRow(props: Props): ReactElement {
   const fitted = (value: number | null): string =>
     !wide && (value ?? 0) >= TOO_LONG_FOR_A_PHONE ? compact(value) : number(value);
   const height = useRowHeight(stacked) - ROW_GAP;
-  const [note] = useCreatorNotes(creator, period);
+  const [note] = useCreatorTags(creator, period);
   const selecting = selected !== undefined;
 
   const name = nameOf(creator);

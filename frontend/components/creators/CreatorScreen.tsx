@@ -6,8 +6,8 @@ import { useCall } from '@/hooks/use-call';
 import { useMonth } from '@/hooks/use-month';
 import { isolate, leftToRight } from '@/utils/bidi';
 import { CreatorDetail } from './CreatorDetail';
-import { MonthPicker } from './MonthPicker';
-import { nameOf } from './pace-look';
+import { MonthPicker } from '@/components/pace/MonthPicker';
+import { nameOf } from '@/components/pace/pace-look';
 
 /** Reads its creator from the list's own reply, so it opens at once, works offline and agrees with the list. */
 export default function CreatorScreen(): ReactElement {

@@ -1,14 +1,14 @@
-import type { Roster } from '@agency/core/api/creators';
-import { filterRoster, UNASSIGNED } from '@agency/core/roster-filter';
-import { naturalSort, SORT_KEYS, tiersAmong, type SortKey } from '@agency/core/roster-sort';
+import type { Roster } from '@agency/core/roster/api';
+import { filterRoster, UNASSIGNED } from '@agency/core/roster/filter';
+import { naturalSort, SORT_KEYS, tiersAmong, type SortKey } from '@agency/core/roster/sort';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Chip, ChipRow, Column, Segmented, Sheet, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useAgency } from '@/hooks/use-agency';
 import { useFormat } from '@/hooks/use-format';
-import type { RosterQuery } from '@/hooks/use-roster-query';
-import { useAgentNames } from './use-agent-names';
+import type { RosterQuery } from './use-roster-query';
+import { useAgentNames } from '@/components/members/use-agent-names';
 
 export const SORT_LABELS = {
   diamonds: 'figures.diamonds',

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, IconButton, Row, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/use-format';
-import type { RosterQuery } from '@/hooks/use-roster-query';
+import type { RosterQuery } from './use-roster-query';
 import { SORT_LABELS } from './FilterSheet';
 
 type Props = { shown: number; total: number; query: RosterQuery; onSelect?: () => void };

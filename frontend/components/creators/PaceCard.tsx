@@ -1,6 +1,6 @@
-import type { Creator } from '@agency/core/api/creators';
-import type { Month } from '@agency/core/calendar';
-import type { Curve } from '@agency/core/curves';
+import type { Creator } from '@agency/core/roster/api';
+import type { Month } from '@agency/core/calendar/dates';
+import type { Curve } from '@agency/core/figures/curves';
 import {
   isPast,
   isProjecting,
@@ -8,8 +8,8 @@ import {
   remainingOf,
   shownPace,
   type Period,
-} from '@agency/core/pace-display';
-import { dominantDay, runningDayNote } from '@agency/core/pace-explanation';
+} from '@agency/core/pace/display';
+import { dominantDay, runningDayNote } from '@agency/core/pace/explanation';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -18,13 +18,13 @@ import { Button, Card, Notice, Row, Tag } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useAgency } from '@/hooks/use-agency';
 import { useFormat } from '@/hooks/use-format';
-import { FigureTile, FigureTiles } from './FigureTile';
-import { Headline } from './Headline';
-import { MonthPicker } from './MonthPicker';
-import { PaceBadge } from './PaceBadge';
+import { FigureTile, FigureTiles } from '@/components/pace/FigureTile';
+import { Headline } from '@/components/pace/Headline';
+import { MonthPicker } from '@/components/pace/MonthPicker';
+import { PaceBadge } from '@/components/pace/PaceBadge';
 import { PaceExplanation } from './PaceExplanation';
 import { ShareSheet } from './ShareSheet';
-import { useCreatorNotes } from './use-creator-notes';
+import { useCreatorTags } from './use-creator-tags';
 
 type Props = {
   creator: Creator;
@@ -38,7 +38,7 @@ export function PaceCard({ creator, period, curve, onMonthChange }: Props): Reac
   const { t } = useTranslation();
   const { number, percent, day } = useFormat();
   const { isOwner, canEdit } = useAgency();
-  const notes = useCreatorNotes(creator, period);
+  const notes = useCreatorTags(creator, period);
   const [sheet, setSheet] = useState<'why' | 'target' | 'share' | null>(null);
   const close = (): void => setSheet(null);
   const explain = (): void => setSheet('why');

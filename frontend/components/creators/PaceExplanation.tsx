@@ -1,12 +1,12 @@
-import type { Creator } from '@agency/core/api/creators';
-import { reachedShare, shownPace, type Period } from '@agency/core/pace-display';
+import type { Creator } from '@agency/core/roster/api';
+import { reachedShare, shownPace, type Period } from '@agency/core/pace/display';
 import {
   arithmeticOf,
   isEarlyEstimate,
   joinedDuring,
   runningDayNote,
   type ProjectionSum,
-} from '@agency/core/pace-explanation';
+} from '@agency/core/pace/explanation';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -14,7 +14,7 @@ import { Column, Notice, Sheet, Text } from '@/components/ui';
 import { colors, radii, space } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { isolate, leftToRight } from '@/utils/bidi';
-import { nameOf, PACE_LOOK } from './pace-look';
+import { nameOf, PACE_LOOK } from '@/components/pace/pace-look';
 
 type StepProps = { title: string; sum?: string; sentences: (string | false | null)[] };
 

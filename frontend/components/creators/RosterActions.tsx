@@ -1,4 +1,4 @@
-import type { RosterFilter } from '@agency/core/roster-filter';
+import type { RosterFilter } from '@agency/core/roster/filter';
 import { router, type Href } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,5 +1,5 @@
-import type { Roster } from '@agency/core/api/creators';
-import { countViews, filterRoster, VIEWS, viewsIn, type View } from '@agency/core/roster-filter';
+import type { Roster } from '@agency/core/roster/api';
+import { countViews, filterRoster, VIEWS, viewsIn, type View } from '@agency/core/roster/filter';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View as Box } from 'react-native';
@@ -7,9 +7,9 @@ import { Chip, ChipRow, Column, IconButton, Row, SearchField, Text } from '@/com
 import { space } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { useLayout } from '@/hooks/use-layout';
-import type { RosterQuery } from '@/hooks/use-roster-query';
+import type { RosterQuery } from './use-roster-query';
 import { FilterSheet } from './FilterSheet';
-import { useAgentNames } from './use-agent-names';
+import { useAgentNames } from '@/components/members/use-agent-names';
 
 const VIEW_LABELS = {
   all: 'common.all',

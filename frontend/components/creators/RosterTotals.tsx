@@ -1,21 +1,21 @@
-import type { Roster } from '@agency/core/api/creators';
-import { isPast } from '@agency/core/pace-display';
-import { filterRoster } from '@agency/core/roster-filter';
-import { summaryOf } from '@agency/core/roster-summary';
+import type { Roster } from '@agency/core/roster/api';
+import { isPast } from '@agency/core/pace/display';
+import { filterRoster } from '@agency/core/roster/filter';
+import { summaryOf } from '@agency/core/roster/summary';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { GroupHeadline } from '@/components/overview/GroupHeadline';
-import { GroupTiles } from '@/components/overview/GroupTiles';
-import { MovedAwayRow } from '@/components/overview/MovedAwayRow';
+import { GroupHeadline } from '@/components/pace/GroupHeadline';
+import { GroupTiles } from '@/components/pace/GroupTiles';
+import { MovedAwayRow } from '@/components/pace/MovedAwayRow';
 import { Button, Card, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useAgency } from '@/hooks/use-agency';
 import { useLayout } from '@/hooks/use-layout';
 import type { MonthParam } from '@/hooks/use-month';
-import { MonthPicker } from './MonthPicker';
-import { useAgentNames } from './use-agent-names';
+import { MonthPicker } from '@/components/pace/MonthPicker';
+import { useAgentNames } from '@/components/members/use-agent-names';
 
 type Props = {
   roster: Roster | undefined;

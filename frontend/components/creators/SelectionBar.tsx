@@ -1,5 +1,5 @@
-import type { Creator } from '@agency/core/api/creators';
-import type { Month } from '@agency/core/calendar';
+import type { Creator } from '@agency/core/roster/api';
+import type { Month } from '@agency/core/calendar/dates';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';

@@ -1,6 +1,6 @@
-import type { Creator } from '@agency/core/api/creators';
-import type { Language } from '@agency/core/languages';
-import { reachedShare } from '@agency/core/pace-display';
+import type { Creator } from '@agency/core/roster/api';
+import type { Language } from '@agency/core/text/languages';
+import { reachedShare } from '@agency/core/pace/display';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +14,7 @@ import { loadTranslator } from '@/services/i18n';
 import { copyText, shareText } from '@/services/sharing';
 import { isolate } from '@/utils/bidi';
 import { formatFor } from '@/utils/format';
-import { nameOf } from './pace-look';
+import { nameOf } from '@/components/pace/pace-look';
 
 /** An agent's creators mostly share a language, so the last choice is offered again. */
 const LANGUAGE_KEY = 'share-language';

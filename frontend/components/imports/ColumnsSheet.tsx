@@ -1,6 +1,6 @@
-import { missingFields, type Layout } from '@agency/core/figures/columns';
-import { EXPORT_FIELDS, REQUIRED_FIELDS, type ExportField } from '@agency/core/figures/vocabulary';
-import { columnLetter } from '@agency/core/table';
+import { missingFields, type Layout } from '@agency/core/imports/columns';
+import { EXPORT_FIELDS, REQUIRED_FIELDS, type ExportField } from '@agency/core/imports/vocabulary';
+import { columnLetter } from '@agency/core/text/table';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Column, FailureNotice, Select, Sheet, Text } from '@/components/ui';

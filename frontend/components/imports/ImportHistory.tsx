@@ -1,4 +1,4 @@
-import type { ImportRecord } from '@agency/core/api/imports';
+import type { ImportRecord } from '@agency/core/imports/api';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

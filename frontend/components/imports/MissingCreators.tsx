@@ -1,4 +1,4 @@
-import type { ImportPreview } from '@agency/core/api/imports';
+import type { ImportPreview } from '@agency/core/imports/api';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Checkbox, Column, Row, Tag, Text } from '@/components/ui';

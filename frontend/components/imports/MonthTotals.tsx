@@ -1,4 +1,4 @@
-import type { ImportPreview } from '@agency/core/api/imports';
+import type { ImportPreview } from '@agency/core/imports/api';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

@@ -1,5 +1,5 @@
-import type { ImportPreview } from '@agency/core/api/imports';
-import type { Layout } from '@agency/core/figures/columns';
+import type { ImportPreview } from '@agency/core/imports/api';
+import type { Layout } from '@agency/core/imports/columns';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';

@@ -1,4 +1,4 @@
-import type { BadCell } from '@agency/core/figures/refusals';
+import type { BadCell } from '@agency/core/imports/refusals';
 import type { TFunction } from 'i18next';
 import { failureText, type Failure } from '@/services/failure';
 import { isolate } from '@/utils/bidi';

@@ -1,6 +1,6 @@
-import { fileLayout, type ImportPreview } from '@agency/core/api/imports';
-import type { Layout } from '@agency/core/figures/columns';
-import { LIMITS, MEGABYTE } from '@agency/core/limits';
+import { fileLayout, type ImportPreview } from '@agency/core/imports/api';
+import type { Layout } from '@agency/core/imports/columns';
+import { LIMITS, MEGABYTE } from '@agency/core/contract/limits';
 import { useState } from 'react';
 import { useAction } from '@/hooks/use-action';
 import type { Failure } from '@/services/failure';

@@ -1,12 +1,12 @@
-import type { Overview, OverviewAgent } from '@agency/core/api/overview';
-import { isPast, isProjecting, reachedShare } from '@agency/core/pace-display';
-import { UNASSIGNED, type RosterFilter } from '@agency/core/roster-filter';
-import { groupProgress } from '@agency/core/roster-summary';
-import { attainmentOf, GROUP_DECIMALS } from '@agency/core/totals';
+import type { Overview, OverviewAgent } from '@agency/core/overview/api';
+import { isPast, isProjecting, reachedShare } from '@agency/core/pace/display';
+import { UNASSIGNED, type RosterFilter } from '@agency/core/roster/filter';
+import { groupProgress } from '@agency/core/roster/summary';
+import { attainmentOf, GROUP_DECIMALS } from '@agency/core/pace/totals';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { TargetBar } from '@/components/creators/TargetBar';
+import { TargetBar } from '@/components/pace/TargetBar';
 import { Card, Column, Icon, Row, Text, Touchable } from '@/components/ui';
 import { colors, space } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';

@@ -1,10 +1,10 @@
-import type { Overview } from '@agency/core/api/overview';
-import { SHOWN_PACES } from '@agency/core/pace-display';
-import type { RosterFilter } from '@agency/core/roster-filter';
+import type { Overview } from '@agency/core/overview/api';
+import { SHOWN_PACES } from '@agency/core/pace/display';
+import type { RosterFilter } from '@agency/core/roster/filter';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { PACE_LOOK } from '@/components/creators/pace-look';
+import { PACE_LOOK } from '@/components/pace/pace-look';
 import { Card, Icon, Text, Touchable, type IconName } from '@/components/ui';
 import { colors, space, tones, type Tone } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';

@@ -1,4 +1,4 @@
-import type { FigureSources } from '@agency/core/api/portal';
+import type { FigureSources } from '@agency/core/portal/api';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {

@@ -1,5 +1,5 @@
 import { useEffect, useRef } from 'react';
-import type { FigureSources } from '@agency/core/api/portal';
+import type { FigureSources } from '@agency/core/portal/api';
 import { useCall, type Query } from '@/hooks/use-call';
 import { refetchCalls } from '@/store/cache';
 

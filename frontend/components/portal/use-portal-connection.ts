@@ -1,4 +1,4 @@
-import { AUTHORIZATION_MINUTES, PORTAL_RETURN_ROUTE } from '@agency/core/api/portal';
+import { AUTHORIZATION_MINUTES, PORTAL_RETURN_ROUTE } from '@agency/core/portal/api';
 import * as Linking from 'expo-linking';
 import * as WebBrowser from 'expo-web-browser';
 import { useEffect, useRef, useState } from 'react';

@@ -1,4 +1,4 @@
-import type { Recruit } from '@agency/core/api/recruits';
+import type { Recruit } from '@agency/core/recruits/api';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,6 +1,6 @@
-import { eligibilityCriteria } from '@agency/core/api/recruits';
-import type { EligibilityCriteria } from '@agency/core/eligibility';
-import { asTyped, readWhole } from '@agency/core/typed-numbers';
+import { eligibilityCriteria } from '@agency/core/recruits/api';
+import type { EligibilityCriteria } from '@agency/core/recruits/eligibility';
+import { asTyped, readWhole } from '@agency/core/text/typed-numbers';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Loaded, NumberField, Screen, Switch, toast } from '@/components/ui';

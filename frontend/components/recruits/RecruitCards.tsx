@@ -1,4 +1,4 @@
-import type { RecruitSummary } from '@agency/core/api/recruits';
+import type { RecruitSummary } from '@agency/core/recruits/api';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,5 +1,5 @@
-import { recruitFields, type Recruit } from '@agency/core/api/recruits';
-import { asTyped, readWhole } from '@agency/core/typed-numbers';
+import { recruitFields, type Recruit } from '@agency/core/recruits/api';
+import { asTyped, readWhole } from '@agency/core/text/typed-numbers';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,8 +1,8 @@
-import { RECRUIT_STAGES, type Recruit } from '@agency/core/api/recruits';
+import { RECRUIT_STAGES, type Recruit } from '@agency/core/recruits/api';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { WrittenText } from '@/components/chat/WrittenText';
+import { WrittenText } from '@/components/ui/WrittenText';
 import {
   Button,
   Card,

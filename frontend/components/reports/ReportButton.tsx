@@ -1,4 +1,4 @@
-import type { Month } from '@agency/core/calendar';
+import type { Month } from '@agency/core/calendar/dates';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';

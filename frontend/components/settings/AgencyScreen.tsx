@@ -2,7 +2,7 @@ import { api } from '@agency/core/api';
 import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { zoneOptions } from '@/components/setup/place';
+import { zoneOptions } from './place';
 import { Loaded, Select, Text, TextField, toast } from '@/components/ui';
 import { useAction } from '@/hooks/use-action';
 import { useAgency } from '@/hooks/use-agency';

@@ -1,4 +1,4 @@
-import { confirmsName } from '@agency/core/deletion';
+import { confirmsName } from '@agency/core/deletion/confirmation';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +6,7 @@ import { LinkButton } from '@/components/billing/LinkButton';
 import { ConfirmDialog, FailureNotice, Notice, TextField, toast } from '@/components/ui';
 import { useAction } from '@/hooks/use-action';
 import { useCall } from '@/hooks/use-call';
-import { STORE_PAGES } from '@/services/billing/open-billing';
+import { STORE_PAGES } from '@/components/billing/open-billing';
 import { refreshAccount } from '@/services/session';
 import { isolate } from '@/utils/bidi';
 

@@ -1,4 +1,4 @@
-import type { User } from '@agency/core/api/auth';
+import type { User } from '@agency/core/accounts/api';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LanguageSelect } from '@/components/auth/LanguageSelect';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ReminderCard } from '@/components/today/ReminderCard';
+import { ReminderCard } from '@/components/reminder/ReminderCard';
 import { Card, ListRow, Screen } from '@/components/ui';
 import { useOptionalAgency } from '@/hooks/use-agency';
 import { useSession } from '@/hooks/use-session';

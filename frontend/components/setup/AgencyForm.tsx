@@ -7,7 +7,7 @@ import { Button, Card, FailureNotice, Select, TextField } from '@/components/ui'
 import { useAction } from '@/hooks/use-action';
 import { useForm } from '@/hooks/use-form';
 import { refreshAccount } from '@/services/session';
-import { countryOfDevice, zoneIn, zoneOptions, type Country } from './place';
+import { countryOfDevice, zoneIn, zoneOptions, type Country } from '@/components/settings/place';
 
 type Props = { countries: Country[] };
 

@@ -1,4 +1,4 @@
-import { SETUP_STEPS, type SetupStep } from '@agency/core/setup';
+import { SETUP_STEPS, type SetupStep } from '@agency/core/setup/steps';
 import { Redirect, router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +6,7 @@ import { SubscribePanel } from '@/components/billing/SubscribePanel';
 import { ImportPanel } from '@/components/imports/ImportPanel';
 import { ConnectPortalPanel } from '@/components/portal/ConnectPortalPanel';
 import { InviteCard } from '@/components/team/InviteCard';
-import { ReminderCard } from '@/components/today/ReminderCard';
+import { ReminderCard } from '@/components/reminder/ReminderCard';
 import { Button, Card, Row, Screen } from '@/components/ui';
 import { useAction } from '@/hooks/use-action';
 import { StepProgress } from './StepProgress';

@@ -1,4 +1,4 @@
-import { unfinishedSteps } from '@agency/core/setup';
+import { unfinishedSteps } from '@agency/core/setup/steps';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import { SETUP_STEPS, type SetupStep } from '@agency/core/setup';
+import { SETUP_STEPS, type SetupStep } from '@agency/core/setup/steps';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, ProgressBar, Text } from '@/components/ui';

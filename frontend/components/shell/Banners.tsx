@@ -1,4 +1,4 @@
-import { daysBetween } from '@agency/core/calendar';
+import { daysBetween } from '@agency/core/calendar/dates';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

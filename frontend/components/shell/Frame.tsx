@@ -4,7 +4,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PurchaseRecovery } from '@/components/billing/PurchaseRecovery';
 import { LiveConnection } from '@/components/chat/LiveConnection';
-import { BriefingReminder } from '@/components/today/BriefingReminder';
+import { BriefingReminder } from '@/components/reminder/BriefingReminder';
 import { ToastHost } from '@/components/ui';
 import { colors } from '@/constants/theme';
 import { useOptionalAgency } from '@/hooks/use-agency';

@@ -7,7 +7,7 @@ import { colors, radii, space, TOUCH_TARGET } from '@/constants/theme';
 import { useAgency } from '@/hooks/use-agency';
 import { useLayout } from '@/hooks/use-layout';
 import { useSession } from '@/hooks/use-session';
-import { Logo } from './Logo';
+import { Logo } from '@/components/ui/Logo';
 import { NavLink } from './NavLink';
 import { useDestinations } from './destinations';
 

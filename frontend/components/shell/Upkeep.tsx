@@ -1,4 +1,4 @@
-import { timeZone } from '@agency/core/api/fields';
+import { timeZone } from '@agency/core/contract/fields';
 import { getCalendars } from 'expo-localization';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';

@@ -1,6 +1,6 @@
 import type { IconName } from '@/components/ui';
 import { useAgency } from '@/hooks/use-agency';
-import { useUnreadTotal } from '@/hooks/use-unread-total';
+import { useUnreadTotal } from '@/components/chat/use-unread-total';
 
 export interface Destination {
   name: 'today' | 'creators' | 'chat' | 'pipeline' | 'team' | 'bonus';

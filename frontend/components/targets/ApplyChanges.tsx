@@ -1,15 +1,15 @@
-import { editOf, totalShift, type PlannedChange } from '@agency/core/target-plan';
-import { totalsOf } from '@agency/core/totals';
+import { editOf, totalShift, type ProposedTarget } from '@agency/core/targets/table';
+import { totalsOf } from '@agency/core/pace/totals';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, FailureNotice, Row, Text } from '@/components/ui';
 import { useAction } from '@/hooks/use-action';
 import { useFormat } from '@/hooks/use-format';
-import { OldAndNew } from './OldAndNew';
-import type { Plan } from './use-plan';
+import { OldAndNew } from '@/components/ui/OldAndNew';
+import type { Plan } from './use-target-table';
 import type { Batch } from './use-undo';
 
-type Props = { plan: Plan; changes: PlannedChange[]; onApplied: (batch: Batch) => void };
+type Props = { plan: Plan; changes: ProposedTarget[]; onApplied: (batch: Batch) => void };
 
 /** The agency's total before and after, and the button that makes it so. */
 export function ApplyChanges({ plan, changes, onApplied }: Props): ReactElement {

@@ -1,6 +1,6 @@
-import type { Creator } from '@agency/core/api/creators';
-import type { Month } from '@agency/core/calendar';
-import { previewRule } from '@agency/core/target-plan';
+import type { Creator } from '@agency/core/roster/api';
+import type { Month } from '@agency/core/calendar/dates';
+import { previewRule } from '@agency/core/targets/table';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -11,7 +11,7 @@ import { useFormat } from '@/hooks/use-format';
 import { ApplyChanges } from './ApplyChanges';
 import { ChangeList } from './ChangeList';
 import { BLANK_RULE, RuleForm, ruleOf } from './RuleForm';
-import { usePlan } from './use-plan';
+import { useTargetTable } from './use-target-table';
 import { useUndo, type Batch } from './use-undo';
 
 type Props = {
@@ -28,7 +28,7 @@ export function BulkTargetsSheet({ creators, month, onClose, onApplied }: Props)
   const format = useFormat();
   const { tierFloors } = useAgency().agency;
   const { announce } = useUndo();
-  const plan = usePlan(month);
+  const plan = useTargetTable(month);
   const [fields, setFields] = useState(BLANK_RULE);
 
   const rowOf = new Map(plan.data?.creators.map((row) => [row.id, row]));

@@ -1,10 +1,10 @@
-import type { PlannedChange } from '@agency/core/target-plan';
+import type { ProposedTarget } from '@agency/core/targets/table';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
 import { Handle, Row, Text } from '@/components/ui';
 import { colors } from '@/constants/theme';
-import { OldAndNew } from './OldAndNew';
+import { OldAndNew } from '@/components/ui/OldAndNew';
 
 type ListProps<Item> = Pick<FlatListProps<Item>, 'data' | 'renderItem' | 'ListEmptyComponent'> & {
   header: ReactElement;
@@ -23,7 +23,7 @@ export function PreviewList<Item>({ header, ...list }: ListProps<Item>): ReactEl
   );
 }
 
-type Props = { changes: PlannedChange[] | null; header: ReactElement };
+type Props = { changes: ProposedTarget[] | null; header: ReactElement };
 
 /** Each creator's old and new target. `null` is a form that is not yet filled in. */
 export function ChangeList({ changes, header }: Props): ReactElement {

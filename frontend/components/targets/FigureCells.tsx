@@ -1,4 +1,4 @@
-import type { PlanRow } from '@agency/core/target-plan';
+import type { TargetRow } from '@agency/core/targets/table';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -25,7 +25,7 @@ function NumberCell({ value, note, strong }: CellProps): ReactElement {
 }
 
 type Props = {
-  figures: Pick<PlanRow, 'lastTarget' | 'lastResult' | 'diamonds' | 'requiredDaily'>;
+  figures: Pick<TargetRow, 'lastTarget' | 'lastResult' | 'diamonds' | 'requiredDaily'>;
   growth: number | null;
   /** The share of the target earned, as printed. */
   reached: string | null;

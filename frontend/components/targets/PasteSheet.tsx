@@ -1,5 +1,5 @@
-import type { SheetPreview, SheetProblem } from '@agency/core/api/targets';
-import { previewEdits } from '@agency/core/target-plan';
+import type { SheetPreview, SheetProblem } from '@agency/core/targets/api';
+import { previewEdits } from '@agency/core/targets/table';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -11,7 +11,7 @@ import { pickFiles } from '@/services/files';
 import { leftToRight } from '@/utils/bidi';
 import { ApplyChanges } from './ApplyChanges';
 import { ChangeList, PreviewList } from './ChangeList';
-import type { Plan } from './use-plan';
+import type { Plan } from './use-target-table';
 import type { Batch } from './use-undo';
 import { useTargetWording } from './wording';
 

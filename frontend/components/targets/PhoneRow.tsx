@@ -1,16 +1,22 @@
-import type { PlanRow } from '@agency/core/target-plan';
+import type { TargetRow } from '@agency/core/targets/table';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { nameOf } from '@/components/creators/pace-look';
-import { rowFrame } from '@/components/creators/row-frame';
+import { nameOf } from '@/components/pace/pace-look';
+import { rowFrame } from '@/components/pace/row-frame';
 import { Checkbox, Icon, Row, Text, Touchable } from '@/components/ui';
 import { colors, space } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { isolate } from '@/utils/bidi';
 import { useTargetWording } from './wording';
 
-type Props = { row: PlanRow; editable: boolean; selected: boolean; onToggle: () => void; onEdit: () => void };
+type Props = {
+  row: TargetRow;
+  editable: boolean;
+  selected: boolean;
+  onToggle: () => void;
+  onEdit: () => void;
+};
 
 export function PhoneRow({ row, editable, selected, onToggle, onEdit }: Props): ReactElement {
   const { t } = useTranslation();

@@ -1,12 +1,12 @@
-import type { Language } from '@agency/core/languages';
+import type { Language } from '@agency/core/text/languages';
 import {
   readTarget,
   ROUNDING_STEPS,
   RULE_KINDS,
   type RuleKind,
   type TargetRule,
-} from '@agency/core/target-rules';
-import { readDecimal } from '@agency/core/typed-numbers';
+} from '@agency/core/targets/rules';
+import { readDecimal } from '@agency/core/text/typed-numbers';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

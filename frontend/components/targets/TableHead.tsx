@@ -1,10 +1,10 @@
-import { naturalSort, type SortKey } from '@agency/core/roster-sort';
+import { naturalSort, type SortKey } from '@agency/core/roster/sort';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, Text, Touchable } from '@/components/ui';
 import { colors, radii, TOUCH_TARGET } from '@/constants/theme';
-import type { RosterQuery } from '@/hooks/use-roster-query';
+import type { RosterQuery } from '@/components/creators/use-roster-query';
 import { cells, type ShownColumns } from './table-layout';
 
 type Sorting = Pick<RosterQuery, 'sort' | 'setSort'>;

@@ -1,10 +1,10 @@
-import { reachedShare, type Period } from '@agency/core/pace-display';
-import { growthOf, type PlanRow } from '@agency/core/target-plan';
+import { reachedShare, type Period } from '@agency/core/pace/display';
+import { growthOf, type TargetRow } from '@agency/core/targets/table';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { nameOf } from '@/components/creators/pace-look';
-import { PaceBadge } from '@/components/creators/PaceBadge';
+import { nameOf } from '@/components/pace/pace-look';
+import { PaceBadge } from '@/components/pace/PaceBadge';
 import { Checkbox, Handle, Text } from '@/components/ui';
 import { colors } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
@@ -17,7 +17,7 @@ import type { RowActions } from './use-row-actions';
 import { useTargetWording } from './wording';
 
 type Props = Period & {
-  row: PlanRow;
+  row: TargetRow;
   columns: ShownColumns;
   editable: boolean;
   selected: boolean;

@@ -1,6 +1,6 @@
-import type { Month } from '@agency/core/calendar';
-import { planTotals, type PlanRow } from '@agency/core/target-plan';
-import { attainmentOf, GROUP_DECIMALS } from '@agency/core/totals';
+import type { Month } from '@agency/core/calendar/dates';
+import { targetTotals, type TargetRow } from '@agency/core/targets/table';
+import { attainmentOf, GROUP_DECIMALS } from '@agency/core/pace/totals';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -10,7 +10,7 @@ import { useFormat } from '@/hooks/use-format';
 import { FigureCells } from './FigureCells';
 import { cells, type ShownColumns } from './table-layout';
 
-type Props = { rows: PlanRow[]; month: Month; columns: ShownColumns; editable: boolean };
+type Props = { rows: TargetRow[]; month: Month; columns: ShownColumns; editable: boolean };
 
 export const TableTotals = memo(function TableTotals({
   rows,
@@ -20,7 +20,7 @@ export const TableTotals = memo(function TableTotals({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const totals = planTotals(rows, month);
+  const totals = targetTotals(rows, month);
   const share = attainmentOf(totals);
   return (
     <View role="row" style={[cells.row, styles.totals]}>

@@ -1,18 +1,18 @@
-import type { PlanRow } from '@agency/core/target-plan';
+import type { TargetRow } from '@agency/core/targets/table';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, TextInput, type TextInputKeyPressEvent } from 'react-native';
-import { nameOf } from '@/components/creators/pace-look';
+import { nameOf } from '@/components/pace/pace-look';
 import { colors, radii, space, tones, TOUCH_TARGET } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { isRtl } from '@/utils/bidi';
 import type { Unsaved } from './use-cell-edits';
 import type { RowActions } from './use-row-actions';
 
-type Props = { row: PlanRow; unsaved: Unsaved | undefined; actions: RowActions };
+type Props = { row: TargetRow; unsaved: Unsaved | undefined; actions: RowActions };
 
 /** What is being typed, and the row as it was when typing began. */
-type Draft = { text: string; basedOn: PlanRow };
+type Draft = { text: string; basedOn: TargetRow };
 
 /** A target that is edited in place, as in a spreadsheet. Leaving the cell saves it. */
 export function TargetCell({ row, unsaved, actions }: Props): ReactElement {

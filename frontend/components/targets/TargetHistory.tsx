@@ -1,11 +1,11 @@
-import type { TargetChange } from '@agency/core/api/targets';
+import type { TargetChange } from '@agency/core/targets/api';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Loaded, Properties, PropertyRow, Text } from '@/components/ui';
 import { useCall } from '@/hooks/use-call';
 import { useFormat } from '@/hooks/use-format';
 import { isolate } from '@/utils/bidi';
-import { OldAndNew } from './OldAndNew';
+import { OldAndNew } from '@/components/ui/OldAndNew';
 
 const SHOWN_AT_FIRST = 5;
 

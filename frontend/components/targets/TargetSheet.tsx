@@ -1,17 +1,17 @@
-import type { Creator } from '@agency/core/api/creators';
-import { addMonths, type Month } from '@agency/core/calendar';
-import { growthOf, planOf, withTarget } from '@agency/core/target-plan';
-import { outcomeOf, readTarget } from '@agency/core/target-rules';
+import type { Creator } from '@agency/core/roster/api';
+import { addMonths, type Month } from '@agency/core/calendar/dates';
+import { growthOf, planOf, withTarget } from '@agency/core/targets/table';
+import { outcomeOf, readTarget } from '@agency/core/targets/rules';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { nameOf } from '@/components/creators/pace-look';
+import { nameOf } from '@/components/pace/pace-look';
 import { Button, Chip, ChipRow, NumberField, Properties, PropertyRow, Sheet } from '@/components/ui';
 import { useAction } from '@/hooks/use-action';
 import { useAgency } from '@/hooks/use-agency';
 import { useCall } from '@/hooks/use-call';
 import { useFormat } from '@/hooks/use-format';
 import { isolate } from '@/utils/bidi';
-import { planInput } from './use-plan';
+import { planInput } from './use-target-table';
 import { useUndo, type Batch } from './use-undo';
 import { currentTargetIn, useTargetWording } from './wording';
 

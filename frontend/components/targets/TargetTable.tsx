@@ -1,11 +1,11 @@
-import type { Period } from '@agency/core/pace-display';
-import type { PlanRow } from '@agency/core/target-plan';
+import type { Period } from '@agency/core/pace/display';
+import type { TargetRow } from '@agency/core/targets/table';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { Checkbox } from '@/components/ui';
 import { colors, radii, space } from '@/constants/theme';
-import type { RosterQuery } from '@/hooks/use-roster-query';
+import type { RosterQuery } from '@/components/creators/use-roster-query';
 import { ROW_HEIGHT, useShownColumns } from './table-layout';
 import { TableHead } from './TableHead';
 import { TableRow } from './TableRow';
@@ -19,7 +19,7 @@ export function TargetTable({ period, editable, query, empty, ...table }: Props)
   const { t } = useTranslation();
   const wording = useTargetWording();
   const columns = useShownColumns(period);
-  const list = useRef<FlatList<PlanRow>>(null);
+  const list = useRef<FlatList<TargetRow>>(null);
   const actions = useRowActions(table, list);
   const { selection, edits } = table;
   const { shown, unordered } = table.rows;

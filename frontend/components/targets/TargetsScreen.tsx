@@ -4,17 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, QueryState, Screen } from '@/components/ui';
 import { useAgency } from '@/hooks/use-agency';
 import { useMonth } from '@/hooks/use-month';
-import { PlanView } from './PlanView';
+import { TargetsView } from './TargetsView';
 import { useHeading } from './use-heading';
-import { usePlan } from './use-plan';
+import { useTargetTable } from './use-target-table';
 
 function OwnersTargets(): ReactElement {
   const { t } = useTranslation();
   const { month, setMonth } = useMonth();
-  const plan = usePlan(month);
+  const plan = useTargetTable(month);
   const { heading, toolbar } = useHeading(month, setMonth);
   if (plan.data && plan.data.creators.length > 0) {
-    return <PlanView key={plan.data.month} plan={plan.data} onMonthChange={setMonth} />;
+    return <TargetsView key={plan.data.month} plan={plan.data} onMonthChange={setMonth} />;
   }
   return (
     <Screen {...heading}>

@@ -1,5 +1,5 @@
-import { firstBadFloor, MOST_TIERS, readTarget } from '@agency/core/target-rules';
-import { defaultTierFloors } from '@agency/core/tiers';
+import { firstBadFloor, MOST_TIERS, readTarget } from '@agency/core/targets/rules';
+import { defaultTierFloors } from '@agency/core/tiers/ladder';
 import { Redirect } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import { isAhead, isPast, type Period } from '@agency/core/pace-display';
+import { isAhead, isPast, type Period } from '@agency/core/pace/display';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors, space } from '@/constants/theme';

@@ -1,15 +1,15 @@
-import { withTarget, type PlanRow } from '@agency/core/target-plan';
-import { readTarget } from '@agency/core/target-rules';
+import { withTarget, type TargetRow } from '@agency/core/targets/table';
+import { readTarget } from '@agency/core/targets/rules';
 import { useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { nameOf } from '@/components/creators/pace-look';
+import { nameOf } from '@/components/pace/pace-look';
 import { toast } from '@/components/ui';
 import { useFormat } from '@/hooks/use-format';
 import { callApi } from '@/services/api';
 import { newUuid } from '@/services/uuid';
 import { putCached, refetchCalls } from '@/store/cache';
 import { isolate } from '@/utils/bidi';
-import { planInput, type Plan } from './use-plan';
+import { planInput, type Plan } from './use-target-table';
 import type { Batch } from './use-undo';
 import { currentTargetIn, useTargetWording } from './wording';
 
@@ -26,10 +26,10 @@ export interface Unsaved {
 
 export interface CellEdits {
   /** The plan's creators with the edits on their way applied. */
-  rows: PlanRow[];
+  rows: TargetRow[];
   unsaved: ReadonlyMap<string, Unsaved>;
   /** `row` is the row as it was when typing began. */
-  commit: (row: PlanRow, text: string) => void;
+  commit: (row: TargetRow, text: string) => void;
   discard: (...creatorIds: string[]) => void;
 }
 
@@ -64,7 +64,7 @@ export function useCellEdits(plan: Plan, onSaved: (batch: Batch) => void): CellE
   if (arrived.length > 0) drop((id) => arrived.some((row) => row.id === id));
 
   /** A cell can be refused after the table has been left, when only a toast can still say so. */
-  function refuse(row: PlanRow, text: string, message: string): void {
+  function refuse(row: TargetRow, text: string, message: string): void {
     if (!gone.current) return put(row.id, { text, message });
     toast(`${t('targets.targetOf', { name: isolate(nameOf(row)) })}: ${message}`, { tone: 'red' });
   }
@@ -83,7 +83,7 @@ export function useCellEdits(plan: Plan, onSaved: (batch: Batch) => void): CellE
     drop((_, edit) => settled.has(edit));
   }
 
-  async function send(row: PlanRow, text: string, edit: { target: number | null }): Promise<void> {
+  async function send(row: TargetRow, text: string, edit: { target: number | null }): Promise<void> {
     const targets = [{ creatorId: row.id, diamondsTarget: edit.target, expected: row.storedTarget }];
     const outcome = await callApi(
       'setTargets',
@@ -101,7 +101,7 @@ export function useCellEdits(plan: Plan, onSaved: (batch: Batch) => void): CellE
     timer.current = setTimeout(() => (queue.current = queue.current.then(reread)), REREAD_AFTER_MS);
   }
 
-  function commit(row: PlanRow, text: string): void {
+  function commit(row: TargetRow, text: string): void {
     const typed = readTarget(text, language);
     if ('problem' in typed) return refuse(row, text, wording.problem(typed.problem));
     if (typed.target === row.target) return drop((id, edit) => id === row.id && 'message' in edit);

@@ -1,8 +1,8 @@
-import type { Month } from '@agency/core/calendar';
+import type { Month } from '@agency/core/calendar/dates';
 import { router } from 'expo-router';
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MonthPicker } from '@/components/creators/MonthPicker';
+import { MonthPicker } from '@/components/pace/MonthPicker';
 import { ReportButton } from '@/components/reports/ReportButton';
 import { IconButton, Row, type Screen } from '@/components/ui';
 import { useAgency } from '@/hooks/use-agency';

@@ -1,5 +1,5 @@
-import { pastedRows } from '@agency/core/pasted-cells';
-import type { PlanRow } from '@agency/core/target-plan';
+import { pastedRows } from '@agency/core/text/pasted-cells';
+import type { TargetRow } from '@agency/core/targets/table';
 import { useLayoutEffect, useMemo, useRef, type RefObject } from 'react';
 import type { FlatList, TextInput } from 'react-native';
 import type { Selection } from '@/components/creators/use-selection';
@@ -7,7 +7,7 @@ import type { CellEdits } from './use-cell-edits';
 import type { ShownRows } from './use-shown-rows';
 
 export interface RowActions {
-  commit: (row: PlanRow, text: string) => void;
+  commit: (row: TargetRow, text: string) => void;
   discard: (creatorId: string) => void;
   /** Focuses the cell that many rows on, and says whether there is one. */
   move: (creatorId: string, step: number) => boolean;
@@ -28,7 +28,7 @@ export interface TableState {
 }
 
 /** The actions never change, so that an edit draws one row again and not all. */
-export function useRowActions(table: TableState, list: RefObject<FlatList<PlanRow> | null>): RowActions {
+export function useRowActions(table: TableState, list: RefObject<FlatList<TargetRow> | null>): RowActions {
   const inputs = useRef(new Map<string, TextInput | null>());
   const awaitingFocus = useRef<string>(undefined);
   const latest = useRef(table);

@@ -1,9 +1,9 @@
-import { staleTargets } from '@agency/core/api/targets';
-import { addMonths, type Month } from '@agency/core/calendar';
-import { LIMITS } from '@agency/core/limits';
-import type { PlanRow } from '@agency/core/target-plan';
+import { staleTargets } from '@agency/core/targets/api';
+import { addMonths, type Month } from '@agency/core/calendar/dates';
+import { LIMITS } from '@agency/core/contract/limits';
+import type { TargetRow } from '@agency/core/targets/table';
 import { useTranslation } from 'react-i18next';
-import { nameOf } from '@/components/creators/pace-look';
+import { nameOf } from '@/components/pace/pace-look';
 import { useFormat } from '@/hooks/use-format';
 import { failureText, type Failure } from '@/services/failure';
 import { leftToRight } from '@/utils/bidi';
@@ -21,7 +21,7 @@ interface Wording {
   failure: (failure: Failure) => string;
   growth: (fraction: number | null) => string;
   /** The line under a creator's name. */
-  note: (row: PlanRow) => string;
+  note: (row: TargetRow) => string;
   /** Names the result of the month before `month`. */
   lastResult: (month: Month, estimated: boolean) => string;
 }

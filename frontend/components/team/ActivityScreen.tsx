@@ -1,5 +1,5 @@
-import type { ActivityKind } from '@agency/core/activity';
-import { ACTIVITY_TOPICS, type ActivityEntry, type ActivityTopic } from '@agency/core/api/team';
+import type { ActivityKind } from '@agency/core/agency/activity';
+import { ACTIVITY_TOPICS, type ActivityEntry, type ActivityTopic } from '@agency/core/team/api';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -18,7 +18,7 @@ import { space } from '@/constants/theme';
 import { useCall } from '@/hooks/use-call';
 import { useFormat } from '@/hooks/use-format';
 import { isolate, leftToRight } from '@/utils/bidi';
-import { personName } from './names';
+import { personName } from '@/components/members/names';
 
 const ICONS: Record<ActivityKind, IconName> = {
   joined: 'person-add-outline',

@@ -1,11 +1,11 @@
-import type { BonusSummary } from '@agency/core/api/bonus';
-import type { Team } from '@agency/core/api/team';
-import { attainmentOf, GROUP_DECIMALS } from '@agency/core/totals';
+import type { BonusSummary } from '@agency/core/bonus/api';
+import type { Team } from '@agency/core/team/api';
+import { attainmentOf, GROUP_DECIMALS } from '@agency/core/pace/totals';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { bonusAmountText } from '@/components/bonus/bonus-text';
-import { rowFrame } from '@/components/creators/row-frame';
+import { rowFrame } from '@/components/pace/row-frame';
 import { Column, Icon, Row, Tag, Text, Touchable } from '@/components/ui';
 import { colors, space } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';

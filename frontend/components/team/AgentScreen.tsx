@@ -1,9 +1,9 @@
-import type { Agent } from '@agency/core/api/team';
+import type { Agent } from '@agency/core/team/api';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AgentBonus } from '@/components/bonus/AgentBonus';
-import { MonthPicker } from '@/components/creators/MonthPicker';
+import { MonthPicker } from '@/components/pace/MonthPicker';
 import {
   Button,
   Card,
@@ -25,7 +25,7 @@ import { AgentCreators } from './AgentCreators';
 import { FormerAgentActions } from './FormerAgentActions';
 import { HandOverNotice, HandOverSheet } from './HandOver';
 import { MemberTags } from './MemberTags';
-import { personName } from './names';
+import { personName } from '@/components/members/names';
 import { RemoveAgentsDialog } from './RemoveAgentsDialog';
 
 export default function AgentScreen(): ReactElement {

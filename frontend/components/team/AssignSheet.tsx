@@ -6,7 +6,7 @@ import {
   type Assignable,
   type Handout,
   type SpreadMode,
-} from '@agency/core/assignment';
+} from '@agency/core/team/assignment';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -27,7 +27,7 @@ import { useCall } from '@/hooks/use-call';
 import { useFormat } from '@/hooks/use-format';
 import { callApi } from '@/services/api';
 import { failureText } from '@/services/failure';
-import { assigneesOf } from './names';
+import { assigneesOf } from '@/components/members/names';
 import { WorkloadPreview } from './WorkloadPreview';
 
 type Props = {

@@ -1,5 +1,5 @@
-import type { Creator } from '@agency/core/api/creators';
-import type { AssignmentChange } from '@agency/core/api/team';
+import type { Creator } from '@agency/core/roster/api';
+import type { AssignmentChange } from '@agency/core/team/api';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -10,7 +10,7 @@ import { useCall } from '@/hooks/use-call';
 import { useFormat } from '@/hooks/use-format';
 import { isolate } from '@/utils/bidi';
 import { AssignSheet } from './AssignSheet';
-import { agentNamer, personName } from './names';
+import { agentNamer, personName } from '@/components/members/names';
 
 type Props = { creator: Creator };
 

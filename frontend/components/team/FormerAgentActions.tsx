@@ -1,4 +1,4 @@
-import type { FormerAgent } from '@agency/core/api/team';
+import type { FormerAgent } from '@agency/core/team/api';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Row, Tag, toast } from '@/components/ui';

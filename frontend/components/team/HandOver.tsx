@@ -1,11 +1,11 @@
-import type { FormerAgent } from '@agency/core/api/team';
+import type { FormerAgent } from '@agency/core/team/api';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/ui';
 import { useAgency } from '@/hooks/use-agency';
 import { isolate } from '@/utils/bidi';
 import { AssignSheet } from './AssignSheet';
-import { personName } from './names';
+import { personName } from '@/components/members/names';
 
 type SheetProps = { creatorIds: readonly string[]; onClose: () => void };
 

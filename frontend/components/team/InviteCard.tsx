@@ -1,5 +1,5 @@
-import { spacedInviteCode } from '@agency/core/invite-code';
-import { planAllows } from '@agency/core/plan';
+import { spacedInviteCode } from '@agency/core/agency/invite-code';
+import { planAllows } from '@agency/core/agency/subscription';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import { INVITE_CODE_LENGTH, normaliseInviteCode } from '@agency/core/invite-code';
+import { INVITE_CODE_LENGTH, normaliseInviteCode } from '@agency/core/agency/invite-code';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -9,7 +9,7 @@ import { useCall } from '@/hooks/use-call';
 import { isolate } from '@/utils/bidi';
 import { AssignList } from './AssignList';
 import { MatchReview, type Draft } from './MatchReview';
-import { assigneesOf } from './names';
+import { assigneesOf } from '@/components/members/names';
 
 const NO_MATCH = 'none';
 

@@ -1,11 +1,11 @@
-import type { Manager, Team } from '@agency/core/api/team';
-import { previewHandouts } from '@agency/core/assignment';
+import type { Manager, Team } from '@agency/core/team/api';
+import { previewHandouts } from '@agency/core/team/assignment';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, FailureNotice, Loaded, Properties, PropertyRow, Sheet, toast } from '@/components/ui';
 import { useAction } from '@/hooks/use-action';
 import { useCall } from '@/hooks/use-call';
-import { agentNamer } from './names';
+import { agentNamer } from '@/components/members/names';
 import { WorkloadPreview } from './WorkloadPreview';
 
 /** A manager with the agent that the screen shows for them, confirmed or not. */

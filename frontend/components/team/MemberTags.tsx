@@ -1,5 +1,5 @@
-import type { TeamMember } from '@agency/core/api/team';
-import { daysBetween } from '@agency/core/calendar';
+import type { TeamMember } from '@agency/core/team/api';
+import { daysBetween } from '@agency/core/calendar/dates';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Tag } from '@/components/ui';

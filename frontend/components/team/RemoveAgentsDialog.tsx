@@ -1,4 +1,4 @@
-import type { TeamMember } from '@agency/core/api/team';
+import type { TeamMember } from '@agency/core/team/api';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Checkbox, ConfirmDialog, FailureNotice } from '@/components/ui';

@@ -1,10 +1,10 @@
-import type { FormerAgent, Team } from '@agency/core/api/team';
-import { UNASSIGNED } from '@agency/core/roster-filter';
+import type { FormerAgent, Team } from '@agency/core/team/api';
+import { UNASSIGNED } from '@agency/core/roster/filter';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { MonthPicker } from '@/components/creators/MonthPicker';
+import { MonthPicker } from '@/components/pace/MonthPicker';
 import { Button, Card, Column, Columns, EmptyState, Loaded, Row, Screen, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useAgency } from '@/hooks/use-agency';
@@ -17,7 +17,7 @@ import { FormerAgentActions } from './FormerAgentActions';
 import { HandOverNotice } from './HandOver';
 import { InviteCard } from './InviteCard';
 import { MemberTags } from './MemberTags';
-import { personName } from './names';
+import { personName } from '@/components/members/names';
 
 /** Often enough for an owner to watch people come in while showing them the code. */
 const REFRESH_MS = 15_000;

@@ -1,13 +1,13 @@
-import type { Creator } from '@agency/core/api/creators';
-import { naturalSort, sortRoster } from '@agency/core/roster-sort';
-import { searchFor } from '@agency/core/search';
+import type { Creator } from '@agency/core/roster/api';
+import { naturalSort, sortRoster } from '@agency/core/roster/sort';
+import { searchFor } from '@agency/core/text/search';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { nameOf } from '@/components/creators/pace-look';
+import { nameOf } from '@/components/pace/pace-look';
 import { RosterEmpty } from '@/components/creators/RosterEmpty';
-import { rowFrame } from '@/components/creators/row-frame';
+import { rowFrame } from '@/components/pace/row-frame';
 import { useSelection } from '@/components/creators/use-selection';
 import {
   Button,

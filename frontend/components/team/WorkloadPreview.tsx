@@ -1,13 +1,13 @@
-import type { Team } from '@agency/core/api/team';
-import type { WorkloadChange } from '@agency/core/assignment';
+import type { Team } from '@agency/core/team/api';
+import type { WorkloadChange } from '@agency/core/team/assignment';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { OldAndNew } from '@/components/targets/OldAndNew';
+import { OldAndNew } from '@/components/ui/OldAndNew';
 import { Column, Row, Tag, Text } from '@/components/ui';
 import { colors, radii, space } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
-import { agentNamer } from './names';
+import { agentNamer } from '@/components/members/names';
 
 type Props = { team: Team; changes: readonly WorkloadChange[] };
 

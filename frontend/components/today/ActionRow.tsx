@@ -1,5 +1,5 @@
-import type { ActionStatus } from '@agency/core/actions';
-import type { ActionItem } from '@agency/core/api/today';
+import type { ActionStatus } from '@agency/core/today/actions';
+import type { ActionItem } from '@agency/core/today/api';
 import { router } from 'expo-router';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,15 +1,15 @@
-import type { ActionReason } from '@agency/core/actions';
-import type { ActionItem } from '@agency/core/api/today';
-import { reachedShare } from '@agency/core/pace-display';
+import type { ActionReason } from '@agency/core/today/actions';
+import type { ActionItem } from '@agency/core/today/api';
+import { reachedShare } from '@agency/core/pace/display';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { PACE_LOOK } from '@/components/creators/pace-look';
+import { PACE_LOOK } from '@/components/pace/pace-look';
 import { Column, Row, Tag, Text } from '@/components/ui';
 import { colors, space } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { useLayout } from '@/hooks/use-layout';
-import { useMilestoneText } from './use-milestone-text';
+import { useMilestoneText } from '@/components/milestones/use-milestone-text';
 
 const REASON_TAGS = {
   at_risk: { key: 'pace.at_risk', ...PACE_LOOK.at_risk },

@@ -1,7 +1,7 @@
-import type { Briefing } from '@agency/core/api/today';
-import type { LastClose } from '@agency/core/briefing';
-import { monthOf, type Day } from '@agency/core/calendar';
-import { attainmentOf, GROUP_DECIMALS, shareOfTarget } from '@agency/core/totals';
+import type { Briefing } from '@agency/core/today/api';
+import type { LastClose } from '@agency/core/today/briefing';
+import { monthOf, type Day } from '@agency/core/calendar/dates';
+import { attainmentOf, GROUP_DECIMALS, shareOfTarget } from '@agency/core/pace/totals';
 import { router, type Href } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

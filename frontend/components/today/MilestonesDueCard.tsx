@@ -1,9 +1,9 @@
-import type { Briefing } from '@agency/core/api/today';
+import type { Briefing } from '@agency/core/today/api';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, ListRow, Text } from '@/components/ui';
-import { MilestoneTag } from './MilestoneTag';
+import { MilestoneTag } from '@/components/milestones/MilestoneTag';
 
 type Props = { briefing: Briefing };
 

@@ -1,5 +1,5 @@
-import type { Briefing } from '@agency/core/api/today';
-import { unfinishedSteps } from '@agency/core/setup';
+import type { Briefing } from '@agency/core/today/api';
+import { unfinishedSteps } from '@agency/core/setup/steps';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import type { Morning } from '@agency/core/api/today';
+import type { Morning } from '@agency/core/today/api';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

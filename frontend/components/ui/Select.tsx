@@ -1,4 +1,4 @@
-import { foldText } from '@agency/core/search';
+import { foldText } from '@agency/core/text/search';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';

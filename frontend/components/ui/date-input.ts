@@ -1,4 +1,4 @@
-import type { Day } from '@agency/core/calendar';
+import type { Day } from '@agency/core/calendar/dates';
 import type { ReactNode } from 'react';
 
 export interface DateInputProps {

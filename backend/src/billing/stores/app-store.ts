@@ -1,20 +1,10 @@
-import type { KeyObject, X509Certificate } from 'node:crypto';
-import type { Subscription } from '@agency/core/plan';
-import { seatsOfProduct } from '@agency/core/purchases';
+import type { Subscription } from '@agency/core/agency/subscription';
+import { seatsOfProduct } from '@agency/core/billing/purchases';
 import { SignJWT } from 'jose';
 import { z } from 'zod';
+import type { AppStoreSettings } from '../../config/billing';
 import { readSigned } from './apple-signature';
-import { callStore, readReply, StoreError, type StoreClient, type StoreReport } from './store-client';
-
-interface AppStoreSettings {
-  bundleId: string;
-  issuerId: string;
-  keyId: string;
-  privateKey: KeyObject;
-  rootCertificate: X509Certificate;
-  url: string;
-  sandboxUrl: string;
-}
+import { callStore, readReply, StoreError, type StoreClient, type PurchaseStatus } from './store-client';
 
 const transaction = z.object({
   originalTransactionId: z.string(),
@@ -70,7 +60,7 @@ export function appStoreClient(settings: AppStoreSettings): StoreClient {
       .sign(settings.privateKey);
   }
 
-  async function ask(reference: string, sandbox: 0 | 1, now: Date): Promise<StoreReport> {
+  async function ask(reference: string, sandbox: 0 | 1, now: Date): Promise<PurchaseStatus> {
     const base = sandbox ? settings.sandboxUrl : settings.url;
     const reply = await callStore(`${base}/inApps/v1/subscriptions/${encodeURIComponent(reference)}`, {
       headers: { authorization: `Bearer ${await bearerToken(now)}` },

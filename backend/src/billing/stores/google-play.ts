@@ -1,8 +1,8 @@
-import type { KeyObject } from 'node:crypto';
-import type { Subscription } from '@agency/core/plan';
-import { seatsOfProduct } from '@agency/core/purchases';
+import type { Subscription } from '@agency/core/agency/subscription';
+import { seatsOfProduct } from '@agency/core/billing/purchases';
 import { SignJWT } from 'jose';
 import { z } from 'zod';
+import type { GooglePlaySettings } from '../../config/billing';
 import {
   callStore,
   expectSuccess,
@@ -10,16 +10,8 @@ import {
   StoreError,
   type StoreClient,
   type StoreReply,
-  type StoreReport,
+  type PurchaseStatus,
 } from './store-client';
-
-interface GooglePlaySettings {
-  packageName: string;
-  clientEmail: string;
-  privateKey: KeyObject;
-  tokenUrl: string;
-  url: string;
-}
 
 const state = z.enum([
   'SUBSCRIPTION_STATE_ACTIVE',
@@ -99,7 +91,7 @@ export function googlePlayClient(settings: GooglePlaySettings): StoreClient {
     return reply;
   }
 
-  function report(token: string, reply: StoreReply, now: Date): StoreReport {
+  function report(token: string, reply: StoreReply, now: Date): PurchaseStatus {
     const found = readReply(reply, subscription);
     if (found.subscriptionState === 'SUBSCRIPTION_STATE_PENDING') {
       throw new StoreError('purchase_pending', 'Google Play is still waiting for the payment');

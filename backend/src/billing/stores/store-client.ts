@@ -1,10 +1,10 @@
-import type { billingRefusals } from '@agency/core/api/billing';
-import type { Purchase } from '@agency/core/purchases';
+import type { billingRefusals } from '@agency/core/billing/api';
+import type { Purchase } from '@agency/core/billing/purchases';
 import type { z } from 'zod';
 import { Refusal } from '../../refusal';
 
 /** What a store says of one purchase. */
-export interface StoreReport {
+export interface PurchaseStatus {
   purchase: Purchase;
   /** The agency that the app named when buying. */
   boughtFor: string | null;
@@ -17,8 +17,8 @@ export interface StoreReport {
 }
 
 export interface StoreClient {
-  verify(receipt: string, now: Date): Promise<StoreReport>;
-  recheck(purchase: Purchase, now: Date): Promise<StoreReport>;
+  verify(receipt: string, now: Date): Promise<PurchaseStatus>;
+  recheck(purchase: Purchase, now: Date): Promise<PurchaseStatus>;
 }
 
 /** A refusal that keeps its cause for the operator's log. */

@@ -13,6 +13,13 @@ import { up as recruits } from './011-recruits';
 import { up as chat } from './012-chat';
 import { up as coaching } from './013-coaching';
 import { up as bulkWrites } from './014-bulk-writes';
+import { up as ledger } from './015-ledger';
+import { up as standings } from './016-standings';
+import { up as sources } from './017-sources';
+import { up as measures } from './018-measures';
+import { up as cover } from './019-cover';
+import { up as mornings } from './020-mornings';
+import { up as safety } from './021-safety';
 
 /** Applied in order of name. A released migration is never edited: add the next number. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -30,4 +37,11 @@ export const MIGRATIONS: Record<string, Migration> = {
   '012-chat': chat,
   '013-coaching': coaching,
   '014-bulk-writes': bulkWrites,
+  '015-ledger': ledger,
+  '016-standings': standings,
+  '017-sources': sources,
+  '018-measures': measures,
+  '019-cover': cover,
+  '020-mornings': mornings,
+  '021-safety': safety,
 };

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { updateAgency } from '../../../src/agencies/agencies';
 import { applyImport } from '../../../src/imports/history';
 import { keepPreview } from '../../../src/imports/preview';
-import { createUploadKey } from '../../../src/portal/upload-key';
+import { createUploadKey } from '../../../src/imports/upload-key';
 import { exportOf } from '../../imports/exports';
 import { clientFor } from '../../support/client';
 

@@ -1,4 +1,4 @@
-import { createUploadKey, noteKeyUse } from '../../../src/portal/upload-key';
+import { createUploadKey, noteKeyUse } from '../../../src/imports/upload-key';
 import { updateAgency } from '../../../src/agencies/agencies';
 import { Refusal } from '../../../src/refusal';
 

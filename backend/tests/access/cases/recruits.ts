@@ -1,4 +1,4 @@
-import { DEFAULT_ELIGIBILITY_CRITERIA } from '@agency/core/eligibility';
+import { DEFAULT_ELIGIBILITY_CRITERIA } from '@agency/core/recruits/eligibility';
 
 const recruit = (text) => ({ body: { name: text, handle: text, notes: text, followers: 600 } });
 

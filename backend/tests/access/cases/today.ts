@@ -1,4 +1,4 @@
-import { DEFAULT_MILESTONE_CRITERIA } from '@agency/core/milestones';
+import { DEFAULT_MILESTONE_CRITERIA } from '@agency/core/milestones/milestones';
 
 const read = { who: 'member', plan: 'read' };
 const oneCreator = { ...read, foreign: 'agent', input: (side) => ({ params: { id: side.creatorId } }) };

@@ -1,7 +1,7 @@
 import { generateKeyPairSync, randomInt } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { monthsAfter, productOf } from '@agency/core/purchases';
+import { monthsAfter, productOf } from '@agency/core/billing/purchases';
 import { jwtVerify } from 'jose';
 import { makeRoot, makeSigner } from './certificates';
 import { bearerOf, listen } from './listen';

@@ -1,9 +1,0 @@
-import type { PlanSource, Purchase } from '@agency/core/purchases';
-import type { Flag } from '../db/schema';
-
-export interface BillingTables {
-  /** The purchase that each agency's plan follows. */
-  subscriptions: Purchase & { agencyId: string };
-  /** Every purchase ever verified, so that it serves one agency only. A retired one changes nothing more. */
-  purchaseClaims: { agencyId: string; store: PlanSource; reference: string; retired: Flag };
-}

@@ -1,0 +1,31 @@
+import type { Language } from '@agency/core/text/languages';
+
+export interface UserRow {
+  id: string;
+  email: string;
+  passwordHash: string | null;
+  displayName: string;
+  locale: Language;
+  timeZone: string;
+  briefingTime: string;
+  confirmedAt: string | null;
+  createdAt: string;
+}
+
+export interface AuthTables {
+  users: UserRow;
+  sessions: {
+    id: string;
+    userId: string;
+    /** Until then, this magic-link session may set a password without knowing the old one. */
+    mayResetUntil: string | null;
+    expiresAt: string;
+  };
+  mailLinks: {
+    tokenHash: string;
+    purpose: 'magic' | 'confirm';
+    email: string;
+    locale: Language;
+    expiresAt: string;
+  };
+}

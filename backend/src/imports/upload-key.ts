@@ -1,0 +1,54 @@
+import type { FigureSources, RefusedUpload } from '@agency/core/portal/api';
+import type { Scope, WriteScope } from '../access/scope';
+import type { Reader } from '../db/database';
+import type { Refusal } from '../refusal';
+import { hashToken, randomToken } from '../secrets';
+
+export async function agencyOfUploadKey(db: Reader, key: string): Promise<string | undefined> {
+  const row = db.selectFrom('uploadKeys').select('agencyId').where('hash', '=', hashToken(key));
+  return (await row.executeTakeFirst())?.agencyId;
+}
+
+export async function revokeUploadKey({ db, agency }: WriteScope): Promise<void> {
+  await db.deleteFrom('uploadKeys').where('agencyId', '=', agency.id).execute();
+}
+
+/** Only its hash is kept. */
+export async function createUploadKey(scope: WriteScope): Promise<string> {
+  const key = `upload_${randomToken()}`;
+  await revokeUploadKey(scope);
+  await scope.db
+    .insertInto('uploadKeys')
+    .values({ agencyId: scope.agency.id, hash: hashToken(key), createdAt: scope.now.toISOString() })
+    .execute();
+  return key;
+}
+
+export async function noteKeyUse({ db, agency, now }: WriteScope, refusal: Refusal | null): Promise<void> {
+  const at = now.toISOString();
+  const refused: RefusedUpload | null = refusal && { ...refusal.body, details: refusal.details ?? {}, at };
+  await db
+    .updateTable('uploadKeys')
+    .set({ lastUsedAt: at, refusal: refused && JSON.stringify(refused) })
+    .where('agencyId', '=', agency.id)
+    .execute();
+}
+
+export async function clearRefusedUpload({ db, agency }: WriteScope): Promise<void> {
+  await db.updateTable('uploadKeys').set({ refusal: null }).where('agencyId', '=', agency.id).execute();
+}
+
+export async function uploadKeyState({
+  db,
+  agency,
+}: Scope): Promise<Pick<FigureSources, 'uploadKey' | 'refusedUpload'>> {
+  const row = await db
+    .selectFrom('uploadKeys')
+    .selectAll()
+    .where('agencyId', '=', agency.id)
+    .executeTakeFirst();
+  return {
+    uploadKey: row ? { createdAt: row.createdAt, lastUsedAt: row.lastUsedAt } : null,
+    refusedUpload: row?.refusal ? (JSON.parse(row.refusal) as RefusedUpload) : null,
+  };
+}

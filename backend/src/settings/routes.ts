@@ -1,0 +1,32 @@
+import { OWNER_EDITS } from '../access/door';
+import { route, type Route } from '../access/route';
+import { reloaded } from '../access/enter';
+import { restateBonusRules } from '../bonus/rules';
+import { wakeAllJobs } from '../jobs/job';
+import { agencyReply, createAgency, updateAgency } from '../agencies/agencies';
+import { regionsIn, requireCurrency } from '../agencies/regions';
+
+export const agenciesRoutes: Route[] = [
+  route('createAgency', { who: 'user' }, ({ body, session, write }) =>
+    write(async (writing) => agencyReply(await createAgency(writing, session.user.id, body))),
+  ),
+
+  route('getAgency', { who: 'member', plan: 'always' }, async ({ scope }) => agencyReply(scope)),
+
+  route('updateAgency', OWNER_EDITS, ({ body, write }) =>
+    write(async (scope) => {
+      const {
+        name = scope.agency.name,
+        timeZone = scope.agency.timeZone,
+        currency = scope.agency.currency,
+      } = body;
+      requireCurrency(currency);
+      await updateAgency(scope, { name, timeZone, currency });
+      if (currency !== scope.agency.currency) await restateBonusRules(scope, currency);
+      if (timeZone !== scope.agency.timeZone) await wakeAllJobs(scope);
+      return agencyReply(await reloaded(scope));
+    }),
+  ),
+
+  route('listRegions', { who: 'user' }, async ({ query }) => regionsIn(query.locale)),
+];

@@ -1,0 +1,76 @@
+import { z } from 'zod';
+import type { Endpoints } from '../contract/endpoint';
+import { day, done, id, idParams, text } from '../contract/fields';
+
+export const NOTE_LIMITS = { topics: 10, topicCharacters: 60, actionCharacters: 4_000 } as const;
+
+/** What an author writes. The form and the server both check it with this. */
+export const noteContent = z
+  .object({
+    date: day,
+    topics: z.array(text(NOTE_LIMITS.topicCharacters).min(1)).max(NOTE_LIMITS.topics),
+    actions: text(NOTE_LIMITS.actionCharacters),
+    followUp: day.nullable().default(null),
+  })
+  .refine(({ topics, actions }) => topics.length > 0 || actions !== '', {
+    path: ['actions'],
+    message: 'A note needs a topic or an agreed action',
+  })
+  .refine(({ date, followUp }) => followUp === null || followUp >= date, {
+    path: ['followUp'],
+    message: "The follow-up cannot be before the note's date",
+  });
+export type NoteContent = z.output<typeof noteContent>;
+
+/** A note sent again with the same `clientId` is stored once. */
+const newNote = noteContent.safeExtend({ creatorId: id, clientId: id.optional() });
+export type NewNote = z.output<typeof newNote>;
+
+const note = z.object({
+  id,
+  creatorId: id,
+  clientId: id,
+  /** Null once the author has deleted their account. */
+  authorName: z.string().nullable(),
+  date: day,
+  topics: z.array(z.string()),
+  actions: z.string(),
+  followUp: day.nullable(),
+  followUpDone: z.boolean(),
+  /** The caller is its author or the owner. */
+  editable: z.boolean(),
+});
+export type Note = z.infer<typeof note>;
+
+export const coachingApi = {
+  listNotes: {
+    method: 'GET',
+    path: '/creators/:id/notes',
+    summary: "A creator's coaching notes, newest first",
+    params: idParams,
+    reply: z.object({ notes: z.array(note) }),
+  },
+  createNote: {
+    method: 'POST',
+    path: '/notes',
+    summary: 'Write a coaching note',
+    body: newNote,
+    reply: note,
+  },
+  getNote: { method: 'GET', path: '/notes/:id', summary: 'One coaching note', params: idParams, reply: note },
+  updateNote: {
+    method: 'PUT',
+    path: '/notes/:id',
+    summary: 'Rewrite a note, as its author or the owner. A new follow-up date opens the follow-up again',
+    params: idParams,
+    body: noteContent,
+    reply: note,
+  },
+  deleteNote: {
+    method: 'DELETE',
+    path: '/notes/:id',
+    summary: 'Delete a note, as its author or the owner',
+    params: idParams,
+    reply: done,
+  },
+} as const satisfies Endpoints;

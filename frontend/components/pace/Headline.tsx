@@ -1,0 +1,89 @@
+import type { Progress } from '@agency/core/pace/pace';
+import { awaitsFinalFigures, expectedShare, reachedShare, type Period } from '@agency/core/pace/display';
+import { asOfDay } from '@agency/core/pace/explanation';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Column, Icon, Row, Tag, Text } from '@/components/ui';
+import { colors, space } from '@/constants/theme';
+import { useFormat } from '@/hooks/use-format';
+import { useLayout } from '@/hooks/use-layout';
+import { PACE_LOOK } from './pace-look';
+import { TargetBar } from './TargetBar';
+
+type Props = {
+  /** The large figure. For a group it is everyone's, while `progress` counts only those with a target. */
+  diamonds: number | null;
+  progress: Omit<Progress, 'diamondsAtClose'>;
+  period: Period;
+  /** Of the percentage. */
+  decimals?: number;
+  /** Leaves out the marker's key. */
+  compact?: boolean;
+};
+
+/** The month's diamonds against target, and the day that they run through. */
+export function Headline({ diamonds, progress, period, decimals = 0, compact = false }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { wide } = useLayout();
+  const { target, figuresThrough } = progress;
+  const share = reachedShare(progress, decimals);
+  const expected = expectedShare(progress, period);
+  const isEmpty = figuresThrough === null && target === null;
+  const date = format.day(figuresThrough);
+  return (
+    <Column gap={space.sm}>
+      <Row gap={space.sm} wrap spread style={styles.top}>
+        <Row gap={space.sm}>
+          <Icon name="diamond" size={wide ? 26 : 20} color={colors.primary} />
+          <Text color={colors.deepest} style={wide ? styles.wideFigure : styles.figure}>
+            {format.number(diamonds)}
+          </Text>
+        </Row>
+        {share !== null && (
+          <Text variant={wide ? 'total' : 'rowTitle'} color={colors.dark}>
+            {t('pace.percentReached', { percent: format.percent(share, decimals) })}
+          </Text>
+        )}
+      </Row>
+      <TargetBar progress={progress} period={period} />
+      <Row gap={space.xs} wrap spread>
+        <Text variant="caption" muted>
+          {figuresThrough === null
+            ? t('pace.no_figures')
+            : t(asOfDay(progress, period.today) ? 'pace.asOf' : 'figures.through', { date })}
+        </Text>
+        <Text variant="caption" muted>
+          {target === null
+            ? compact && t('pace.no_target')
+            : t(diamonds === progress.diamonds ? 'figures.ofTarget' : 'overview.targetedOf', {
+                diamonds: format.number(progress.diamonds),
+                target: format.number(target),
+              })}
+        </Text>
+      </Row>
+      {!compact && expected !== null && (share ?? 0) < 1 && (
+        <Row gap={space.sm}>
+          <View style={styles.marker} />
+          <Text variant="caption" muted style={styles.key}>
+            {t('pace.expected', { percent: format.percent(expected), date })}
+          </Text>
+        </Row>
+      )}
+      {progress.status === 'active' && !isEmpty && awaitsFinalFigures(progress, period) && (
+        <Row>
+          <Tag label={t('pace.awaiting')} {...PACE_LOOK.awaiting} tone="amber" />
+        </Row>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { rowGap: 0 },
+  figure: { fontSize: 28, lineHeight: 34, fontWeight: '800' },
+  wideFigure: { fontSize: 38, lineHeight: 46, fontWeight: '800' },
+  marker: { width: 2, height: 12, borderRadius: 1, backgroundColor: colors.deepest },
+  key: { flexShrink: 1 },
+});

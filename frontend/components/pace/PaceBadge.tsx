@@ -1,0 +1,35 @@
+import type { Creator } from '@agency/core/roster/api';
+import { shownPace, type Period } from '@agency/core/pace/display';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Tag, Touchable } from '@/components/ui';
+import { radii } from '@/constants/theme';
+import { PACE_LOOK } from './pace-look';
+import { PaceExplanation } from '@/components/creators/PaceExplanation';
+
+type Props = { creator: Creator; period: Period };
+
+/** "At risk" for either kind of risk, and otherwise the pace. Pressing it opens the arithmetic. */
+export function PaceBadge({ creator, period }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState(false);
+  const shown = creator.atRisk ? 'at_risk' : shownPace(creator, period);
+  const label = t(`pace.${shown}`);
+  return (
+    <>
+      <Touchable
+        accessibilityLabel={t('pace.why.open', { label })}
+        onPress={() => setOpen(true)}
+        style={styles.target}
+      >
+        <Tag label={label} {...PACE_LOOK[shown]} />
+      </Touchable>
+      {open && <PaceExplanation creator={creator} period={period} onClose={() => setOpen(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: 44, justifyContent: 'center', borderRadius: radii.tag },
+});

@@ -1,0 +1,15 @@
+export { default as accounts } from './accounts.json';
+export { default as billing } from './billing.json';
+export { default as bonus } from './bonus.json';
+export { default as chat } from './chat.json';
+export { default as common } from './common.json';
+export { default as connection } from './connection.json';
+export { default as creators } from './creators.json';
+export { default as files } from './files.json';
+export { default as imports } from './imports.json';
+export { default as pace } from './pace.json';
+export { default as portal } from './portal.json';
+export { default as recruits } from './recruits.json';
+export { default as targets } from './targets.json';
+export { default as team } from './team.json';
+export { default as today } from './today.json';
