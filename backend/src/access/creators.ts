@@ -1,9 +1,12 @@
 import type {
   DeleteQueryBuilder,
   DeleteResult,
+  Expression,
+  ExpressionBuilder,
   Insertable,
   Kysely,
   SelectQueryBuilder,
+  SqlBool,
   UpdateQueryBuilder,
   UpdateResult,
 } from 'kysely';
@@ -12,7 +15,8 @@ import { putRows } from '../db/put-rows';
 import type { Tables } from '../db/tables/all';
 import type { CreatorRow, CreatorsTable } from '../db/tables/figures';
 import { notFound } from '../refusal';
-import type { Scope, WriteScope } from './scope';
+import { coversToday } from './covers';
+import { wholeAgency, type Scope, type WriteScope } from './scope';
 
 // Feature code's handle has no `creators` table. These functions are the way to it, and each applies the scope.
 
@@ -23,15 +27,25 @@ function unguarded(scope: Scope): Kysely<Tables> {
   return scope.db as Kysely<Tables>;
 }
 
-function limits({ agency, agentId }: Scope): { 'creators.agencyId': string; 'creators.agentId'?: string } {
-  return { 'creators.agencyId': agency.id, ...(agentId !== null && { 'creators.agentId': agentId }) };
+function inScope(scope: Scope): (row: ExpressionBuilder<Tables, 'creators'>) => Expression<SqlBool> {
+  const { agency, agentId } = scope;
+  return (row) => {
+    const inAgency = row('creators.agencyId', '=', agency.id);
+    if (agentId === null) return inAgency;
+    const absent = coversToday(scope).select('covers.agentId').where('covers.coverId', '=', agentId);
+    return inAgency.and(row('creators.agentId', '=', agentId).or('creators.agentId', 'in', absent));
+  };
 }
 
-/** The creators that the caller may see. Join and select from here, or use it as a subquery. */
+/** The creators that the caller may see and work. Join and select from here, or use it as a subquery. */
 export function visibleCreators(scope: Scope): CreatorsQuery {
-  return unguarded(scope)
-    .selectFrom('creators')
-    .where((row) => row.and(limits(scope)));
+  return unguarded(scope).selectFrom('creators').where(inScope(scope));
+}
+
+/** The creators who count in the caller's totals, goal and bonus, which those whom an agent covers do not. */
+export function ownCreators(scope: Scope): CreatorsQuery {
+  const creators = visibleCreators(wholeAgency(scope));
+  return scope.agentId === null ? creators : creators.where('creators.agentId', '=', scope.agentId);
 }
 
 /** Of rows read from the caller's agency, those about a creator whom the caller may see. */
@@ -69,13 +83,9 @@ export async function insertCreators(scope: WriteScope, creators: readonly NewCr
 export function updateCreators(
   scope: WriteScope,
 ): UpdateQueryBuilder<Tables, 'creators', 'creators', UpdateResult> {
-  return unguarded(scope)
-    .updateTable('creators')
-    .where((row) => row.and(limits(scope)));
+  return unguarded(scope).updateTable('creators').where(inScope(scope));
 }
 
 export function deleteCreators(scope: WriteScope): DeleteQueryBuilder<Tables, 'creators', DeleteResult> {
-  return unguarded(scope)
-    .deleteFrom('creators')
-    .where((row) => row.and(limits(scope)));
+  return unguarded(scope).deleteFrom('creators').where(inScope(scope));
 }

@@ -9,7 +9,8 @@ import { seenBy, type MemberScope, type Scope, type WriteScope } from './scope';
 import { once, transact, type RequestKey } from './transact';
 
 export interface MemberDoor {
-  who: 'member' | 'owner';
+  /** An `uploader` is the owner or a deputy. A deputy's scope is still an agent's. */
+  who: 'member' | 'uploader' | 'owner';
   plan: PlanNeed;
 }
 
@@ -30,6 +31,7 @@ export interface Credentials {
   token: string | undefined;
   membershipId?: string | undefined;
   viewAs?: string | undefined;
+  socketId?: string | undefined;
 }
 
 /** What a caller holds once past the door. */
@@ -37,6 +39,12 @@ interface Admission<S extends Scope> {
   scope: S;
   /** One transaction. Access and plan are checked again once the agency's lock is held. */
   write<T>(work: (scope: WriteScope<S>) => Promise<T>, request?: RequestKey | null): Promise<T>;
+}
+
+function requireRole({ role, deputy }: MembershipRow, { who }: MemberDoor): void {
+  if (role === 'owner') return;
+  if (who === 'owner') refuse('forbidden', 'Only the owner can do this');
+  if (who === 'uploader' && !deputy) refuse('forbidden', 'Only the owner or a deputy can do this');
 }
 
 function requirePlan(scope: Scope, need: PlanNeed): void {
@@ -81,7 +89,7 @@ async function viewedAgent(db: Reader, viewer: MembershipRow, agentId: string): 
 /** The one way in for people: routes and socket events alike. */
 export async function admitMember(
   services: Services,
-  { token, membershipId, viewAs }: Credentials,
+  { token, membershipId, viewAs, socketId }: Credentials,
   door: MemberDoor,
 ): Promise<Admission<MemberScope> & { session: Session }> {
   const { reader } = services.database;
@@ -91,7 +99,7 @@ export async function admitMember(
   const viewingAs = viewAs !== undefined;
 
   const narrow = <S extends Scope>(agency: S, member: MembershipRow): S & MemberScope => {
-    if (door.who === 'owner' && member.role !== 'owner') refuse('forbidden', 'Only the owner can do this');
+    requireRole(member, door);
     const scope = { ...seenBy(agency, member), user, viewingAs };
     requirePlan(scope, door.plan);
     return scope;
@@ -106,6 +114,7 @@ export async function admitMember(
     write: async (work, request = null) => {
       if (viewingAs) refuseWhileViewing();
       return transact(services, async (writing) => {
+        writing.changes.socketId = socketId;
         const agency = await enterAgency(writing, own.agencyId);
         return once(services, writing, request, async () =>
           work(narrow(agency, await namedMembership(writing.db, user.id, own.id))),

@@ -1,5 +1,6 @@
 import { api, type Api } from '@agency/core/api';
 import { HEADERS, type Endpoint, type ParsedOf, type ReplyOf } from '@agency/core/contract/endpoint';
+import { SOCKET_HEADER } from '@agency/core/live/api';
 import type { FastifyRequest } from 'fastify';
 import { findSession, type Session } from './session';
 import type { RawReply } from '../http/raw-reply';
@@ -19,6 +20,7 @@ interface PassByWho {
   public: { write: Write<Writing> };
   user: { session: Session; write: Write<Writing> };
   member: { session: Session; scope: MemberScope; write: Write<WriteScope<MemberScope>> };
+  uploader: PassByWho['member'];
   owner: PassByWho['member'];
   key: { scope: Scope; write: Write<WriteScope> };
 }
@@ -77,6 +79,7 @@ export async function admit(services: Services, door: Door, request: FastifyRequ
     token,
     membershipId: header(request, HEADERS.membership),
     viewAs: header(request, HEADERS.viewAs),
+    socketId: header(request, SOCKET_HEADER),
   };
   const { session, scope, write } = await admitMember(services, credentials, door);
   if (scope.viewingAs && request.method !== 'GET') refuseWhileViewing();

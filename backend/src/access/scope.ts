@@ -1,5 +1,6 @@
 import type { Entitlement } from '@agency/core/agency/subscription';
 import type { Day, Month } from '@agency/core/calendar/dates';
+import type { Topic } from '@agency/core/live/api';
 import type { Db, Reader } from '../db/database';
 import type { AgencyRow, MembershipRow } from '../db/tables/agencies';
 import type { UserRow } from '../db/tables/auth';
@@ -13,7 +14,7 @@ export interface Scope {
   /** In the agency's time zone. */
   today: Day;
   month: Month;
-  /** When set, only this agent's creators are visible. */
+  /** When set, only this agent's creators, and those whom they cover today, are visible. */
   agentId: string | null;
   /** Who is acting; `null` for a job or an upload key. */
   member: MembershipRow | null;
@@ -26,10 +27,23 @@ export interface MemberScope extends Scope {
   viewingAs: boolean;
 }
 
+/** Whom a change concerns besides the owner: those who may see these creators, or these members. */
+export type Audience = { creatorIds: readonly string[] } | { memberIds: readonly string[] };
+
+/** What open apps are told once a transaction has committed. The functions of live/push.ts fill it. */
+export interface Changes {
+  data: { scope: Scope; topics: readonly Topic[]; audience: Audience | undefined }[];
+  /** Memberships and sessions. */
+  scopes: Set<string>;
+  /** The socket of the app that asked for the write. */
+  socketId?: string | undefined;
+}
+
 /** Inside a transaction. */
 export interface Writing {
   db: Db;
   now: Date;
+  changes: Changes;
   /** Runs in the background once the transaction has committed, and never if it fails. */
   afterCommit(effect: () => unknown): void;
   /** Brings an agency into the scope's month. The steps belong to features, so the server lists them. */
@@ -39,7 +53,7 @@ export interface Writing {
 /** Inside a transaction that holds the agency's row, so an agency's writes run one at a time. */
 export type WriteScope<S extends Scope = Scope> = Omit<S, 'db'> & Writing;
 
-/** The agency as one member sees it: whole for the owner, and only their own creators for an agent. */
+/** The agency as one member sees it: whole for the owner, and narrowed to their creators for an agent. */
 export function seenBy<S extends Scope>(agency: S, member: MembershipRow): S & { member: MembershipRow } {
   return { ...agency, member, agentId: member.role === 'agent' ? member.id : null };
 }

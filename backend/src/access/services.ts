@@ -1,10 +1,11 @@
+import type { EventEmitter } from 'node:events';
 import type { Logger } from 'pino';
 import type { Clock } from '../clock';
 import type { Config } from '../config/config';
 import type { Database } from '../db/database';
 import type { SendMail } from '../mail';
 import type { Secrets } from '../secrets';
-import type { Writing } from './scope';
+import type { Changes, Writing } from './scope';
 
 /** What one running instance shares between its routes, sockets and jobs. */
 export interface Services {
@@ -24,5 +25,7 @@ export interface Services {
   background(work: Promise<unknown>): void;
   /** Resolves once no background work is left. */
   settled(): Promise<void>;
+  /** Carries each committed write's changes to the socket server, when one is running. */
+  commits: EventEmitter<{ changes: [Changes] }>;
   turnMonths: Writing['turnMonths'];
 }

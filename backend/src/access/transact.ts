@@ -1,17 +1,20 @@
 import { after, HOUR_MS } from '../clock';
-import type { Writing } from './scope';
+import type { Changes, Writing } from './scope';
 import type { Services } from './services';
 
 export async function transact<T>(services: Services, work: (writing: Writing) => Promise<T>): Promise<T> {
   const effects: (() => unknown)[] = [];
+  const changes: Changes = { data: [], scopes: new Set() };
   const result = await services.database.transact((db) =>
     work({
       db,
       now: services.clock(),
+      changes,
       afterCommit: (effect) => void effects.push(effect),
       turnMonths: services.turnMonths,
     }),
   );
+  if (changes.data.length > 0 || changes.scopes.size > 0) services.commits.emit('changes', changes);
   for (const effect of effects) services.background(Promise.resolve().then(effect));
   return result;
 }

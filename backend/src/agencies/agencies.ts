@@ -7,10 +7,10 @@ import { readOnlyDaysLeft } from '@agency/core/agency/subscription';
 import { defaultTierFloors } from '@agency/core/tiers/ladder';
 import type { Updateable } from 'kysely';
 import { enterAgency } from '../access/enter';
-import type { Scope, WriteScope } from '../access/scope';
-import type { Writing } from '../access/scope';
+import type { Audience, Scope, WriteScope, Writing } from '../access/scope';
 import { dayInZone } from '../clock';
 import type { Reader } from '../db/database';
+import { pushChange } from '../live/push';
 import { currencyOf } from './regions';
 import type { AgencyRow, MembershipRow } from '../db/tables/agencies';
 
@@ -64,15 +64,17 @@ export async function createAgency(
 /** `scope.agency` keeps its old values; use `reloaded` for the new ones. */
 export async function updateAgency(scope: WriteScope, change: Updateable<AgencyRow>): Promise<void> {
   await scope.db.updateTable('agencies').set(change).where('id', '=', scope.agency.id).execute();
+  pushChange(scope, ['agency']);
 }
 
-/** Call after any change that a roster shows, so that cached copies are known to be stale. */
-export async function touchRoster(scope: WriteScope): Promise<void> {
+/** Call after any change that a roster shows, so that open apps read it again and cached copies are stale. */
+export async function touchRoster(scope: WriteScope, audience?: Audience): Promise<void> {
   await scope.db
     .updateTable('agencies')
     .set((row) => ({ rosterVersion: row('rosterVersion', '+', 1) }))
     .where('id', '=', scope.agency.id)
     .execute();
+  pushChange(scope, ['roster'], audience);
 }
 
 export function tierFloorsOf({ agency }: Scope): number[] {
@@ -94,6 +96,7 @@ export function agencyReply(scope: Scope & { member: MembershipRow }): Agency {
     carryTargets: agency.carryTargets === 1,
     membershipId: member.id,
     role: member.role,
+    deputy: member.deputy === 1,
     ...(member.role === 'owner' && { inviteCode: agency.inviteCode }),
   };
 }

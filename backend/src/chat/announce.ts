@@ -1,6 +1,8 @@
 import type { EventsFromApp, EventsFromServer, Message } from '@agency/core/chat/api';
+import type { PushEvents } from '@agency/core/live/api';
 import type { Server } from 'socket.io';
 import type { Scope } from '../access/scope';
+import type { Dispatch } from '../live/dispatch';
 import { audienceOf, type Listener } from './audience';
 import type { News } from './events';
 
@@ -9,10 +11,15 @@ interface Delivery {
   message?: Message;
 }
 
-export type ChatServer = Server<EventsFromApp, EventsFromServer, { deliver(delivery: Delivery): void }>;
+interface BetweenInstances {
+  deliver(delivery: Delivery): void;
+  dispatch(dispatch: Dispatch): void;
+}
+
+export type SocketServer = Server<EventsFromApp, EventsFromServer & PushEvents, BetweenInstances>;
 
 /** To this instance's own sockets. */
-export function deliver(io: ChatServer, { listeners, message }: Delivery): void {
+export function deliver(io: SocketServer, { listeners, message }: Delivery): void {
   for (const { room, update } of listeners) {
     if (message) io.local.to(room).emit('message:new', message);
     io.local.to(room).emit('unread:update', update);
@@ -20,7 +27,7 @@ export function deliver(io: ChatServer, { listeners, message }: Delivery): void 
 }
 
 /** Other instances get the whole delivery as one notification, not one for each listener's count. */
-export async function announce(io: ChatServer, scope: Scope, news: News, toOthers: boolean): Promise<void> {
+export async function announce(io: SocketServer, scope: Scope, news: News, toOthers: boolean): Promise<void> {
   const { threadId, message, onlyMemberId } = news;
   const listeners = (await audienceOf(scope, threadId))
     .filter(({ memberId }) => onlyMemberId === undefined || memberId === onlyMemberId)

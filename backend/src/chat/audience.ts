@@ -1,14 +1,11 @@
 import type { UnreadUpdate } from '@agency/core/chat/api';
 import { unreadOf } from '@agency/core/chat/threads';
 import { sql } from 'kysely';
+import { coversToday } from '../access/covers';
 import { visibleCreators } from '../access/creators';
 import { wholeAgency, type Scope } from '../access/scope';
+import { roomOf } from '../live/rooms';
 import { isTeamChannel, lastPositionBefore } from './threads';
-
-/** A room names a session as well as a membership, so ending either leaves it with nothing to hear. */
-export function roomOf(membershipId: string, sessionId: string): string {
-  return `${membershipId} ${sessionId}`;
-}
 
 export interface Listener {
   memberId: string;
@@ -23,6 +20,7 @@ export interface Listener {
 export async function audienceOf(scope: Scope, threadId: string): Promise<Listener[]> {
   const isTeam = isTeamChannel(scope, threadId);
   const assigned = visibleCreators(wholeAgency(scope)).select('agentId').where('creators.id', '=', threadId);
+  const covering = coversToday(scope).select('coverId').where('covers.agentId', 'in', assigned);
   const rows = await scope.db
     .selectFrom('memberships')
     .innerJoin('sessions', 'sessions.userId', 'memberships.userId')
@@ -38,7 +36,13 @@ export async function audienceOf(scope: Scope, threadId: string): Promise<Listen
     .where('memberships.status', '=', 'active')
     .where('sessions.expiresAt', '>', scope.now.toISOString())
     .$if(!isTeam, (query) =>
-      query.where((row) => row.or([row('role', '=', 'owner'), row('memberships.id', 'in', assigned)])),
+      query.where((row) =>
+        row.or([
+          row('role', '=', 'owner'),
+          row('memberships.id', 'in', assigned),
+          row('memberships.id', 'in', covering),
+        ]),
+      ),
     )
     .execute();
   return rows.map((row) => {

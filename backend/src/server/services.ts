@@ -1,3 +1,4 @@
+import { EventEmitter } from 'node:events';
 import { pino, stdSerializers, type DestinationStream } from 'pino';
 import type { Services } from '../access/services';
 import { backUp } from '../backups/backup';
@@ -42,6 +43,7 @@ export async function openServices(config: Config, options: ServiceOptions = {})
     publicUrl,
     serverUrl: publicUrl,
     stopping: options.stopping ?? new AbortController().signal,
+    commits: new EventEmitter(),
     turnMonths,
     background(work) {
       const tracked = work

@@ -1,11 +1,5 @@
-import {
-  SOCKET_PATH,
-  socketCredentials,
-  socketEvents,
-  type AnswerOf,
-  type PayloadOf,
-  type SocketEvent,
-} from '@agency/core/chat/api';
+import { socketEvents, type AnswerOf, type PayloadOf, type SocketEvent } from '@agency/core/chat/api';
+import { SOCKET_PATH, socketCredentials } from '@agency/core/live/api';
 import type { FastifyInstance } from 'fastify';
 import pLimit from 'p-limit';
 import { Server, type Socket } from 'socket.io';
@@ -15,8 +9,9 @@ import { refusalFor } from '../http/errors';
 import { refuse } from '../refusal';
 import type { Services } from '../access/services';
 import { postgresAdapter } from '../live/adapter';
-import { announce, deliver, type ChatServer } from '../chat/announce';
-import { roomOf } from '../chat/audience';
+import { announce, deliver, type SocketServer } from '../chat/announce';
+import { dispatchOf, send } from '../live/dispatch';
+import { roomOf, scopeRoomOf, socketRoomOf } from '../live/rooms';
 import { SOCKET_EVENTS } from '../chat/events';
 
 /** Events that one socket may have waiting for an answer. The app sends one at a time. */
@@ -28,11 +23,16 @@ async function admitSocket(services: Services, socket: Socket): Promise<void> {
   const door = { who: 'member', plan: 'always' } as const;
   const { session, scope } = await admitMember(services, { token, membershipId }, door);
   socket.data = { token, membershipId: scope.member.id } satisfies Credentials;
-  await socket.join(roomOf(scope.member.id, session.id));
+  await socket.join([
+    roomOf(scope.member.id, session.id),
+    scopeRoomOf(scope.member.id),
+    scopeRoomOf(session.id),
+    socketRoomOf(socket.id),
+  ]);
 }
 
 async function answerEvent<E extends SocketEvent>(
-  io: ChatServer,
+  io: SocketServer,
   services: Services,
   credentials: Credentials,
   event: E,
@@ -45,7 +45,7 @@ async function answerEvent<E extends SocketEvent>(
   return answer;
 }
 
-function serveSocket(io: ChatServer, services: Services, socket: Socket): void {
+function serveSocket(io: SocketServer, services: Services, socket: Socket): void {
   const inTurn = pLimit(1);
 
   async function receive(event: string, sent: unknown): Promise<unknown> {
@@ -72,7 +72,7 @@ function serveSocket(io: ChatServer, services: Services, socket: Socket): void {
 export async function attachSockets(app: FastifyInstance, services: Services): Promise<void> {
   const { config, database, log } = services;
   const shared = database.pool && postgresAdapter(database.pool, log);
-  const io: ChatServer = new Server(app.server, {
+  const io: SocketServer = new Server(app.server, {
     path: SOCKET_PATH,
     serveClient: false,
     // With no long polling, several instances need no sticky sessions.
@@ -96,6 +96,15 @@ export async function attachSockets(app: FastifyInstance, services: Services): P
     ),
   );
   io.on('deliver', (delivery) => deliver(io, delivery));
+  io.on('dispatch', (dispatch) => send(io.local, dispatch));
+  services.commits.on('changes', (changes) =>
+    services.background(
+      dispatchOf(database.reader, changes).then((dispatch) => {
+        send(io.local, dispatch);
+        if (shared) io.serverSideEmit('dispatch', dispatch);
+      }),
+    ),
+  );
   io.on('connection', (socket) => serveSocket(io, services, socket));
 
   // Closing the transports, where `disconnect` would not, tells the apps to come back.

@@ -4,6 +4,7 @@ import { reloaded } from '../access/enter';
 import { restateBonusRules } from '../bonus/rules';
 import { wakeAllJobs } from '../jobs/job';
 import { agencyReply, createAgency, updateAgency } from '../agencies/agencies';
+import { coveredBy } from '../team/cover';
 import { regionsIn, requireCurrency } from '../agencies/regions';
 
 export const agenciesRoutes: Route[] = [
@@ -11,7 +12,12 @@ export const agenciesRoutes: Route[] = [
     write(async (writing) => agencyReply(await createAgency(writing, session.user.id, body))),
   ),
 
-  route('getAgency', { who: 'member', plan: 'always' }, async ({ scope }) => agencyReply(scope)),
+  route('getAgency', { who: 'member', plan: 'always' }, async ({ scope }) => {
+    if (scope.agentId === null) return agencyReply(scope);
+    const covering = await coveredBy(scope, scope.agentId);
+    const scopeKey = [scope.member.scopeVersion, ...covering.map(({ agentId }) => agentId)].join();
+    return { ...agencyReply(scope), covering, scopeKey };
+  }),
 
   route('updateAgency', OWNER_EDITS, ({ body, write }) =>
     write(async (scope) => {

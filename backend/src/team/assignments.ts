@@ -1,12 +1,25 @@
+import { randomUUID } from 'node:crypto';
 import type { AssignmentCause, AssignmentChange } from '@agency/core/team/api';
 import { destinationsOf, handoutsOf, type Handout } from '@agency/core/team/assignment';
-import { onlyVisible, requireCreator, requireCreators, updateCreators } from '../access/creators';
+import type { SelectQueryBuilder } from 'kysely';
+import type { Tables } from '../db/tables/all';
+import {
+  onlyVisible,
+  requireCreator,
+  requireCreators,
+  updateCreators,
+  visibleCreators,
+} from '../access/creators';
 import type { Scope, WriteScope } from '../access/scope';
 import { logActivity } from '../agencies/activity';
 import { touchRoster } from '../agencies/agencies';
 import { inBatches } from '../db/batches';
 import { putRows } from '../db/put-rows';
-import { memberNames, requireAssignees } from '../agencies/members';
+import { flag } from '../db/flag';
+import { pushScopeChange } from '../live/push';
+import { listMembers, memberNames, requireAssignees } from '../agencies/members';
+
+type ChangesQuery = SelectQueryBuilder<Omit<Tables, 'creators'>, 'assignmentChanges', object>;
 
 interface Move {
   creatorId: string;
@@ -14,13 +27,28 @@ interface Move {
   toId: string | null;
 }
 
-/** The one place where a creator's agent changes. */
+async function announceMoves(scope: WriteScope, moves: readonly Move[]): Promise<void> {
+  await pushScopeChange(
+    scope,
+    moves.flatMap(({ fromId, toId }) => [fromId, toId]),
+  );
+  await touchRoster(scope, { creatorIds: moves.map(({ creatorId }) => creatorId) });
+}
+
+/** Changes creators' agents. `undoMoves` takes back the moves of one `batchId`. */
 export async function moveCreators(
   scope: WriteScope,
   moves: readonly Move[],
   cause: AssignmentCause,
+  batchId: string = randomUUID(),
 ): Promise<void> {
   if (moves.length === 0) return;
+  const waiting = await visibleCreators(scope)
+    .select('id')
+    .where('agentId', 'is', null)
+    .where('everAssigned', '=', 0)
+    .execute();
+  const neverAssigned = new Set(waiting.map(({ id }) => id));
   const handouts = handoutsOf(moves.map(({ creatorId, toId }) => ({ id: creatorId, agentId: toId })));
   for (const { agentId, creatorIds } of handouts) {
     await inBatches(creatorIds, (batch) =>
@@ -35,13 +63,57 @@ export async function moveCreators(
       ...(count === 1 && { creatorId: creatorIds[0] }),
     });
   }
-  const stamp = { agencyId: scope.agency.id, cause, at: scope.now.toISOString() };
+  const stamp = { agencyId: scope.agency.id, cause, batchId, at: scope.now.toISOString() };
   await putRows(
     scope.db,
     'assignmentChanges',
-    moves.map((move) => ({ ...move, ...stamp })),
+    moves.map((move) => ({ ...move, ...stamp, isFirst: flag(neverAssigned.has(move.creatorId)) })),
   );
-  await touchRoster(scope);
+  await announceMoves(scope, moves);
+}
+
+/** The changes after which their creator has not moved again. */
+function latestChanges({ db, agency }: Scope): ChangesQuery {
+  return db
+    .selectFrom('assignmentChanges')
+    .where('assignmentChanges.agencyId', '=', agency.id)
+    .where('assignmentChanges.id', '=', ({ selectFrom }) =>
+      selectFrom('assignmentChanges as other')
+        .select((row) => row.fn.max('other.id').as('id'))
+        .whereRef('other.creatorId', '=', 'assignmentChanges.creatorId'),
+    );
+}
+
+/**
+ * Takes a batch's moves back and out of the history, as if they had not been made, and returns them. A creator
+ * who has moved again since, or whose earlier agent has gone, stays where they are.
+ */
+export async function undoMoves(scope: WriteScope, batchId: string): Promise<Move[]> {
+  const gone = new Set<string | null>(
+    (await listMembers(scope)).flatMap(({ id, status }) => (status === 'active' ? [] : id)),
+  );
+  const latest = await latestChanges(scope).selectAll().where('batchId', '=', batchId).execute();
+  const changes = latest.filter(({ fromId }) => !gone.has(fromId));
+  if (changes.length === 0) return [];
+  for (const isFirst of [0, 1]) {
+    const back = changes.flatMap((change) =>
+      change.isFirst === isFirst ? { id: change.creatorId, agentId: change.fromId } : [],
+    );
+    for (const { agentId, creatorIds } of handoutsOf(back)) {
+      await inBatches(creatorIds, (batch) =>
+        updateCreators(scope)
+          .set({ agentId, everAssigned: flag(!isFirst) })
+          .where('id', 'in', batch)
+          .execute(),
+      );
+    }
+  }
+  await inBatches(
+    changes.map(({ id }) => id),
+    (ids) => scope.db.deleteFrom('assignmentChanges').where('id', 'in', ids).execute(),
+  );
+  await announceMoves(scope, changes);
+  return changes;
 }
 
 /** Returns how many creators changed hands. One unknown creator or agent makes it all a 404. */
@@ -73,21 +145,9 @@ export async function assignmentHistory(scope: Scope, creatorId: string): Promis
 
 /** By former agent: the creators whom their going unassigned, and who have not moved since. */
 export async function releasedCreators(scope: Scope): Promise<Map<string | null, string[]>> {
-  const releases = await scope.db
-    .selectFrom('assignmentChanges as release')
-    .select(['release.creatorId', 'release.fromId'])
-    .where('release.agencyId', '=', scope.agency.id)
-    .where('release.cause', 'in', ['removed', 'left'])
-    .where(({ not, exists, selectFrom }) =>
-      not(
-        exists(
-          selectFrom('assignmentChanges as later')
-            .select('later.id')
-            .whereRef('later.creatorId', '=', 'release.creatorId')
-            .whereRef('later.id', '>', 'release.id'),
-        ),
-      ),
-    )
+  const releases = await latestChanges(scope)
+    .select(['creatorId', 'fromId'])
+    .where('cause', 'in', ['removed', 'left'])
     .execute();
   const visible = await onlyVisible(scope, releases);
   const released = visible.map(({ creatorId, fromId }) => ({ id: creatorId, agentId: fromId }));

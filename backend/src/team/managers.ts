@@ -50,7 +50,11 @@ export async function listManagers(scope: Scope): Promise<Manager[]> {
 }
 
 /** Gives those of these creators who were never assigned to their manager's confirmed agent. */
-export async function assignByManager(scope: WriteScope, creatorIds: readonly string[]): Promise<number> {
+export async function assignByManager(
+  scope: WriteScope,
+  creatorIds: readonly string[],
+  batchId?: string,
+): Promise<number> {
   const matches = await confirmedMatches(scope);
   if (matches.size === 0 || creatorIds.length === 0) return 0;
   const offered = new Set(creatorIds);
@@ -59,7 +63,7 @@ export async function assignByManager(scope: WriteScope, creatorIds: readonly st
     if (toId === undefined) return [];
     return waitingIds.filter((id) => offered.has(id)).map((creatorId) => ({ creatorId, fromId: null, toId }));
   });
-  await moveCreators(scope, moves, 'manager_match');
+  await moveCreators(scope, moves, 'manager_match', batchId);
   return moves.length;
 }
 

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { SOCKET_PATH } from '@agency/core/chat/api';
+import { SOCKET_PATH } from '@agency/core/live/api';
 import { io } from 'socket.io-client';
 
 /**
- * A real socket, as a seeded member. `heard` lists what the server has pushed. A refused connection
- * rejects with the refusal's code as its message.
+ * A real socket, as a seeded member. `heard` lists chat's events, and `pushed` those that tell of a change. A
+ * refused connection rejects with the refusal's code as its message.
  */
 export async function connectAs(server, { token, membershipId } = {}, options = {}) {
   const socket = io(server.url, {
@@ -16,14 +16,17 @@ export async function connectAs(server, { token, membershipId } = {}, options = 
     ...options,
   });
   const heard = [];
-  socket.onAny((event, payload) => heard.push({ event, ...payload }));
+  const pushed = [];
+  socket.onAny((event, payload) => (event.endsWith(':changed') ? pushed : heard).push({ event, ...payload }));
   await new Promise((resolve, reject) => {
     socket.once('connect', resolve);
     socket.once('connect_error', (error) => reject(new Error(error.data?.error ?? error.message)));
   });
   const ask = (event, payload) => socket.emitWithAck(event, payload);
   return {
+    id: socket.id,
     heard,
+    pushed,
     ask,
     say: (threadId, body, clientId = randomUUID()) => ask('message:send', { threadId, body, clientId }),
     bodies: () => heard.filter(({ event }) => event === 'message:new').map(({ body }) => body),

@@ -42,6 +42,12 @@ export const agency = z.object({
   /** The caller's own membership, or the agent's when the owner views as one. */
   membershipId: id,
   role,
+  /** An agent whom the owner lets upload the daily file. */
+  deputy: z.boolean(),
+  /** For an agent alone: the agents whose creators they cover today. */
+  covering: z.array(z.object({ agentId: id, displayName: z.string(), through: day })).optional(),
+  /** For an agent alone. It changes when they gain or lose creators, for an app that missed `scope:changed`. */
+  scopeKey: z.string().optional(),
   /** For the owner alone. */
   inviteCode: z.string().optional(),
 });

@@ -2,7 +2,7 @@ import type { ActivityKind } from '@agency/core/agency/activity';
 import type { PortalStatus } from '@agency/core/agency/api';
 import type { Role } from '@agency/core/accounts/api';
 import type { Day, Month } from '@agency/core/calendar/dates';
-import type { Generated } from 'kysely';
+import type { Generated, Selectable } from 'kysely';
 import type { Flag } from '../flag';
 
 export interface AgencyRow {
@@ -28,7 +28,7 @@ export interface AgencyRow {
   createdAt: string;
 }
 
-export interface MembershipRow {
+interface MembershipsTable {
   id: string;
   agencyId: string;
   /** `null` once the account is deleted. The row stays, so what it wrote remains. */
@@ -38,11 +38,17 @@ export interface MembershipRow {
   status: 'active' | 'left' | 'removed';
   joinedAt: string;
   endedAt: string | null;
+  /** An agent who may upload the daily file. */
+  deputy: Generated<Flag>;
+  /** Rises whenever a write gives the agent creators or takes some away. */
+  scopeVersion: Generated<number>;
 }
+
+export type MembershipRow = Selectable<MembershipsTable>;
 
 export interface AgencyTables {
   agencies: AgencyRow;
-  memberships: MembershipRow;
+  memberships: MembershipsTable;
   activity: {
     id: Generated<number>;
     agencyId: string;
