@@ -1,6 +1,7 @@
 import { accessSync, constants, mkdirSync } from 'node:fs';
 import { homedir } from 'node:os';
 import path from 'node:path';
+import { email } from '@agency/core/accounts/api';
 import { z } from 'zod';
 import { billingSettings } from './billing';
 import type { Mode } from './mode';
@@ -16,6 +17,17 @@ function isAddressList(list: string): boolean {
     .map((entry) => entry.trim())
     .every((entry) => proxyAddress.safeParse(entry).success && !entry.endsWith('/0'));
 }
+
+const newAgencies = z.union(
+  [
+    z.literal('open'),
+    z
+      .string()
+      .transform((list) => (list === 'closed' ? [] : list.split(',')))
+      .pipe(z.array(email)),
+  ],
+  { error: 'must be open, closed, or the e-mail addresses of those who may create one' },
+);
 
 const serverSettings = ((mode: Mode) => {
   const inProduction = <T extends z.ZodType>(setting: T): T | z.ZodOptional<T> =>
@@ -52,6 +64,7 @@ const serverSettings = ((mode: Mode) => {
       .string()
       .refine(isAddressList, 'must list the addresses or ranges of your proxies')
       .optional(),
+    NEW_AGENCIES: newAgencies.default('open'),
     LOG_LEVEL: z
       .enum(['silent', 'error', 'warn', 'info', 'debug'])
       .default(mode === 'local' ? 'warn' : 'info'),
@@ -72,6 +85,8 @@ export interface Config {
   smtpUrl: string | undefined;
   mailFrom: string;
   trustProxy: string | undefined;
+  /** Who may create an agency: anyone, or only those who have confirmed one of these addresses. */
+  newAgencies: 'open' | string[];
   logLevel: string;
   portal: z.output<ReturnType<typeof portalSettings>>;
   billing: z.output<ReturnType<typeof billingSettings>>;
@@ -123,6 +138,7 @@ export function loadConfig(environment: Environment, { lan = false } = {}): Conf
     smtpUrl: settings.SMTP_URL,
     mailFrom: settings.MAIL_FROM ?? 'agency@localhost',
     trustProxy: settings.TRUST_PROXY,
+    newAgencies: settings.NEW_AGENCIES,
     logLevel: settings.LOG_LEVEL,
     portal: portal.data,
     billing: billing.data,

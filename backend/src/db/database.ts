@@ -13,7 +13,13 @@ export interface Database {
   kind: DatabaseKind;
   /** Sees committed data. Inside a transaction use that transaction instead, or it may wait forever. */
   reader: Reader;
-  transact<T>(work: (db: Db) => Promise<T>): Promise<T>;
+  /** Agencies take turns, so name the one that the work is for. */
+  transact<T>(work: (db: Db) => Promise<T>, agencyId?: string): Promise<T>;
+  /**
+   * Changes whenever the data may have been restored from a backup. Counters then repeat their old values, so
+   * whatever names a version to a client must hold this too.
+   */
+  generation(): Promise<string>;
   /** For migrations and operator commands. */
   admin: Kysely<unknown>;
   /** SQLite's file, unless it is in memory. */

@@ -1,4 +1,5 @@
-import { setTimeout } from 'node:timers/promises';
+import { randomBytes } from 'node:crypto';
+import { setImmediate, setTimeout } from 'node:timers/promises';
 import Sqlite from 'better-sqlite3';
 import {
   CompiledQuery,
@@ -10,6 +11,7 @@ import {
   type SqliteDatabase,
   type SqliteStatement,
 } from 'kysely';
+import { fairQueue } from '../fair-queue';
 import type { Database, Db } from './database';
 import { startCheckpoints } from './sqlite-checkpoints';
 
@@ -107,11 +109,18 @@ export function openSqlite(file: string): Database {
   const writer = connect(connection);
   // A second connection keeps reads going while a long write holds the first.
   const reader = connection.memory ? writer : connect(new Sqlite(file, { readonly: true }));
+  const inTurn = fairQueue(1);
+  const generation = randomBytes(8).toString('hex');
   return {
     kind: 'sqlite',
     file: connection.memory ? undefined : file,
     reader,
-    transact: (work) => writer.transaction().execute(work),
+    transact: (work, agencyId = '') =>
+      inTurn(agencyId, async () => {
+        await setImmediate();
+        return writer.transaction().execute(work);
+      }),
+    generation: async () => generation,
     admin: writer as Kysely<unknown>,
     async close() {
       await stopCheckpoints();

@@ -2,9 +2,9 @@ import { LIMITS, MEGABYTE } from '@agency/core/contract/limits';
 import type { FastifyError } from 'fastify';
 import type { Logger } from 'pino';
 import { ZodError } from 'zod';
+import { isDiskFull } from '../db/disk-full';
 import { Refusal } from '../refusal';
 
-const DISK_FULL = /^(SQLITE_FULL|SQLITE_IOERR_(WRITE|SHMSIZE)|ENOSPC|EDQUOT|53100)$/;
 const DATABASE_LOST =
   /^(SQLITE_(BUSY|CANTOPEN|IOERR)\w*|ECONN\w+|E(HOST|NET)UNREACH|ENOTFOUND|EAI_AGAIN|EPIPE|ETIMEDOUT|08\w{3}|57P0\d|53300)$/;
 /** node-postgres gives these faults no code. */
@@ -43,8 +43,7 @@ export function refusalFor(error: unknown, log: Pick<Logger, 'error'>): Refusal 
     return new Refusal('invalid_request', message);
 
   log.error({ err: error }, message);
-  if (DISK_FULL.test(code))
-    return new Refusal('storage_full', "The server's disk is full. Nothing was saved");
+  if (isDiskFull(error)) return new Refusal('storage_full', "The server's disk is full. Nothing was saved");
   if (DATABASE_LOST.test(code) || CONNECTION_LOST.test(message)) {
     return new Refusal('database_unavailable', 'The server cannot reach its database. Try again shortly');
   }

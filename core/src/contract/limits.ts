@@ -15,3 +15,15 @@ export const LIMITS = {
   passwordMinCharacters: 8,
   passwordBytes: 72,
 } as const;
+
+/** What may be stored before subscribing: `agencies` for each account, and the rest in each of them. */
+export const UNPAID_LIMITS = {
+  agencies: 5,
+  /** An import that was undone still counts. */
+  imports: 20,
+  notes: 500,
+  messages: 1_000,
+  recruits: 500,
+  targetChanges: 100_000,
+  assignmentChanges: 100_000,
+} as const;
