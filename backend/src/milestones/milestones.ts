@@ -7,6 +7,7 @@ import {
   type Milestone,
   type MilestoneCriteria,
 } from '@agency/core/milestones/milestones';
+import { requireCreator } from '../access/creators';
 import type { Scope, WriteScope } from '../access/scope';
 import { inBatches } from '../db/batches';
 import { loadReadings } from '../figures/read-ledger';
@@ -65,4 +66,10 @@ export async function milestonesOf(
     }
   });
   return found;
+}
+
+export async function listMilestones(scope: Scope, creatorId: string): Promise<Milestone[]> {
+  const creator = await requireCreator(scope, creatorId);
+  const found = await milestonesOf(scope, [creator], await criteriaChanges(scope));
+  return found.get(creatorId) ?? [];
 }

@@ -1,13 +1,9 @@
 import type { ActionStatus } from '@agency/core/today/actions';
 import type { ActionItem } from '@agency/core/today/api';
 import { router } from 'expo-router';
-import { useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Swipeable, {
-  SwipeDirection,
-  type SwipeableMethods,
-} from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Button, Icon, IconButton, Tag, Text, Touchable } from '@/components/ui';
 import { colors, radii, space, tones } from '@/constants/theme';
 import { useAction } from '@/hooks/use-action';
@@ -16,6 +12,7 @@ import { useLayout } from '@/hooks/use-layout';
 import { putCached, readCached } from '@/store/cache';
 import { isolate } from '@/utils/bidi';
 import { ActionSummary } from './ActionSummary';
+import { Swipe } from './Swipe';
 
 const MARKS = {
   done: { icon: 'checkmark-circle-outline', tone: 'green' },
@@ -23,7 +20,7 @@ const MARKS = {
 } as const;
 type Mark = keyof typeof MARKS;
 
-const CLICK_AFTER_DRAG_MS = 200;
+const SWIPES = { right: 'done', left: 'snoozed' } as const;
 
 /** Shows a saved mark at once, without waiting for the list to be read again. */
 function showMarked(marked: ActionItem): void {
@@ -40,24 +37,16 @@ export function ActionRow({ item }: Props): ReactElement {
   const { canEdit } = useAgency();
   const { wide } = useLayout();
   const save = useAction('markAction');
-  const swipe = useRef<SwipeableMethods>(null);
-  // A drag with the mouse ends in a click on the row.
-  const dragged = useRef(false);
   const { displayName } = item.creator;
   const name = isolate(displayName);
 
   async function mark(status: ActionStatus): Promise<void> {
     const outcome = await save.run({ params: { id: item.id }, body: { status } });
     if (outcome.ok) showMarked(outcome.data);
-    else swipe.current?.close();
-  }
-
-  function endDrag(): void {
-    setTimeout(() => void (dragged.current = false), CLICK_AFTER_DRAG_MS);
   }
 
   function open(): void {
-    if (!dragged.current) router.push(`/creator/${item.creatorId}`);
+    router.push(`/creator/${item.creatorId}`);
   }
 
   if (item.status !== 'open') {
@@ -101,16 +90,10 @@ export function ActionRow({ item }: Props): ReactElement {
   };
 
   return (
-    <Swipeable
-      ref={swipe}
+    <Swipe
       enabled={canEdit}
-      containerStyle={styles.track}
-      renderLeftActions={() => <Underlay status="done" />}
-      renderRightActions={() => <Underlay status="snoozed" />}
-      onSwipeableOpenStartDrag={() => void (dragged.current = true)}
-      onSwipeableWillOpen={endDrag}
-      onSwipeableWillClose={endDrag}
-      onSwipeableOpen={(direction) => mark(direction === SwipeDirection.RIGHT ? 'done' : 'snoozed')}
+      underlay={(direction) => <Underlay status={SWIPES[direction]} />}
+      onSwipe={(direction) => mark(SWIPES[direction])}
     >
       <View style={styles.row}>
         <Touchable role="link" style={styles.summary} onPress={open}>
@@ -118,7 +101,7 @@ export function ActionRow({ item }: Props): ReactElement {
         </Touchable>
         {canEdit && <View style={wide && styles.buttons}>{(Object.keys(MARKS) as Mark[]).map(button)}</View>}
       </View>
-    </Swipeable>
+    </Swipe>
   );
 }
 
@@ -136,7 +119,6 @@ function Underlay({ status }: { status: Mark }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  track: { borderRadius: radii.row },
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -163,5 +145,5 @@ const styles = StyleSheet.create({
   },
   name: { flexShrink: 1 },
   buttons: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.md },
-  underlay: { width: 120, alignItems: 'center', justifyContent: 'center', gap: space.xs },
+  underlay: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: space.xs },
 });
