@@ -8,16 +8,21 @@ import { hasReached, type Milestone } from '@agency/core/milestones/milestones';
 import { totalsOf } from '@agency/core/pace/totals';
 import { visibleCreators } from '../access/creators';
 import type { Scope } from '../access/scope';
+import { listCreators } from '../creators/roster';
 import { inBatches } from '../db/batches';
 import { withMonth } from '../figures/monthly-rows';
 
-async function lastCloseIn(scope: Scope, month: Month): Promise<LastClose | null> {
-  const rows = await withMonth(visibleCreators(scope), 'standings', month)
-    .select(['curve', 'target', 'finishedThrough', 'status'])
-    .execute();
-  const earners = await inBatches(rows, async (batch) =>
-    batch.flatMap(({ curve, target, finishedThrough, status }) => {
-      if (curve === null) return [];
+async function lastCloseIn(
+  scope: Scope,
+  month: Month,
+  creators: readonly Creator[],
+): Promise<LastClose | null> {
+  const rows = await withMonth(visibleCreators(scope), 'standings', month).select(['id', 'curve']).execute();
+  const curves = new Map(rows.map(({ id, curve }) => [id, curve]));
+  const earners = await inBatches(creators, async (batch) =>
+    batch.flatMap(({ id, target, finishedThrough, status }) => {
+      const curve = curves.get(id);
+      if (!curve) return [];
       // Nothing more is expected of a creator who has left.
       return {
         curve: JSON.parse(curve) as Curve,
@@ -50,7 +55,9 @@ export async function briefingOf(
     month,
   );
   return {
-    lastClose: (await lastCloseIn(scope, month)) ?? (await lastCloseIn(scope, addMonths(month, -1))),
+    lastClose:
+      (await lastCloseIn(scope, month, creators)) ??
+      (await lastCloseIn(scope, addMonths(month, -1), await listCreators(scope, addMonths(month, -1)))),
     totals: totalsOf(creators, month),
     targetedProjectedAtClose:
       targeted.projectedAtClose === targeted.projected ? null : targeted.projectedAtClose,

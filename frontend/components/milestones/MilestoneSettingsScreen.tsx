@@ -1,4 +1,4 @@
-import { milestoneCriteria } from '@agency/core/today/api';
+import { milestoneCriteria } from '@agency/core/milestones/api';
 import { MILESTONE_KINDS, type MilestoneCriteria } from '@agency/core/milestones/milestones';
 import { asTyped, readWhole } from '@agency/core/text/typed-numbers';
 import type { ReactElement } from 'react';
