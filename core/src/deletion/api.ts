@@ -1,13 +1,13 @@
 import { z } from 'zod';
 import type { Endpoints, Refusals } from '../contract/endpoint';
-import { done, name } from '../contract/fields';
+import { done, text } from '../contract/fields';
 
 export const deletionApi = {
   deleteAgency: {
     method: 'DELETE',
     path: '/agency',
     summary: 'Delete the agency and all its records. The body repeats its name',
-    body: z.object({ name }),
+    body: z.object({ name: text(200) }),
     reply: done,
   },
   deleteAccount: {

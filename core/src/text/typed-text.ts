@@ -16,3 +16,17 @@ export function withWesternDigits(text: string): string {
 export function plainText(text: string): string {
   return withWesternDigits(withoutInvisibles(text));
 }
+
+/** Whatever else draws nothing: controls, fillers, the blank Braille cell, variation selectors and tags. */
+const BLANK =
+  // eslint-disable-next-line no-control-regex, no-misleading-character-class
+  /[\u0000-\u0008\u000e-\u001f\u007f-\u009f\u034f\u115f\u1160\u17b4\u17b5\u180b-\u180f\u2061-\u206f\u2800\u3164\ufe00-\ufe0f\uffa0\ufff9-\ufffb]|\udb40[\udc00-\uddef]/g;
+
+/** Two texts that look the same give the same result. */
+export function visibleText(text: string): string {
+  return withoutInvisibles(text).replace(BLANK, '').normalize('NFC').replace(/\s+/g, ' ').trim();
+}
+
+export function hasVisibleText(text: string): boolean {
+  return visibleText(text) !== '';
+}
