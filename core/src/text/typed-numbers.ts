@@ -46,13 +46,31 @@ function digitsOf(ascii: string, marks: Marks): { whole: string; fraction: strin
   return { whole: written.replace(/\D/g, '').replace(/^0+(?=\d)/, ''), fraction };
 }
 
+/** Whether `text` is `shown` with digits added or characters removed at one place. */
+function keepsMarksOf(shown: string, text: string): boolean {
+  const shorter = Math.min(shown.length, text.length);
+  let start = 0;
+  while (start < shorter && shown[start] === text[start]) start++;
+  let end = 0;
+  while (end < shorter - start && shown[shown.length - 1 - end] === text[text.length - 1 - end]) end++;
+  const typed = text.slice(start, text.length - end);
+  return typed === '' || (text.length > shown.length && /^\d+$/.test(typed));
+}
+
 /**
  * A whole number of 0 or more as a user of `language` types it, or `null`.
  * `30.000` is thirty thousand in Turkish. In English it is refused, since it may mean either that or thirty.
+ *
+ * `shown` is the whole number that the field started with. Its marks only group digits wherever an edit has
+ * left them, so a zero added to `70,002` gives 700,020.
  */
-export function readWhole(text: string, language: Language): number | null {
+export function readWhole(text: string, language: Language, shown = ''): number | null {
   const marks = MARKS[language];
-  const digits = digitsOf(inAscii(text, marks), marks);
+  const ascii = inAscii(text, marks);
+  const digits = digitsOf(
+    keepsMarksOf(inAscii(shown, marks), ascii) ? ascii.replace(/\D/g, '') : ascii,
+    marks,
+  );
   if (!digits || !/^0{0,2}$/.test(digits.fraction)) return null;
   const value = Number(digits.whole);
   return Number.isSafeInteger(value) ? value : null;

@@ -45,6 +45,20 @@ describe('whole numbers', () => {
     expect(readWhole(text, locale)).toBeNull();
   });
 
+  test.each([
+    ['70,002', '70,0020', 'en', 700_020],
+    ['70,002', '70,00', 'en', 7000],
+    ['70,002', '70,0050', 'en', 700_050],
+    ['700.002', '1700.002', 'de', 1_700_002],
+    ['70\u202f002', '70\u202f0020', 'fr', 700_020],
+    ['٧٠٬٠٠٢', '٧٠٬٠٠٢0', 'ar', 700_020],
+    ['70,002', '70,002.5', 'en', null],
+    ['1.000', '1.5', 'de', null],
+    ['500', '70,0020', 'en', null],
+  ] as const)('a field that showed %s and now holds %s in %s is %s', (shown, text, locale, value) => {
+    expect(readWhole(text, locale, shown)).toBe(value);
+  });
+
   test('whatever a language prints is read back', () => {
     fc.assert(
       fc.property(fc.maxSafeNat(), language, (value, locale) => {
