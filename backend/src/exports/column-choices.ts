@@ -4,7 +4,7 @@ import type { Scope, WriteScope } from '../access/scope';
 
 export async function loadColumnChoices({ db, agency }: Scope): Promise<HeaderChoices> {
   const rows = await db.selectFrom('columnChoices').selectAll().where('agencyId', '=', agency.id).execute();
-  return new Map(rows.map(({ header, field }) => [header, field]));
+  return new Map(rows.map(({ header, field }) => [wordKey(header), field]));
 }
 
 /** Choices are kept by header, so they hold when columns are later moved or switched off. */

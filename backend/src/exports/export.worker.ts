@@ -1,11 +1,13 @@
-import { columnsRead } from '@agency/core/imports/columns';
 import { readExport } from '@agency/core/imports/export-file';
-import { answerFiles } from '../files/answer-files';
 import { sheetsOf } from '../files/sheets';
+import { answering } from '../workers/answering';
 import type { ExportAnswer, ExportQuestion } from './read-files';
 
-answerFiles(async ({ bytes, ...context }: ExportQuestion): Promise<ExportAnswer> => {
-  const sheets = await sheetsOf(bytes, (top) => columnsRead(top, context.choices));
-  const { layout, reports } = readExport(sheets, context);
-  return { layout, json: JSON.stringify(reports) };
+export default answering(async ({ bytes, ...context }: ExportQuestion): Promise<ExportAnswer> => {
+  const { layout, figures } = readExport(await sheetsOf(bytes), context);
+  const periods = figures.map((period) => {
+    const { from, through, takenAt, dated, listings } = period;
+    return { from, through, takenAt, dated, rows: listings.length, json: JSON.stringify(period) };
+  });
+  return { layout, periods };
 });

@@ -4,9 +4,11 @@ import type { ExportContext } from '@agency/core/imports/export-file';
 import type { SourceFigures } from '@agency/core/imports/source-figures';
 import type { FastifyRequest } from 'fastify';
 import type { Scope } from '../access/scope';
-import { fileWorker } from '../files/file-worker';
-import { uploadedFiles } from '../files/uploads';
+import { likelyRows } from '../files/file-size';
+import { uploadedFiles, type Upload } from '../files/uploads';
 import { Refusal, refuse } from '../refusal';
+import { workerTask } from '../workers/pool';
+import { inTurn } from '../workers/turns';
 import { loadColumnChoices } from './column-choices';
 
 /** What one import may bring. */
@@ -16,10 +18,20 @@ export interface ExportQuestion extends ExportContext {
   bytes: Uint8Array;
 }
 
+/** One period of a file. As text its figures cross from the worker cheaply, and are ready to store. */
+export interface ReadPeriod extends Pick<SourceFigures, 'from' | 'through' | 'takenAt' | 'dated'> {
+  rows: number;
+  /** One `SourceFigures`. */
+  json: string;
+}
+
 export interface ExportAnswer {
   layout: Layout;
-  /** The file's reports. As text they cross from the worker cheaply, and are ready to store. */
-  json: string;
+  periods: ReadPeriod[];
+}
+
+export interface ReadExport extends ExportAnswer {
+  name: string;
 }
 
 export interface ReportFile {
@@ -27,16 +39,19 @@ export interface ReportFile {
   reports: SourceFigures[];
 }
 
-export type ReadFile = ReportFile & ExportAnswer;
+export type ReadFile = ReadExport & ReportFile & { json: string };
 
-const readInWorker = fileWorker<ExportQuestion, ExportAnswer>('export', import.meta.url);
+const readInWorker = workerTask<ExportQuestion, ExportAnswer>('export', import.meta.url);
 
-export function rowsIn(reports: readonly SourceFigures[]): number {
-  return reports.reduce((sum, report) => sum + report.listings.length, 0);
+export function rowsIn(figures: readonly SourceFigures[]): number {
+  return figures.reduce((sum, { listings }) => sum + listings.length, 0);
 }
 
-function checkSize(reports: readonly SourceFigures[]): void {
-  const size = { rows: rowsIn(reports), months: new Set(reports.map(({ from }) => monthOf(from))).size };
+function checkSize(periods: readonly ReadPeriod[]): void {
+  const size = {
+    rows: periods.reduce((sum, { rows }) => sum + rows, 0),
+    months: new Set(periods.map(({ from }) => monthOf(from))).size,
+  };
   for (const what of ['rows', 'months'] as const) {
     const limit = MOST[what];
     if (size[what] <= limit) continue;
@@ -44,20 +59,41 @@ function checkSize(reports: readonly SourceFigures[]): void {
   }
 }
 
-/** Reads the request's exports. One refused file refuses them all, and the refusal names it. */
-export async function readUploadedExports(scope: Scope, request: FastifyRequest): Promise<ReadFile[]> {
-  const uploads = await uploadedFiles(request, MOST.files);
+async function readExports(scope: Scope, uploads: Upload[]): Promise<ReadExport[]> {
   const choices = await loadColumnChoices(scope);
-  const files: ReadFile[] = [];
+  const files: ReadExport[] = [];
   for (const { name, bytes } of uploads) {
     try {
       const answer = await readInWorker({ bytes, fileName: name, now: scope.now.getTime(), choices });
-      files.push({ ...answer, name, reports: JSON.parse(answer.json) as SourceFigures[] });
+      files.push({ ...answer, name });
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       refuse(error.code, `${name}: ${error.message}`, { ...error.details, fileName: name });
     }
-    checkSize(files.flatMap(({ reports }) => reports));
+    checkSize(files.flatMap(({ periods }) => periods));
   }
   return files;
+}
+
+/**
+ * Reads the request's exports and hands them to `work`, all in one turn of the agency's, since the rows stay
+ * in memory until it ends. One refused file refuses them all, and the refusal names it.
+ */
+export async function withUploadedExports<Result>(
+  scope: Scope,
+  request: FastifyRequest,
+  work: (files: ReadExport[]) => Promise<Result>,
+): Promise<Result> {
+  const uploads = await uploadedFiles(request, MOST.files);
+  const rows = uploads.reduce((sum, { bytes }) => sum + likelyRows(bytes), 0);
+  return inTurn(scope.agency.id, rows, async () => work(await readExports(scope, uploads)));
+}
+
+export function readUploadedExports(scope: Scope, request: FastifyRequest): Promise<ReadFile[]> {
+  return withUploadedExports(scope, request, async (files) =>
+    files.map((file) => {
+      const json = `[${file.periods.map((period) => period.json).join()}]`;
+      return { ...file, json, reports: JSON.parse(json) as SourceFigures[] };
+    }),
+  );
 }

@@ -1,5 +1,11 @@
 import type { Table } from '@agency/core/text/table';
-import { fileWorker } from './file-worker';
+import { workerTask } from '../workers/pool';
+import { inTurn } from '../workers/turns';
+import { likelyRows } from './file-size';
+
+export const readTables = workerTask<Uint8Array, Table[]>('table', import.meta.url);
 
 /** The sheets of an .xlsx workbook, or the one table of CSV text. Refuses any other file. */
-export const readTables = fileWorker<Uint8Array, Table[]>('table', import.meta.url);
+export function tablesIn(agencyId: string, bytes: Uint8Array): Promise<Table[]> {
+  return inTurn(agencyId, likelyRows(bytes), () => readTables(bytes));
+}

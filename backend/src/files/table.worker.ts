@@ -1,4 +1,4 @@
-import { answerFiles } from './answer-files';
+import { answering } from '../workers/answering';
 import { sheetsOf } from './sheets';
 
-answerFiles(sheetsOf);
+export default answering(sheetsOf);

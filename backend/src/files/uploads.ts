@@ -1,4 +1,5 @@
 import { hash } from 'node:crypto';
+import { unescape } from 'node:querystring';
 import { MEGABYTE } from '@agency/core/contract/limits';
 import type { FastifyRequest } from 'fastify';
 import { refuse } from '../refusal';
@@ -9,6 +10,13 @@ const MOST_MEGABYTES = 50;
 export interface Upload {
   name: string;
   bytes: Buffer;
+}
+
+/** React Native percent-encodes the name, which would hide the time in it. A lone `%` stays as it is. */
+function fileNameOf(sent: string): string {
+  return unescape(sent)
+    .replace(/\p{Cc}/gu, '')
+    .slice(-LONGEST_FILE_NAME);
 }
 
 /** The request's files: at least one, at most `most`. */
@@ -26,7 +34,7 @@ export async function uploadedFiles(request: FastifyRequest, most: number): Prom
         megabytes: MOST_MEGABYTES,
       });
     }
-    files.push({ name: (part.filename ?? '').replace(/\p{Cc}/gu, '').slice(-LONGEST_FILE_NAME), bytes });
+    files.push({ name: fileNameOf(part.filename ?? ''), bytes });
   }
   // An Idempotency-Key covers the body, so other files under the same key are another request.
   request.body = files.map(({ name, bytes }) => [name, hash('sha256', bytes)]);

@@ -59,9 +59,11 @@ function wholeMinutes(seconds: number): number {
   return Math.floor(seconds / 60 + 1e-9);
 }
 
-/** Whole minutes of `90h 2m 52s` or `90:02:52`. A bare number other than 0 names no unit, so is not read. */
+/** Whole minutes of `90h 2m 52s`, `90:02:52` or `9h45`. A bare number other than 0 has no unit, so is not read. */
 export function readDuration(cell: Cell): number | undefined {
-  const text = valueText(cell).replace(/^(\d+):([0-5]\d):([0-5]\d)$/, '$1h $2m $3s');
+  const text = valueText(cell)
+    .replace(/^(\d+):([0-5]\d):([0-5]\d)$/, '$1h $2m $3s')
+    .replace(/^(\d+) ?h ?([0-5]\d)$/i, '$1h $2m');
   if (text === '0') return 0;
   let seconds = 0;
   let read = 0;
@@ -128,11 +130,16 @@ export function readTimeInName(fileName: string): number | undefined {
   return instantFrom(TIME_IN_NAME.exec(fileName));
 }
 
-/** The ID, unless a spreadsheet may have damaged it: by making it a number, or by keeping only 15 digits. */
+/** The ID, unless a spreadsheet has made it a number too long to be exact. */
 export function readCreatorId(cell: Cell): string | undefined {
   if (typeof cell === 'number' && !Number.isSafeInteger(cell)) return undefined;
   const digits = digitsOf(cell);
-  return digits === undefined || /^0+$|^\d{15,}0000$/.test(digits) ? undefined : digits;
+  return digits === undefined || /^0+$/.test(digits) ? undefined : digits;
+}
+
+/** A spreadsheet keeps 15 digits of an ID's 19, and writes zeros for the rest. */
+export function mayBeRounded(id: string): boolean {
+  return /^\d{15,}0000$/.test(id);
 }
 
 /** The portal replaces a leaver's ID with a sentence, in the user's language. */

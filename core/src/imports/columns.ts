@@ -1,6 +1,10 @@
+import { dayOfMonth } from '../calendar/dates';
 import { FileRefusal, type Table, type TableRow } from '../text/table';
-import { readPeriod, textOf } from './cells';
+import { withWesternDigits } from '../text/typed-text';
+import { isBlank, readPeriod, textOf } from './cells';
+import { asDiamonds, asHours, asLiveDays } from './field-readers';
 import {
+  EXPORT_FIELDS,
   HEADER_NAMES,
   meaningsOf,
   OTHER_EXPORTS,
@@ -15,7 +19,7 @@ export const LONGEST_HEADER = 200;
 const HEADER_SEARCH_ROWS = 30;
 const SAMPLE_ROWS = 3;
 
-/** The owner's word on what a header means, by `wordKey`. `null` is "not used". */
+/** What the owner said that each header means, by `wordKey`. `null` is "not used". */
 export type HeaderChoices = ReadonlyMap<string, ExportField | null>;
 
 /** A file's columns, as the mapping screen shows them. */
@@ -34,8 +38,13 @@ function shownCells(row: TableRow): string[] {
 
 function layoutAt(table: Table, index: number, choices: HeaderChoices): Layout {
   const [headers = [], ...sampleRows] = table.slice(index, index + 1 + SAMPLE_ROWS).map(shownCells);
-  const meant = headers.map(wordKey).map((key) => (choices.has(key) ? choices : KNOWN_HEADERS).get(key));
-  const fields = meant.map((field, column) => (field && meant.indexOf(field) === column ? field : null));
+  const keys = headers.map(wordKey);
+  const fields: Layout['fields'] = keys.map(() => null);
+  const chosen = keys.map((key) => [key, choices.get(key)] as const);
+  const known = [...KNOWN_HEADERS].filter(([key]) => !choices.has(key));
+  for (const [key, field] of [...chosen, ...known]) {
+    if (field && keys.includes(key) && !fields.includes(field)) fields[keys.indexOf(key)] = field;
+  }
   return { headers, sampleRows, fields };
 }
 
@@ -43,22 +52,55 @@ export function missingFields(fields: Layout['fields']): ExportField[] {
   return REQUIRED_FIELDS.filter((field) => !fields.includes(field));
 }
 
+/** The optional columns that a file does not have. */
+export function fieldsNotFound(fields: Layout['fields']): ExportField[] {
+  return EXPORT_FIELDS.filter((field) => !fields.includes(field) && !REQUIRED_FIELDS.includes(field));
+}
+
+const LAST_MONTH_START = USUAL_ORDER.indexOf('lastMonthDiamonds');
+
+/** In the export of a custom range, other figures stand in those columns, such as diamonds from matches. */
+function mayHoldLastMonth({ headers, sampleRows }: Layout): boolean {
+  const from = readPeriod(sampleRows[0]?.[USUAL_ORDER.indexOf('period')] ?? '')?.from;
+  if (from && dayOfMonth(from) > 1) return false;
+  const diamondsWord = wordKey(headers[USUAL_ORDER.indexOf('diamonds')] ?? '');
+  return [asDiamonds, asHours, asLiveDays].every((read, offset) => {
+    const column = LAST_MONTH_START + offset;
+    if (read !== asDiamonds && wordKey(headers[column] ?? '').includes(diamondsWord)) return false;
+    return sampleRows
+      .map((row) => row[column] ?? '')
+      .every((cell) => isBlank(cell) || read(cell) !== undefined);
+  });
+}
+
 function withUsualOrder(layout: Layout): Layout {
+  const order = mayHoldLastMonth(layout) ? USUAL_ORDER : USUAL_ORDER.slice(0, LAST_MONTH_START);
   const fields = layout.fields.map((field, column) => {
-    const usual = USUAL_ORDER[column] ?? null;
+    const usual = order[column] ?? null;
     return field ?? (layout.fields.includes(usual) || !layout.headers[column] ? null : usual);
   });
   return { ...layout, fields };
 }
 
-function refuseOtherExports(top: Table): void {
-  const headers = top.flatMap(shownCells).map(wordKey);
-  const other = OTHER_EXPORTS.find(({ mark }) => headers.some((header) => header.includes(wordKey(mark))));
-  if (!other) return;
-  throw new FileRefusal(
+/** In any language, "Manage creators" has figures for the last 30 days, and "Task" starts with a month. */
+function otherExportIn(top: Table, header: number): keyof typeof OTHER_EXPORTS | undefined {
+  const headers = (header < 0 ? top : top.slice(0, header + 1)).flatMap(shownCells).map(wordKey);
+  const marked = (['manage_creators', 'task'] as const).find((kind) =>
+    OTHER_EXPORTS[kind].marks.some((mark) => headers.some((text) => text.includes(wordKey(mark)))),
+  );
+  const [titles = [], first = []] = top.slice(header, header + 2).map(shownCells);
+  if (marked || header < 0 || first.some(readPeriod)) return marked;
+  if (/^20\d\d[-/.]?(0[1-9]|1[0-2])$/.test(first[0] ?? '')) return 'task';
+  return titles.some((title) => /(^|\D)30(\D|$)/.test(withWesternDigits(title)))
+    ? 'manage_creators'
+    : undefined;
+}
+
+function wrongExport(kind: keyof typeof OTHER_EXPORTS): FileRefusal {
+  return new FileRefusal(
     'wrong_export',
-    `This is the portal's "${other.name}" export. Download "Creator data" instead, from the 1st of the month.`,
-    { kind: other.kind },
+    `This is the portal's "${OTHER_EXPORTS[kind].name}" export. Download "Creator data" instead, from the 1st of the month.`,
+    { kind },
   );
 }
 
@@ -87,13 +129,6 @@ function underKnownHeader(table: Table, choices: HeaderChoices): Headed | undefi
   return undefined;
 }
 
-/** The columns that an export is read from, if its first rows settle the whole layout. */
-export function columnsRead(top: Table, choices: HeaderChoices): number[] | undefined {
-  const layout = underKnownHeader(top, choices)?.layout;
-  if (layout?.sampleRows.length !== SAMPLE_ROWS) return undefined;
-  return layout.fields.flatMap((field, column) => (field ? [column] : []));
-}
-
 /** Finds the header row, below any title and on any sheet, and gives the rows under it. */
 export function findColumns(sheets: Table[], choices: HeaderChoices): Headed {
   for (const table of sheets) {
@@ -104,7 +139,8 @@ export function findColumns(sheets: Table[], choices: HeaderChoices): Headed {
   const longest = sheets.reduce((best, table) => (table.length > best.length ? table : best), []);
   const top = longest.slice(0, HEADER_SEARCH_ROWS);
   const index = likelyHeader(top);
-  refuseOtherExports(index < 0 ? top : top.slice(0, index + 1));
+  const other = otherExportIn(top, index);
+  if (other) throw wrongExport(other);
   if (index < 0) {
     throw new FileRefusal(
       'unreadable_file',

@@ -28,6 +28,7 @@ const PERIOD_FAULTS = {
   crosses_month: 'crosses a month end',
   future: 'ends after today in UTC',
   no_start: 'starts mid-month, and there are no figures that end the day before it',
+  unfinished: 'starts after a day that was still running when its figures were taken',
 };
 type PeriodFault = keyof typeof PERIOD_FAULTS;
 
@@ -47,6 +48,6 @@ export function unusablePeriod(
 }
 
 export function tooManyCreators(): FileRefusal {
-  const message = `An agency can hold at most ${LIMITS.creators.toLocaleString('en')} creators.`;
+  const message = `An agency can hold at most ${LIMITS.creators.toLocaleString('en')} active creators.`;
   return new FileRefusal('too_large', message, { what: 'creators', limit: LIMITS.creators });
 }

@@ -21,29 +21,34 @@ export interface DatedTotals extends Amounts {
   tierMove: TierMove | null;
 }
 
-/** What one report says of one creator. */
+/** One creator's row in an export, or their entry in the feed. */
 export interface Listing {
   /** Its row in a file, or its place in a feed. */
   row: number;
   /** `null` when absent or not to be trusted, in which case the handle identifies the creator. */
   portalCreatorId: string | null;
+  /** Empty when the row has no username. */
   handle: string;
   displayName: string | null;
   joinedOn: Day | null;
   manager: string | null;
+  /** The creator's group in the portal. */
+  group: string | null;
   left: boolean;
-  /** Each counts from the 1st of its month, or from the report's `from` when that is later. */
+  /** Each counts from the 1st of its month, or from the source's `from` when that is later. */
   totals: DatedTotals[];
-  /** The final totals of the month before the report's. */
+  /** The final totals of the month before the source's period. */
   lastMonth: Amounts | null;
 }
 
-/** One source's word on a period: an export file, or a pull of the portal's feed. */
+/** The figures for one period, from an export file or from a pull of the portal's feed. */
 export interface SourceFigures {
   /** Names the source in a refusal. */
   source: string;
   /** When the figures were taken, in milliseconds. */
   takenAt: number;
+  /** Whether the source stated that time. A file with none in its name counts as taken at upload. */
+  dated: boolean;
   from: Day;
   through: Day;
   listings: Listing[];

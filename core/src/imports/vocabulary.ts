@@ -1,13 +1,14 @@
 import type { TierMove } from '../figures/readings';
 
 // What the portal's export calls things. To support another language, add its words to these tables.
-// They are compared without case, accents, spacing or the kind of apostrophe.
+// They are compared without case, accents, spacing, a closing colon or the kind of apostrophe.
 
 export const EXPORT_FIELDS = [
   'period',
   'handle',
   'diamonds',
   'creatorId',
+  'group',
   'manager',
   'joinTime',
   'liveDuration',
@@ -27,7 +28,7 @@ export const USUAL_ORDER: readonly (ExportField | null)[] = [
   'period',
   'creatorId',
   'handle',
-  null,
+  'group',
   'manager',
   'joinTime',
   null,
@@ -41,6 +42,7 @@ export const USUAL_ORDER: readonly (ExportField | null)[] = [
   'lastMonthLiveDays',
 ];
 
+/** When a file has two headers of one field, the one that comes first here is read. */
 export const HEADER_NAMES: Record<ExportField, string[]> = {
   period: [
     'Data period',
@@ -66,6 +68,7 @@ export const HEADER_NAMES: Record<ExportField, string[]> = {
     'Creator*innen-Anmeldename',
     'クリエイターのユーザー名',
   ],
+  group: ['Group', 'Grupo', 'Groupe', 'Gruppe', 'グループ'],
   manager: ['Creator Network manager', 'Agente', 'Agent', 'クリエイターマネージャー'],
   joinTime: [
     'Join time',
@@ -83,6 +86,14 @@ export const HEADER_NAMES: Record<ExportField, string[]> = {
     'Durée de LIVE',
     'LIVE-Dauer',
     'LIVE時間',
+    'LIVE duration (hours)',
+    'Duración de emisiones LIVE (en horas)',
+    'Duración de LIVE (horas)',
+    'Duración de LIVE (en horas)',
+    'Duração de LIVE (horas)',
+    'Duração da LIVE (horas)',
+    'Durée de LIVE (en heures)',
+    'LIVE時間（時間）',
   ],
   liveDays: [
     'Valid go LIVE days',
@@ -101,6 +112,7 @@ export const HEADER_NAMES: Record<ExportField, string[]> = {
   ],
   lastMonthDuration: [
     'LIVE duration (hours) last month',
+    'LIVE duration last month',
     'Duración de emisiones LIVE (en horas) durante el último mes',
     'Duração de LIVE (horas) no último mês',
     'Durée de LIVE (en heures) le mois dernier',
@@ -114,39 +126,120 @@ export const HEADER_NAMES: Record<ExportField, string[]> = {
     '先月の有効LIVE日数',
   ],
   tierStatus: ['Tier status', 'Estado del rango', 'Status do nível', "Statut de l'échelon"],
-  status: ['Status', 'Estado'],
+  status: ['Status', 'Estado', 'Statut', 'Graduation status', 'Estado de graduación', 'Statut du diplôme'],
 };
 
-/** A part of a header that gives away one of the portal's other exports. */
-export const OTHER_EXPORTS = [
-  { kind: 'manage_creators', name: 'Manage creators', mark: 'L30D' },
-  { kind: 'task', name: 'Task', mark: 'Data Month' },
-] as const;
+/** The portal's other exports, and the parts of a header that give each away. */
+export const OTHER_EXPORTS = {
+  manage_creators: { name: 'Manage creators', marks: ['L30D'] },
+  task: {
+    name: 'Task',
+    marks: ['Data Month', 'Mes de datos', 'Mês dos dados', 'Mois des données', 'Datenmonat', 'データ月'],
+  },
+};
 
 export const DURATION_UNITS: Record<'hours' | 'minutes' | 'seconds', string[]> = {
-  hours: ['h', 'hr', 'hrs', 'hour', 'hours', 'Std', '時間', '小时', 'ч', 'sa', 'jam', 'س'],
+  hours: [
+    'h',
+    'hr',
+    'hrs',
+    'hour',
+    'hours',
+    'hora',
+    'horas',
+    'heure',
+    'heures',
+    'Std',
+    'Stunden',
+    '時間',
+    '小时',
+    'ч',
+    'часы',
+    'часах',
+    'sa',
+    'saat',
+    'jam',
+    'س',
+    'ساعات',
+    'بالساعات',
+  ],
   minutes: ['m', 'min', 'mins', 'minute', 'minutes', '分', '分钟', 'мин', 'dk', 'menit', 'د'],
   seconds: ['s', 'sec', 'secs', 'second', 'seconds', 'Sek', 'seg', '秒', 'с', 'сек', 'sn', 'detik', 'ث'],
 };
 
-export const TIER_STATUSES: Record<TierMove, string[]> = {
+const TIER_STATUSES: Record<TierMove, string[]> = {
   ranked_up: ['Ranked up', 'Subiu de nível'],
   maintained: ['Maintained', 'Tier maintained', 'Mantido'],
   not_maintained: ['Not maintained', 'Tier not maintained', 'Não foi mantido'],
 };
 
-export const LEFT_STATUSES = ['Quit', 'Saiu'];
+/** Of the French wording only parts are known. The first that is found decides. */
+const TIER_FRAGMENTS: [fragment: string, move: TierMove][] = [
+  ['non maint', 'not_maintained'],
+  ['non-maint', 'not_maintained'],
+  ['montée', 'ranked_up'],
+  ['maintien', 'maintained'],
+];
+
+const LEFT_STATUSES = ['Quit', 'Saiu', 'Abandonó', 'Quitter'];
+
+/** What users and spreadsheets call a row that they add under the creators. */
+const SUM_LABELS = [
+  ...[
+    'Total',
+    'Totals',
+    'Subtotal',
+    'Sum',
+    'Average',
+    'Totales',
+    'Suma',
+    'Totais',
+    'Soma',
+    'Totaux',
+    'Somme',
+  ],
+  ...['Summe', 'Gesamt', 'Gesamtergebnis', 'Ergebnis', 'Toplam', 'Jumlah', 'Итого', 'Итог', 'Всего'],
+  ...['合計', '合计', '总计', 'المجموع', 'الإجمالي'],
+];
 
 /** The form in which words are compared. */
 export function wordKey(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()
-    .replace(/[\s\p{Cf}\u0300-\u036f'‘’ʼ`_]/gu, '');
+    .replace(/[\s\p{Cf}\u0300-\u036f'‘’ʼ`_]/gu, '')
+    .replace(/:$/, '');
 }
 
 /** Turns a table of meanings and their words into a look-up by `wordKey`. */
 export function meaningsOf<Meaning extends string>(words: Record<Meaning, string[]>): Map<string, Meaning> {
   const meanings = Object.keys(words) as Meaning[];
   return new Map(meanings.flatMap((meaning) => words[meaning].map((word) => [wordKey(word), meaning])));
+}
+
+const TIER_MOVES_BY_WORD = meaningsOf(TIER_STATUSES);
+
+export function tierMoveOf(status: string): TierMove | null {
+  const key = wordKey(status);
+  const [, move = null] = TIER_FRAGMENTS.find(([fragment]) => key.includes(wordKey(fragment))) ?? [];
+  return TIER_MOVES_BY_WORD.get(key) ?? move;
+}
+
+function isOneOf(words: string[]): (word: string) => boolean {
+  const keys = new Set(words.map(wordKey));
+  return (word) => keys.has(wordKey(word));
+}
+
+export const isLeftStatus = isOneOf(LEFT_STATUSES);
+const isSumWord = isOneOf(SUM_LABELS);
+const isHoursWord = isOneOf(DURATION_UNITS.hours);
+
+export function isSumLabel(text: string): boolean {
+  return text.split(' ').some(isSumWord);
+}
+
+/** Whether a header gives hours as its unit, as `LIVE duration (hours)` does. */
+export function namesHours(header: string): boolean {
+  const [, unit = ''] = header.normalize('NFKC').split(/[()]/);
+  return unit.split(/[ .]/).some(isHoursWord);
 }

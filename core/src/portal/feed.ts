@@ -11,6 +11,7 @@ const feedCreator = z.object({
   handle: name,
   displayName: name.nullish(),
   manager: name.nullish(),
+  group: name.nullish(),
   joinedOn: day.nullish(),
   status: z.enum(['active', 'left']),
   days: z.array(
@@ -74,9 +75,10 @@ export function reportOfPage(page: FeedPage, from: Day, now: number): SourceFigu
     displayName: creator.displayName ?? null,
     joinedOn: creator.joinedOn ?? null,
     manager: creator.manager ?? null,
+    group: creator.group ?? null,
     left: creator.status === 'left',
     totals: runningTotals(creator, days),
     lastMonth: null,
   }));
-  return { source: 'portal', takenAt, from, through, listings };
+  return { source: 'portal', takenAt, dated: true, from, through, listings };
 }

@@ -45,7 +45,7 @@ export function ColumnsSheet({ layout, onSaved, onClose }: Props): ReactElement 
 
   return (
     <Sheet
-      title={t('imports.columns.title')}
+      title={t('files.columns.title')}
       dirty={fields !== layout.fields}
       onClose={onClose}
       footer={
@@ -57,17 +57,17 @@ export function ColumnsSheet({ layout, onSaved, onClose }: Props): ReactElement 
         />
       }
     >
-      <Text muted>{t('imports.columns.help')}</Text>
+      <Text muted>{t('files.columns.help')}</Text>
       <FailureNotice error={save.error} />
       {EXPORT_FIELDS.map((field) => {
         const column = fields.indexOf(field);
         const none = REQUIRED_FIELDS.includes(field)
           ? []
-          : [{ value: NO_COLUMN, label: t('imports.columns.none') }];
+          : [{ value: NO_COLUMN, label: t('files.columns.none') }];
         return (
           <Column key={field} gap={space.xs}>
             <Select
-              label={t(`imports.field.${field}`)}
+              label={t(`files.field.${field}`)}
               value={String(column)}
               options={[...none, ...columns]}
               error={missing.includes(field) ? t('form.required') : undefined}

@@ -21,10 +21,10 @@ export function refusedFileName(failure: Failure): string | undefined {
 export function problemText(t: TFunction, format: Format, failure: Failure, mostCells = 5): string {
   const { cells, total, exportFrom, exportThrough } = failure.details as unknown as FileDetails;
   const { megabytes, what } = failure.details;
-  if (failure.code === 'too_large' && !what) return t('imports.problem.megabytes', { megabytes });
+  if (failure.code === 'too_large' && !what) return t('files.problem.megabytes', { megabytes });
   if (failure.code === 'unusable_period') {
     const period = { from: format.fullDay(exportFrom), through: format.fullDay(exportThrough) };
-    return [failureText(t, failure), t('imports.problem.exportInstead', period)].join('\n');
+    return [failureText(t, failure), t('files.problem.exportInstead', period)].join('\n');
   }
   if (failure.code !== 'bad_rows') return failureText(t, failure);
 
@@ -32,9 +32,9 @@ export function problemText(t: TFunction, format: Format, failure: Failure, most
     .slice(0, mostCells)
     .map(({ row, column, value, repeats }) =>
       repeats
-        ? t('imports.problem.twice', { row, other: repeats, value: isolate(value) })
-        : t('imports.problem.cell', { row, column: isolate(column), value: isolate(value) }),
+        ? t('files.problem.twice', { row, other: repeats, value: isolate(value) })
+        : t('files.problem.cell', { row, column: isolate(column), value: isolate(value) }),
     );
-  const more = total > lines.length ? [t('imports.more', { number: total - lines.length })] : [];
+  const more = total > lines.length ? [t('files.problem.more', { number: total - lines.length })] : [];
   return [failureText(t, failure), ...lines, ...more].join('\n');
 }

@@ -1,0 +1,35 @@
+import { createRequire } from 'node:module';
+import { extname } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { Piscina } from 'piscina';
+import { refuse } from '../refusal';
+import type { Answer } from './answering';
+import { MOST_IN_FLIGHT } from './turns';
+
+export const WORKER_HEAP_MB = 384;
+const EXTENSION = extname(fileURLToPath(import.meta.url));
+
+const pool = new Piscina({
+  minThreads: 0,
+  maxThreads: MOST_IN_FLIGHT,
+  idleTimeout: 60_000,
+  resourceLimits: { maxOldGenerationSizeMb: WORKER_HEAP_MB },
+  // A thread does not inherit the loader that runs the server from source.
+  execArgv: EXTENSION === '.ts' ? ['--require', createRequire(import.meta.url).resolve('tsx/cjs')] : [],
+});
+
+/**
+ * A function that runs `<name>.worker`, the neighbour of the module at `moduleUrl`, on another thread.
+ * Call it inside `inTurn`, which keeps a thread free for it.
+ */
+export function workerTask<Input, Output>(
+  name: string,
+  moduleUrl: string,
+): (input: Input, signal?: AbortSignal) => Promise<Output> {
+  const filename = fileURLToPath(new URL(`./${name}.worker${EXTENSION}`, moduleUrl));
+  return async (input, signal) => {
+    const answer: Answer<Output> = await pool.run(input, { filename, signal });
+    if ('output' in answer) return answer.output;
+    return refuse(answer.problem.code, answer.problem.message, answer.problem.details);
+  };
+}
