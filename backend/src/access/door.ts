@@ -60,17 +60,19 @@ function requirePlan(scope: Scope, need: PlanNeed): void {
 }
 
 async function namedMembership(db: Reader, userId: string, id: string | undefined): Promise<MembershipRow> {
-  const held = await db
-    .selectFrom('memberships')
-    .selectAll()
-    .where('userId', '=', userId)
-    .where('status', '=', 'active')
-    .execute();
-  if (id === undefined && held.length > 1) {
-    refuse('invalid_request', 'You belong to several agencies: name a membership in X-Membership');
+  const all = await db.selectFrom('memberships').selectAll().where('userId', '=', userId).execute();
+  const held = all.filter(({ status }) => status === 'active');
+  const message = 'You are not a member of this agency';
+  if (id === undefined) {
+    if (held.length > 1)
+      refuse('invalid_request', 'You belong to several agencies: name a membership in X-Membership');
+    return held[0] ?? refuse('no_membership', message);
   }
-  const member = id === undefined ? held[0] : held.find((candidate) => candidate.id === id);
-  return member ?? refuse('no_membership', 'You are not a member of this agency');
+  const named = all.find((membership) => membership.id === id);
+  // A membership's row goes only with its agency.
+  return named?.status === 'active'
+    ? named
+    : refuse('no_membership', message, { reason: named?.status ?? 'deleted' });
 }
 
 async function viewedAgent(db: Reader, viewer: MembershipRow, agentId: string): Promise<MembershipRow> {
@@ -113,13 +115,17 @@ export async function admitMember(
     ),
     write: async (work, request = null) => {
       if (viewingAs) refuseWhileViewing();
-      return transact(services, async (writing) => {
-        writing.changes.socketId = socketId;
-        const agency = await enterAgency(writing, own.agencyId);
-        return once(services, writing, request, async () =>
-          work(narrow(agency, await namedMembership(writing.db, user.id, own.id))),
-        );
-      });
+      return transact(
+        services,
+        async (writing) => {
+          writing.changes.socketId = socketId;
+          const agency = await enterAgency(writing, own.agencyId);
+          return once(services, writing, request, async () =>
+            work(narrow(agency, await namedMembership(writing.db, user.id, own.id))),
+          );
+        },
+        own.agencyId,
+      );
     },
   };
 }
@@ -141,11 +147,15 @@ export async function admitKey(
   return {
     scope,
     write: (work, request = null) =>
-      transact(services, async (writing) => {
-        const locked = await enterAgency(writing, agencyId);
-        await agencyOfKey(writing.db);
-        requirePlan(locked, door.plan);
-        return once(services, writing, request, () => work(locked));
-      }),
+      transact(
+        services,
+        async (writing) => {
+          const locked = await enterAgency(writing, agencyId);
+          await agencyOfKey(writing.db);
+          requirePlan(locked, door.plan);
+          return once(services, writing, request, () => work(locked));
+        },
+        agencyId,
+      ),
   };
 }

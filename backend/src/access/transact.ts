@@ -2,17 +2,24 @@ import { after, HOUR_MS } from '../clock';
 import type { Changes, Writing } from './scope';
 import type { Services } from './services';
 
-export async function transact<T>(services: Services, work: (writing: Writing) => Promise<T>): Promise<T> {
+/** Name the agency whose work this is, so that it waits its own turn and holds up no other's. */
+export async function transact<T>(
+  services: Services,
+  work: (writing: Writing) => Promise<T>,
+  agencyId?: string,
+): Promise<T> {
   const effects: (() => unknown)[] = [];
   const changes: Changes = { data: [], scopes: new Set() };
-  const result = await services.database.transact((db) =>
-    work({
-      db,
-      now: services.clock(),
-      changes,
-      afterCommit: (effect) => void effects.push(effect),
-      turnMonths: services.turnMonths,
-    }),
+  const result = await services.database.transact(
+    (db) =>
+      work({
+        db,
+        now: services.clock(),
+        changes,
+        afterCommit: (effect) => void effects.push(effect),
+        turnMonths: services.turnMonths,
+      }),
+    agencyId,
   );
   if (changes.data.length > 0 || changes.scopes.size > 0) services.commits.emit('changes', changes);
   for (const effect of effects) services.background(Promise.resolve().then(effect));

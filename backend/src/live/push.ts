@@ -1,3 +1,4 @@
+import { randomInt } from 'node:crypto';
 import type { Topic } from '@agency/core/live/api';
 import { coversToday } from '../access/covers';
 import type { Audience, WriteScope, Writing } from '../access/scope';
@@ -16,7 +17,7 @@ export async function pushScopeChange(scope: WriteScope, agentIds: Iterable<stri
   const covering = coversToday(scope).select('covers.coverId').where('covers.agentId', 'in', ids);
   const told = await scope.db
     .updateTable('memberships')
-    .set((row) => ({ scopeVersion: row('scopeVersion', '+', 1) }))
+    .set({ scopeVersion: randomInt(2 ** 31) })
     .where((row) => row.and({ agencyId: scope.agency.id, role: 'agent' }))
     .where((row) => row.or([row('id', 'in', ids), row('id', 'in', covering)]))
     .returning('id')

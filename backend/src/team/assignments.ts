@@ -11,6 +11,7 @@ import {
   visibleCreators,
 } from '../access/creators';
 import type { Scope, WriteScope } from '../access/scope';
+import { requireUnpaidRoom } from '../access/unpaid';
 import { logActivity } from '../agencies/activity';
 import { touchRoster } from '../agencies/agencies';
 import { inBatches } from '../db/batches';
@@ -127,6 +128,7 @@ export async function assignCreators(scope: WriteScope, handouts: readonly Hando
   const moves = creators
     .map(({ id, agentId }) => ({ creatorId: id, fromId: agentId, toId: destinations.get(id) ?? null }))
     .filter(({ fromId, toId }) => fromId !== toId);
+  await requireUnpaidRoom(scope, 'assignmentChanges', moves.length);
   await moveCreators(scope, moves, 'owner');
   return moves.length;
 }

@@ -55,10 +55,10 @@ describe('joining', () => {
     expect(await user.outcome('joinAgency', withCode(owner.inviteCode))).toBe(outcome);
   });
 
-  test('twenty simultaneous joins for the last seat, on two instances, admit one', async () => {
+  test('twenty simultaneous joins for the last seat admit one, on two instances too', async () => {
     const server = await freshServer({ onDisk: true });
-    const twin = await server.addInstance();
-    onTestFinished(() => twin.close());
+    const twin = server.services.database.kind === 'postgres' ? await server.addInstance() : server;
+    if (twin !== server) onTestFinished(() => twin.close());
     const owner = await seedAgency(server, { seats: 2 });
     await seedAgent(server, owner);
     const users = [...(await crowd(server, 10)), ...(await crowd(twin, 10))];

@@ -10,22 +10,24 @@ export const socketCredentials = z.object({ token: z.string().optional(), member
 export const SOCKET_HEADER = 'x-socket-id';
 
 /** What `data:changed` can name. */
-export type Topic =
+export const TOPICS = [
   /** Details, settings, subscription, seats and the portal's status. */
-  | 'agency'
+  'agency',
   /** Creators, figures, targets and assignments, and so everything that is worked out from them. */
-  | 'roster'
+  'roster',
   /** Goals, levels and the standing rule. */
-  | 'targets'
+  'targets',
   /** Members, cover, matches with the portal and scheduled moves. */
-  | 'team'
-  | 'bonus'
-  | 'activity'
-  | 'imports'
-  | 'today'
-  | 'notes'
-  | 'threads'
-  | 'recruits';
+  'team',
+  'bonus',
+  'activity',
+  'imports',
+  'today',
+  'notes',
+  'threads',
+  'recruits',
+] as const;
+export type Topic = (typeof TOPICS)[number];
 
 /** Neither event carries a record: the app reads again through the API, which applies the caller's scope. */
 export interface PushEvents {

@@ -23,8 +23,10 @@ export interface AgencyRow {
   carryTargets: Flag;
   /** The month that has been rolled into. Earlier ones are closed. */
   openMonth: Month;
-  /** Rises with every change to figures, targets, assignments or creators. */
+  /** A new random number after each change to a roster, so that a restored database never repeats one. */
   rosterVersion: number;
+  /** The rules that its stored standings were worked out by. */
+  standingsVersion: number | null;
   createdAt: string;
 }
 
@@ -40,7 +42,7 @@ interface MembershipsTable {
   endedAt: string | null;
   /** An agent who may upload the daily file. */
   deputy: Generated<Flag>;
-  /** Rises whenever a write gives the agent creators or takes some away. */
+  /** A new random number whenever a write gives the agent creators or takes some away. */
   scopeVersion: Generated<number>;
 }
 
