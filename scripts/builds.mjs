@@ -3,9 +3,11 @@ import path from 'node:path';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 import { EXPO_ENV, ROOT, run, sourceFiles, stampOf } from './steps.mjs';
 
+const manifest = JSON.parse(readFileSync(path.join(ROOT, 'package.json'), 'utf8'));
+
 export const SERVER_BUNDLE = 'backend/dist/bin/cli.js';
 
-/** One file per entry point, holding all that the server needs but its two native modules. */
+/** One file per entry point, holding all that the server needs but the package's own dependencies, which cannot be bundled. */
 export async function ensureServerBuilt() {
   const inputs = ['backend', 'core', 'package.json', 'package-lock.json', 'scripts/builds.mjs'];
   const stamp = stampOf('backend/dist/.stamp', inputs);
@@ -22,7 +24,7 @@ export async function ensureServerBuilt() {
     platform: 'node',
     format: 'esm',
     target: 'node20',
-    external: ['better-sqlite3', 'bcrypt'],
+    external: Object.keys(manifest.dependencies),
     banner: {
       js: "import { createRequire as requireFrom } from 'node:module'; const require = requireFrom(import.meta.url);",
     },

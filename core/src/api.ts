@@ -4,6 +4,7 @@ import { billingApi, billingRefusals } from './billing/api';
 import { bonusApi } from './bonus/api';
 import { chatApi } from './chat/api';
 import { coachingApi } from './coaching/api';
+import { editRefusals } from './contract/edits';
 import { creatorsApi } from './roster/api';
 import { deletionApi, deletionRefusals } from './deletion/api';
 import { importsApi, importsRefusals } from './imports/api';
@@ -16,6 +17,10 @@ import { systemApi, systemRefusals } from './system/api';
 import { targetsApi, targetsRefusals } from './targets/api';
 import { teamApi, teamRefusals } from './team/api';
 import { todayApi } from './today/api';
+import { milestonesApi } from './milestones/api';
+import { tierHistoryApi } from './tiers/api';
+import { setupApi } from './setup/api';
+import { devicesApi } from './devices/api';
 
 /** The whole contract between server and app, by call name. */
 export const api = {
@@ -31,6 +36,10 @@ export const api = {
   ...teamApi,
   ...bonusApi,
   ...todayApi,
+  ...milestonesApi,
+  ...tierHistoryApi,
+  ...setupApi,
+  ...devicesApi,
   ...recruitsApi,
   ...chatApi,
   ...coachingApi,
@@ -43,6 +52,7 @@ export type Api = typeof api;
 
 export const REFUSALS = {
   ...systemRefusals,
+  ...editRefusals,
   ...authRefusals,
   ...importsRefusals,
   ...portalRefusals,

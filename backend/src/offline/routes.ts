@@ -8,10 +8,19 @@ import { coachingRoutes } from '../coaching/routes';
 import { creatorsRoutes } from '../creators/routes';
 import { overviewRoutes } from '../overview/routes';
 import { targetsRoutes } from '../targets/routes';
-import { todayRoutes } from '../today/routes';
+import { milestonesRoutes } from '../milestones/routes';
+import { tierHistoryRoutes } from '../tier-history/routes';
 
 /** The routes' own handlers answer, so a copy never differs from the live reply. Their door must be this one. */
-const DETAIL_ROUTES = [creatorsRoutes, overviewRoutes, targetsRoutes, todayRoutes, coachingRoutes, chatRoutes]
+const DETAIL_ROUTES = [
+  creatorsRoutes,
+  overviewRoutes,
+  targetsRoutes,
+  milestonesRoutes,
+  tierHistoryRoutes,
+  coachingRoutes,
+  chatRoutes,
+]
   .flat()
   .filter(({ name }) => DETAIL_CALLS.some((call) => call === name))
   .filter(({ door }) => door.who === MEMBER_READS.who && door.plan === MEMBER_READS.plan);

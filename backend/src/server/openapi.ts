@@ -42,7 +42,7 @@ function access(door: Door): string {
 
 function operation({ name, endpoint, door }: Route): object {
   const { reply } = endpoint;
-  const byMember = door.who === 'member' || door.who === 'owner';
+  const byMember = ['member', 'owner', 'uploader'].includes(door.who);
   const content =
     reply === 'file'
       ? { '*/*': { schema: BINARY } }

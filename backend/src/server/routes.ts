@@ -18,6 +18,10 @@ import { systemRoutes } from '../system/routes';
 import { targetsRoutes } from '../targets/routes';
 import { teamRoutes } from '../team/routes';
 import { todayRoutes } from '../today/routes';
+import { milestonesRoutes } from '../milestones/routes';
+import { tierHistoryRoutes } from '../tier-history/routes';
+import { setupRoutes } from '../setup/routes';
+import { devicesRoutes } from '../devices/routes';
 
 /** The route table. The access test calls every entry as every kind of caller. */
 export const ROUTES: Route[] = [
@@ -33,6 +37,10 @@ export const ROUTES: Route[] = [
   ...teamRoutes,
   ...bonusRoutes,
   ...todayRoutes,
+  ...milestonesRoutes,
+  ...tierHistoryRoutes,
+  ...setupRoutes,
+  ...devicesRoutes,
   ...recruitsRoutes,
   ...chatRoutes,
   ...coachingRoutes,

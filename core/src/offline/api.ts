@@ -6,7 +6,8 @@ import type { Endpoints } from '../contract/endpoint';
 import { id } from '../contract/fields';
 import { overviewApi } from '../overview/api';
 import { targetsApi } from '../targets/api';
-import { todayApi } from '../today/api';
+import { milestonesApi } from '../milestones/api';
+import { tierHistoryApi } from '../tiers/api';
 
 /** What fits beside the lists in a phone's cache, and how many creators one request carries. */
 export const OFFLINE_COPY = { creators: 200, messages: 10, page: 25 } as const;
@@ -16,8 +17,8 @@ const detailReplies = z.object({
   getCreatorStats: creatorsApi.getCreatorStats.reply,
   getCreatorCurves: overviewApi.getCreatorCurves.reply,
   listTargetChanges: targetsApi.listTargetChanges.reply,
-  listMilestones: todayApi.listMilestones.reply,
-  getTierHistory: todayApi.getTierHistory.reply,
+  listMilestones: milestonesApi.listMilestones.reply,
+  getTierHistory: tierHistoryApi.getTierHistory.reply,
   listNotes: coachingApi.listNotes.reply,
   listMessages: chatApi.listMessages.reply,
 });

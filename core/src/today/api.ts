@@ -1,10 +1,7 @@
 import { z } from 'zod';
 import { ACTION_REASONS, ACTION_STATUSES } from './actions';
 import type { LastClose } from './briefing';
-import { milestone, milestonesApi } from '../milestones/api';
-import { tierHistoryApi } from '../tiers/api';
-import { setupApi } from '../setup/api';
-import { devicesApi } from '../devices/api';
+import { milestone } from '../milestones/api';
 import { creator, totals } from '../roster/api';
 import type { Endpoints } from '../contract/endpoint';
 import { count, day, id, idParams, instant } from '../contract/fields';
@@ -58,10 +55,6 @@ const morning = z.object({
 export type Morning = z.infer<typeof morning>;
 
 export const todayApi = {
-  ...milestonesApi,
-  ...tierHistoryApi,
-  ...setupApi,
-  ...devicesApi,
   getToday: {
     method: 'GET',
     path: '/today',
