@@ -71,7 +71,7 @@ export async function updateAgency(scope: WriteScope, change: Updateable<AgencyR
 export async function touchRoster(scope: WriteScope, audience?: Audience): Promise<void> {
   await scope.db
     .updateTable('agencies')
-    .set({ rosterVersion: randomInt(2 ** 47) })
+    .set((row) => ({ rosterVersion: row('rosterVersion', '+', 1) }))
     .where('id', '=', scope.agency.id)
     .execute();
   pushChange(scope, ['roster'], audience);

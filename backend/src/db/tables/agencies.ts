@@ -23,10 +23,8 @@ export interface AgencyRow {
   carryTargets: Flag;
   /** The month that has been rolled into. Earlier ones are closed. */
   openMonth: Month;
-  /** A new random number after each change to a roster, so that a restored database never repeats one. */
+  /** Rises with every change to figures, targets, assignments, cover or creators. */
   rosterVersion: number;
-  /** The rules that its stored standings were worked out by. */
-  standingsVersion: number | null;
   createdAt: string;
 }
 
