@@ -35,6 +35,7 @@ test('the demo shows every kind of pace, and keeps up with the date', async () =
   expect([...new Set(creators.map((creator) => creator.pace))].sort()).toEqual([
     'at_risk',
     'behind',
+    'missed',
     'no_target',
     'on_pace',
     'reached',

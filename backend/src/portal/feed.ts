@@ -1,5 +1,5 @@
 import { daysBetween, utcDay, type Day } from '@agency/core/calendar/dates';
-import { feedPage, reportOfPage } from '@agency/core/portal/feed';
+import { feedPage, figuresOfPage } from '@agency/core/portal/feed';
 import type { SourceFigures } from '@agency/core/imports/source-figures';
 import { LIMITS } from '@agency/core/contract/limits';
 import type { Services } from '../access/services';
@@ -61,7 +61,7 @@ async function fetchPage(
 function readPage(text: string, from: Day, now: Date): { report: SourceFigures; next: string | null } {
   try {
     const page = feedPage.parse(JSON.parse(text));
-    return { report: reportOfPage(page, from, now.getTime()), next: page.next };
+    return { report: figuresOfPage(page, from, now.getTime()), next: page.next };
   } catch (error) {
     throw new PortalFailure('bad_feed', (error as Error).message.slice(0, 500));
   }

@@ -1,21 +1,17 @@
-import { createRequire } from 'node:module';
-import { extname } from 'node:path';
-import { fileURLToPath } from 'node:url';
 import { Piscina } from 'piscina';
 import { refuse } from '../refusal';
+import { WORKER_EXEC_ARGV, workerFile } from '../threads';
 import type { Answer } from './answering';
 import { MOST_IN_FLIGHT } from './turns';
 
-export const WORKER_HEAP_MB = 384;
-const EXTENSION = extname(fileURLToPath(import.meta.url));
+const WORKER_HEAP_MB = 384;
 
 const pool = new Piscina({
   minThreads: 0,
   maxThreads: MOST_IN_FLIGHT,
   idleTimeout: 60_000,
   resourceLimits: { maxOldGenerationSizeMb: WORKER_HEAP_MB },
-  // A thread does not inherit the loader that runs the server from source.
-  execArgv: EXTENSION === '.ts' ? ['--require', createRequire(import.meta.url).resolve('tsx/cjs')] : [],
+  execArgv: WORKER_EXEC_ARGV,
 });
 
 /**
@@ -26,7 +22,7 @@ export function workerTask<Input, Output>(
   name: string,
   moduleUrl: string,
 ): (input: Input, signal?: AbortSignal) => Promise<Output> {
-  const filename = fileURLToPath(new URL(`./${name}.worker${EXTENSION}`, moduleUrl));
+  const filename = workerFile(name, moduleUrl);
   return async (input, signal) => {
     const answer: Answer<Output> = await pool.run(input, { filename, signal });
     if ('output' in answer) return answer.output;

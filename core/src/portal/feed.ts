@@ -64,7 +64,7 @@ function runningTotals(creator: FeedPage['creators'][number], days: readonly Day
 }
 
 /** `from` is the 1st of a month. Days after the page was taken say nothing, and are ignored. */
-export function reportOfPage(page: FeedPage, from: Day, now: number): SourceFigures {
+export function figuresOfPage(page: FeedPage, from: Day, now: number): SourceFigures {
   const takenAt = Math.min(Date.parse(page.asOf), now);
   const through = utcDay(takenAt);
   const days = daysFrom(from, through);
