@@ -1,6 +1,7 @@
 import { dayIn, daysInMonth, type Day, type Month } from '../calendar/dates';
 import { sumOver, type Curve } from '../figures/curves';
-import { targetLineAt } from './display';
+import { ownDays } from './pace';
+import { extrapolate } from './progress';
 
 export interface MonthLines {
   month: Month;
@@ -9,6 +10,8 @@ export interface MonthLines {
   target: number | null;
   /** `null` when there is nothing left to project. */
   projected: number | null;
+  /** A new creator's line to target starts on their joining day. */
+  newSince?: Day | null;
 }
 
 /** Each line of the cumulative chart at the end of one day; `null` where the line has no value. */
@@ -20,17 +23,19 @@ export interface ChartDay {
 }
 
 /** By day number, from 0 (the month's start). The projection runs on from the last covered day. */
-export function chartDays({ month, curve, lastMonthCurve, target, projected }: MonthLines): ChartDay[] {
+export function chartDays(lines: MonthLines): ChartDay[] {
+  const { month, curve, lastMonthCurve, target, projected, newSince = null } = lines;
   const length = daysInMonth(month);
   const covered = curve.length - 1;
   const total = curve[covered] ?? 0;
+  const own = (day: number): number => ownDays({ newSince }, day);
   const projects = projected !== null && covered > 0 && covered < length;
   return Array.from({ length: length + 1 }, (_, day) => ({
     actual: curve[day] ?? null,
-    target: target === null ? null : targetLineAt(target, day, month),
+    target: target === null ? null : extrapolate({ total: target, days: own(length) }, own(day)),
     projected:
       projects && day >= covered
-        ? Math.round(total + ((projected - total) * (day - covered)) / (length - covered))
+        ? total + extrapolate({ total: projected - total, days: length - covered }, day - covered)
         : null,
     lastMonth: lastMonthCurve.length > 1 ? (lastMonthCurve[day] ?? null) : null,
   }));

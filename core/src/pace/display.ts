@@ -1,5 +1,14 @@
 import { dayOfMonth, daysInMonth, monthOf, type Day, type Month } from '../calendar/dates';
-import { isFinal, latestRate, RISK_PERCENT, type Pace, type Progress, type RunRate } from './pace';
+import {
+  diamondsProgress,
+  hasStopped,
+  isFinal,
+  ownDays,
+  type Coverage,
+  type Earnings,
+  type Presence,
+} from './pace';
+import { latestRate, RISK_PERCENT, type Pace, type Rate } from './progress';
 
 /** The month on show, and the agency's today. A roster is one. */
 export interface Period {
@@ -30,13 +39,13 @@ export function isAhead({ month, today }: Period): boolean {
 }
 
 /** The month is over, but its last day is not yet covered and finished. */
-export function awaitsFinalFigures(progress: Pick<Progress, 'finishedThrough'>, period: Period): boolean {
+export function awaitsFinalFigures(progress: Pick<Coverage, 'finishedThrough'>, period: Period): boolean {
   return isPast(period) && !isFinal(progress, period.month);
 }
 
 /** A month that is over has no pace any more: it is reached, missed, or not known yet. */
 export function shownPace(
-  creator: Pick<Progress, 'finishedThrough'> & { pace: Pace },
+  creator: Pick<Coverage, 'finishedThrough'> & { pace: Pace },
   period: Period,
 ): ShownPace {
   const settled = creator.pace === 'reached' || creator.pace === 'missed' || creator.pace === 'no_target';
@@ -44,12 +53,9 @@ export function shownPace(
 }
 
 /** Whether there is still a rest of the month to project. */
-export function isProjecting(
-  progress: Pick<Progress, 'status' | 'figuresThrough' | 'finishedThrough'>,
-  period: Period,
-): boolean {
+export function isProjecting(progress: Presence & Coverage, period: Period): boolean {
   const open = !isPast(period) && !isFinal(progress, period.month);
-  return open && progress.status === 'active' && progress.figuresThrough !== null;
+  return open && !hasStopped(progress) && progress.figuresThrough !== null;
 }
 
 /** Rounds half up, but never up to one of the percentages in `lines` from below it. */
@@ -60,7 +66,7 @@ function roundedShare(part: number, whole: number, lines: readonly number[], dec
   return (overstates ? steps - 1 : steps) / (100 * scale);
 }
 
-type Against = Pick<Progress, 'diamonds' | 'target'>;
+type Against = Pick<Earnings, 'diamonds' | 'target'>;
 
 /** The share of the target earned, as a fraction ready to print: 100% only once it is reached. */
 export function reachedShare({ diamonds, target }: Against, decimals = 0): number | null {
@@ -68,14 +74,15 @@ export function reachedShare({ diamonds, target }: Against, decimals = 0): numbe
 }
 
 /** The share of the target that a rate leads to, ready to print beside its verdict: at risk is never 90%. */
-export function shareAtRate(rate: RunRate, target: number, month: Month): number {
-  return roundedShare(rate.diamonds * daysInMonth(month), target * rate.days, [RISK_PERCENT, 100], 0);
+export function shareAtRate(rate: Rate, target: number, length: number): number {
+  return roundedShare(rate.total * length, target * rate.days, [RISK_PERCENT, 100], 0);
 }
 
-export function projectedShare(progress: Progress, period: Period): number | null {
+export function projectedShare(creator: Earnings, period: Period): number | null {
+  const progress = diamondsProgress(creator, period.month);
   const rate = latestRate(progress);
-  if (!rate || progress.target === null || !isProjecting(progress, period)) return null;
-  return shareAtRate(rate, progress.target, period.month);
+  if (!rate || creator.target === null || !isProjecting(creator, period)) return null;
+  return shareAtRate(rate, creator.target, progress.length);
 }
 
 export function remainingOf({ diamonds, target }: Against): number | null {
@@ -90,17 +97,9 @@ export function shortfallOf({
   return target === null || projected === null ? null : target - projected;
 }
 
-/** The straight line to target at the end of a day of the month. */
-export function targetLineAt(target: number, dayNumber: number, month: Month): number {
-  return Math.round((target * dayNumber) / daysInMonth(month));
-}
-
 /** Where they should be by now, as a fraction of the target: "now" is the last day the figures cover. */
-export function expectedShare(
-  progress: Pick<Progress, 'status' | 'figuresThrough' | 'finishedThrough' | 'target'>,
-  period: Period,
-): number | null {
-  if (progress.target === null || progress.figuresThrough === null || !isProjecting(progress, period))
-    return null;
-  return dayOfMonth(progress.figuresThrough) / daysInMonth(period.month);
+export function expectedShare(creator: Omit<Earnings, 'diamondsAtClose'>, period: Period): number | null {
+  const { target, figuresThrough } = creator;
+  if (target === null || figuresThrough === null || !isProjecting(creator, period)) return null;
+  return ownDays(creator, dayOfMonth(figuresThrough)) / ownDays(creator, daysInMonth(period.month));
 }

@@ -1,16 +1,7 @@
 import { dayIn, dayOfMonth, daysInMonth, monthOf, type Day, type Month } from '../calendar/dates';
 import { sumOver, type Curve } from '../figures/curves';
-import {
-  closingRate,
-  daysToGo,
-  decidingRate,
-  extrapolate,
-  latestRate,
-  requiredDailyOf,
-  verdictAt,
-  type Progress,
-  type RunRate,
-} from './pace';
+import { daysToGo, diamondsProgress, requiredDailyOf, type Coverage, type Earnings } from './pace';
+import { betterRate, closingRate, extrapolate, latestRate, verdictAt, type Rate } from './progress';
 import { isProjecting, remainingOf, shareAtRate, type Period } from './display';
 
 const EARLY_DAYS = 5;
@@ -23,24 +14,22 @@ export function joinedDuring({ joinedOn }: Joined, month: Month): Day | null {
 }
 
 /** The projection rests on fewer than five finished days of the creator's own. */
-export function isEarlyEstimate(creator: Progress & Joined, period: Period): boolean {
-  const joined = joinedDuring(creator, period.month);
-  const finished = creator.finishedThrough === null ? 0 : dayOfMonth(creator.finishedThrough);
-  return isProjecting(creator, period) && finished - (joined ? dayOfMonth(joined) - 1 : 0) < EARLY_DAYS;
+export function isEarlyEstimate(creator: Earnings, period: Period): boolean {
+  return isProjecting(creator, period) && diamondsProgress(creator, period.month).finished < EARLY_DAYS;
 }
 
 /** Figures that stop before today are shown "as of" their last day. */
-export function asOfDay({ figuresThrough }: Pick<Progress, 'figuresThrough'>, today: Day): Day | null {
+export function asOfDay({ figuresThrough }: Pick<Coverage, 'figuresThrough'>, today: Day): Day | null {
   return figuresThrough === today ? null : figuresThrough;
 }
 
-export function hasRunningDay(progress: Pick<Progress, 'figuresThrough' | 'finishedThrough'>): boolean {
+export function hasRunningDay(progress: Pick<Coverage, 'figuresThrough' | 'finishedThrough'>): boolean {
   return progress.finishedThrough !== null && progress.finishedThrough !== progress.figuresThrough;
 }
 
 /** Whether a day had not ended when the month's figures were taken. */
 export function isRunningDay(
-  progress: Pick<Progress, 'figuresThrough' | 'finishedThrough'>,
+  progress: Pick<Coverage, 'figuresThrough' | 'finishedThrough'>,
   day: Day,
 ): boolean {
   const { figuresThrough, finishedThrough } = progress;
@@ -49,22 +38,23 @@ export function isRunningDay(
 
 type RunningDayNote = 'on_pace_at_close' | 'behind_at_close' | 'lifted_today';
 
-/** Why the badge is what it is, when last night's close and the running day lead to different verdicts. */
-export function runningDayNote(progress: Progress, period: Period): RunningDayNote | null {
-  const { target } = progress;
-  const [latest, closing, deciding] = [latestRate(progress), closingRate(progress), decidingRate(progress)];
-  if (target === null || !latest || !closing || !deciding) return null;
-  if (!isProjecting(progress, period) || latest.diamonds >= target) return null;
-  const atClose = verdictAt(closing, target, period.month);
-  if (atClose === verdictAt(latest, target, period.month)) return null;
-  if (atClose !== verdictAt(deciding, target, period.month)) return 'lifted_today';
+/** Why the badge is what it is, when the last finished day and the running day lead to different verdicts. */
+export function runningDayNote(creator: Earnings, period: Period): RunningDayNote | null {
+  const progress = diamondsProgress(creator, period.month);
+  const { target, length } = progress;
+  const [latest, closing, better] = [latestRate(progress), closingRate(progress), betterRate(progress)];
+  if (target === null || !latest || !closing || !better) return null;
+  if (!isProjecting(creator, period) || latest.total >= target) return null;
+  const atClose = verdictAt(closing, target, length);
+  if (atClose === verdictAt(latest, target, length)) return null;
+  if (atClose !== verdictAt(better, target, length)) return 'lifted_today';
   return atClose === 'on_pace' ? 'on_pace_at_close' : 'behind_at_close';
 }
 
-/** diamonds ÷ days × monthDays = projected */
-export interface ProjectionSum extends RunRate {
+/** total ÷ days × length = projected */
+export interface ProjectionSum extends Rate {
   through: Day;
-  monthDays: number;
+  length: number;
   projected: number;
   share: number | null;
 }
@@ -85,36 +75,37 @@ interface PaceArithmetic {
 }
 
 /** Every number behind a creator's badge, projection and daily pace, for saying it in words. */
-export function arithmeticOf(progress: Progress, period: Period): PaceArithmetic {
+export function arithmeticOf(creator: Earnings, period: Period): PaceArithmetic {
   const { month, today } = period;
-  const monthDays = daysInMonth(month);
-  const sumAt = (rate: RunRate | null): ProjectionSum | null =>
-    rate && isProjecting(progress, period)
+  const progress = diamondsProgress(creator, month);
+  const { target, length } = progress;
+  const sumAt = (rate: Rate | null, through: Day | null): ProjectionSum | null =>
+    rate && through && isProjecting(creator, period)
       ? {
           ...rate,
-          through: dayIn(month, rate.days),
-          monthDays,
-          projected: extrapolate(rate, month),
-          share: progress.target === null ? null : shareAtRate(rate, progress.target, month),
+          through,
+          length,
+          projected: extrapolate(rate, length),
+          share: target === null ? null : shareAtRate(rate, target, length),
         }
       : null;
-  const daily = requiredDailyOf(progress, month, today);
-  const remaining = remainingOf(progress);
-  const days = daysToGo(progress, month, today);
+  const daily = requiredDailyOf(creator, month, today);
+  const remaining = remainingOf(creator);
+  const days = daysToGo(creator, month, today);
+  const from = dayIn(month, daysInMonth(month) - days + 1);
   return {
-    projection: sumAt(latestRate(progress)),
-    atClose: hasRunningDay(progress) ? sumAt(closingRate(progress)) : null,
-    required:
-      daily && remaining ? { remaining, from: dayIn(month, monthDays - days + 1), days, daily } : null,
+    projection: sumAt(latestRate(progress), creator.figuresThrough),
+    atClose: hasRunningDay(creator) ? sumAt(closingRate(progress), creator.finishedThrough) : null,
+    required: daily && remaining ? { remaining, from, days, daily } : null,
   };
 }
 
-/** The share of the target that last night's close projected, when that and not today's gave the badge. */
-export function decidingShareAtClose(progress: Progress, period: Period): number | null {
-  const note = runningDayNote(progress, period);
+/** The share of the target that the last finished day projected, when that and not today's gave the badge. */
+export function decidingShareAtClose(creator: Earnings, period: Period): number | null {
+  const note = runningDayNote(creator, period);
   return note === null || note === 'lifted_today'
     ? null
-    : (arithmeticOf(progress, period).atClose?.share ?? null);
+    : (arithmeticOf(creator, period).atClose?.share ?? null);
 }
 
 /** The one day that brought more than half of the month so far. Early on, one always does. */

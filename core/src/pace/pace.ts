@@ -1,116 +1,125 @@
 import { dayOfMonth, daysInMonth, lastDayOf, monthOf, type Day, type Month } from '../calendar/dates';
+import {
+  betterRate,
+  closingRate,
+  extrapolate,
+  latestRate,
+  paceAt,
+  projectionOf,
+  requiredPerDay,
+  type Pace,
+  type Progress,
+} from './progress';
 
-export const PACES = [
-  'no_target',
-  'no_figures',
-  'reached',
-  'missed',
-  'too_early',
-  'at_risk',
-  'behind',
-  'on_pace',
-] as const;
-export type Pace = (typeof PACES)[number];
+/** Whether a creator is still with the agency, as far as the exports say. */
+export interface Presence {
+  status: 'active' | 'left';
+  unlisted: boolean;
+}
 
-/** A projection below this share of the target is at risk. */
-export const RISK_PERCENT = 90;
-
-/** What pace is judged from: one creator's month. */
-export interface Progress {
-  target: number | null;
-  diamonds: number | null;
+/** The days of a month that a creator's figures speak for. */
+export interface Coverage {
   /** The last day the figures cover. */
   figuresThrough: Day | null;
   /** The last covered day that had ended when the figures were taken. */
   finishedThrough: Day | null;
+  /** The joining day of a creator who is new this month. Their days count from it. */
+  newSince: Day | null;
+}
+
+/** One creator's diamonds against their target in a month. */
+export interface Earnings extends Presence, Coverage {
+  target: number | null;
+  diamonds: number | null;
   /** The total at the end of `finishedThrough`, when that is known and a later day is running. */
   diamondsAtClose: number | null;
-  status: 'active' | 'left';
 }
 
-/** A total, and the number of days that it took. */
-export interface RunRate {
-  diamonds: number;
-  days: number;
+/** They left, or the exports no longer list them, so nothing more is expected of them. */
+export function hasStopped({ status, unlisted }: Presence): boolean {
+  return status === 'left' || unlisted;
 }
 
-/** The rate that the displayed projection uses. */
-export function latestRate(progress: Progress): RunRate | null {
-  const { diamonds, figuresThrough } = progress;
-  if (diamonds === null || figuresThrough === null) return null;
-  return { diamonds, days: dayOfMonth(figuresThrough) };
+/** How many of the month's days, up to and including day `number`, are the creator's own. */
+export function ownDays({ newSince }: Pick<Coverage, 'newSince'>, number: number): number {
+  return newSince === null ? number : Math.max(0, number - dayOfMonth(newSince) + 1);
 }
 
-/** The rate at the end of the last finished day. */
-export function closingRate(progress: Progress): RunRate | null {
-  const { diamonds, diamondsAtClose, finishedThrough } = progress;
-  if (diamonds === null || finishedThrough === null) return null;
-  return { diamonds: diamondsAtClose ?? diamonds, days: dayOfMonth(finishedThrough) };
+export function progressOf(
+  creator: Presence & Coverage,
+  month: Month,
+  { target, total, totalAtClose }: Pick<Progress, 'target' | 'total' | 'totalAtClose'>,
+): Progress {
+  const { figuresThrough, finishedThrough } = creator;
+  return {
+    target,
+    total,
+    totalAtClose,
+    covered: figuresThrough === null ? 0 : ownDays(creator, dayOfMonth(figuresThrough)),
+    finished: finishedThrough === null ? 0 : ownDays(creator, dayOfMonth(finishedThrough)),
+    length: ownDays(creator, daysInMonth(month)),
+    stopped: hasStopped(creator),
+  };
 }
 
-export function extrapolate(rate: RunRate, month: Month): number {
-  return Math.round((rate.diamonds * daysInMonth(month)) / rate.days);
+export function diamondsProgress(creator: Earnings, month: Month): Progress {
+  const { target, diamonds: total, diamondsAtClose: totalAtClose } = creator;
+  return progressOf(creator, month, { target, total, totalAtClose });
 }
 
-/** Compared in integers, so exactly 90% is not at risk. */
-export function verdictAt(rate: RunRate, target: number, month: Month): 'at_risk' | 'behind' | 'on_pace' {
-  const reach = rate.diamonds * daysInMonth(month) * 100;
-  if (reach < target * rate.days * RISK_PERCENT) return 'at_risk';
-  return reach < target * rate.days * 100 ? 'behind' : 'on_pace';
+export function projectedOf(creator: Earnings, month: Month): number | null {
+  return projectionOf(diamondsProgress(creator, month));
 }
 
-/** The better of the two rates: a running day can clear a flag but cannot raise one. */
-export function decidingRate(progress: Progress): RunRate | null {
-  const latest = latestRate(progress);
-  const closing = closingRate(progress);
-  if (!latest || !closing) return null;
-  return latest.diamonds * closing.days >= closing.diamonds * latest.days ? latest : closing;
+/** The projection as it stood when the last day finished. Before any has, the displayed one. */
+export function projectedAtClose(creator: Earnings, month: Month): number | null {
+  const progress = diamondsProgress(creator, month);
+  return projectionOf(progress, closingRate(progress) ?? latestRate(progress));
 }
 
-export function projectedOf(progress: Progress, month: Month): number | null {
-  const rate = latestRate(progress);
-  return rate && progress.status === 'active' ? extrapolate(rate, month) : progress.diamonds;
+export function paceOf(creator: Earnings, month: Month): Pace {
+  return paceAt(diamondsProgress(creator, month));
 }
 
-/** The projection as it stood at the last close. Before any day has closed, the displayed one. */
-export function projectedAtClose(progress: Progress, month: Month): number | null {
-  const rate = closingRate(progress);
-  return rate && progress.status === 'active' ? extrapolate(rate, month) : projectedOf(progress, month);
+export function decidingRate(creator: Earnings): { diamonds: number; days: number } | null {
+  const diamonds = averageDailyOf(creator);
+  return diamonds === null ? null : { diamonds, days: 1 };
 }
 
-export function isFinal(progress: Pick<Progress, 'finishedThrough'>, month: Month): boolean {
-  return progress.finishedThrough === lastDayOf(month);
+/** The daily average that pace is judged on. None until one of the creator's days has finished. */
+export function averageDailyOf(creator: Earnings): number | null {
+  const { figuresThrough } = creator;
+  const rate =
+    figuresThrough === null ? null : betterRate(diamondsProgress(creator, monthOf(figuresThrough)));
+  return rate && extrapolate(rate, 1);
 }
 
-export function paceOf(progress: Progress, month: Month): Pace {
-  const { target, diamonds } = progress;
-  if (target === null) return 'no_target';
-  if (diamonds !== null && diamonds >= target) return 'reached';
-  if (progress.status === 'left') return 'missed';
-  if (diamonds === null) return 'no_figures';
-  if (isFinal(progress, month)) return 'missed';
-  const rate = decidingRate(progress);
-  return rate ? verdictAt(rate, target, month) : 'too_early';
+export function isFinal(creator: Pick<Coverage, 'finishedThrough'>, month: Month): boolean {
+  return creator.finishedThrough === lastDayOf(month);
 }
 
 /** The days that what remains is spread over: from today, or from the first day without figures. */
-export function daysToGo(progress: Pick<Progress, 'figuresThrough'>, month: Month, today: Day): number {
-  const firstUncovered = progress.figuresThrough === null ? 1 : dayOfMonth(progress.figuresThrough) + 1;
+export function daysToGo(
+  creator: Pick<Coverage, 'figuresThrough' | 'newSince'>,
+  month: Month,
+  today: Day,
+): number {
+  const firstUncovered = creator.figuresThrough === null ? 1 : dayOfMonth(creator.figuresThrough) + 1;
   const todayNumber = monthOf(today) === month ? dayOfMonth(today) : 1;
-  return daysInMonth(month) - Math.min(todayNumber, firstUncovered) + 1;
+  const length = daysInMonth(month);
+  return Math.min(length - Math.min(todayNumber, firstUncovered) + 1, ownDays(creator, length));
 }
 
-export function requiredDailyOf(progress: Progress, month: Month, today: Day): number | null {
-  if (progress.target === null || progress.status === 'left' || month < monthOf(today)) return null;
-  const remaining = progress.target - (progress.diamonds ?? 0);
-  return remaining <= 0 ? 0 : Math.max(1, Math.round(remaining / daysToGo(progress, month, today)));
+export function requiredDailyOf(creator: Earnings, month: Month, today: Day): number | null {
+  if (creator.target === null || hasStopped(creator) || month < monthOf(today)) return null;
+  return requiredPerDay(creator.target, creator.diamonds, daysToGo(creator, month, today));
 }
 
 export function isAtRisk(
-  standing: Pick<Progress, 'status' | 'finishedThrough'> & { pace: Pace; silent: boolean },
+  creator: Presence & Pick<Coverage, 'finishedThrough'> & { pace: Pace; silent: boolean },
   month: Month,
   today: Day,
 ): boolean {
-  if (standing.pace !== 'at_risk' && !standing.silent) return false;
-  return standing.status === 'active' && month === monthOf(today) && !isFinal(standing, month);
+  if (creator.pace !== 'at_risk' && !creator.silent) return false;
+  return !hasStopped(creator) && month === monthOf(today) && !isFinal(creator, month);
 }

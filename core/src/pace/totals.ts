@@ -1,5 +1,5 @@
 import type { Month } from '../calendar/dates';
-import { projectedAtClose, projectedOf, type Progress } from './pace';
+import { projectedAtClose, projectedOf, type Earnings } from './pace';
 import { reachedShare } from './display';
 
 /** A group of creators in one month. Sums of what nobody has are `null`. */
@@ -41,15 +41,15 @@ export function addTotals(a: Totals, b: Totals): Totals {
 }
 
 /** The one place where creators are added up, for every screen and report. */
-export function totalsOf(group: readonly Progress[], month: Month): Totals {
-  return group.reduce((sum, progress) => {
-    const { diamonds, target } = progress;
-    const projected = projectedOf(progress, month);
+export function totalsOf(group: readonly Earnings[], month: Month): Totals {
+  return group.reduce((sum, creator) => {
+    const { diamonds, target } = creator;
+    const projected = projectedOf(creator, month);
     return addTotals(sum, {
       creators: 1,
       diamonds,
       projected,
-      projectedAtClose: projectedAtClose(progress, month),
+      projectedAtClose: projectedAtClose(creator, month),
       target,
       targetedDiamonds: target === null ? null : diamonds,
       targetedProjected: target === null ? null : projected,

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { PACES } from '../pace/pace';
+import { PACES } from '../pace/progress';
+import { DAYS_PACES } from '../pace/valid-days';
 import { TIER_MOVES } from '../figures/readings';
 import type { Totals } from '../pace/totals';
 import type { Endpoints } from '../contract/endpoint';
@@ -11,28 +12,51 @@ export const creator = z.object({
   portalCreatorId: z.string().nullable(),
   handle: z.string(),
   displayName: z.string(),
-  /** For a past month, the agent it ended with. An agent is never told another agent's id. */
+  /** For a past month, the agent it ended with, which an agent is told only when it is themselves. */
   agentId: id.nullable(),
+  /** The caller sees them only as their agent's cover, so they count in none of the caller's totals. */
+  covered: z.boolean(),
+  /** For a past month, as it ended. */
   status: z.enum(['active', 'left']),
   joinedOn: day.nullable(),
+  /** The joining day of a creator who is new this month and not returning. Their pace counts from it. */
+  newSince: day.nullable(),
+  unlisted: z.boolean(),
+  /** The last day that an unlisted creator has figures for. */
+  unlistedSince: day.nullable(),
   tier: z.string().nullable(),
   tierMove: z.enum(TIER_MOVES).nullable(),
+  rankedUp: z.boolean(),
+  toKeepTier: count.nullable(),
+  toNextTier: count.nullable(),
+  /** The tier that `toNextTier` leads to. */
+  nextTier: count.nullable(),
   diamonds: count.nullable(),
   liveMinutes: count.nullable(),
   liveDays: count.nullable(),
+  /** The days of the month that could still become valid LIVE days. */
+  openDays: count.nullable(),
   figuresThrough: day.nullable(),
   finishedThrough: day.nullable(),
   diamondsAtClose: count.nullable(),
   lastMonthDiamonds: count.nullable(),
   recentDaily: count.nullable(),
+  quietDays: count.nullable(),
+  /** The newest finished day, on which `quietDays` ends. It can lie in last month. */
+  quietThrough: day.nullable(),
+  silent: z.boolean(),
+  neverLive: z.boolean(),
   target: count.nullable(),
+  daysTarget: count.nullable(),
+  hoursTarget: count.nullable(),
   carriedOver: z.boolean(),
   projected: count.nullable(),
   requiredDaily: count.nullable(),
   pace: z.enum(PACES),
-  silent: z.boolean(),
   atRisk: z.boolean(),
-  neverLive: z.boolean(),
+  chance: z.number().min(0).max(1).nullable(),
+  daysPace: z.enum(DAYS_PACES).nullable(),
+  hoursPace: z.enum(PACES),
 });
 export type Creator = z.infer<typeof creator>;
 
@@ -55,6 +79,21 @@ const roster = z.object({
 });
 export type Roster = z.infer<typeof roster>;
 
+const rosterQuery = monthQuery.extend({
+  /** `in_month` leaves out the leavers who have neither figures nor a target in the month. */
+  leavers: z.enum(['all', 'in_month']).default('all'),
+  /** The `version` of a roster that the caller holds. */
+  since: z.string().max(200).optional(),
+});
+export type Leavers = z.output<typeof rosterQuery>['leavers'];
+
+const rosterReply = roster.extend({
+  version: z.string(),
+  /** `creators` holds only those who have changed since the version that was named. */
+  partial: z.boolean(),
+});
+export type RosterReply = z.infer<typeof rosterReply>;
+
 const dailyStat = z.object({ date: day, diamonds: count.nullable(), liveMinutes: count.nullable() });
 export type DailyStat = z.infer<typeof dailyStat>;
 
@@ -63,8 +102,8 @@ export const creatorsApi = {
     method: 'GET',
     path: '/creators',
     summary: "Everyone in the caller's scope for a month. Honours If-None-Match",
-    query: monthQuery,
-    reply: roster,
+    query: rosterQuery,
+    reply: rosterReply,
   },
   getCreator: {
     method: 'GET',

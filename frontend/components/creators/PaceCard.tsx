@@ -22,7 +22,7 @@ import { FigureTile, FigureTiles } from '@/components/pace/FigureTile';
 import { Headline } from '@/components/pace/Headline';
 import { MonthPicker } from '@/components/pace/MonthPicker';
 import { PaceBadge } from '@/components/pace/PaceBadge';
-import { PaceExplanation } from './PaceExplanation';
+import { PaceExplanation } from '@/components/pace/PaceExplanation';
 import { ShareSheet } from './ShareSheet';
 import { useCreatorTags } from './use-creator-tags';
 

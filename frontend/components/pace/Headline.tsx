@@ -1,4 +1,4 @@
-import type { Progress } from '@agency/core/pace/pace';
+import type { Earnings } from '@agency/core/pace/pace';
 import { awaitsFinalFigures, expectedShare, reachedShare, type Period } from '@agency/core/pace/display';
 import { asOfDay } from '@agency/core/pace/explanation';
 import type { ReactElement } from 'react';
@@ -14,7 +14,7 @@ import { TargetBar } from './TargetBar';
 type Props = {
   /** The large figure. For a group it is everyone's, while `progress` counts only those with a target. */
   diamonds: number | null;
-  progress: Omit<Progress, 'diamondsAtClose'>;
+  progress: Earnings;
   period: Period;
   /** Of the percentage. */
   decimals?: number;

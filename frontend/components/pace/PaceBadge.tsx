@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { Tag, Touchable } from '@/components/ui';
 import { radii } from '@/constants/theme';
 import { PACE_LOOK } from './pace-look';
-import { PaceExplanation } from '@/components/creators/PaceExplanation';
+import { PaceExplanation } from './PaceExplanation';
 
 type Props = { creator: Creator; period: Period };
 

@@ -1,11 +1,11 @@
-import type { Progress } from '@agency/core/pace/pace';
+import type { Earnings } from '@agency/core/pace/pace';
 import { expectedShare, reachedShare, type Period } from '@agency/core/pace/display';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ProgressBar } from '@/components/ui';
 import { useFormat } from '@/hooks/use-format';
 
-type Props = { progress: Omit<Progress, 'diamondsAtClose'>; period: Period };
+type Props = { progress: Earnings; period: Period };
 
 /** Diamonds against target, marked with where they should be by now. */
 export function TargetBar({ progress, period }: Props): ReactElement | null {

@@ -14,7 +14,7 @@ import { Column, Notice, Sheet, Text } from '@/components/ui';
 import { colors, radii, space } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { isolate, leftToRight } from '@/utils/bidi';
-import { nameOf, PACE_LOOK } from '@/components/pace/pace-look';
+import { nameOf, PACE_LOOK } from './pace-look';
 
 type StepProps = { title: string; sum?: string; sentences: (string | false | null)[] };
 
@@ -42,13 +42,13 @@ export function PaceExplanation({ creator, period, onClose }: Props): ReactEleme
   const [diamonds, target] = [number(creator.diamonds), number(creator.target)];
 
   const projecting = (sum: ProjectionSum): Pick<StepProps, 'sum' | 'sentences'> => ({
-    sum: `${number(sum.diamonds)} ÷ ${number(sum.days)} × ${number(sum.monthDays)} = ${number(sum.projected)}`,
+    sum: `${number(sum.total)} ÷ ${number(sum.days)} × ${number(sum.length)} = ${number(sum.projected)}`,
     sentences: [
       t('pace.why.projectionSum', {
-        diamonds: number(sum.diamonds),
+        diamonds: number(sum.total),
         date: day(sum.through),
         days: number(sum.days),
-        monthDays: number(sum.monthDays),
+        monthDays: number(sum.length),
         projected: number(sum.projected),
       }),
       sum.share !== null && t('pace.why.projectionShare', { percent: percent(sum.share) }),
