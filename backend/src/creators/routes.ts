@@ -4,22 +4,19 @@ import { requireCreator } from '../access/creators';
 import { MEMBER_READS } from '../access/door';
 import { route, type Route } from '../access/route';
 import { loadReadings } from '../figures/read-ledger';
-import { RawReply } from '../http/raw-reply';
-import { RELEASE } from '../release';
-import { getCreator, rosterOf } from './roster';
+import { getCreator } from './roster';
+import { rosterReply } from './roster-reply';
 
 export const creatorsRoutes: Route[] = [
-  route(
-    'listCreators',
-    MEMBER_READS,
-    async ({ scope, query: { month = scope.month }, request, services }) => {
-      const covered = [RELEASE, scope.member.id, scope.agency.rosterVersion, scope.today, month];
-      const etag = `W/"${services.secrets.fingerprint(covered.join())}"`;
-      if (request.headers['if-none-match']?.includes(etag.slice(2))) return new RawReply(304, { etag });
-      const body = JSON.stringify(await rosterOf(scope, month));
-      return new RawReply(200, { etag, 'content-type': 'application/json; charset=utf-8' }, body);
-    },
-  ),
+  route('listCreators', MEMBER_READS, ({ scope, query, request, services }) => {
+    const { month = scope.month, leavers, since } = query;
+    return rosterReply(scope, services, {
+      month,
+      leavers,
+      since,
+      ifNoneMatch: request.headers['if-none-match'],
+    });
+  }),
 
   route('getCreator', MEMBER_READS, ({ scope, params, query }) =>
     getCreator(scope, query.month ?? scope.month, params.id),

@@ -1,28 +1,41 @@
-import { addMonths, monthsFrom } from '@agency/core/calendar/dates';
-import { visibleCreators } from '../access/creators';
+import { addMonths, monthsFrom, type Month } from '@agency/core/calendar/dates';
 import type { WriteScope } from '../access/scope';
 import { touchRoster, updateAgency } from '../agencies/agencies';
+import { closeRoster, reopenRoster } from '../creators/closed-months';
+import { stepRebuild } from '../figures/standings';
 import { carryTargets } from '../targets/store';
-import { openStandings } from '../figures/standings';
+
+/** Is given the month that ends or reopens. In its scope, that month is still open or still closed. */
+type MonthStep = (scope: WriteScope, month: Month) => Promise<unknown>;
+
+const CLOSING: MonthStep[] = [
+  closeRoster,
+  async (scope, ended) => scope.agency.carryTargets && carryTargets(scope, addMonths(ended, 1)),
+];
+
+const REOPENING: MonthStep[] = [reopenRoster];
+
+async function runSteps(
+  steps: readonly MonthStep[],
+  scope: WriteScope,
+  month: Month,
+  openMonth: Month,
+): Promise<void> {
+  for (const step of steps) await step({ ...scope, agency: { ...scope.agency, openMonth } }, month);
+}
 
 /**
- * Closes every month that has ended since the agency was last touched. It runs before any other read or write
- * of a new month, so what it finds is what the old month ended with.
+ * Does the next piece of what an agency needs before it is read or written: a step of rebuilding its standings,
+ * or else closing or reopening months until the scope's is the open one. Nothing else runs in a new month before
+ * this, so what it finds is what the old month ended with.
  */
 export async function turnMonths(scope: WriteScope): Promise<void> {
-  for (const ended of monthsFrom(scope.agency.openMonth, addMonths(scope.month, -1))) {
-    await scope.db
-      .insertInto('closedAssignments')
-      .columns(['agencyId', 'creatorId', 'agentId', 'month'])
-      .expression(
-        visibleCreators(scope)
-          .select((row) => ['agencyId', 'id', 'agentId', row.cast(row.val(ended), 'text').as('month')])
-          .where('agentId', 'is not', null),
-      )
-      .execute();
-    const begun = addMonths(ended, 1);
-    if (scope.agency.carryTargets) await carryTargets(scope, begun);
-    await openStandings(scope, begun);
+  if (await stepRebuild(scope)) return;
+  const { openMonth } = scope.agency;
+  for (const month of monthsFrom(openMonth, addMonths(scope.month, -1)))
+    await runSteps(CLOSING, scope, month, month);
+  for (const month of monthsFrom(scope.month, addMonths(openMonth, -1)).reverse()) {
+    await runSteps(REOPENING, scope, month, addMonths(month, 1));
   }
   await updateAgency(scope, { openMonth: scope.month });
   await touchRoster(scope);

@@ -12,6 +12,9 @@ import { seriesOf, sumOver, type Curve, type Series } from '../figures/curves';
 import { latestValue, type Reading, type TierMove } from '../figures/readings';
 import { isFinal, type Coverage } from './pace';
 
+/** Raise this with any change to what `standingOf` gives. Stored standings are then rebuilt by themselves. */
+export const STANDING_RULES = 1;
+
 const RECENT_DAYS = 7;
 
 /** What the figures say of a creator's month. It depends on no target, no other creator and no clock. */
@@ -79,6 +82,15 @@ export function openingStanding(month: Month, earlier: Earlier | undefined): Sta
     statedTier: null,
     tierMove: null,
   };
+}
+
+/** Whether what a standing hands on to the next month can include something from the month before it. */
+export function reachesBack({
+  finishedThrough,
+  quietDays,
+}: Pick<Standing, 'finishedThrough' | 'quietDays'>): boolean {
+  const finished = finishedThrough === null ? 0 : dayOfMonth(finishedThrough);
+  return finished < RECENT_DAYS || (quietDays ?? 0) >= finished;
 }
 
 function covered({ curve }: Series): number {

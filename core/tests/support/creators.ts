@@ -1,44 +1,50 @@
 import fc from 'fast-check';
 import type { Creator } from '../../src/roster/api';
 import { dayIn } from '../../src/calendar/dates';
-import { isAtRisk, paceOf, projectedOf, requiredDailyOf } from '../../src/pace/pace';
+import { creatorOf } from '../../src/roster/creator';
+import { defaultTierFloors } from '../../src/tiers/ladder';
 
 export const APRIL_10 = { month: '2027-04', today: '2027-04-10' };
 
 /** A roster entry whose derived figures come from the real rules. By default, the tenth of April is running. */
-export function creatorWith(given: Partial<Creator> = {}, { month, today } = APRIL_10): Creator {
+export function creatorWith(given: Partial<Creator> = {}, period = APRIL_10): Creator {
   const facts = {
     id: given.handle ?? 'id',
     portalCreatorId: null,
     handle: 'handle',
     displayName: '',
     agentId: null,
+    covered: false,
     status: 'active' as const,
     joinedOn: null,
-    tier: null,
+    newSince: null,
+    unlistedSince: given.unlisted ? (given.figuresThrough ?? '2027-04-03') : null,
+    statedTier: given.tier ?? null,
     tierMove: null,
     diamonds: 10_000,
     liveMinutes: null,
+    minutesAtClose: null,
     liveDays: null,
+    openDays: null,
     figuresThrough: '2027-04-10',
     finishedThrough: '2027-04-09',
     diamondsAtClose: null,
     lastMonthDiamonds: null,
     recentDaily: null,
+    quietDays: given.silent ? 3 : 0,
     target: 30_000,
+    daysTarget: null,
+    hoursTarget: null,
     carriedOver: false,
-    silent: false,
     neverLive: false,
     ...given,
   };
-  const pace = paceOf(facts, month);
-  return {
-    ...facts,
-    pace,
-    projected: projectedOf(facts, month),
-    requiredDaily: requiredDailyOf(facts, month, today),
-    atRisk: isAtRisk({ ...facts, pace }, month, today),
+  const dates = {
+    minutesThrough: facts.figuresThrough,
+    minutesFinishedThrough: facts.finishedThrough,
+    quietThrough: facts.finishedThrough,
   };
+  return creatorOf(facts, { ...dates, ...facts }, period, defaultTierFloors('GB'));
 }
 
 /** Any creator in April with the period they are read in. Projections crowd around 90% and 100%. */

@@ -6,7 +6,7 @@ import { attainmentOf, totalsOf } from '../totals';
 import { cases } from './pace.json';
 
 test.each(cases)('$about', ({ month, today, expect: expected, ...figures }) => {
-  const progress = { ...figures, status: 'active' };
+  const progress = { ...figures, status: 'active', unlisted: false, newSince: null };
   expect({
     projected: projectedOf(progress, month),
     requiredDaily: requiredDailyOf(progress, month, today),
@@ -33,6 +33,8 @@ function closed(month, day, diamonds, target) {
     finishedThrough: through,
     diamondsAtClose: null,
     status: 'active',
+    unlisted: false,
+    newSince: null,
   };
 }
 

@@ -1,10 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { dayIn, daysFrom } from '../../calendar/dates';
-import { onlyRepeats } from '../../figures/curves';
 import { dailyStatsOf } from '../../roster/daily-stats';
-import { withoutSuperseded } from '../../figures/readings';
-import { standingOf } from '../standing';
+import { openingStanding, reachesBack, standingOf } from '../standing';
 
 const LATER = '2027-06-01T00:00:00Z';
 
@@ -13,9 +11,15 @@ function read(day, diamonds, { at = LATER, ...rest } = {}) {
   return { day, diamonds, takenAt: Date.parse(at), ...unstated, ...rest };
 }
 
-function april(readings, others = {}) {
-  const usual = { month: '2027-04', lastMonthReadings: [], target: 30_000, status: 'active', joinedOn: null };
-  return standingOf({ ...usual, readings, ...others });
+function standingIn(month, readings, { earlier, joinedOn = null } = {}) {
+  return { month, ...standingOf({ month, readings, earlier, joinedOn }) };
+}
+
+function april(readings, { march, joinedOn } = {}) {
+  return standingIn('2027-04', readings, {
+    earlier: march && standingIn('2027-03', march, { joinedOn }),
+    joinedOn,
+  });
 }
 
 function dailyDiamonds(readings, last, joinedOn = null) {
@@ -39,7 +43,7 @@ describe('which reading counts', () => {
 
   test('a value that is not stated erases nothing and says nothing of later days', () => {
     const standing = april([read(2, 100, { liveMinutes: 60 }), read(9, 100)]);
-    expect(standing).toMatchObject({ liveMinutes: 60, figuresThrough: '2027-04-09', silent: false });
+    expect(standing).toMatchObject({ liveMinutes: 60, figuresThrough: '2027-04-09', quietDays: null });
   });
 });
 
@@ -50,7 +54,6 @@ describe('a running day', () => {
       figuresThrough: '2027-04-04',
       finishedThrough: '2027-04-03',
       diamondsAtClose: 3_000,
-      pace: 'on_pace',
     });
   });
 
@@ -61,22 +64,68 @@ describe('a running day', () => {
   });
 });
 
-describe('silence', () => {
+describe('quiet days', () => {
   const minutes = (day, liveMinutes, at) => read(day, 0, { liveMinutes, at });
 
-  test('crosses a month end', () => {
-    const lastMonthReadings = [minutes(29, 900), minutes(31, 900)];
-    expect(april([minutes(1, 0)], { lastMonthReadings }).silent).toBe(true);
-    expect(april([minutes(1, 0)], { lastMonthReadings: [minutes(29, 900), minutes(30, 900)] }).silent).toBe(
-      false,
-    );
+  test('are only those that the figures prove', () => {
+    expect(april([minutes(4, 900), minutes(9, 900)]).quietDays).toBe(5);
+    expect(april([minutes(9, 900)]).quietDays).toBe(0);
+    expect(april([minutes(4, 900), minutes(9, 900, '2027-04-09T12:00Z')]).quietDays).toBe(4);
   });
 
-  test('needs three finished days since joining', () => {
-    expect(april([minutes(9, 0)], { joinedOn: '2027-04-07' }).silent).toBe(true);
-    expect(april([minutes(9, 0)], { joinedOn: '2027-04-08' }).silent).toBe(false);
-    expect(april([minutes(9, 0, '2027-04-09T12:00Z')], { joinedOn: '2027-04-07' }).silent).toBe(false);
+  test('cross a month end, but not a day without figures', () => {
+    expect(april([minutes(1, 0)], { march: [minutes(29, 900), minutes(31, 900)] }).quietDays).toBe(3);
+    expect(april([minutes(1, 0)], { march: [minutes(29, 900), minutes(30, 900)] }).quietDays).toBe(1);
   });
+
+  test('run on through whole months', () => {
+    const february = standingIn('2027-02', [minutes(20, 60), minutes(28, 60)]);
+    const march = standingIn('2027-03', [minutes(31, 0)], { earlier: february });
+    expect(reachesBack(march)).toBe(true);
+    expect(standingIn('2027-04', [minutes(2, 0)], { earlier: march }).quietDays).toBe(8 + 31 + 2);
+  });
+
+  test("are last month's until a day of this one has finished", () => {
+    const march = [minutes(27, 900), minutes(31, 900)];
+    const handedOn = { quietDays: 4, quietThrough: '2027-03-31' };
+    expect(april([minutes(1, 0, '2027-04-01T06:00Z')], { march })).toMatchObject(handedOn);
+    expect(openingStanding('2027-04', standingIn('2027-03', march))).toMatchObject(handedOn);
+    expect(openingStanding('2027-05', standingIn('2027-03', march)).quietDays).toBeNull();
+  });
+
+  test('start no earlier than joining', () => {
+    expect(april([minutes(9, 0)], { joinedOn: '2027-04-07' }).quietDays).toBe(3);
+    expect(april([minutes(9, 0, '2027-04-09T12:00Z')], { joinedOn: '2027-04-07' }).quietDays).toBe(2);
+    expect(april([minutes(2, 0)], { march: [minutes(31, 0)], joinedOn: '2027-03-30' }).quietDays).toBe(4);
+  });
+});
+
+test('the recent daily average crosses a month end', () => {
+  expect(april([read(2, 400)], { march: [read(26, 1_000), read(31, 2_000)] }).recentDaily).toBe(200);
+  expect(april([read(2, 400)], { march: [read(26, 1_000), read(30, 2_000)] }).recentDaily).toBeNull();
+});
+
+describe('one who joined this month', () => {
+  const joinedOn = '2027-04-21';
+
+  test('is new from that day', () => {
+    expect(april([read(25, 5_000, { liveDays: 5 })], { joinedOn }).newSince).toBe(joinedOn);
+  });
+
+  test.each([
+    ["last month's figures", [read(25, 5_000)], [read(31, 70)]],
+    ['figures from before the joining day', [read(10, 900), read(25, 5_000)], undefined],
+    ['more LIVE days than their own days', [read(25, 5_000, { liveDays: 6 })], undefined],
+  ])('is returning when they have %s', (_, readings, march) => {
+    expect(april(readings, { march, joinedOn }).newSince).toBeNull();
+  });
+});
+
+test('a running day is open for a valid LIVE day until it is seen to count', () => {
+  const running = (liveDays) => read(29, 0, { liveDays, at: '2027-04-29T20:00Z' });
+  expect(april([read(28, 0, { liveDays: 6 }), running(6)]).openDays).toBe(2);
+  expect(april([read(28, 0, { liveDays: 6 }), running(7)]).openDays).toBe(1);
+  expect(april([running(7)]).openDays).toBe(2);
 });
 
 test('days before joining are unknown, and the first day counts from zero', () => {
@@ -101,64 +150,6 @@ describe('for any readings', () => {
           if (provable || shown !== null) expect(shown).toBe(truth[index][0]);
         });
       }),
-    );
-  });
-
-  test('dropping superseded ones changes nothing, before or after an undo', () => {
-    const maybe = fc.option(fc.nat(9));
-    const reading = fc
-      .tuple(
-        fc.integer({ min: 1, max: 4 }),
-        maybe,
-        maybe,
-        fc.integer({ min: 4, max: 6 }),
-        fc.constantFrom(null, 1, 2),
-      )
-      .map(([day, diamonds, liveMinutes, taken, importNumber]) =>
-        read(day, diamonds, { liveMinutes, importNumber, at: `2027-04-0${taken}T08:00Z` }),
-      );
-    const undone = (readings) => readings.filter(({ importNumber }) => importNumber !== 2);
-    fc.assert(
-      fc.property(fc.array(reading, { maxLength: 20, size: 'max' }), (readings) => {
-        const kept = withoutSuperseded(readings, 2);
-        expect(april(kept)).toEqual(april(readings));
-        expect(april(undone(kept))).toEqual(april(undone(readings)));
-      }),
-    );
-  });
-});
-
-describe('a repeated reading', () => {
-  test.each([
-    ['the same total, once the day had ended', read(5, 500), true],
-    ['a total that was still running', read(5, 500, { at: '2027-04-05T20:00Z' }), false],
-    ['another total', read(5, 499), false],
-    ['another day', read(4, 500), false],
-  ])('after %s', (_, known, repeats) => {
-    expect(onlyRepeats([read(5, 500)], [known], '2027-04')).toBe(repeats);
-  });
-
-  test("changes neither its month's standing nor the next", () => {
-    const reading = fc
-      .record({
-        day: fc.constantFrom(27, 30),
-        diamonds: fc.constantFrom(5, 5, 6, null),
-        liveMinutes: fc.constantFrom(null, 60),
-        tier: fc.constantFrom(null, null, '2'),
-        at: fc.constantFrom('2027-04-30T08:00Z', '2027-05-01T08:00Z', '2027-05-02T08:00Z'),
-      })
-      .map(({ day, diamonds, ...rest }) => read(day, diamonds, rest));
-    const both = (readings) => [
-      april(readings),
-      april([], { month: '2027-05', lastMonthReadings: readings }),
-    ];
-    fc.assert(
-      fc.property(fc.array(reading), fc.array(reading, { minLength: 1, maxLength: 2 }), (known, added) => {
-        fc.pre(onlyRepeats(added, known, '2027-04'));
-        expect(both([...known, ...added])).toEqual(both(known));
-        expect(both([...added, ...known])).toEqual(both(known));
-      }),
-      { numRuns: 500 },
     );
   });
 });
