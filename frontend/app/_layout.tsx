@@ -2,14 +2,14 @@ import { SplashScreen } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { Provider } from 'react-redux';
 import { Frame } from '@/components/shell/Frame';
 import { paperTheme } from '@/constants/theme';
 import { restoreLanguage } from '@/services/i18n';
-import { restoreSession } from '@/services/session';
 import { store } from '@/store';
+import { restoreSession } from '@/store/account';
+import { keepLive } from '@/store/live';
 import { directionProps } from '@/utils/bidi';
 
 export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
@@ -19,6 +19,7 @@ void SplashScreen.preventAutoHideAsync();
 export default function RootLayout(): ReactElement | null {
   const [ready, setReady] = useState(false);
 
+  useEffect(() => keepLive(), []);
   useEffect(() => {
     // If either cannot be restored, the app opens in English or signed out.
     void Promise.allSettled([restoreLanguage(), restoreSession()]).then(() => {
@@ -30,16 +31,14 @@ export default function RootLayout(): ReactElement | null {
   // Nothing may redirect before the stored session is known.
   if (!ready) return null;
   return (
-    <GestureHandlerRootView>
-      <View {...directionProps} style={styles.root}>
-        <Provider store={store}>
-          <PaperProvider theme={paperTheme}>
-            <StatusBar style="dark" />
-            <Frame />
-          </PaperProvider>
-        </Provider>
-      </View>
-    </GestureHandlerRootView>
+    <View {...directionProps} style={styles.root}>
+      <Provider store={store}>
+        <PaperProvider theme={paperTheme}>
+          <StatusBar style="dark" />
+          <Frame />
+        </PaperProvider>
+      </Provider>
+    </View>
   );
 }
 

@@ -1,9 +1,8 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toast } from '@/components/ui/ToastHost';
-import { callApi } from '@/services/api';
+import { toast } from '@/services/toasts';
+import { callApi, type CallName, type Input, type Reply } from '@/services/api';
 import { failureText, type Failure, type Outcome } from '@/services/failure';
-import type { CallName, Input, Reply } from '@/services/http';
 import { newUuid } from '@/services/uuid';
 
 export interface Action<Name extends CallName> {

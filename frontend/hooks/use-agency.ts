@@ -1,9 +1,10 @@
 import type { Agency } from '@agency/core/agency/api';
 import type { Role } from '@agency/core/accounts/api';
 import { ownerMustChooseFirst, planAllows, type PlanNeed } from '@agency/core/agency/subscription';
+import { getAgency } from '@/store/agency';
 import { useAppSelector } from '@/store/hooks';
-import { readOf, viewerOf } from '@/store/replies';
 import type { ViewedAgent } from '@/store/session';
+import { useCached } from './use-read';
 
 export interface AgencyView {
   agency: Agency;
@@ -18,10 +19,7 @@ export interface AgencyView {
 /** `components/shell/Upkeep` keeps the agency fresh. */
 export function useOptionalAgency(): AgencyView | null {
   const viewingAs = useAppSelector((state) => state.session.viewAs);
-  const agency = useAppSelector(
-    (state) =>
-      state.replies.byKey[readOf(viewerOf(state.session), 'getAgency').key]?.data as Agency | undefined,
-  );
+  const agency = useCached(getAgency);
   if (!agency) return null;
   const isOwner = agency.role === 'owner';
   const allows = (need: PlanNeed): boolean =>

@@ -1,12 +1,16 @@
-import { api } from '@agency/core/api';
-import type { Endpoint } from '@agency/core/contract/endpoint';
+import { api, type Api } from '@agency/core/api';
+import type { Endpoint, ReplyOf } from '@agency/core/contract/endpoint';
 import type { AxiosResponse } from 'axios';
 import { store } from '@/store';
-import { reads } from '@/store/reads';
-import { exchange, heedRefusal } from './exchange';
+import { serverApi as reads } from '@/store/api';
+import { exchange, heedRefusal } from '@/store/exchange';
 import type { Outcome } from './failure';
-import type { AnyInput, CallName, Input, Reply } from './http';
+import type { AnyInput, Input as InputFor } from './http';
 import { saveFile } from './save-file';
+
+export type CallName = keyof Api;
+export type Input<Name extends CallName> = InputFor<Api[Name]>;
+export type Reply<Name extends CallName> = ReplyOf<Api[Name]>;
 
 interface CallOptions {
   /** Whether what is on screen is read again after a write. It is, by default. */
@@ -28,7 +32,7 @@ export async function callApi<Name extends CallName>(
 ): Promise<Outcome<Reply<Name>>> {
   const endpoint: Endpoint = api[name];
   const envelope = { idempotencyKey, ...(membershipId && { membershipId, viewAs: undefined }) };
-  const outcome = await exchange(store, name, (input ?? {}) as AnyInput, envelope);
+  const outcome = await exchange(store, endpoint, (input ?? {}) as AnyInput, envelope);
   // A conflict or a missing record means that the screen is out of date, just as a success does.
   const changed = outcome.ok || [404, 409].includes(outcome.error.status);
   if (changed && refetch && endpoint.method !== 'GET') store.dispatch(reads.util.invalidateTags(['call']));

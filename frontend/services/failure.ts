@@ -19,5 +19,6 @@ export function failureText(t: TFunction, { code, details }: Failure): string {
     count: details.count,
     context: details.reason ?? details.what ?? (details.megabytes ? 'megabytes' : undefined),
   };
-  return t(key, values);
+  // A newer server may know codes that this app does not.
+  return t([key, 'errors.server_error'], values);
 }

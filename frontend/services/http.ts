@@ -1,23 +1,20 @@
-import { api, REFUSALS, type Api } from '@agency/core/api';
 import {
   HEADERS,
   pathOf,
   type Endpoint,
   type InputOf,
   type RefusalBody,
-  type ReplyOf,
 } from '@agency/core/contract/endpoint';
+import { SOCKET_HEADER } from '@agency/core/live/api';
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import type { Failure, Outcome } from './failure';
 import { formOf, type PickedFile } from './files';
 import { SERVER_URL } from './server';
 import { newUuid } from './uuid';
 
-export type CallName = keyof Api;
-export type ReadName = { [Name in CallName]: Api[Name]['method'] extends 'GET' ? Name : never }[CallName];
-export type Reply<Name extends CallName> = ReplyOf<Api[Name]>;
-export type Input<Name extends CallName> = Omit<InputOf<Api[Name]>, 'query'> &
-  Partial<InputOf<Api[Name]>> & { files?: PickedFile[] };
+/** The parts that a call has. Its query may be left out. */
+export type Input<E extends Endpoint> = Omit<InputOf<E>, 'query'> &
+  Partial<InputOf<E>> & { files?: PickedFile[] };
 
 export interface AnyInput {
   params?: Record<string, unknown>;
@@ -32,10 +29,13 @@ export interface Envelope {
   viewAs?: string;
   idempotencyKey?: string;
   etag?: string;
+  /** The server does not tell this socket of the change, which its app knows of already. */
+  socketId?: string;
 }
 
 const TIMEOUT_MS = { first: 15_000, second: 45_000, file: 180_000 };
 const GATEWAY_FAILURES = [502, 503, 504];
+const REFUSAL_CODE = /^[a-z_]+$/;
 
 const client = axios.create({ baseURL: `${SERVER_URL}/api`, validateStatus: null });
 
@@ -53,6 +53,7 @@ function requestFor(endpoint: Endpoint, input: AnyInput, envelope: Envelope): Ax
       [HEADERS.membership]: envelope.membershipId,
       [HEADERS.viewAs]: envelope.viewAs,
       [HEADERS.idempotencyKey]: writes ? (envelope.idempotencyKey ?? newUuid()) : undefined,
+      [SOCKET_HEADER]: envelope.socketId,
       ...(endpoint.upload && { 'Content-Type': 'multipart/form-data' }),
     },
   };
@@ -65,10 +66,10 @@ function failureOf({ status, data, headers }: AxiosResponse): Failure {
     : data instanceof ArrayBuffer
       ? JSON.parse(new TextDecoder().decode(data))
       : data;
-  if (body.error !== undefined && body.error in REFUSALS) {
+  if (REFUSAL_CODE.test(body.error ?? '')) {
     return { code: body.error as Failure['code'], status, details: body.details ?? {} };
   }
-  // The answer is a proxy's, or a newer server's.
+  // The answer is a proxy's.
   return {
     code: GATEWAY_FAILURES.includes(status) ? 'offline' : status === 413 ? 'too_large' : 'server_error',
     status,
@@ -78,11 +79,10 @@ function failureOf({ status, data, headers }: AxiosResponse): Failure {
 
 /** Tries twice when no answer comes. Both tries carry one idempotency key, so a write is done once. */
 export async function send(
-  name: CallName,
+  endpoint: Endpoint,
   input: AnyInput,
   envelope: Envelope,
 ): Promise<Outcome<AxiosResponse>> {
-  const endpoint: Endpoint = api[name];
   const request = requestFor(endpoint, input, envelope);
   const long = endpoint.upload || endpoint.reply === 'file';
   const attempt = (timeout: number): Promise<AxiosResponse | null> =>

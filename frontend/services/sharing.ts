@@ -1,7 +1,7 @@
 import { Platform, Share } from 'react-native';
-import { toast } from '@/components/ui/ToastHost';
 import { writeClipboard } from './clipboard';
 import { i18n } from './i18n';
+import { toast } from './toasts';
 
 export async function copyText(text: string): Promise<void> {
   if (await writeClipboard(text)) toast(i18n.t('common.copied'));

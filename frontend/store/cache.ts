@@ -1,38 +1,43 @@
-import type { AnyInput, Input, ReadName, Reply } from '@/services/http';
-import { store } from '.';
-import { fetchReply, reads } from './reads';
-import { readOf, replyStored, viewerOf, type Read } from './replies';
+import { api, type Api } from '@agency/core/api';
+import type { ReplyOf } from '@agency/core/contract/endpoint';
+import { TOPICS } from '@agency/core/live/api';
+import type { Input } from '@/services/http';
+import { serverApi } from './api';
+import * as cached from './cached';
+import { injectQuery, type Query } from './queries';
 
-function presentRead(name: ReadName, input: unknown): Read {
-  return readOf(viewerOf(store.getState().session), name, input as AnyInput | undefined);
+export type ReadName = { [Name in keyof Api]: Api[Name]['method'] extends 'GET' ? Name : never }[keyof Api];
+
+export function queryNamed<Name extends ReadName>(name: Name): Query<Api[Name]> {
+  const endpoint = (serverApi.endpoints as Record<string, Query<Api[Name]>['endpoint']>)[name];
+  if (endpoint) return { contract: api[name], tag: { type: 'call', id: name }, endpoint };
+  return injectQuery(api, name, { providesTags: [...TOPICS] });
 }
 
-export function readCached<Name extends ReadName>(name: Name, input?: Input<Name>): Reply<Name> | undefined {
-  return store.getState().replies.byKey[presentRead(name, input).key]?.data as Reply<Name> | undefined;
+export function readCached<Name extends ReadName>(
+  name: Name,
+  input?: Input<Api[Name]>,
+): ReplyOf<Api[Name]> | undefined {
+  return cached.readCached(queryNamed(name), input);
 }
 
 export function putCached<Name extends ReadName>(
   name: Name,
-  input: Input<Name> | undefined,
-  data: Reply<Name>,
+  input: Input<Api[Name]> | undefined,
+  data: ReplyOf<Api[Name]>,
 ): void {
-  const { key, viewer } = presentRead(name, input);
-  store.dispatch(replyStored({ key, viewer, name, data }));
+  cached.putCached(queryNamed(name), input, data);
 }
 
-/** Reads into the cache, and gives what the cache then holds. */
-export async function prefetch<Name extends ReadName>(
+export function prefetch<Name extends ReadName>(
   name: Name,
-  input?: Input<Name>,
-): Promise<Reply<Name> | undefined> {
-  await fetchReply(store, presentRead(name, input));
-  return readCached(name, input);
+  input?: Input<Api[Name]>,
+): Promise<ReplyOf<Api[Name]> | undefined> {
+  return cached.readAgain(queryNamed(name), input);
 }
 
-/** Resolves once what is on screen has been read again. */
-export async function refetchCalls(...names: ReadName[]): Promise<void> {
-  store.dispatch(
-    reads.util.invalidateTags(names.length === 0 ? ['call'] : names.map((id) => ({ type: 'call', id }))),
-  );
-  await Promise.all(store.dispatch(reads.util.getRunningQueriesThunk()));
+export function refetchCalls(...names: ReadName[]): Promise<void> {
+  return names.length === 0
+    ? cached.invalidate('call')
+    : cached.invalidate(...names.map((name) => queryNamed(name).tag));
 }

@@ -1,14 +1,17 @@
 import { account } from '@agency/core/accounts/api';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configureStore, createListenerMiddleware, isAnyOf } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 import { persistReducer, persistStore, type PersistConfig, type PersistedState } from 'redux-persist';
 import { z } from 'zod';
 import { keepToken } from '@/services/token';
+import { dismissToast } from '@/services/toasts';
+import { REPLIES_KEY, serverApi, type ServerState } from './api';
 import { outboxReducer } from './outbox';
-import { reads } from './reads';
-import { repliesReducer, type Replies } from './replies';
+import { repliesReducer } from './replies';
 import { replyStorage } from './reply-storage';
-import { membershipChosen, sessionReducer, signedIn, signedOut, viewedAs } from './session';
+import { sessionReducer, signedIn, signedOut, viewerOf, type Session } from './session';
+import { unsavedReducer } from './unsaved';
 
 const storedSession = z.object({
   account: account.nullable(),
@@ -27,9 +30,12 @@ const session = persistReducer(
   sessionReducer,
 );
 
-// redux-persist's types omit `deserialize`. The storage packs and validates for itself.
-const replyConfig: PersistConfig<Replies> & { deserialize: false } = {
-  key: 'replies',
+// redux-persist's types omit `deserialize`. The storage packs for itself.
+const replyConfig: PersistConfig<ServerState> & { deserialize: false } = {
+  key: REPLIES_KEY,
+  whitelist: ['queries'],
+  // RTK Query takes what was stored through `extractRehydrationInfo`.
+  stateReconciler: false,
   storage: replyStorage,
   serialize: false,
   deserialize: false,
@@ -37,22 +43,22 @@ const replyConfig: PersistConfig<Replies> & { deserialize: false } = {
   timeout: 0,
 };
 
-const replies = persistReducer(replyConfig, repliesReducer);
+const server = persistReducer(replyConfig, repliesReducer);
 
-const listener = createListenerMiddleware();
+const listener = createListenerMiddleware<{ session: Session }>();
 
 export const store = configureStore({
   reducer: {
     session,
     outbox: outboxReducer,
-    replies,
-    reads: reads.reducer,
+    unsaved: unsavedReducer,
+    server,
   },
   // Both checks walk the whole state on every action, rosters included.
   middleware: (defaults) =>
     defaults({ immutableCheck: false, serializableCheck: false }).concat(
       listener.middleware,
-      reads.middleware,
+      serverApi.middleware,
     ),
 });
 
@@ -65,8 +71,14 @@ export const restored = new Promise<void>((resolve) => {
 });
 
 listener.startListening({
-  matcher: isAnyOf(signedIn, signedOut, membershipChosen, viewedAs),
-  effect: () => void store.dispatch(reads.util.invalidateTags(['call'])),
+  matcher: isAnyOf(signedIn, signedOut),
+  effect: () => void store.dispatch(serverApi.util.resetApiState()),
+});
+
+// A toast, and the Undo that it may offer, belongs to the agency in which it was shown.
+listener.startListening({
+  predicate: (_action, now, before) => !shallowEqual(viewerOf(now), viewerOf(before)),
+  effect: dismissToast,
 });
 
 listener.startListening({

@@ -1,75 +1,45 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
-import type { AnyInput, ReadName } from '@/services/http';
-import { accountStored, signedIn, signedOut, viewedAs, type Session } from './session';
+import { callOf, serverApi, type Entries, type Entry, type ServerState } from './api';
+import { accountStored, viewedAs } from './session';
 
-/** One read, as one viewer. */
-export interface Read {
-  key: string;
-  /** The membership, a viewed agent, or `''` for someone with no membership. */
-  viewer: string;
-  name: ReadName;
-  input: AnyInput;
-}
+/** Takes the replies with these cache keys off the screen and off the device. */
+export const repliesDropped = createAction<string[]>('server/repliesDropped');
 
-export interface StoredReply extends Omit<Read, 'input'> {
-  data: unknown;
-  etag?: string;
-}
-
-/** Oldest first. */
-export interface Replies {
-  byKey: Record<string, StoredReply>;
-}
-
-const MOST_REPLIES = 2_000;
-const VIEWED = 'viewing:';
-
-export const replyStored = createAction<StoredReply>('replies/stored');
-export const repliesEvicted = createAction<string[]>('replies/evicted');
-
-export function viewerOf({ membershipId, viewAs }: Session): string {
-  return viewAs ? `${VIEWED}${viewAs.id}` : (membershipId ?? '');
-}
-
-export function isOwnReply({ viewer }: StoredReply): boolean {
-  return viewer !== '' && !viewer.startsWith(VIEWED);
-}
-
-export function readOf(viewer: string, name: ReadName, input: AnyInput = {}): Read {
-  const parts = Object.entries({ ...input.params, ...input.query })
-    .filter(([, value]) => value !== undefined)
-    .sort();
-  return { key: JSON.stringify([viewer, name, parts]), viewer, name, input };
-}
-
-function keeping(state: Replies, keep: (reply: StoredReply, index: number) => boolean): Replies {
-  const all = Object.values(state.byKey);
-  const kept = all.filter(keep);
-  return kept.length === all.length
+/** The entries stay, empty, so that a screen that waits on one still gets the next reply. */
+function dropping(state: ServerState, isDropped: (entry: Entry, key: string) => boolean): ServerState {
+  const emptied = Object.entries(state.queries).flatMap(([key, entry]) =>
+    entry?.data !== undefined && isDropped(entry, key)
+      ? [[key, { ...entry, data: undefined, fulfilledTimeStamp: undefined }]]
+      : [],
+  );
+  return emptied.length === 0
     ? state
-    : { byKey: Object.fromEntries(kept.map((reply) => [reply.key, reply])) };
+    : { ...state, queries: { ...state.queries, ...Object.fromEntries(emptied) } };
 }
 
-/** Written without Immer, which would walk and freeze every row of a roster. */
-export function repliesReducer(state: Replies = { byKey: {} }, action: UnknownAction): Replies {
-  if (replyStored.match(action)) {
-    const { key } = action.payload;
-    const excess = Object.keys(state.byKey).length - MOST_REPLIES;
-    const others = keeping(
-      state,
-      (reply, index) => reply.key !== key && (index > excess || reply.name === 'getAgency'),
-    );
-    return { byKey: { ...others.byKey, [key]: action.payload } };
+/**
+ * RTK Query's reducer, made fit for working offline. It would delete an invalidated reply that no screen shows.
+ * Here that reply only loses its time stamp, so it is still shown, and is read again, when it is next wanted.
+ */
+export function repliesReducer(before: ServerState | undefined, action: UnknownAction): ServerState {
+  const state: ServerState = serverApi.reducer(before, action);
+  if (serverApi.internalActions.removeQueryResult.match(action)) {
+    const key = action.payload.queryCacheKey;
+    const entry = before?.queries[key];
+    if (entry?.data === undefined) return state;
+    const queries = { ...state.queries, [key]: { ...entry, fulfilledTimeStamp: undefined } };
+    return { ...state, queries: queries as Entries };
   }
-  if (repliesEvicted.match(action)) {
-    const evicted = new Set(action.payload);
-    return keeping(state, ({ key }) => !evicted.has(key));
+  if (repliesDropped.match(action)) {
+    const keys = new Set(action.payload);
+    return dropping(state, (_entry, key) => keys.has(key));
   }
-  if (signedIn.match(action) || signedOut.match(action)) return keeping(state, () => false);
-  if (viewedAs.match(action)) return keeping(state, ({ viewer }) => !viewer.startsWith(VIEWED));
+  if (viewedAs.match(action)) {
+    return dropping(state, (entry) => ![undefined, action.payload?.id].includes(callOf(entry).viewAs));
+  }
   if (accountStored.match(action)) {
-    const { memberships } = action.payload.account;
-    return keeping(state, (reply) => !isOwnReply(reply) || memberships.some(({ id }) => id === reply.viewer));
+    const held = [null, ...action.payload.account.memberships.map(({ id }) => id)];
+    return dropping(state, (entry) => !held.includes(callOf(entry).membershipId));
   }
   return state;
 }

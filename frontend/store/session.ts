@@ -1,5 +1,5 @@
 import type { Account, SignedIn } from '@agency/core/accounts/api';
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSelector, createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 export interface ViewedAgent {
   id: string;
@@ -18,6 +18,18 @@ export interface Session {
   /** Someone was signed out since the app started, so the open screen was theirs. */
   ended: boolean;
 }
+
+/** Whose view of which agency a call asks for. */
+export interface Viewer {
+  membershipId: string | null;
+  viewAs: string | undefined;
+}
+
+export const viewerOf = createSelector(
+  ({ session }: { session: Session }) => session.membershipId,
+  ({ session }: { session: Session }) => session.viewAs?.id,
+  (membershipId, viewAs): Viewer => ({ membershipId, viewAs }),
+);
 
 const initialState: Session = {
   token: null,

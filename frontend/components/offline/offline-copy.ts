@@ -4,12 +4,13 @@ import { endOf, refreshedPage } from '@agency/core/chat/threads';
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import { store } from '@/store';
 import { prefetch, putCached, readCached } from '@/store/cache';
-import { readOf, viewerOf, type Replies } from '@/store/replies';
+import { keyOf, type Entries } from '@/store/api';
+import { viewerOf } from '@/store/session';
 import { callApi } from '@/services/api';
 
 /** `before` is the cache as it was when the copy was asked for. What has changed since is newer than the copy. */
-function keepDetail(id: string, replies: DetailReplies, before: Replies): void {
-  const viewer = viewerOf(store.getState().session);
+function keepDetail(id: string, replies: DetailReplies, before: Entries): void {
+  const viewer = viewerOf(store.getState());
   // The end of a thread is enough to have unasked, and it leaves whatever has been read in place.
   const opened = readCached('listMessages', { params: { id }, query: {} });
   const end = endOf(replies.listMessages, OFFLINE_COPY.messages);
@@ -18,7 +19,7 @@ function keepDetail(id: string, replies: DetailReplies, before: Replies): void {
     // The cache key has to be the one that Creator detail asks with.
     const input = { params: { id }, query: name === 'getCreatorStats' ? { days: 30 } : {} };
     const held = readCached(name, input);
-    if (held !== before.byKey[readOf(viewer, name, input).key]?.data) continue;
+    if (held !== before[keyOf(name, { ...input, ...viewer })]?.data) continue;
     const fresh = copyWithStructuralSharing(held, kept[name]);
     if (fresh !== held) putCached(name, input, fresh);
   }
@@ -38,7 +39,7 @@ export async function copyForOffline(
     role === 'owner' ? prefetch('listAgents', { query: {} }) : prefetch('getMyBonus', { query: {} }),
   ]);
   for (let page = 1; stillWanted(); page++) {
-    const before = store.getState().replies;
+    const before = store.getState().server.queries;
     const outcome = await callApi('getOfflineCopy', { query: { page } });
     if (!outcome.ok || !stillWanted()) return;
     for (const { id, replies } of outcome.data.creators) keepDetail(id, replies, before);

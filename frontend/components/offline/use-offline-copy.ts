@@ -1,8 +1,5 @@
-import type { Roster } from '@agency/core/roster/api';
 import { useEffect } from 'react';
 import { copyForOffline } from './offline-copy';
-import { useAppSelector } from '@/store/hooks';
-import { readOf, viewerOf } from '@/store/replies';
 import { useOptionalAgency } from '@/hooks/use-agency';
 import { useOnline } from '@/hooks/use-session';
 
@@ -14,16 +11,8 @@ const RENEW_MS = 30 * 60_000;
 export function useOfflineCopy(): void {
   const online = useOnline();
   const view = useOptionalAgency();
-  const roster = useAppSelector(
-    (state) =>
-      state.replies.byKey[readOf(viewerOf(state.session), 'listCreators').key]?.data as Roster | undefined,
-  );
   const agency = online && view?.allows('read') ? view.agency : undefined;
-  const { id, role, membershipId, today, lastSyncAt, figuresThrough } = agency ?? {};
-  const ownCreators = roster?.creators
-    .flatMap((creator) => (creator.agentId === membershipId ? [creator.id] : []))
-    .sort()
-    .join();
+  const { id, role, membershipId, today, lastSyncAt, figuresThrough, scopeKey } = agency ?? {};
 
   useEffect(() => {
     if (!id || !role) return;
@@ -36,5 +25,5 @@ export function useOfflineCopy(): void {
       clearTimeout(first);
       clearInterval(later);
     };
-  }, [id, role, membershipId, today, lastSyncAt, figuresThrough, ownCreators]);
+  }, [id, role, membershipId, today, lastSyncAt, figuresThrough, scopeKey]);
 }

@@ -1,9 +1,10 @@
 import { useUnstableGlobalHref, type Href } from 'expo-router';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { Fragment, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useOptionalAgency } from '@/hooks/use-agency';
-import { prefetch } from '@/store/cache';
+import { getAgency } from '@/store/agency';
+import { readAgain } from '@/store/cached';
 import { useAppSelector } from '@/store/hooks';
-import { verdictFor } from '@/utils/route-access';
+import { needsMembership, verdictFor } from './route-access';
 import { StartOver } from './StartOver';
 import { Waiting } from './Waiting';
 
@@ -13,7 +14,9 @@ const MAILED_OR_SHARED = ['join', 'confirm'];
 export function Gate({ route, children }: { route: string; children: ReactNode }): ReactNode {
   const session = useAppSelector((state) => state.session);
   const verdict = verdictFor(route, session, useOptionalAgency()?.agency);
-  if (verdict === 'show') return children;
+  // A screen, with whatever was typed into it, belongs to the membership that opened it.
+  const owner = needsMembership(route) ? `${session.membershipId} ${session.viewAs?.id}` : undefined;
+  if (verdict === 'show') return <Fragment key={owner}>{children}</Fragment>;
   if (verdict === 'wait') return <Waiting />;
   if (verdict === 'locked') return <Locked />;
   const keepsLink =
@@ -24,7 +27,7 @@ export function Gate({ route, children }: { route: string; children: ReactNode }
 /** The stored agency may have been paid for since, so the server is asked before leaving for Plan. */
 function Locked(): ReactElement {
   const [asked, setAsked] = useState(false);
-  useEffect(() => void prefetch('getAgency').then(() => setAsked(true)), []);
+  useEffect(() => void readAgain(getAgency).then(() => setAsked(true)), []);
   return asked ? <StartOver href="/plan" /> : <Waiting />;
 }
 

@@ -1,28 +1,21 @@
+import { authApi } from '@agency/core/accounts/api';
 import { timeZone } from '@agency/core/contract/fields';
 import { getCalendars } from 'expo-localization';
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
-import { useCall } from '@/hooks/use-call';
+import { AppState, Platform } from 'react-native';
 import { useFormat } from '@/hooks/use-format';
+import { useRead } from '@/hooks/use-read';
 import { useOnline, useSession } from '@/hooks/use-session';
-import { callApi } from '@/services/api';
 import { watchNetwork } from '@/services/network';
-import { refreshAccount } from '@/services/session';
 import { store } from '@/store';
-import { refetchCalls } from '@/store/cache';
-import { reads } from '@/store/reads';
+import { storeAccount } from '@/store/account';
+import { getAgency } from '@/store/agency';
+import { exchange } from '@/store/exchange';
+import { useAppSelector } from '@/store/hooks';
+import { catchUp, probe } from '@/store/live';
 import { connectionChanged } from '@/store/session';
 
 const PROBE_MS = 4_000;
-
-function catchUp(): void {
-  void refetchCalls();
-  if (store.getState().session.token) void refreshAccount();
-}
-
-function probe(): void {
-  void callApi('getHealth');
-}
 
 function useConnection(): void {
   const online = useOnline();
@@ -42,11 +35,7 @@ function useConnection(): void {
   }, [online]);
 
   useEffect(() => {
-    const { onFocus, onFocusLost } = reads.internalActions;
-    const subscription = AppState.addEventListener('change', (state) => {
-      store.dispatch(state === 'active' ? onFocus() : onFocusLost());
-      if (state === 'active') catchUp();
-    });
+    const subscription = AppState.addEventListener('change', (state) => state === 'active' && catchUp());
     return () => subscription.remove();
   }, []);
 }
@@ -65,16 +54,28 @@ function useReportedLocale(): void {
       timeZone: timeZone.safeParse(getCalendars()[0]?.timeZone).data ?? user.timeZone,
     };
     if (body.locale === user.locale && body.timeZone === user.timeZone) return;
-    void callApi('updateProfile', { body }, { refetch: false }).then((outcome) =>
-      outcome.ok ? refreshAccount() : undefined,
+    void exchange(store, authApi.updateProfile, { body }).then(
+      (outcome) => outcome.ok && storeAccount(outcome.data.data),
     );
   }, [language, online, userId]);
 }
 
+/** A browser asks before closing a page with a write under way, or with text that was not saved. */
+function useUnloadWarning(): void {
+  const unsaved = useAppSelector((state) => state.unsaved.writes + state.unsaved.forms > 0);
+  useEffect(() => {
+    if (Platform.OS !== 'web' || !unsaved) return;
+    const ask = (event: Event): void => event.preventDefault();
+    addEventListener('beforeunload', ask);
+    return () => removeEventListener('beforeunload', ask);
+  }, [unsaved]);
+}
+
 /** Keeps the session, the agency and what is on screen up to date. */
 export function Upkeep(): null {
-  useCall('getAgency', undefined, { skip: !useSession().membership });
+  useRead(getAgency, undefined, { skip: !useSession().membership });
   useConnection();
   useReportedLocale();
+  useUnloadWarning();
   return null;
 }

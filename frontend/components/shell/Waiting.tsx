@@ -3,15 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, EmptyState, QueryState } from '@/components/ui';
 import { space } from '@/constants/theme';
-import { useCall } from '@/hooks/use-call';
+import { useRead } from '@/hooks/use-read';
 import { useSession } from '@/hooks/use-session';
-import { refreshAccount, signOut } from '@/services/session';
+import { refreshAccount, signOut } from '@/store/account';
+import { getAgency } from '@/store/agency';
 
 /** Shown until the account and the agency are known, which on a first start needs the server. */
 export function Waiting(): ReactElement {
   const { t } = useTranslation();
   const { user } = useSession();
-  const agency = useCall('getAgency', undefined, { skip: !user });
+  const agency = useRead(getAgency, undefined, { skip: !user });
   const retry = { label: t('common.retry'), onPress: () => refreshAccount() };
   return (
     <View style={styles.page}>

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, SyntheticEvent } from 'react';
 import { View } from 'react-native';
 import { colors } from '@/constants/theme';
 import { inputStyles } from './Field';
@@ -12,6 +12,12 @@ export function DateInput({
   trailing,
   ...limits
 }: DateInputProps): ReactElement {
+  // A browser gives a half-typed date the value of an empty one, and sends no change event for it.
+  function report({ currentTarget }: SyntheticEvent<HTMLInputElement>): void {
+    const typed = currentTarget.value || (currentTarget.validity.badInput ? '' : null);
+    if (typed !== value) onChange(typed);
+  }
+
   return (
     <View style={[inputStyles.box, invalid && inputStyles.invalid]}>
       <input
@@ -20,7 +26,8 @@ export function DateInput({
         aria-label={label}
         aria-invalid={invalid}
         value={value ?? ''}
-        onChange={(event) => onChange(event.target.value || null)}
+        onChange={report}
+        onKeyUp={report}
         style={INPUT}
       />
       {trailing}

@@ -6,6 +6,7 @@ import { useLayout } from '@/hooks/use-layout';
 import { failureText, type Failure } from '@/services/failure';
 import { Button, type Offer } from './Button';
 import { Icon, type IconName } from './Icon';
+import { Revealed } from './Reveal';
 import { Text } from './Text';
 
 type Props = { message: string; title?: string; tone?: Tone; icon?: IconName; action?: Offer };
@@ -54,9 +55,20 @@ export function Banner(props: Props): ReactElement {
   return <Message {...props} style={{ paddingHorizontal: gutter }} />;
 }
 
-export function FailureNotice({ error }: { error: Failure | null | undefined }): ReactElement | null {
+export function FailureNotice({
+  error,
+  action,
+}: {
+  error: Failure | null | undefined;
+  action?: Offer;
+}): ReactElement | null {
   const { t } = useTranslation();
-  return error ? <Notice tone="red" message={failureText(t, error)} /> : null;
+  if (!error) return null;
+  return (
+    <Revealed>
+      <Notice tone="red" message={failureText(t, error)} action={action} />
+    </Revealed>
+  );
 }
 
 const styles = StyleSheet.create({

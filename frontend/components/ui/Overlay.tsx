@@ -1,12 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, shadows, space, widths } from '@/constants/theme';
 import { useLayout } from '@/hooks/use-layout';
 import { directionProps } from '@/utils/bidi';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
+import { RevealingScrollView } from './Reveal';
 import { Text } from './Text';
 import { ToastHost } from './ToastHost';
 
@@ -29,6 +30,8 @@ export function Overlay({ title, onClose, footer, fill, children }: OverlayProps
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      // On an iPhone a modal is portrait only, unless told otherwise.
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       animationType={Platform.OS === 'web' ? 'none' : 'fade'}
       aria-label={title}
       onRequestClose={onClose}
@@ -60,9 +63,7 @@ export function Overlay({ title, onClose, footer, fill, children }: OverlayProps
             {fill ? (
               <View style={[styles.content, styles.grow]}>{children}</View>
             ) : (
-              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-                {children}
-              </ScrollView>
+              <RevealingScrollView contentContainerStyle={styles.content}>{children}</RevealingScrollView>
             )}
             {footer ? <View style={styles.footer}>{footer}</View> : null}
           </View>

@@ -5,7 +5,6 @@ import {
   FlatList,
   Platform,
   RefreshControl,
-  ScrollView,
   StyleSheet,
   View,
   type FlatListProps,
@@ -15,7 +14,8 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, space, widths } from '@/constants/theme';
 import { useLayout } from '@/hooks/use-layout';
-import { refetchCalls } from '@/store/cache';
+import { invalidate } from '@/store/cached';
+import { RevealingScrollView } from './Reveal';
 import { ScreenHeading, type HeadingProps } from './ScreenHeading';
 
 type FrameProps = HeadingProps & { footer?: ReactNode; narrow?: boolean };
@@ -42,7 +42,7 @@ function useFrame({ narrow, footer }: Pick<FrameProps, 'narrow' | 'footer'>): Fr
 
   async function refresh(): Promise<void> {
     setRefreshing(true);
-    await refetchCalls();
+    await invalidate('call');
     setRefreshing(false);
   }
 
@@ -104,14 +104,13 @@ export function Screen({
           {children}
         </View>
       ) : (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
+        <RevealingScrollView
           refreshControl={frame.refreshControl}
           contentContainerStyle={[frame.content, styles.spaced]}
         >
           <ScreenHeading {...heading} />
           {children}
-        </ScrollView>
+        </RevealingScrollView>
       )}
     </Page>
   );

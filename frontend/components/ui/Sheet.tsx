@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { DiscardDialog } from './ConfirmDialog';
 import { Overlay, type OverlayProps } from './Overlay';
+import { useUnsavedText } from './use-leave-guard';
 
 export function Sheet({
   dirty = false,
@@ -9,6 +10,7 @@ export function Sheet({
   ...rest
 }: OverlayProps & { dirty?: boolean }): ReactElement {
   const [asking, setAsking] = useState(false);
+  useUnsavedText(dirty);
   return (
     <Overlay {...rest} onClose={dirty ? () => setAsking(true) : onClose}>
       {children}

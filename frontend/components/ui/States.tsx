@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { colors, space, widths } from '@/constants/theme';
-import type { Query } from '@/hooks/use-call';
+import type { Reading } from '@/hooks/use-read';
 import { failureText } from '@/services/failure';
 import { Button, type Offer } from './Button';
 import { Icon, type IconName } from './Icon';
@@ -43,7 +43,7 @@ export function Spinner(): ReactElement {
 export function QueryState({
   query,
 }: {
-  query: Pick<Query<unknown>, 'error' | 'fetching' | 'refetch'>;
+  query: Pick<Reading<unknown>, 'error' | 'fetching' | 'refetch'>;
 }): ReactElement {
   const { t } = useTranslation();
   const { error, fetching, refetch } = query;
@@ -76,7 +76,7 @@ export function Loaded<Data>({
   query,
   children,
 }: {
-  query: Query<Data>;
+  query: Reading<Data>;
   children: (data: Data) => ReactNode;
 }): ReactNode {
   return query.data === undefined ? <QueryState query={query} /> : children(query.data);

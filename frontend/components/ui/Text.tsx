@@ -52,7 +52,11 @@ export function Text({
   );
 }
 
-export function Handle({ handle, ...rest }: Omit<Props, 'children'> & { handle: string }): ReactElement {
+export function Handle({
+  handle,
+  ...rest
+}: Omit<Props, 'children'> & { handle: string }): ReactElement | null {
+  if (handle === '') return null;
   return <Text {...rest}>{leftToRight(`@${handle}`)}</Text>;
 }
 

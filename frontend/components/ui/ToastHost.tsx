@@ -2,37 +2,15 @@ import { useEffect, useId, useSyncExternalStore, type ReactElement } from 'react
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
-import { colors, radii, shadows, space, tones, TOUCH_TARGET, widths, type Tone } from '@/constants/theme';
-import type { Offer } from './Button';
+import { colors, radii, shadows, space, tones, TOUCH_TARGET, widths } from '@/constants/theme';
+import { dismissToast, showLatestToast, type ToastOptions } from '@/services/toasts';
 import { Icon } from './Icon';
+import { StillSaving } from './StillSaving';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-type Options = { tone?: Tone; action?: Offer };
-
-/** "Saved" is said just as a sheet closes. A toast this young moves to the host that takes over. */
-const HAND_OVER_MS = 3_000;
-
-let latest: { message: string; options: Options; at: number } | undefined;
 let hosts: string[] = [];
 const watchers = new Set<() => void>();
-
-function showLatest(): void {
-  if (!latest || performance.now() - latest.at > HAND_OVER_MS) return;
-  const { message, options } = latest;
-  const visibilityTime = options.action || options.tone === 'red' ? 8_000 : 3_500;
-  Toast.show({ type: 'notice', text1: message, props: options, visibilityTime });
-}
-
-export function toast(message: string, options: Options = {}): void {
-  latest = { message, options, at: performance.now() };
-  showLatest();
-}
-
-function dismissToast(): void {
-  latest = undefined;
-  Toast.hide();
-}
 
 function setHosts(next: string[]): void {
   hosts = next;
@@ -53,7 +31,7 @@ function newestHost(): string | undefined {
   return hosts.at(-1);
 }
 
-function ToastCard({ message, tone, action }: Options & { message?: string }): ReactElement {
+function ToastCard({ message, tone, action }: ToastOptions & { message?: string }): ReactElement {
   return (
     <View role="alert" style={[styles.card, tone === 'red' && styles.failure]}>
       <Icon name={tone === 'red' ? 'alert-circle' : 'checkmark-circle'} color={colors.card} />
@@ -87,15 +65,18 @@ export function ToastHost({ position = 'bottom' }: { position?: 'top' | 'bottom'
   const id = useId();
   const newest = useSyncExternalStore(watchHosts, newestHost) === id;
   useEffect(() => addHost(id), [id]);
-  useEffect(() => (newest ? showLatest() : undefined), [newest]);
+  useEffect(() => (newest ? showLatestToast() : undefined), [newest]);
   if (!newest) return null;
   return (
-    <Toast
-      config={config}
-      position={position}
-      topOffset={insets.top + space.md}
-      bottomOffset={insets.bottom + 140}
-    />
+    <>
+      <StillSaving top={insets.top + space.md} />
+      <Toast
+        config={config}
+        position={position}
+        topOffset={insets.top + space.md}
+        bottomOffset={insets.bottom + 140}
+      />
+    </>
   );
 }
 

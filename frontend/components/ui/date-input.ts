@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 export interface DateInputProps {
   label: string;
   value: Day | null;
+  /** A half-typed date comes as `''`, which no schema takes for a day. */
   onChange: (day: Day | null) => void;
   min?: Day;
   max?: Day;

@@ -19,6 +19,10 @@ const PERSONAL = [
   'settings/delete-account',
 ];
 
+export function needsMembership(route: string): boolean {
+  return ![...ANYONE, ...SIGNED_OUT, ...PERSONAL].includes(route);
+}
+
 type Verdict = 'show' | 'wait' | 'locked' | { redirect: Href };
 
 /** Decides what is drawn. What may be read or written is the server's decision. */
