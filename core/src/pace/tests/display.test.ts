@@ -52,9 +52,7 @@ test("the explanation's sums give the numbers on show", () => {
       expect(required?.daily ?? 0).toBe(creator.requiredDaily ?? 0);
       if (required) expect(Math.max(1, Math.round(required.remaining / required.days))).toBe(required.daily);
       if (!projection) return;
-      expect(Math.round((projection.diamonds * projection.monthDays) / projection.days)).toBe(
-        creator.projected,
-      );
+      expect(Math.round((projection.total * projection.length) / projection.days)).toBe(creator.projected);
       expect(projection.through).toBe(creator.figuresThrough);
     }),
     { numRuns: 500 },
@@ -68,11 +66,11 @@ test('10,000 of 30,000 on the tenth of April', () => {
       diamonds: 10_000,
       days: 10,
       through: '2027-04-10',
-      monthDays: 30,
+      length: 30,
       projected: 30_000,
       share: 1,
     },
-    atClose: { diamonds: 9000, days: 9, through: '2027-04-09', monthDays: 30, projected: 30_000, share: 1 },
+    atClose: { diamonds: 9000, days: 9, through: '2027-04-09', length: 30, projected: 30_000, share: 1 },
     required: { remaining: 20_000, from: '2027-04-10', days: 21, daily: 952 },
   });
   expect(expectedShare(creator, APRIL_10)).toBe(1 / 3);
@@ -108,9 +106,9 @@ test.each([
   [{ finishedThrough: '2027-04-04' }, true],
   [{ finishedThrough: '2027-04-05' }, false],
   [{ finishedThrough: null }, true],
-  [{ joinedOn: '2027-04-06' }, true],
-  [{ joinedOn: '2027-04-05' }, false],
-  [{ joinedOn: '2027-03-28' }, false],
+  [{ newSince: '2027-04-06' }, true],
+  [{ newSince: '2027-04-05' }, false],
+  [{ joinedOn: '2027-04-06', newSince: null }, false],
   [{ finishedThrough: '2027-04-02', status: 'left' }, false],
 ])('%j is an early estimate: %s', (given, early) => {
   expect(isEarlyEstimate(creatorWith(given), APRIL_10)).toBe(early);
