@@ -5,9 +5,9 @@ import type { SourceFigures } from '@agency/core/imports/source-figures';
 import type { FastifyRequest } from 'fastify';
 import type { Scope } from '../access/scope';
 import { likelyRows } from '../files/file-size';
+import { fileTask } from '../files/file-task';
 import { uploadedFiles, type Upload } from '../files/uploads';
 import { Refusal, refuse } from '../refusal';
-import { workerTask } from '../workers/pool';
 import { inTurn } from '../workers/turns';
 import { loadColumnChoices } from './column-choices';
 
@@ -41,7 +41,7 @@ export interface ReportFile {
 
 export type ReadFile = ReadExport & ReportFile & { json: string };
 
-const readInWorker = workerTask<ExportQuestion, ExportAnswer>('export', import.meta.url);
+const readInWorker = fileTask<ExportQuestion, ExportAnswer>('export', import.meta.url);
 
 export function rowsIn(figures: readonly SourceFigures[]): number {
   return figures.reduce((sum, { listings }) => sum + listings.length, 0);

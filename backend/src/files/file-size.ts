@@ -9,7 +9,7 @@ export function isWorkbook(bytes: Uint8Array): boolean {
 }
 
 /** The size that a workbook's directory declares for its parts. Nothing is unpacked. */
-export function unpackedBytes(workbook: Uint8Array): number {
+function unpackedBytes(workbook: Uint8Array): number {
   let total = 0;
   unzipSync(workbook, {
     filter: ({ originalSize }) => {

@@ -1,10 +1,10 @@
 import { FileRefusal, type Cell, type Table } from '@agency/core/text/table';
 import Papa from 'papaparse';
-import { MOST_CELLS, MOST_ROWS, tooManyCells } from './table-limits';
+import { isWorkbook } from './file-size';
+import { checkTableSize } from './table-limits';
 import { workbookSheets } from './workbook';
 
 const DELIMITERS = ['\t', ';', ','];
-const ZIP_SIGNATURE = Buffer.from('PK\x03\x04');
 
 /** The one that makes the largest block of even rows. A title above the table misleads Papa's own guess. */
 function delimiterOf(text: string): string | undefined {
@@ -27,7 +27,8 @@ function csvRows(bytes: Uint8Array): Cell[][] {
       // An open quote swallows the rows after it.
       if (errors.some(({ code }) => code === 'MissingQuotes')) throw new Error('A quote is never closed');
       cells += data.length;
-      if (cells > MOST_CELLS || rows.length === MOST_ROWS) throw tooManyCells();
+      checkTableSize('cells', cells);
+      checkTableSize('rows', rows.length + 1);
       rows.push(data.map((cell) => cell.trim()));
     },
   });
@@ -40,18 +41,10 @@ function tableOf(rows: Cell[][]): Table {
   );
 }
 
-/**
- * The sheets of an .xlsx workbook, or the one table of CSV text. It blocks, so it belongs in a worker.
- * `columnsUsed` may tell from the top of a table which columns need reading below it.
- */
-export async function sheetsOf(
-  bytes: Uint8Array,
-  columnsUsed?: (top: Table) => number[] | undefined,
-): Promise<Table[]> {
+/** The sheets of an .xlsx workbook, or the one table of CSV text. It blocks, so it belongs in a worker. */
+export async function sheetsOf(bytes: Uint8Array): Promise<Table[]> {
   try {
-    const isWorkbook = ZIP_SIGNATURE.equals(bytes.subarray(0, ZIP_SIGNATURE.length));
-    if (!isWorkbook) return [tableOf(csvRows(bytes))];
-    return (await workbookSheets(bytes, columnsUsed && ((top) => columnsUsed(tableOf(top))))).map(tableOf);
+    return (isWorkbook(bytes) ? await workbookSheets(bytes) : [csvRows(bytes)]).map(tableOf);
   } catch (error) {
     if (error instanceof FileRefusal) throw error;
     throw new FileRefusal(

@@ -1,16 +1,11 @@
+import { DAY_MS } from '@agency/core/calendar/dates';
 import type { Cell } from '@agency/core/text/table';
-import { zipSync } from 'fflate';
 import readWorkbook from 'read-excel-file/node';
-import { cellsSpanned, endOf, keepingFirst, narrowedTo, stringsReached } from './sheet-xml';
-import { MOST_CELLS, tooManyCells } from './table-limits';
-import { unpack, type Parts } from './workbook-parts';
+import { surveyWorkbook, type WorkbookSurvey } from './workbook-survey';
 
-/** Well past the last row in which headers are looked for. */
-const TOP_ROWS = 60;
-const STRINGS = 'xl/sharedStrings.xml';
-
-/** Given the top of a sheet, the only columns that matter below it; `undefined` if that cannot be told. */
-export type ColumnsUsed = (top: Cell[][]) => number[] | undefined;
+/** A spreadsheet counts days from one of these two. */
+const DAY_ZERO = { 1900: Date.parse('1899-12-30'), 1904: Date.parse('1904-01-01') };
+const LONGEST_DURATION_MS = 100 * DAY_MS;
 
 /** Digits that no double could have produced were written exactly, as a long ID may be, and stay text. */
 function parseNumber(text: string): Cell {
@@ -19,37 +14,26 @@ function parseNumber(text: string): Cell {
   return exact ? text : value;
 }
 
-function cellOf(value: unknown): Cell {
-  if (value instanceof Date) return value.toJSON() ?? String(value);
-  return typeof value === 'number' ? value : String(value ?? '');
+/** A typed duration such as `90:02:52` is stored as a date just after day zero. */
+function dateOrDuration(date: Date, { date1904 }: WorkbookSurvey): string {
+  // The library knows `date1904="1"`, as Excel writes it, but not LibreOffice's `"true"`.
+  const sinceDayZero = date.getTime() - DAY_ZERO[date1904 === '1' ? 1904 : 1900];
+  if (sinceDayZero >= 0 && sinceDayZero < LONGEST_DURATION_MS) {
+    const seconds = Math.round(sinceDayZero / 1000);
+    return `${Math.floor(seconds / 3600)}h ${Math.floor(seconds / 60) % 60}m ${seconds % 60}s`;
+  }
+  const dayZero = DAY_ZERO[date1904 === '1' || date1904 === 'true' ? 1904 : 1900];
+  return new Date(dayZero + sinceDayZero).toJSON() ?? String(date);
 }
 
-async function readParts(parts: Parts): Promise<Cell[][][]> {
-  const cells = Object.values(parts).reduce((sum, part) => sum + cellsSpanned(part), 0);
-  if (cells > MOST_CELLS) throw tooManyCells();
-  // Packed again, so the library sees exactly what was measured.
-  const { buffer, byteOffset, length } = zipSync(parts, { level: 0 });
-  const sheets = await readWorkbook(Buffer.from(buffer, byteOffset, length), { parseNumber });
-  return sheets.map(({ data }) => data.map((row) => row.map(cellOf)));
-}
-
-/** Reading costs the same for every cell, and an export has three columns for each one that is used. */
-async function narrowed(parts: Parts, columnsUsed: ColumnsUsed): Promise<Parts> {
-  const [sheet, another] = Object.entries(parts).filter(([, xml]) => xml.includes('sheetData'));
-  if (!sheet || another) return parts;
-  const [name, xml] = sheet;
-  const end = endOf(xml, 'row', TOP_ROWS);
-  if (end === undefined) return parts;
-
-  const topXml = keepingFirst(xml, 'row', TOP_ROWS);
-  const strings = parts[STRINGS] && { [STRINGS]: keepingFirst(parts[STRINGS], 'si', stringsReached(topXml)) };
-  const [top = []] = await readParts({ ...parts, ...strings, [name]: topXml });
-  const columns = columnsUsed(top);
-  return columns ? { ...parts, [name]: narrowedTo(columns, xml, end) } : parts;
-}
-
-/** Every sheet's cells. Those of a single long sheet that `columnsUsed` leaves out may come back empty. */
-export async function workbookSheets(bytes: Uint8Array, columnsUsed?: ColumnsUsed): Promise<Cell[][][]> {
-  const parts = unpack(bytes);
-  return readParts(columnsUsed ? await narrowed(parts, columnsUsed) : parts);
+/** Every sheet's cells. */
+export async function workbookSheets(bytes: Uint8Array): Promise<Cell[][][]> {
+  const survey = surveyWorkbook(bytes);
+  const cellOf = (value: unknown): Cell => {
+    if (value instanceof Date) return dateOrDuration(value, survey);
+    return typeof value === 'number' ? value : String(value ?? '');
+  };
+  const sheets = await readWorkbook(Buffer.from(bytes), { parseNumber });
+  // A tab that holds only a chart comes without data.
+  return sheets.map(({ data = [] }) => data.map((row) => row.map(cellOf)));
 }

@@ -3,7 +3,7 @@ import { LIMITS } from '@agency/core/contract/limits';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import writeWorkbook from 'write-excel-file/node';
-import { readTables } from '../../src/files/read-tables';
+import { sheetsOf } from '../../src/files/sheets';
 import { seedAgency } from '../support/seed';
 import { startTestServer } from '../support/server';
 import { exportOf, importFiles, rosterOf } from './exports';
@@ -26,13 +26,14 @@ async function refusalOf(...contents) {
   return [status, body.error, body.details?.what].filter(Boolean).join(' ');
 }
 
-function withRows(xml) {
-  const parts = unzipSync(workbook);
-  return zipSync({
-    ...parts,
-    [SHEET]: strToU8(strFromU8(parts[SHEET]).replace('</sheetData>', `${xml}</sheetData>`)),
-  });
+/** `edits` changes the text of a workbook's parts, by their names. */
+function edited(bytes, edits) {
+  const parts = unzipSync(bytes);
+  for (const [name, edit] of Object.entries(edits)) parts[name] = strToU8(edit(strFromU8(parts[name])));
+  return zipSync(parts, { level: 1 });
 }
+
+const withRows = (rows) => edited(workbook, { [SHEET]: (xml) => xml.replace('</sheetData>', `${rows}$&`) });
 
 describe('what is not a table', () => {
   test.each([
@@ -72,7 +73,7 @@ describe('limits', () => {
 
   test('100 MB unpacked, whatever size the workbook declares', async () => {
     const honest = Buffer.from(
-      zipSync({ [SHEET]: Buffer.alloc(LIMITS.unpackedBytes + 1, ' ') }, { level: 1 }),
+      zipSync({ [SHEET]: Buffer.alloc(LIMITS.unpackedBytes + 1, '<a/>'.padEnd(10_000)) }, { level: 1 }),
     );
     const lying = Buffer.from(honest);
     lying.writeUInt32LE(1000, 22);
@@ -85,12 +86,20 @@ describe('limits', () => {
     expect(await refusalOf(withRows('<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>'))).toBe(
       '413 too_large cells',
     );
-    expect(await refusalOf(withRows('<row r="4000000000"/>'))).toBe('413 too_large cells');
+    expect(await refusalOf(withRows('<row r="4000000000"/>'))).toBe('413 too_large rows');
     expect(await refusalOf(','.repeat(3_000_000))).toBe('413 too_large cells');
   });
 
+  test.each([
+    ['spaces', ' '.repeat(3_000_000)],
+    ['a comment', `<!--${'<c/>'.repeat(800_000)}-->`],
+    ['empty elements', '<x/>'.repeat(6_000_000)],
+  ])('a small workbook padded with %s is refused for that', async (_, padding) => {
+    expect(await refusalOf(withRows(padding))).toBe('413 too_large padding');
+  });
+
   test('a far cell that holds only a format is no reason to refuse', async () => {
-    expect((await readTables(withRows('<row r="90000"><c r="XFD90000" s="0"/></row>')))[0]).toHaveLength(3);
+    expect((await sheetsOf(withRows('<row r="90000"><c r="XFD90000" s="0"/></row>')))[0]).toHaveLength(3);
   });
 
   test('10,000 creators, in a file and in the agency', async () => {
@@ -112,12 +121,42 @@ describe('a file that was saved again', () => {
         ['Period', 'Name', 'Hours'].join(delimiter),
         ['x', '"a,b;c"', '"1,5"'].join(delimiter),
       ];
-      expect((await readTables(Buffer.from(lines.join('\r\n'))))[0].at(-1)).toEqual({
+      expect((await sheetsOf(Buffer.from(lines.join('\r\n'))))[0].at(-1)).toEqual({
         number: 5,
         cells: ['x', 'a,b;c', '1,5'],
       });
     },
   );
+
+  test.each([
+    ['1900 dates', '', 46_451.25],
+    ['Excel’s 1904 dates', '<workbookPr date1904="1"/>', 44_989.25],
+    ['LibreOffice’s 1904 dates', '<workbookPr date1904="true"/>', 44_989.25],
+  ])('with a typed date and duration, in %s', async (_, properties, date) => {
+    const typed = await writeWorkbook([
+      [
+        { value: date, format: 'dd/mm/yyyy' },
+        { value: (90 * 3600 + 172) / 86_400, format: '[h]:mm:ss' },
+      ],
+    ]).toBuffer();
+    const bytes = edited(typed, {
+      'xl/workbook.xml': (xml) => xml.replace(/<workbook [^>]*>/, `$&${properties}`),
+    });
+    expect((await sheetsOf(bytes))[0][0].cells).toEqual(['2027-03-05T06:00:00.000Z', '90h 2m 52s']);
+  });
+
+  test('with a chart on a tab before the table', async () => {
+    const type = 'http://schemas.openxmlformats.org/officeDocument/2006/relationships/chartsheet';
+    const bytes = edited(workbook, {
+      'xl/workbook.xml': (xml) => xml.replace('<sheets>', '$&<sheet name="Chart" sheetId="9" r:id="rId99"/>'),
+      'xl/_rels/workbook.xml.rels': (xml) =>
+        xml.replace(
+          '</Relationships>',
+          `<Relationship Id="rId99" Type="${type}" Target="chartsheets/sheet1.xml"/>$&`,
+        ),
+    });
+    expect(await sheetsOf(bytes)).toEqual([[], ...(await sheetsOf(workbook))]);
+  });
 
   test('with typed cells, where the ID has become a number', async () => {
     await importFiles(

@@ -1,4 +1,4 @@
-import { firstDayOf, monthOf } from '../calendar/dates';
+import { firstDayOf, monthOf, type Day } from '../calendar/dates';
 import { LIMITS } from '../contract/limits';
 import { FileRefusal } from '../text/table';
 import type { DataPeriod } from './cells';
@@ -32,17 +32,19 @@ const PERIOD_FAULTS = {
 };
 type PeriodFault = keyof typeof PERIOD_FAULTS;
 
-/** `usableThrough` is the last day of the period to export instead. */
+/** `usableThrough` ends the period to export instead. Loading the `missing` days first would do as well. */
 export function unusablePeriod(
   reason: PeriodFault,
   { from, through }: DataPeriod,
   usableThrough: string,
-  details: Record<string, unknown> = {},
+  details: { fileName?: string; missingFrom?: Day; missingThrough?: Day } = {},
 ): FileRefusal {
   const exportFrom = firstDayOf(monthOf(usableThrough));
+  const { missingFrom, missingThrough } = details;
+  const orFirst = missingFrom ? `, or first load ${missingFrom} ~ ${missingThrough}` : '';
   return new FileRefusal(
     'unusable_period',
-    `The period ${from} ~ ${through} ${PERIOD_FAULTS[reason]}. Export ${exportFrom} ~ ${usableThrough} instead.`,
+    `The period ${from} ~ ${through} ${PERIOD_FAULTS[reason]}. Export ${exportFrom} ~ ${usableThrough} instead${orFirst}.`,
     { ...details, reason, from, through, exportFrom, exportThrough: usableThrough },
   );
 }

@@ -1,0 +1,15 @@
+declare module 'saxen' {
+  export class Parser {
+    on(event: 'error', listener: () => void): this;
+    on(
+      event: 'openTag',
+      listener: (
+        name: string,
+        attributes: () => Record<string, string>,
+        decode: unknown,
+        isEmpty: boolean,
+      ) => void,
+    ): this;
+    write(xml: string): this;
+  }
+}
