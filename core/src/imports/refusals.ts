@@ -37,7 +37,7 @@ export function unusablePeriod(
   reason: PeriodFault,
   { from, through }: DataPeriod,
   usableThrough: string,
-  details: { fileName?: string; missingFrom?: Day; missingThrough?: Day } = {},
+  details: Record<string, unknown> & { missingFrom?: Day; missingThrough?: Day } = {},
 ): FileRefusal {
   const exportFrom = firstDayOf(monthOf(usableThrough));
   const { missingFrom, missingThrough } = details;
