@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { configureStore } from '@reduxjs/toolkit';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { ask, openChatSocket } from '../../frontend/services/socket';
+import { createLiveSocket } from '../../frontend/services/live-socket';
 import { startSender } from '../../frontend/components/outbox/outbox-sender';
 import { keepOutbox } from '../../frontend/components/outbox/outbox-storage';
 import { outboxActions, outboxReducer } from '../../frontend/store/outbox';
@@ -24,11 +24,13 @@ async function launch(server, member, disk, meddle = () => undefined) {
   };
   await keepOutbox(store, storage, () => expect.unreachable('storage failed'));
   const { token, membershipId, userId } = member;
-  const { socket, close } = openChatSocket(server.url, { token, membershipId }, () => undefined);
+  const { socket, connectSocket, askSocket } = createLiveSocket(server.url);
+  const refusals = [];
+  const close = connectSocket({ token, membershipId }, { onRefusal: (code) => refusals.push(code) });
   socket.io.reconnectionDelay(5).reconnectionDelayMax(50);
   const answers = [];
   const sender = startSender(store, membershipId, async (entry) => {
-    const answering = ask(socket, 'message:send', entry);
+    const answering = askSocket('message:send', entry);
     if (socket.connected) meddle(socket, entry);
     answers.push((await answering).error ?? null);
     return answers.at(-1);
@@ -42,6 +44,7 @@ async function launch(server, member, disk, meddle = () => undefined) {
   return {
     store,
     answers,
+    refusals,
     quit,
     socket,
     left: () => store.getState().outbox,
@@ -119,7 +122,7 @@ test('a message outlives a 401, is not sent by the next user, and goes when its 
   await until(() => expect(signedOut.socket.connected).toBe(true));
   await agent.call('logout');
   signedOut.write(owner.agencyId, 'From the agent');
-  await until(() => expect(signedOut.answers).toContain('unauthorized'));
+  await until(() => expect([...signedOut.answers, ...signedOut.refusals]).toContain('unauthorized'));
   signedOut.quit();
 
   const nextUser = await launch(server, owner, disk);

@@ -1,3 +1,4 @@
+import { hasVisibleText } from '@agency/core/text/typed-text';
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
@@ -13,14 +14,18 @@ function allowedNumbers(t: TFunction, { minValue, maxValue, format }: z.ZodNumbe
 }
 
 function textOf(t: TFunction, issue: z.core.$ZodIssue, typed: unknown): string {
-  if (typed === null || typed === undefined || (typeof typed === 'string' && typed.trim() === ''))
+  if (issue.code === 'invalid_format' && issue.format === 'date') return t('form.date');
+  if (typed === null || typed === undefined || (typeof typed === 'string' && !hasVisibleText(typed)))
     return t('form.required');
   if (issue.code === 'too_small')
-    return t(issue.origin === 'string' ? 'form.tooShort' : 'form.tooSmall', { limit: Number(issue.minimum) });
+    return issue.origin === 'string'
+      ? t('form.tooShort', { count: Number(issue.minimum) })
+      : t(issue.inclusive ? 'form.tooSmall' : 'form.notAbove', { limit: Number(issue.minimum) });
   if (issue.code === 'too_big')
-    return t(issue.origin === 'string' ? 'form.tooLong' : 'form.tooLarge', { limit: Number(issue.maximum) });
+    return issue.origin === 'string'
+      ? t('form.tooLong', { count: Number(issue.maximum) })
+      : t('form.tooLarge', { limit: Number(issue.maximum) });
   if (issue.code === 'invalid_format' && issue.format === 'email') return t('form.email');
-  if (issue.code === 'invalid_format' && issue.format === 'date') return t('form.date');
   if (issue.code === 'invalid_type' && NUMBERS.includes(issue.expected)) return issue.message;
   return t('form.invalid');
 }

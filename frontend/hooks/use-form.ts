@@ -25,9 +25,15 @@ function issueText(t: TFunction, issue: z.core.$ZodIssue, typed: unknown): strin
   if (typed === null || typed === undefined || (typeof typed === 'string' && typed.trim() === ''))
     return t('form.required');
   if (issue.code === 'too_small')
-    return t(issue.origin === 'string' ? 'form.tooShort' : 'form.tooSmall', { limit: Number(issue.minimum) });
+    return t(issue.origin === 'string' ? 'form.tooShort' : 'form.tooSmall', {
+      limit: Number(issue.minimum),
+      count: Number(issue.minimum),
+    });
   if (issue.code === 'too_big')
-    return t(issue.origin === 'string' ? 'form.tooLong' : 'form.tooLarge', { limit: Number(issue.maximum) });
+    return t(issue.origin === 'string' ? 'form.tooLong' : 'form.tooLarge', {
+      limit: Number(issue.maximum),
+      count: Number(issue.maximum),
+    });
   if (issue.code === 'invalid_format' && issue.format === 'email') return t('form.email');
   if (issue.code === 'invalid_type' && ['number', 'int'].includes(issue.expected)) return t('form.number');
   return t('form.invalid');

@@ -1,4 +1,5 @@
 import type { Membership, User } from '@agency/core/accounts/api';
+import { shallowEqual } from 'react-redux';
 import { useAppSelector } from '@/store/hooks';
 import type { ViewedAgent } from '@/store/session';
 
@@ -10,16 +11,14 @@ interface SessionView {
   viewAs: ViewedAgent | null;
 }
 
+const NO_MEMBERSHIPS: Membership[] = [];
+
 export function useSession(): SessionView {
-  const { token, account, membershipId, viewAs } = useAppSelector((state) => state.session);
-  const memberships = account?.memberships ?? [];
-  return {
-    token,
-    user: account?.user ?? null,
-    memberships,
-    membership: memberships.find(({ id }) => id === membershipId) ?? null,
-    viewAs,
-  };
+  return useAppSelector(({ session: { token, account, membershipId, viewAs } }) => {
+    const memberships = account?.memberships ?? NO_MEMBERSHIPS;
+    const membership = memberships.find(({ id }) => id === membershipId) ?? null;
+    return { token, user: account?.user ?? null, memberships, membership, viewAs };
+  }, shallowEqual);
 }
 
 export function useOnline(): boolean {

@@ -16,7 +16,7 @@ export function failureText(t: TFunction, { code, details }: Failure): string {
   const key: ParseKeys = `errors.${code}`;
   const values: Record<string, unknown> = {
     replace: details,
-    count: details.count,
+    count: details.count ?? details.minutes,
     context: details.reason ?? details.what ?? (details.megabytes ? 'megabytes' : undefined),
   };
   // A newer server may know codes that this app does not.

@@ -4,7 +4,8 @@ import { SERVER_URL } from './server';
 // By default NetInfo asks Google whether the internet is there.
 NetInfo.configure({
   reachabilityUrl: `${SERVER_URL}/api/health`,
-  reachabilityTest: async (response) => response.status === 200,
+  // A server with a full disk answers 507, and can still be read.
+  reachabilityTest: async (response) => [200, 507].includes(response.status),
 });
 
 /** Reports when the device gains or loses its network. Returns the way to stop. */

@@ -17,6 +17,7 @@ const storedSession = z.object({
   account: account.nullable(),
   membershipId: z.string().nullable(),
   pendingLink: z.string().nullable(),
+  clockOffset: z.number().default(0),
 });
 
 const session = persistReducer(

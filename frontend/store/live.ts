@@ -1,5 +1,6 @@
 import { systemApi } from '@agency/core/system/api';
 import { shallowEqual } from 'react-redux';
+import { reportEndedSessions } from '@/services/ended-sessions';
 import { connectSocket, hurrySocket, onSocket } from '@/services/socket';
 import { persistor, store } from '.';
 import { refreshAccount } from './account';
@@ -7,7 +8,7 @@ import { getAgency } from './agency';
 import { callOf, type Entry } from './api';
 import { invalidate } from './cached';
 import { exchange, heedRefusal } from './exchange';
-import { repliesDropped } from './replies';
+import { repliesAged, repliesDropped } from './replies';
 import { connectionChanged } from './session';
 
 /** How long what is on screen may wait for its replacement after a change of scope. */
@@ -21,6 +22,7 @@ export function noteRefusal(code: string): void {
 /** For when announcements may have been missed. What is on screen is read now, and the rest when next shown. */
 export function catchUp(): void {
   hurrySocket();
+  void reportEndedSessions();
   void invalidate('call');
   if (store.getState().session.token) void refreshAccount();
 }
@@ -81,7 +83,11 @@ function follow(token: string, membershipId: string): () => void {
     connectSocket({ token, membershipId }, { onRefusal: noteRefusal, onLost: probe, onBack }),
     watchScopeKey(membershipId),
   ];
-  return () => stops.forEach((stop) => stop());
+  return () => {
+    stops.forEach((stop) => stop());
+    // From now on, nothing is heard of this agency's changes.
+    store.dispatch(repliesAged(membershipId));
+  };
 }
 
 /** Keeps the cache in step with the server, for whoever is signed in, until the returned function is called. */

@@ -11,7 +11,7 @@ export type Queued = Writing & {
   clientId: string;
   userId: string;
   membershipId: string;
-  /** Milliseconds. It is the order of sending. */
+  /** When it was written, in milliseconds. It is also the order of sending. */
   queuedAt: number;
   /** The server's refusal. A refused entry waits for its author to retry or discard it. */
   refusal: string | null;
@@ -42,6 +42,8 @@ const outbox = createSlice({
       const entry = entries.find(({ clientId }) => clientId === payload.clientId);
       if (entry) entry.refusal = payload.refusal;
     },
+    authorForgotten: (entries, { payload }: PayloadAction<string>) =>
+      entries.filter(({ userId }) => userId !== payload),
     removed: (entries, { payload }: PayloadAction<string>) =>
       entries.filter(({ clientId }) => clientId !== payload),
   },

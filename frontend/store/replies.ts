@@ -5,6 +5,9 @@ import { accountStored, viewedAs } from './session';
 /** Takes the replies with these cache keys off the screen and off the device. */
 export const repliesDropped = createAction<string[]>('server/repliesDropped');
 
+/** Has each reply of this membership read again when it is next shown. */
+export const repliesAged = createAction<string>('server/repliesAged');
+
 /** The entries stay, empty, so that a screen that waits on one still gets the next reply. */
 function dropping(state: ServerState, isDropped: (entry: Entry, key: string) => boolean): ServerState {
   const emptied = Object.entries(state.queries).flatMap(([key, entry]) =>
@@ -33,6 +36,15 @@ export function repliesReducer(before: ServerState | undefined, action: UnknownA
   if (repliesDropped.match(action)) {
     const keys = new Set(action.payload);
     return dropping(state, (_entry, key) => keys.has(key));
+  }
+  if (repliesAged.match(action)) {
+    const aged = Object.entries(state.queries).map(([key, entry]) => [
+      key,
+      entry && callOf(entry).membershipId === action.payload
+        ? { ...entry, fulfilledTimeStamp: undefined }
+        : entry,
+    ]);
+    return { ...state, queries: Object.fromEntries(aged) };
   }
   if (viewedAs.match(action)) {
     return dropping(state, (entry) => ![undefined, action.payload?.id].includes(callOf(entry).viewAs));

@@ -29,6 +29,8 @@ export function mountRoutes(app: FastifyInstance, services: Services, routes: re
       async onRequest(request, reply) {
         // Nothing of an agency may stay in a browser's or a proxy's cache after sign-out.
         reply.header('cache-control', 'no-store');
+        // The app counts on from this while it is offline, so it comes from the clock that the rules use.
+        reply.header('date', services.clock().toUTCString());
         if (!hasBody(request)) delete request.headers['content-type'];
         passes.set(request, await admit(services, door, request));
       },

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { LANGUAGES } from '../text/languages';
+import { hasVisibleText } from '../text/typed-text';
 
 /** Any short text is accepted as an id, so a malformed one is simply not found. */
 export const id = z.string().regex(/^[\x20-\x7e]{1,64}$/);
@@ -24,7 +25,7 @@ export function text(most: number): z.ZodString {
     .refine((value) => !value.includes('\0'), 'Must not contain a NUL character');
 }
 
-export const name = text(100).min(1);
+export const name = text(100).min(1).refine(hasVisibleText, 'Must have a visible character');
 
 function isTimeZone(zone: string): boolean {
   try {

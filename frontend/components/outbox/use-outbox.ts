@@ -1,6 +1,8 @@
 import { newUuid } from '@/services/uuid';
+import { store } from '@/store';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { outboxActions, type Queued, type Writing } from '@/store/outbox';
+import { serverTime } from '@/store/session';
 import { useSession } from '@/hooks/use-session';
 
 interface Outbox {
@@ -37,7 +39,7 @@ export function useOutbox(): Outbox {
           ...writing,
           ...author,
           clientId: newUuid(),
-          queuedAt: Date.now(),
+          queuedAt: serverTime(store.getState()),
           refusal: null,
         }),
       );

@@ -8,7 +8,9 @@ import { Banner } from '@/components/ui';
 import { useAgency } from '@/hooks/use-agency';
 import { useFormat } from '@/hooks/use-format';
 import { useOnline, useSession } from '@/hooks/use-session';
-import { viewAsAgent } from '@/services/session';
+import { viewAsAgent } from '@/store/account';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { lossNoted } from '@/store/session';
 import { isolate } from '@/utils/bidi';
 import { startOver } from '@/utils/start-over';
 
@@ -20,6 +22,27 @@ export function OfflineBanner(): ReactElement | null {
   const { user } = useSession();
   if (online || !user) return null;
   return <Banner tone="grey" icon="cloud-offline-outline" message={t('banners.offline')} />;
+}
+
+/** Says what became of a session or a membership that ended unasked, and where the user is now. */
+export function LossBanner(): ReactElement | null {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const loss = useAppSelector((state) => state.session.loss);
+  const { membership } = useSession();
+  if (!loss) return null;
+  const close = { label: t('common.close'), onPress: () => dispatch(lossNoted(null)) };
+  if (loss.of === 'session') return <Banner tone="amber" message={t('errors.unauthorized')} action={close} />;
+  return (
+    <Banner
+      tone="amber"
+      title={t(`banners.lost.${loss.cause}`, { agency: isolate(loss.agencyName) })}
+      message={
+        membership ? t('banners.nowIn', { agency: isolate(membership.agencyName) }) : t('banners.nowInNone')
+      }
+      action={close}
+    />
+  );
 }
 
 function ViewAsBanner(): ReactElement | null {

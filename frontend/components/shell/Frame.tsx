@@ -9,7 +9,7 @@ import { ToastHost } from '@/components/ui';
 import { colors } from '@/constants/theme';
 import { useOptionalAgency } from '@/hooks/use-agency';
 import { useLayout } from '@/hooks/use-layout';
-import { AgencyBanners, OfflineBanner } from './Banners';
+import { AgencyBanners, LossBanner, OfflineBanner } from './Banners';
 import { Gate } from './Gate';
 import { TopBar } from './TopBar';
 import { Upkeep } from './Upkeep';
@@ -27,6 +27,7 @@ export function Frame(): ReactElement {
       <BriefingReminder />
       {hasAgency && wide && <TopBar />}
       <OfflineBanner />
+      <LossBanner />
       {hasAgency && <AgencyBanners />}
       <View style={[styles.frame, { marginHorizontal: Math.max(insets.left, insets.right) }]}>
         <Stack

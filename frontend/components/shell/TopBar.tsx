@@ -15,12 +15,13 @@ export function TopBar(): ReactElement {
   const { t } = useTranslation();
   const { twoColumns } = useLayout();
   const { agency } = useAgency();
-  const name = useSession().user?.displayName ?? '';
+  const { user, memberships } = useSession();
+  const name = user?.displayName ?? '';
   const destinations = useDestinations();
   return (
     <View role="banner" style={styles.bar}>
       <Logo size={36} />
-      {twoColumns && (
+      {(twoColumns || memberships.length > 1) && (
         <Text variant="section" numberOfLines={1} style={styles.name}>
           {agency.name}
         </Text>

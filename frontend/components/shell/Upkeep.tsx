@@ -8,7 +8,7 @@ import { useRead } from '@/hooks/use-read';
 import { useOnline, useSession } from '@/hooks/use-session';
 import { watchNetwork } from '@/services/network';
 import { store } from '@/store';
-import { storeAccount } from '@/store/account';
+import { signOutIfExpired, storeAccount } from '@/store/account';
 import { getAgency } from '@/store/agency';
 import { exchange } from '@/store/exchange';
 import { useAppSelector } from '@/store/hooks';
@@ -27,7 +27,11 @@ function useConnection(): void {
 
   useEffect(() => {
     if (online) return;
-    const timer = setInterval(probe, PROBE_MS);
+    signOutIfExpired();
+    const timer = setInterval(() => {
+      signOutIfExpired();
+      probe();
+    }, PROBE_MS);
     return () => {
       clearInterval(timer);
       catchUp();

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -20,13 +20,34 @@ export type OverlayProps = {
   children?: ReactNode;
 };
 
+const DISMISSAL_MS = 500;
+let lastClosedAt = -Infinity;
+
+/** iOS drops a modal that is presented while another is being dismissed, so one that follows another waits. */
+function useItsTurn(): boolean {
+  const [itsTurn, setItsTurn] = useState(Platform.OS !== 'ios');
+  useEffect(() => {
+    const timer = setTimeout(
+      () => setItsTurn(true),
+      Math.max(0, lastClosedAt + DISMISSAL_MS - performance.now()),
+    );
+    return () => {
+      clearTimeout(timer);
+      lastClosedAt = performance.now();
+    };
+  }, []);
+  return itsTurn;
+}
+
 /** A bottom sheet on a phone and a dialog when wide. The modal traps focus, and closes on Escape or Android's back. */
 export function Overlay({ title, onClose, footer, fill, children }: OverlayProps): ReactElement {
   const { t } = useTranslation();
   const { wide } = useLayout();
   const insets = useSafeAreaInsets();
+  const visible = useItsTurn();
   return (
     <Modal
+      visible={visible}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -14,6 +14,8 @@ interface Option<Value> {
   value: Value;
   label: string;
   help?: string;
+  /** Other words that a search finds it by. */
+  keywords?: readonly string[];
 }
 
 type Props<Value> = FieldProps & {
@@ -27,6 +29,24 @@ type Props<Value> = FieldProps & {
 };
 
 const SEARCH_FROM = 12;
+
+/** Folding thousands of keywords again on every keystroke would be most of a search's cost. */
+const foldedWords = new WeakMap<object, string[]>();
+
+/** Names that match come first. An option that is found by a keyword shows that keyword. */
+function matching<Value>(options: readonly Option<Value>[], typed: string): readonly Option<Value>[] {
+  const query = foldText(typed.trim());
+  if (query === '') return options;
+  const found = options.flatMap((option) => {
+    const words = [`${option.label} ${option.help ?? ''}`, ...(option.keywords ?? [])];
+    const folded = foldedWords.get(option) ?? words.map(foldText);
+    foldedWords.set(option, folded);
+    const place = folded.findIndex((word) => word.includes(query));
+    if (place === -1) return [];
+    return [{ rank: Math.sign(place), option: place === 0 ? option : { ...option, help: words[place] } }];
+  });
+  return found.sort((one, other) => one.rank - other.rank).map(({ option }) => option);
+}
 
 export function Select<Value extends string | number | null>({
   value,
@@ -50,7 +70,7 @@ export function Select<Value extends string | number | null>({
   }
 
   function choice(option: Option<Value>): ReactElement {
-    const checked = option === chosen;
+    const checked = option.value === value;
     return (
       <Touchable
         key={String(option.value)}
@@ -92,7 +112,7 @@ export function Select<Value extends string | number | null>({
             <>
               <SearchField label={t('common.search')} value={search} onChangeText={setSearch} />
               <FlatList
-                data={options.filter((option) => foldText(option.label).includes(foldText(search.trim())))}
+                data={matching(options, search)}
                 keyExtractor={(option) => String(option.value)}
                 renderItem={({ item }) => choice(item)}
                 initialNumToRender={30}
