@@ -21,6 +21,14 @@ export function after(instant: Date, milliseconds: number): Date {
   return new Date(instant.getTime() + milliseconds);
 }
 
+/** How far the clocks of several instances may differ. */
+const SKEW_MS = 5 * MINUTE_MS;
+
+/** The latest that something with this lifetime can end. A later end was set by a clock that was ahead. */
+export function latestExpiry(now: Date, lifetimeMs: number): string {
+  return after(now, lifetimeMs + SKEW_MS).toISOString();
+}
+
 export function dayInZone(instant: Date, timeZone: string): Day {
   return dayjs(instant).tz(timeZone).format('YYYY-MM-DD');
 }

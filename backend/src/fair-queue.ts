@@ -4,14 +4,14 @@ import pLimit, { type LimitFunction } from 'p-limit';
 export type FairQueue = <T>(lane: string, work: () => Promise<T>) => Promise<T>;
 
 /**
- * Runs at most `atOnce` pieces of work at a time, and one per lane. Only a lane's first piece stands in the
- * common line, so however much one lane has waiting, another waits for one piece of it at most.
+ * Runs at most `atOnce` pieces of work at a time. Only the first `perLane` of a lane stand in the common line,
+ * so however much one lane has waiting, another waits for no more than those.
  */
-export function fairQueue(atOnce: number): FairQueue {
+export function fairQueue(atOnce: number, perLane = 1): FairQueue {
   const commonLine = pLimit(atOnce);
   const lanes = new Map<string, { line: LimitFunction; waiting: number }>();
   return async (name, work) => {
-    const lane = lanes.get(name) ?? { line: pLimit(1), waiting: 0 };
+    const lane = lanes.get(name) ?? { line: pLimit(perLane), waiting: 0 };
     lanes.set(name, lane);
     lane.waiting++;
     try {

@@ -13,10 +13,13 @@ interface Mail {
 export type SendMail = (mail: Mail) => Promise<void>;
 
 const SMTP_TIMEOUT_MS = 8_000;
+const LOOPBACK = /^(localhost|127(\.\d{1,3}){3}|\[::1\])$/i;
 
 function smtpMail(url: string, from: string): SendMail {
   const transport = createTransport({
     url,
+    // The mail password and the sign-in links never leave this machine in clear.
+    requireTLS: !LOOPBACK.test(new URL(url).hostname),
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,

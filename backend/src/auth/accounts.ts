@@ -23,7 +23,7 @@ export function findUser(db: Reader, email: string): Promise<UserRow | undefined
 }
 
 export async function accountOf(db: Reader, userId: string): Promise<Account> {
-  const { passwordHash, confirmedAt, createdAt, ...user } = await db
+  const { passwordHash, confirmedAt, createdAt, mailFailedAt, passwordDroppedAt, ...user } = await db
     .selectFrom('users')
     .selectAll()
     .where('id', '=', userId)
@@ -38,7 +38,13 @@ export async function accountOf(db: Reader, userId: string): Promise<Account> {
     .orderBy('memberships.id')
     .execute();
   return {
-    user: { ...user, emailConfirmed: confirmedAt !== null, hasPassword: passwordHash !== null },
+    user: {
+      ...user,
+      emailConfirmed: confirmedAt !== null,
+      hasPassword: passwordHash !== null,
+      passwordDropped: passwordDroppedAt !== null,
+      mailFailed: confirmedAt === null && mailFailedAt !== null,
+    },
     memberships,
   };
 }

@@ -1,24 +1,24 @@
+import type { LinkPurpose } from '@agency/core/accounts/api';
 import { DAY_MS } from '@agency/core/calendar/dates';
 import type { Language } from '@agency/core/text/languages';
-import { takeTry } from '../access/throttle';
 import type { Writing } from '../access/scope';
+import type { Services } from '../access/services';
 import { transact } from '../access/transact';
-import { after, MINUTE_MS } from '../clock';
+import { after, latestExpiry, MINUTE_MS } from '../clock';
+import type { Reader } from '../db/database';
+import type { AuthTables } from '../db/tables/auth';
 import { refuse } from '../refusal';
 import { hashToken, randomToken } from '../secrets';
-import type { Services } from '../access/services';
-import { translatorFor } from './labels';
-import { createUser, findUser } from './accounts';
-import type { AuthTables } from '../db/tables/auth';
 
 type Link = AuthTables['mailLinks'];
-type Purpose = Link['purpose'];
 
-const LIFETIME_MS: Record<Purpose, number> = { magic: 15 * MINUTE_MS, confirm: 7 * DAY_MS };
-const MAILS_PER_RECIPIENT = 10;
-const MAILS_PER_ADDRESS = 100;
+const KINDS: Record<LinkPurpose, { page: string; lifetimeMs: number }> = {
+  magic: { page: 'magic', lifetimeMs: 15 * MINUTE_MS },
+  reset: { page: 'magic', lifetimeMs: 15 * MINUTE_MS },
+  confirm: { page: 'confirm', lifetimeMs: 7 * DAY_MS },
+};
 
-interface Recipient {
+export interface Recipient {
   email: string;
   locale: Language;
 }
@@ -26,76 +26,57 @@ interface Recipient {
 /** The token travels in the fragment, which browsers never send to a server or a log. */
 export async function issueLink(
   services: Services,
-  purpose: Purpose,
+  purpose: LinkPurpose,
   { email, locale }: Recipient,
 ): Promise<string> {
   const token = randomToken();
+  const { page, lifetimeMs } = KINDS[purpose];
   await transact(services, ({ db, now }) => {
-    const expiresAt = after(now, LIFETIME_MS[purpose]).toISOString();
+    const expiresAt = after(now, lifetimeMs).toISOString();
     return db
       .insertInto('mailLinks')
       .values({ tokenHash: hashToken(token), purpose, email, locale, expiresAt })
       .execute();
   });
-  return `${services.publicUrl}/${purpose}#token=${token}`;
-}
-
-export async function mailLink(
-  services: Services,
-  purpose: Purpose,
-  to: Recipient,
-  address: string,
-): Promise<void> {
-  const giveBack = await takeTry(services, [
-    { subject: `mail to ${to.email}`, most: MAILS_PER_RECIPIENT },
-    { subject: `${purpose} mail from ${address}`, most: MAILS_PER_ADDRESS },
-  ]);
-  const link = await issueLink(services, purpose, to);
-  const t = translatorFor(to.locale);
-  try {
-    await services.sendMail({
-      to: to.email,
-      subject: t(`mail.${purpose}.subject`),
-      text: t(`mail.${purpose}.body`, { link }),
-    });
-  } catch (error) {
-    services.log.error({ cause: (error as Error).message }, 'Could not send an e-mail');
-    await giveBack();
-    refuse('mail_unavailable', 'The e-mail could not be sent. Try again shortly');
-  }
+  return `${services.publicUrl}/${page}#token=${token}`;
 }
 
 export function badLink(): never {
   refuse('invalid_link', 'This link has expired or was already used');
 }
 
-export async function consumeLink({ db, now }: Writing, purpose: Purpose, token: string): Promise<Link> {
-  const link = await db
-    .deleteFrom('mailLinks')
-    .where('tokenHash', '=', hashToken(token))
-    .where('purpose', '=', purpose)
-    .where('expiresAt', '>', now.toISOString())
-    .returningAll()
-    .executeTakeFirst();
-  return link ?? badLink();
+export async function findLink(db: Reader, now: Date, token: string): Promise<Link> {
+  const row = db.selectFrom('mailLinks').selectAll().where('tokenHash', '=', hashToken(token));
+  const link = (await row.executeTakeFirst()) ?? badLink();
+  const { expiresAt, purpose } = link;
+  const isLive = expiresAt > now.toISOString() && expiresAt <= latestExpiry(now, KINDS[purpose].lifetimeMs);
+  return isLive ? link : badLink();
 }
 
-/**
- * The id of the account of whoever has just proved an address, made if there is none. Someone else may have
- * registered that address first, so an unconfirmed account loses its password and its sessions.
- */
-export async function claimAddress(writing: Writing, { email, locale }: Recipient): Promise<string> {
-  const { db, now } = writing;
-  const confirmedAt = now.toISOString();
-  await createUser(writing, { email, locale, confirmedAt, displayName: email.slice(0, email.indexOf('@')) });
-  const user = (await findUser(db, email)) ?? badLink();
-  if (user.confirmedAt === null) {
-    await db
-      .updateTable('users')
-      .set({ confirmedAt, passwordHash: null })
-      .where('id', '=', user.id)
-      .execute();
-    await db.deleteFrom('sessions').where('userId', '=', user.id).execute();
+/** Ends every link that signs in to the address, and returns their hashes. */
+export async function endSignInLinks({ db }: Writing, email: string): Promise<string[]> {
+  const ended = await db
+    .deleteFrom('mailLinks')
+    .where('email', '=', email)
+    .where('purpose', '!=', 'confirm')
+    .returning('tokenHash')
+    .execute();
+  return ended.map(({ tokenHash }) => tokenHash);
+}
+
+/** Using one link ends the address's others, so an older one that is left in an inbox opens nothing. */
+export async function consumeSignInLink(writing: Writing, token: string): Promise<Link> {
+  const link = await findLink(writing.db, writing.now, token);
+  return (await endSignInLinks(writing, link.email)).includes(link.tokenHash) ? link : badLink();
+}
+
+export async function consumeConfirmation({ db, now }: Writing, token: string, email: string): Promise<void> {
+  const link = await findLink(db, now, token);
+  if (link.purpose !== 'confirm') badLink();
+  if (link.email !== email) {
+    refuse('invalid_link', `This link is for ${link.email}. Sign in with that address to confirm it`, {
+      email: link.email,
+    });
   }
-  return user.id;
+  await db.deleteFrom('mailLinks').where('tokenHash', '=', link.tokenHash).execute();
 }

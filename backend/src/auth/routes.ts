@@ -1,10 +1,14 @@
 import { route, type Route } from '../access/route';
 import { takeTry } from '../access/throttle';
+import type { UserRow } from '../db/tables/auth';
+import { pushEnded } from '../live/push';
 import { refuse } from '../refusal';
 import { accountOf, createUser, findUser } from './accounts';
-import { badLink, claimAddress, consumeLink, mailLink } from './links';
-import { checkPassword, hashPassword } from './passwords';
-import { signIn } from './sessions';
+import { claimAddress } from './claim';
+import { sendConfirmation, sendLetter } from './letters';
+import { consumeConfirmation, findLink } from './links';
+import { checkPassword, hashPassword, storePassword } from './passwords';
+import { endSessions, mayReset, signIn } from './sessions';
 
 const REGISTRATIONS_PER_ADDRESS = 100;
 
@@ -19,14 +23,18 @@ export const authRoutes: Route[] = [
           { subject: `register from ${request.ip}`, most: REGISTRATIONS_PER_ADDRESS },
         ]);
       }
-      const passwordHash = await hashPassword(password);
-      return write(async (writing) => {
-        const user = await createUser(writing, { ...profile, passwordHash });
-        if (!user)
+      const passwordHash = await hashPassword(password, request.ip);
+      // A repeated request gets the first one's session, and sends no second letter.
+      let created: UserRow | undefined;
+      const { token, user } = await write(async (writing) => {
+        created = await createUser(writing, { ...profile, passwordHash });
+        if (!created)
           refuse('email_taken', 'This address already has an account. Sign in, or ask for a sign-in link');
-        writing.afterCommit(() => mailLink(services, 'confirm', user, request.ip));
-        return signIn(services, writing, user.id);
+        return signIn(services, writing, created.id);
       });
+      // The account stands without the letter, and the reply's `mailFailed` tells of it.
+      if (created) await sendConfirmation(services, created, request.ip).catch(() => undefined);
+      return { token, ...(await accountOf(services.database.reader, user.id)) };
     },
   ),
 
@@ -52,41 +60,53 @@ export const authRoutes: Route[] = [
 
   route('sendMagicLink', { who: 'public' }, async ({ body, services, request }) => {
     const user = await findUser(services.database.reader, body.email);
-    await mailLink(services, 'magic', user ?? body, request.ip);
+    const letter = body.purpose === 'reset' && !user ? 'noAccount' : body.purpose;
+    await sendLetter(services, letter, user ?? body, request.ip);
     return {};
   }),
 
-  route('exchangeMagicLink', { who: 'public' }, ({ body, services, write }) =>
-    write(async (writing) => {
-      const link = await consumeLink(writing, 'magic', body.token);
-      return signIn(services, writing, await claimAddress(writing, link), true);
-    }),
-  ),
+  route('previewLink', { who: 'public' }, async ({ body, services: { database, clock } }) => {
+    const { email, purpose } = await findLink(database.reader, clock(), body.token);
+    return { email, purpose, hasAccount: (await findUser(database.reader, email)) !== undefined };
+  }),
 
-  route('confirmEmail', { who: 'user' }, ({ body, session: { user }, write }) =>
+  route('exchangeMagicLink', { who: 'public' }, async ({ body, services, request, write }) => {
+    const passwordHash = body.password && (await hashPassword(body.password, request.ip));
+    return write(async (writing) => {
+      const user = await claimAddress(writing, body.token);
+      if (passwordHash) {
+        await storePassword(services, writing, user, passwordHash);
+        await endSessions(writing, user.id);
+      }
+      return signIn(services, writing, user.id, !passwordHash);
+    });
+  }),
+
+  route('confirmEmail', { who: 'user' }, ({ body, session, write }) =>
     write(async (writing) => {
-      const link = await consumeLink(writing, 'confirm', body.token);
-      if (link.email !== user.email) badLink();
+      const { id, email } = session.user;
+      await consumeConfirmation(writing, body.token, email);
       await writing.db
         .updateTable('users')
         .set({ confirmedAt: writing.now.toISOString() })
-        .where('id', '=', user.id)
+        .where('id', '=', id)
         .execute();
-      return accountOf(writing.db, user.id);
+      return accountOf(writing.db, id);
     }),
   ),
 
   route('resendConfirmation', { who: 'user' }, async ({ session: { user }, services, request }) => {
-    if (user.confirmedAt === null) await mailLink(services, 'confirm', user, request.ip);
+    if (user.confirmedAt === null) await sendConfirmation(services, user, request.ip);
     return {};
   }),
 
-  route('logout', { who: 'user' }, async ({ session, write }) => {
-    await write(
-      async ({ db }) => void (await db.deleteFrom('sessions').where('id', '=', session.id).execute()),
-    );
-    return {};
-  }),
+  route('logout', { who: 'user' }, ({ session, write }) =>
+    write(async (writing) => {
+      await writing.db.deleteFrom('sessions').where('id', '=', session.id).execute();
+      pushEnded(writing, [session.id]);
+      return {};
+    }),
+  ),
 
   route('getAccount', { who: 'user' }, ({ session, services }) =>
     accountOf(services.database.reader, session.user.id),
@@ -101,10 +121,10 @@ export const authRoutes: Route[] = [
   ),
 
   route('setPassword', { who: 'user' }, async ({ body, session, services, request, write }) => {
-    const { id: userId, email, passwordHash: hash } = session.user;
-    const mayReset = hash === null || (session.mayResetUntil ?? '') > services.clock().toISOString();
-    if (!mayReset) {
-      const guess = { email, hash, address: request.ip, password: body.currentPassword ?? '' };
+    const { user } = session;
+    if (!mayReset(session, services.clock())) {
+      const password = body.currentPassword ?? '';
+      const guess = { email: user.email, hash: user.passwordHash, address: request.ip, password };
       try {
         await checkPassword(services, guess, 'wrong_password');
       } catch (refusal) {
@@ -112,14 +132,17 @@ export const authRoutes: Route[] = [
         return write(() => Promise.reject(refusal));
       }
     }
-    const passwordHash = await hashPassword(body.password);
-    return write(async ({ db }) => {
-      await db.updateTable('users').set({ passwordHash }).where('id', '=', userId).execute();
-      await db.deleteFrom('sessions').where('userId', '=', userId).where('id', '!=', session.id).execute();
-      const own = db.updateTable('sessions').set({ mayResetUntil: null }).where('id', '=', session.id);
+    const passwordHash = await hashPassword(body.password, request.ip);
+    return write(async (writing) => {
+      await storePassword(services, writing, user, passwordHash);
+      await endSessions(writing, user.id, { except: session.id });
+      const own = writing.db
+        .updateTable('sessions')
+        .set({ mayResetUntil: null })
+        .where('id', '=', session.id);
       if (!(await own.returning('id').executeTakeFirst()))
         refuse('unauthorized', 'This session has just ended');
-      return accountOf(db, userId);
+      return accountOf(writing.db, user.id);
     });
   }),
 ];

@@ -9,6 +9,8 @@ import { ensureWritable } from '../config/config';
 import { checkIntegrity, checksumOf, snapshot } from './snapshot';
 
 const KEPT_DAYS = 30;
+/** Kept whatever their age, since a wrong clock makes them all look old. */
+const ALWAYS_KEPT = 30;
 const BACKUP_FILE = /^agency-(\d{8}T\d{9}Z)\.sqlite\.gz(\.sha256)?$/;
 const SCRATCH_FOLDER = /^\.partial-(\d{8}T\d{9}Z)-/;
 /** A scratch folder this old was left by a process that was killed. A newer one may be another's, at work. */
@@ -20,16 +22,24 @@ function stampOf(instant: Date): string {
 }
 
 /** `kind` matches the names to look at, and captures their stamp. */
-async function dropOlder(folder: string, kind: RegExp, limit: Date): Promise<void> {
-  const oldestKept = stampOf(limit);
+async function dropOlder(folder: string, kind: RegExp, oldestKept: string): Promise<void> {
   const old = (await readdir(folder)).filter((name) => (kind.exec(name)?.[1] ?? oldestKept) < oldestKept);
   await Promise.all(old.map((name) => rm(path.join(folder, name), { recursive: true, force: true })));
+}
+
+async function dropOldBackups(folder: string, now: Date): Promise<void> {
+  const stamps = (await readdir(folder))
+    .filter((name) => name.endsWith('.gz'))
+    .flatMap((name) => BACKUP_FILE.exec(name)?.[1] ?? []);
+  const byCount = stamps.sort().at(-ALWAYS_KEPT);
+  const byAge = stampOf(after(now, -KEPT_DAYS * DAY_MS));
+  if (byCount) await dropOlder(folder, BACKUP_FILE, byCount < byAge ? byCount : byAge);
 }
 
 /** Returns the backup's path. It gets its name only once it is whole, and only then do old ones go. */
 export async function backUp(databaseFile: string, folder: string, now: Date): Promise<string> {
   ensureWritable(folder, 'BACKUP_DIR');
-  await dropOlder(folder, SCRATCH_FOLDER, after(now, -ABANDONED_MS));
+  await dropOlder(folder, SCRATCH_FOLDER, stampOf(after(now, -ABANDONED_MS)));
   const name = `agency-${stampOf(now)}.sqlite.gz`;
   const backup = path.join(folder, name);
   const scratch = await mkdtemp(path.join(folder, `.partial-${stampOf(now)}-`));
@@ -48,6 +58,6 @@ export async function backUp(databaseFile: string, folder: string, now: Date): P
   } finally {
     await rm(scratch, { recursive: true, force: true });
   }
-  await dropOlder(folder, BACKUP_FILE, after(now, -KEPT_DAYS * DAY_MS));
+  await dropOldBackups(folder, now);
   return backup;
 }

@@ -8,6 +8,7 @@ import { restore } from '../backups/restore';
 import { grantPlan } from '../billing/subscriptions';
 import { systemClock } from '../clock';
 import { ensureWritable, loadConfig, SetupError, type Config } from '../config/config';
+import { lockDataFolder } from '../db/folder-lock';
 import { moveToPostgres } from '../db/move-to-postgres';
 import { sqliteFile } from '../db/open';
 import { rebuildStandings } from '../figures/standings';
@@ -94,10 +95,12 @@ export function moveInstallation(): Promise<string> {
   const config = loadConfig(process.env);
   if (!config.databaseUrl)
     throw new SetupError('Set DATABASE_URL to the empty PostgreSQL database to move to.');
-  return using({ ...config, databaseUrl: undefined }, (from) =>
+  const source = existing({ ...config, databaseUrl: undefined });
+  const unlock = lockDataFolder(source.dataDir);
+  return using(source, (from) =>
     using(config, async (to) => {
       const rows = await moveToPostgres(from.database, to.database);
       return `Copied ${rows} rows. Start the server with this DATABASE_URL; the SQLite file is unchanged.`;
     }),
-  );
+  ).finally(unlock);
 }

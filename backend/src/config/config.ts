@@ -137,7 +137,8 @@ export function loadConfig(environment: Environment, { lan = false } = {}): Conf
     secret: settings.APP_SECRET,
     smtpUrl: settings.SMTP_URL,
     mailFrom: settings.MAIL_FROM ?? 'agency@localhost',
-    trustProxy: settings.TRUST_PROXY,
+    // Production needs HTTPS, so whatever connects from this machine is the proxy that provides it.
+    trustProxy: settings.TRUST_PROXY ?? (mode === 'production' ? 'loopback' : undefined),
     newAgencies: settings.NEW_AGENCIES,
     logLevel: settings.LOG_LEVEL,
     portal: portal.data,

@@ -1,7 +1,12 @@
 import type { PlanNeed } from '@agency/core/agency/subscription';
+import { DAY_MS } from '@agency/core/calendar/dates';
 import type { WriteScope } from '../access/scope';
 import type { Services } from '../access/services';
+import { HOUR_MS } from '../clock';
 import type { JobRow } from '../db/tables/system';
+
+/** No agency's job waits longer for its next turn than the longest day. */
+export const LONGEST_GAP_MS = DAY_MS + 2 * HOUR_MS;
 
 /** Runs on its own schedule in each agency. A thrown error is logged and the job tried again later. */
 interface AgencyJob {
@@ -32,9 +37,10 @@ export function newJobRow(kind: string, agencyId: string | null, due: Date): Job
   return { id: jobId(kind, agencyId), kind, agencyId, dueAt: due.toISOString(), ...idle };
 }
 
-/** Sets when an agency's job runs next. */
+/** Sets when an agency's job runs next, at the latest. */
 export async function scheduleJob(scope: WriteScope, kind: string, due: Date): Promise<void> {
-  const row = newJobRow(kind, scope.agency.id, due);
+  const latest = scope.now.getTime() + LONGEST_GAP_MS;
+  const row = newJobRow(kind, scope.agency.id, new Date(Math.min(due.getTime(), latest)));
   await scope.db
     .insertInto('jobs')
     .values(row)

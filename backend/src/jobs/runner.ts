@@ -2,12 +2,12 @@ import { planAllows } from '@agency/core/agency/subscription';
 import type { Updateable } from 'kysely';
 import pLimit from 'p-limit';
 import { readAgency } from '../access/enter';
-import { after, MINUTE_MS } from '../clock';
+import { after, latestExpiry, MINUTE_MS } from '../clock';
 import { inBatches } from '../db/batches';
 import { flag } from '../db/flag';
 import type { Services } from '../access/services';
 import type { JobRow } from '../db/tables/system';
-import { newJobRow, type Job } from './job';
+import { LONGEST_GAP_MS, newJobRow, type Job } from './job';
 
 const TICK_MS = 15_000;
 /** A claim that is not renewed runs out, so the job of an instance that died is taken over. */
@@ -34,6 +34,7 @@ async function firstTurns(
     .selectFrom('agencies')
     .select(['id', 'createdAt', 'timeZone'])
     .where('id', 'not in', existing)
+    .where('id', 'not in', database.reader.selectFrom('deletions').select('agencyId'))
     .execute();
   return agencies.map(({ id, createdAt, timeZone }) => ({
     agencyId: id,
@@ -53,6 +54,29 @@ async function addMissingRows(services: Services, job: Job): Promise<void> {
         .onConflict((conflict) => conflict.doNothing())
         .execute(),
     ),
+  );
+}
+
+/** A turn or a hold that ends later than any can was set by a clock that was ahead. Such a job runs now. */
+async function pullBack({ database, clock }: Services, job: Job): Promise<void> {
+  const now = clock();
+  const tooFar = database.reader
+    .selectFrom('jobs')
+    .select('id')
+    .where('kind', '=', job.kind)
+    .where((row) =>
+      row.or([
+        row('dueAt', '>', latestExpiry(now, 'next' in job ? LONGEST_GAP_MS : job.everyMs)),
+        row('heldUntil', '>', latestExpiry(now, LONGEST_WAIT_MINUTES * MINUTE_MS)),
+      ]),
+    );
+  if (!(await tooFar.limit(1).executeTakeFirst())) return;
+  await database.transact((db) =>
+    db
+      .updateTable('jobs')
+      .set({ dueAt: now.toISOString(), heldUntil: null })
+      .where('id', 'in', tooFar)
+      .execute(),
   );
 }
 
@@ -119,6 +143,7 @@ export function jobRunner(services: Services, jobs: readonly Job[]): JobRunner {
 
   async function runLane({ job, limit }: (typeof lanes)[number]): Promise<void> {
     await addMissingRows(services, job);
+    await pullBack(services, job);
     const due = await services.database.reader
       .selectFrom('jobs')
       .select('id')

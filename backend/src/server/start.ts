@@ -3,6 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import { lanAddresses } from '../access/local-guard';
 import { attachSockets } from './sockets';
 import { SetupError, type Config } from '../config/config';
+import { lockDataFolder } from '../db/folder-lock';
 import { buildApp } from './app';
 import { JOBS } from './jobs';
 import { jobRunner, type JobRunner } from '../jobs/runner';
@@ -39,7 +40,7 @@ function listenProblem(error: NodeJS.ErrnoException, { host, port }: Config): Er
   return error;
 }
 
-export async function startServer(config: Config, options: ServerOptions = {}): Promise<Server> {
+async function listen(config: Config, options: ServerOptions): Promise<Server> {
   const stopping = new AbortController();
   const services = await openServices(config, { ...options, stopping: stopping.signal });
   const app = await buildApp(services, options.webDir);
@@ -66,4 +67,17 @@ export async function startServer(config: Config, options: ServerOptions = {}): 
     ? `http://${new URL(services.publicUrl).hostname}:${port}`
     : services.publicUrl;
   return { app, services, jobs: jobRunner(services, JOBS), url, close };
+}
+
+export async function startServer(config: Config, options: ServerOptions = {}): Promise<Server> {
+  // Servers on one SQLite file could not tell each other of messages and changes.
+  if (config.databaseUrl) return listen(config, options);
+  const unlock = lockDataFolder(config.dataDir);
+  try {
+    const server = await listen(config, options);
+    return { ...server, close: () => server.close().finally(unlock) };
+  } catch (error) {
+    unlock();
+    throw error;
+  }
 }

@@ -1,19 +1,29 @@
 import { DAY_MS } from '@agency/core/calendar/dates';
 import { backUp } from '../backups/backup';
 import { HOUR_MS } from '../clock';
+import type { Db } from '../db/database';
 import type { ServerJob } from '../jobs/job';
+import { advanceSteadyTime, surelyPast } from '../jobs/surely-past';
 
-const EXPIRING = ['sessions', 'mailLinks', 'attempts', 'requestKeys'] as const;
+async function sweep(db: Db, now: Date): Promise<void> {
+  await advanceSteadyTime(db, now);
+  const past = await surelyPast(db, now);
+  const expired = [
+    ['sessions', past],
+    ['mailLinks', past],
+    // These last minutes, and nobody misses one that a wrong clock takes early.
+    ['attempts', now],
+    ['requestKeys', now],
+  ] as const;
+  for (const [table, limit] of expired)
+    await db.deleteFrom(table).where('expiresAt', '<=', limit.toISOString()).execute();
+}
 
 export const systemJobs: ServerJob[] = [
   {
     kind: 'sweep',
     everyMs: HOUR_MS,
-    run: ({ database, clock }) =>
-      database.transact(async (db) => {
-        for (const table of EXPIRING)
-          await db.deleteFrom(table).where('expiresAt', '<=', clock().toISOString()).execute();
-      }),
+    run: ({ database, clock }) => database.transact((db) => sweep(db, clock())),
   },
   {
     kind: 'backup',

@@ -19,6 +19,9 @@ const typedPassword = z.string().min(1).max(1000);
 const linkToken = z.string().min(1).max(200);
 const briefingTime = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Expected HH:MM');
 
+const linkPurpose = z.enum(['magic', 'reset', 'confirm']);
+export type LinkPurpose = z.infer<typeof linkPurpose>;
+
 export const role = z.enum(['owner', 'agent']);
 export type Role = z.infer<typeof role>;
 
@@ -32,6 +35,10 @@ const user = z.object({
   emailConfirmed: z.boolean(),
   /** False after a magic link made the account or dropped its password: the app asks for a new one. */
   hasPassword: z.boolean(),
+  /** A link proved the address before it was confirmed, so the password set at registration was dropped. */
+  passwordDropped: z.boolean(),
+  /** The confirmation link could not be sent. */
+  mailFailed: z.boolean(),
 });
 export type User = z.infer<typeof user>;
 
@@ -68,15 +75,27 @@ export const authApi = {
   sendMagicLink: {
     method: 'POST',
     path: '/auth/magic',
-    summary: 'E-mail a single-use sign-in link, which also serves as password reset',
-    body: z.object({ email, locale: language.default('en') }),
+    summary: 'E-mail a single-use link, to sign in or to reset the password. A reset never makes an account',
+    body: z.object({
+      email,
+      locale: language.default('en'),
+      purpose: linkPurpose.exclude(['confirm']).default('magic'),
+    }),
     reply: done,
+  },
+  previewLink: {
+    method: 'POST',
+    path: '/auth/links/preview',
+    summary: 'Whose an e-mailed link is and what it does, without using it',
+    body: z.object({ token: linkToken }),
+    reply: z.object({ email: z.string(), purpose: linkPurpose, hasAccount: z.boolean() }),
   },
   exchangeMagicLink: {
     method: 'POST',
     path: '/auth/magic/exchange',
-    summary: 'Sign in with the token of a magic link',
-    body: z.object({ token: linkToken }),
+    summary:
+      "Sign in with a link's token, which ends the address's other links. With a password, reset it too",
+    body: z.object({ token: linkToken, password: newPassword.optional() }),
     reply: signedIn,
   },
   confirmEmail: {

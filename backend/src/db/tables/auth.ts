@@ -1,3 +1,4 @@
+import type { LinkPurpose } from '@agency/core/accounts/api';
 import type { Language } from '@agency/core/text/languages';
 
 export interface UserRow {
@@ -9,6 +10,10 @@ export interface UserRow {
   timeZone: string;
   briefingTime: string;
   confirmedAt: string | null;
+  /** The last confirmation link could not be sent. */
+  mailFailedAt: string | null;
+  /** A link proved the address before it was confirmed, and no password has been set since. */
+  passwordDroppedAt: string | null;
   createdAt: string;
 }
 
@@ -23,7 +28,7 @@ export interface AuthTables {
   };
   mailLinks: {
     tokenHash: string;
-    purpose: 'magic' | 'confirm';
+    purpose: LinkPurpose;
     email: string;
     locale: Language;
     expiresAt: string;

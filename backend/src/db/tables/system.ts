@@ -24,4 +24,6 @@ export interface SystemTables {
     expiresAt: string;
   };
   jobs: JobRow;
+  /** Agencies that nobody can reach any more, and whose rows are being removed. */
+  deletions: { agencyId: string };
 }
