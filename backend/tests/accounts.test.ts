@@ -18,8 +18,8 @@ async function linkToken(server, purpose) {
   return letters.map((letter) => new RegExp(`/${purpose}#token=(\\S+)`).exec(letter)?.[1]).findLast(Boolean);
 }
 
-async function magicToken(server) {
-  await server.anonymous.call('sendMagicLink', { body: { email } });
+async function magicToken(server, purpose) {
+  await server.anonymous.call('sendMagicLink', { body: { email, purpose } });
   return linkToken(server, 'magic');
 }
 
@@ -54,6 +54,24 @@ describe('passwords', () => {
     expect(await login(server, PASSWORD)).toBe('429 too_many_attempts');
     server.clock.advance({ minutes: 15 });
     for (let signIn = 0; signIn < 12; signIn++) expect(await login(server, PASSWORD)).toBe('200');
+  });
+
+  test('200 right ones at once from one address all sign in', async () => {
+    const server = await freshServer();
+    const users = await Promise.all(Array.from({ length: 10 }, () => seedUser(server)));
+    const crowd = Array.from({ length: 200 }, (_, index) => login(server, PASSWORD, users[index % 10].email));
+    expect(new Set(await Promise.all(crowd))).toEqual(new Set(['200']));
+  });
+
+  test('guesses and links made while the clock was ahead do not last until it catches up', async () => {
+    const server = await freshServer();
+    await seedUser(server, { email });
+    server.clock.advance({ days: 31 });
+    for (let guess = 0; guess < 10; guess++) await login(server, 'wrong');
+    const token = await magicToken(server);
+    server.clock.advance({ days: -31 });
+    expect(await login(server, PASSWORD)).toBe('200');
+    expect(await server.anonymous.outcome('exchangeMagicLink', { body: { token } })).toBe('400 invalid_link');
   });
 
   test('changing one needs the current one and ends other sessions', async () => {
@@ -105,18 +123,62 @@ describe('magic links', () => {
   test("take an unconfirmed account away from whoever registered someone else's address", async () => {
     const server = await freshServer();
     const squatter = await register(server);
-    await server.anonymous.call('exchangeMagicLink', { body: { token: await magicToken(server) } });
-    expect([await squatter.outcome('getAccount'), await login(server, PASSWORD)]).toEqual([
+    const linked = await server.anonymous.call('exchangeMagicLink', {
+      body: { token: await magicToken(server) },
+    });
+    expect(linked.user).toMatchObject({ hasPassword: false, passwordDropped: true });
+    const same = { body: { password: PASSWORD } };
+    expect([await squatter.outcome('setPassword', same), await login(server, PASSWORD)]).toEqual([
       '401 unauthorized',
       '403 wrong_credentials',
     ]);
+    expect((await clientFor(server, linked).call('setPassword', same)).user.passwordDropped).toBe(false);
+    expect(await login(server, PASSWORD)).toBe('200');
+  });
+
+  test('end when another is used, or when the password changes', async () => {
+    const server = await freshServer();
+    await seedUser(server, { email });
+    const exchange = (token) => server.anonymous.send('exchangeMagicLink', { body: { token } });
+    const [first, second] = [await magicToken(server), await magicToken(server, 'reset')];
+    const linked = clientFor(server, (await exchange(second)).body);
+    expect((await exchange(first)).body.error).toBe('invalid_link');
+    const third = await magicToken(server);
+    await linked.call('setPassword', { body: { password: 'a new password' } });
+    expect((await exchange(third)).body.error).toBe('invalid_link');
+  });
+
+  test('reset a password in one step, which ends other sessions and forgives wrong guesses', async () => {
+    const server = await freshServer();
+    const elsewhere = await seedUser(server, { email, confirmedAt: server.clock().toISOString() });
+    for (let guess = 0; guess < 10; guess++) await login(server, 'wrong');
+    const token = await magicToken(server, 'reset');
+    expect(await server.anonymous.call('previewLink', { body: { token } })).toEqual({
+      email,
+      purpose: 'reset',
+      hasAccount: true,
+    });
+    await server.anonymous.call('exchangeMagicLink', { body: { token, password: 'a new password' } });
+    expect([await login(server, 'a new password'), await elsewhere.outcome('getAccount')]).toEqual([
+      '200',
+      '401 unauthorized',
+    ]);
+  });
+
+  test('are not sent for a reset of an unknown address, though the answer is the same', async () => {
+    const server = await freshServer();
+    expect(await magicToken(server, 'reset')).toBeUndefined();
+    expect(await server.mailTo(email)).toEqual([expect.stringContaining('This address has no account')]);
   });
 
   test("reset a confirmed account's password, once", async () => {
     const server = await freshServer();
     const owner = await register(server);
     const confirmation = { body: { token: await linkToken(server, 'confirm') } };
-    expect(await (await seedUser(server)).outcome('confirmEmail', confirmation)).toBe('400 invalid_link');
+    expect((await (await seedUser(server)).send('confirmEmail', confirmation)).body).toMatchObject({
+      error: 'invalid_link',
+      details: { email },
+    });
     expect(await server.anonymous.outcome('exchangeMagicLink', confirmation)).toBe('400 invalid_link');
     expect((await owner.call('confirmEmail', confirmation)).user.emailConfirmed).toBe(true);
 

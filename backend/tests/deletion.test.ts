@@ -62,6 +62,17 @@ describe('deleting an agency', () => {
     expect(await owner.outcome('deleteAgency')).toBe('400 invalid_request');
     expect((await owner.call('getAgency')).name).toBe('Night Owls');
   });
+
+  test.each(['\u200fNight Owl’s\u200f', "Night\u00a0\u200b Owl\ufe0f's\u3164"])(
+    'takes %j as it looks',
+    async (name) => {
+      const owner = await seedAgency(await freshServer(), { name });
+      for (const blank of ['\u200b', ' \u3164\u2800 ']) {
+        expect(await owner.outcome('updateAgency', { body: { name: blank } })).toBe('400 invalid_request');
+      }
+      expect(await owner.outcome('deleteAgency', { body: { name: "Night Owl's" } })).toBe('200');
+    },
+  );
 });
 
 describe('deleting an account', () => {

@@ -1,23 +1,26 @@
 import { createHash } from 'node:crypto';
 import { createReadStream } from 'node:fs';
 import { pipeline } from 'node:stream/promises';
-import Sqlite from 'better-sqlite3';
-import { pragmaOnThread } from '../db/sqlite-thread';
+import { sql, type RawBuilder } from 'kysely';
+import { handleOnThread } from '../db/sqlite-handles';
 
-/** Copies a database that is in use, as it stood at one moment. */
-export async function snapshot(file: string, copy: string): Promise<void> {
-  const source = new Sqlite(file, { readonly: true, fileMustExist: true });
+async function runOn<Row>(file: string, statement: RawBuilder<Row>): Promise<Row[]> {
+  const db = handleOnThread({ file, pragmas: [] });
   try {
-    // An open read transaction pins the moment; otherwise every write would start the copy again.
-    source.exec('begin; select count(*) from sqlite_master');
-    await source.backup(copy);
+    return (await statement.execute(db)).rows;
   } finally {
-    source.close();
+    await db.destroy();
   }
 }
 
+/** Copies a database that is in use, as it stood at one moment. Only rows are copied, never free space. */
+export async function snapshot(file: string, copy: string): Promise<void> {
+  await runOn(file, sql`vacuum into ${copy}`);
+}
+
 export async function checkIntegrity(file: string): Promise<void> {
-  const verdict = await pragmaOnThread(file, 'integrity_check');
+  const [first] = await runOn(file, sql<{ integrity_check: string }>`pragma integrity_check`);
+  const verdict = first?.integrity_check;
   if (verdict !== 'ok') throw new Error(`The database copy failed its integrity check: ${verdict}`);
 }
 

@@ -9,7 +9,7 @@ export type Reader = Pick<Db, 'selectFrom'>;
 
 export type DatabaseKind = 'sqlite' | 'postgres';
 
-export interface Database {
+export interface Connections {
   kind: DatabaseKind;
   /** Sees committed data. Inside a transaction use that transaction instead, or it may wait forever. */
   reader: Reader;
@@ -27,4 +27,9 @@ export interface Database {
   /** PostgreSQL's connections, for the Socket.IO adapter. */
   pool?: Pool;
   close(): Promise<void>;
+}
+
+export interface Database extends Connections {
+  /** Whether the disk can take a write. */
+  hasRoom(): Promise<boolean>;
 }

@@ -1,6 +1,6 @@
 import { Migrator, type Kysely } from 'kysely';
 import { SetupError } from '../config/config';
-import type { Database } from './database';
+import type { Connections } from './database';
 import { MIGRATIONS } from './migrations';
 
 const LEDGER = 'kysely_migration';
@@ -15,7 +15,7 @@ async function appliedMigrations(admin: Kysely<unknown>): Promise<string[]> {
   return rows.map((row) => row.name);
 }
 
-export function migratorFor(database: Database): Migrator {
+export function migratorFor(database: Connections): Migrator {
   const migrations = Object.fromEntries(
     Object.entries(MIGRATIONS).map(([name, up]) => [
       name,
@@ -27,7 +27,7 @@ export function migratorFor(database: Database): Migrator {
 }
 
 /** Applies what is pending, all or nothing. `beforeChange` runs first when there is data at stake. */
-export async function migrate(database: Database, beforeChange: () => Promise<unknown>): Promise<void> {
+export async function migrate(database: Connections, beforeChange: () => Promise<unknown>): Promise<void> {
   const applied = await appliedMigrations(database.admin);
   const unknown = applied.find((name) => !(name in MIGRATIONS));
   if (unknown) {

@@ -1,27 +1,12 @@
 import { sql, type Kysely } from 'kysely';
 import { SetupError } from '../config/config';
-import type { Database } from './database';
+import type { Connections } from './database';
+import { tablesParentsFirst } from './sqlite-tables';
 
 type Row = Record<string, unknown>;
 type AnyTables = Kysely<Record<string, Row>>;
 
 const PAGE = 500;
-
-async function tablesParentsFirst(source: AnyTables): Promise<string[]> {
-  const ordered: string[] = [];
-  const seen = new Set<string>();
-  const visit = async (table: string): Promise<void> => {
-    if (seen.has(table)) return;
-    seen.add(table);
-    const parents = await sql<{
-      table: string;
-    }>`select "table" from pragma_foreign_key_list(${table})`.execute(source);
-    for (const parent of parents.rows) await visit(parent.table);
-    ordered.push(table);
-  };
-  for (const { name } of await source.introspection.getTables()) await visit(name);
-  return ordered;
-}
 
 async function copyTable(source: AnyTables, target: AnyTables, table: string): Promise<number> {
   let copied = 0;
@@ -55,13 +40,13 @@ async function advanceCounters(target: AnyTables, tables: string[]): Promise<voi
 }
 
 /** Copies every row of one moment into an empty, migrated database, all or nothing. Returns their number. */
-export function moveToPostgres(sqlite: Database, postgres: Database): Promise<number> {
+export function moveToPostgres(sqlite: Connections, postgres: Connections): Promise<number> {
   return (sqlite.admin as AnyTables).transaction().execute((source) =>
     (postgres.admin as AnyTables).transaction().execute(async (target) => {
       if (await target.selectFrom('users').select('id').limit(1).executeTakeFirst()) {
         throw new SetupError('That PostgreSQL database already has accounts. Name an empty one.');
       }
-      const tables = await tablesParentsFirst(source);
+      const tables = (await tablesParentsFirst(source)).map(({ name }) => name);
       let copied = 0;
       for (const table of tables) {
         // A server that was started on the empty database has left its own secret and jobs there.

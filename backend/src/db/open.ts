@@ -4,7 +4,9 @@ import { ensureWritable, SetupError, type Config } from '../config/config';
 import type { Database } from './database';
 import { migrate } from './migrate';
 import { openPostgres } from './postgres';
+import { watchingRoom } from './room';
 import { openSqlite } from './sqlite';
+import { wipeEarlierDeletions } from './sqlite-erasing';
 
 export function sqliteFile(config: Config): string {
   return path.join(config.dataDir, 'agency.sqlite');
@@ -29,11 +31,12 @@ export async function openDatabase(
     : openSqlite(inMemory ? ':memory:' : sqliteFile(config));
   try {
     await migrate(database, async () => database.file && beforeMigrating(database.file));
+    if (database.file) await wipeEarlierDeletions(database);
   } catch (error) {
     await database.close();
     if (error instanceof SetupError) throw error;
     const { message, code } = error as NodeJS.ErrnoException;
     throw new SetupError(`The database could not be opened: ${message || code}`, { cause: error });
   }
-  return database;
+  return watchingRoom(database);
 }

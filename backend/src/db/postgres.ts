@@ -3,7 +3,7 @@ import { CompiledQuery, Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { fairQueue } from '../fair-queue';
-import type { Database, Db } from './database';
+import type { Connections, Db } from './database';
 
 const POOL_SIZE = 10;
 /** The other connections stay free for sign-ins and whatever else belongs to no agency. */
@@ -43,7 +43,7 @@ async function readGeneration(db: Db): Promise<string> {
   return createHash('sha256').update(JSON.stringify(rows)).digest('hex').slice(0, 16);
 }
 
-export function openPostgres(url: string, log: Logger): Database {
+export function openPostgres(url: string, log: Logger): Connections {
   // Writers queue on their agency's row; with a pool of their own they cannot starve reads.
   const pool = poolFor(url, log);
   const reader = handleOn(pool);

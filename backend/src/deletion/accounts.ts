@@ -1,5 +1,6 @@
 import { enterAgency } from '../access/enter';
 import type { Writing } from '../access/scope';
+import { endSessions } from '../auth/sessions';
 import type { UserRow } from '../db/tables/auth';
 import { refuse } from '../refusal';
 import { endMembership } from '../team/departures';
@@ -19,6 +20,7 @@ export async function deleteAccount(writing: Writing, user: UserRow): Promise<vo
   if (held.some(({ role }) => role === 'owner'))
     refuse('owns_agency', 'Delete the agencies that you own first');
   for (const { id, agencyId } of held) await endMembership(await enterAgency(writing, agencyId), id, 'left');
+  await endSessions(writing, user.id);
   await db.deleteFrom('mailLinks').where('email', '=', user.email).execute();
   await db.deleteFrom('users').where('id', '=', user.id).execute();
 }

@@ -1,20 +1,25 @@
 import { confirmsName } from '@agency/core/deletion/confirmation';
 import { route, type Route } from '../access/route';
+import { wipeDeleted } from '../db/sqlite-erasing';
 import { refuse } from '../refusal';
 import { deleteAccount } from './accounts';
+import { closeAgency, finishDeletions, removeAgency } from './agencies';
 
 export const deletionRoutes: Route[] = [
-  route('deleteAgency', { who: 'owner', plan: 'always' }, ({ body, write }) =>
-    write(async ({ db, agency }) => {
-      if (!confirmsName(body.name, agency.name)) refuse('name_mismatch', "That is not the agency's name");
-      // Every table's foreign key cascades from this row.
-      await db.deleteFrom('agencies').where('id', '=', agency.id).execute();
-      return {};
-    }),
-  ),
+  route('deleteAgency', { who: 'owner', plan: 'always' }, async ({ body, scope, services, write }) => {
+    await write(async (locked) => {
+      if (!confirmsName(body.name, locked.agency.name))
+        refuse('name_mismatch', "That is not the agency's name");
+      await closeAgency(locked);
+    });
+    await removeAgency(services.database, scope.agency.id);
+    return {};
+  }),
 
-  route('deleteAccount', { who: 'user' }, async ({ session, write }) => {
+  route('deleteAccount', { who: 'user' }, async ({ session, services, write }) => {
+    await finishDeletions(services, session.user.id);
     await write((writing) => deleteAccount(writing, session.user));
+    await wipeDeleted(services.database, ['users', 'mailLinks', 'devices', 'managerMatches']);
     return {};
   }),
 ];

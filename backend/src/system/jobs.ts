@@ -2,6 +2,7 @@ import { DAY_MS } from '@agency/core/calendar/dates';
 import { backUp } from '../backups/backup';
 import { HOUR_MS } from '../clock';
 import type { Db } from '../db/database';
+import { deletionJob } from '../deletion/agencies';
 import type { ServerJob } from '../jobs/job';
 import { advanceSteadyTime, surelyPast } from '../jobs/surely-past';
 
@@ -32,4 +33,5 @@ export const systemJobs: ServerJob[] = [
       if (database.file) await backUp(database.file, config.backupDir, clock());
     },
   },
+  deletionJob,
 ];

@@ -1,8 +1,11 @@
 import { route, type Route } from '../access/route';
+import { refuse } from '../refusal';
 
 export const systemRoutes: Route[] = [
-  route('getHealth', { who: 'public' }, async ({ services }) => {
-    await services.database.reader.selectFrom('installation').select('key').limit(1).execute();
-    return { status: 'ok' as const, mode: services.config.mode };
+  route('getHealth', { who: 'public' }, async ({ services: { database, config } }) => {
+    await database.reader.selectFrom('installation').select('key').limit(1).execute();
+    if (!(await database.hasRoom()))
+      refuse('storage_full', "The server's disk is full. Reading works, but nothing can be saved");
+    return { status: 'ok' as const, mode: config.mode, privacyUrl: config.billing.privacyUrl };
   }),
 ];

@@ -5,7 +5,8 @@ import { describe, expect, onTestFinished, test } from 'vitest';
 import { MIGRATIONS } from '../../src/db/migrations';
 import { clientFor } from '../support/client';
 import { freshServer } from '../support/fresh-server';
-import { cli, scratchFolder } from '../support/process';
+import { freePort } from '../support/postgres';
+import { cli, scratchFolder, serveInProcess } from '../support/process';
 import { reading, seedAgency, seedCreators } from '../support/seed';
 
 async function installation(env = {}) {
@@ -37,6 +38,20 @@ test('commands work beside a running server', async () => {
   await cli(server.env, 'rebuild-standings');
   const linked = clientFor(server, await server.anonymous.call('exchangeMagicLink', { body: { token } }));
   expect(await linked.call('listCreators')).toEqual(roster);
+});
+
+test('a running server keeps a second one and a move off its SQLite folder, and a killed one does not', async () => {
+  const env = { DATA_DIR: scratchFolder(), PORT: String(await freePort()) };
+  const first = await serveInProcess(env);
+  const refused = {
+    code: 1,
+    output: `A server is already running on DATA_DIR (${env.DATA_DIR}). Stop it first.`,
+  };
+  expect(await cli({ ...env, PORT: '0' }, 'serve', '--api-only')).toEqual(refused);
+  const DATABASE_URL = `postgres://127.0.0.1:${env.PORT}/agency`;
+  expect(await cli({ ...env, DATABASE_URL }, 'move-to-postgres')).toEqual(refused);
+  await first.stop('SIGKILL');
+  await serveInProcess(env);
 });
 
 test('a mistyped data folder is not taken for a new installation', async () => {
@@ -78,15 +93,44 @@ describe('backups of SQLite', () => {
     );
   });
 
-  test('one is made each day, and kept for 30', async () => {
+  test('one is made each day, and a clock that is far ahead deletes none and stops none', async () => {
     const server = await freshServer({ onDisk: true, env: SQLITE });
     const counts = [];
-    for (const days of [0, 0, 1, 29, 1]) {
+    for (const days of [0, 0, 1, 400, -399.9, 1]) {
       server.clock.advance({ days });
       await server.runJobs();
       counts.push(backupsOf(server).length);
     }
-    expect(counts).toEqual([1, 1, 2, 3, 3]);
+    expect(counts).toEqual([1, 1, 2, 3, 4, 5]);
+  });
+
+  test.each([
+    ['older than 30 days go, beyond the newest 30', '20260101', 30],
+    ['of the last 30 days all stay', '20270401', 41],
+  ])('those %s', async (_rule, day, kept) => {
+    const server = await freshServer({ onDisk: true, env: SQLITE });
+    const names = Array.from({ length: 40 }, (_, index) => `agency-${day}T12${10 + index}00000Z.sqlite.gz`);
+    for (const name of names) appendFileSync(path.join(server.env.DATA_DIR, 'backups', name), '');
+    await server.runJobs();
+    expect(backupsOf(server).sort().slice(0, -1)).toEqual(names.slice(41 - kept));
+  });
+
+  test('after a restore, no version of the lost roster is taken for the present one', async () => {
+    const { server, owner, roster } = await installation(SQLITE);
+    const setTarget = (client, diamondsTarget) =>
+      client.call('setTargets', {
+        body: { month: roster.month, targets: [{ creatorId: roster.creators[0].id, diamondsTarget }] },
+      });
+    const env = { ...SQLITE, DATA_DIR: scratchFolder() };
+    await cli(env, 'restore', (await cli(server.env, 'backup')).output);
+    await setTarget(owner, 111);
+    const headers = { 'if-none-match': (await owner.send('listCreators')).headers.get('etag') };
+
+    const restored = clientFor(await freshServer({ onDisk: true, clock: server.clock, env }), {
+      token: owner.token,
+    });
+    await setTarget(restored, 999);
+    expect((await restored.call('listCreators', { headers })).creators).toMatchObject([{ target: 999 }]);
   });
 
   test('one clears what a killed one left behind, and nothing else', async () => {

@@ -138,16 +138,38 @@ test('asked to stop, the server finishes the write under way and exits cleanly',
   expect([await process.stop(), await applying]).toEqual([0, '200']);
 });
 
-test('a full disk gives a clear refusal, changes nothing, and passes', async () => {
+async function fillDisk(server) {
+  const run = (statement) => sql.raw(statement).execute(server.services.database.admin);
+  await run('vacuum');
+  await run('pragma max_page_count = 1');
+  return () => run('pragma max_page_count = 1000000');
+}
+
+test('on a full disk, reads still work in a new month', async () => {
+  const server = await freshServer({ now: '2027-04-30T12:00:00Z', onDisk: true, env: { DATABASE_URL: '' } });
+  const owner = await seedAgency(server);
+  const creators = Array.from({ length: 200 }, (_, id) => ({ handle: `demo_${id}`, target: 500 }));
+  const [id] = await seedCreators(server, owner, creators);
+  const freeDisk = await fillDisk(server);
+  server.clock.advance({ days: 1 });
+  for (const name of ['getAgency', 'listCreators', 'getCreator', 'getToday', 'getOverview', 'listAgents']) {
+    expect(await owner.outcome(name, { params: { id } }), name).toBe('200');
+  }
+  expect(await owner.outcome('getHealth')).toBe('507 storage_full');
+  await freeDisk();
+  expect(await valuesOf(owner, 'target')).toEqual([500]);
+});
+
+test('a full disk gives a clear refusal, changes nothing, shows in the health check, and passes', async () => {
   const server = await freshServer({ now, onDisk: true, env: { DATABASE_URL: '' } });
   const owner = await seedAgency(server);
   const { id } = await owner.call('previewImport', { files: [bigExport(100)] });
-  const allowPages = (pages) =>
-    sql.raw(`pragma max_page_count = ${pages}`).execute(server.services.database.admin);
-  await allowPages(1);
+  const freeDisk = await fillDisk(server);
   expect(await owner.outcome('applyImport', { params: { id } })).toBe('507 storage_full');
   expect(await valuesOf(owner, 'diamonds')).toEqual([]);
-  await allowPages(1_000_000);
+  expect(await owner.outcome('getHealth')).toBe('507 storage_full');
+  await freeDisk();
+  expect(await owner.outcome('getHealth')).toBe('200');
   await owner.call('applyImport', { params: { id } });
   expect(await valuesOf(owner, 'diamonds')).toEqual([100]);
 });

@@ -23,6 +23,22 @@ function statusWith(server, headers) {
   );
 }
 
+async function mailServerWithoutTls(port) {
+  const [letters, logins] = [[], []];
+  const smtp = new SMTPServer({
+    authOptional: true,
+    allowInsecureAuth: true,
+    disabledCommands: ['STARTTLS'],
+    disableReverseLookup: true,
+    onAuth: (login, _session, done) => done(null, { user: logins.push(login) }),
+    onData: (stream, _session, done) =>
+      stream.toArray().then((parts) => done(null, letters.push(parts.join('')))),
+  });
+  await new Promise((resolve) => smtp.listen(port, '127.0.0.1', resolve));
+  onTestFinished(() => new Promise((resolve) => smtp.close(resolve)));
+  return { letters, logins };
+}
+
 describe('local mode', () => {
   test.each([
     [{}, 200],
@@ -57,8 +73,8 @@ describe('production', () => {
   });
 
   test.each([
-    [{}, '127.0.0.1'],
-    [{ TRUST_PROXY: 'loopback' }, '203.0.113.9'],
+    [{}, '203.0.113.9'],
+    [{ TRUST_PROXY: '192.0.2.1' }, '127.0.0.1'],
   ])('with %j, logs the address %s and no secret', async (trust, address) => {
     const lines = [];
     const server = await freshServer({
@@ -82,7 +98,8 @@ describe('production', () => {
   test('sends mail over SMTP, says so when it cannot, and recovers', async () => {
     const port = await freePort();
     const server = await freshServer({ env: { ...PRODUCTION, SMTP_URL: `smtp://127.0.0.1:${port}` } });
-    await server.anonymous.call('register', { body: registration });
+    const registered = await server.anonymous.call('register', { body: registration });
+    expect(registered.user.mailFailed).toBe(true);
     const ask = (email) => server.anonymous.outcome('sendMagicLink', { body: { email } });
     expect([await ask(registration.email), await ask('unknown@example.com')]).toEqual([
       '503 mail_unavailable',
@@ -90,20 +107,30 @@ describe('production', () => {
     ]);
     await server.services.settled();
 
-    const letters = [];
-    const smtp = new SMTPServer({
-      authOptional: true,
-      disabledCommands: ['STARTTLS'],
-      disableReverseLookup: true,
-      onData: (stream, _session, done) =>
-        stream.toArray().then((parts) => done(null, letters.push(parts.join('')))),
-    });
-    await new Promise((resolve) => smtp.listen(port, '127.0.0.1', resolve));
-    onTestFinished(() => new Promise((resolve) => smtp.close(resolve)));
+    const { letters } = await mailServerWithoutTls(port);
     expect(await ask(registration.email)).toBe('200');
+    await clientFor(server, registered).call('resendConfirmation');
+    expect((await clientFor(server, registered).call('getAccount')).user.mailFailed).toBe(false);
     const unwrapped = letters[0].replaceAll('=\r\n', '').replaceAll('=3D', '=');
     const [, token] = /https:\/\/agency\.example\.com\/magic#token=(\S+)/.exec(unwrapped);
     expect(await server.anonymous.outcome('exchangeMagicLink', { body: { token } })).toBe('200');
+  });
+
+  test('sends nothing in clear to a mail server that is not named as loopback', async () => {
+    const port = await freePort();
+    const received = await mailServerWithoutTls(port);
+    const lines = [];
+    // This address reaches the server above, but could be any other host for all that the settings tell.
+    const SMTP_URL = `smtp://user:secret@0.0.0.0:${port}?ignoreTLS=true&requireTLS=false`;
+    const server = await freshServer({
+      env: { ...PRODUCTION, SMTP_URL, LOG_LEVEL: 'error' },
+      logTo: { write: (line) => lines.push(line) },
+    });
+    expect(await server.anonymous.outcome('sendMagicLink', { body: registration })).toBe(
+      '503 mail_unavailable',
+    );
+    expect(lines.join()).toContain('STARTTLS');
+    expect(received).toEqual({ letters: [], logins: [] });
   });
 });
 

@@ -27,6 +27,7 @@ test.each([
   ['TRUST_PROXY', '0.0.0.0/0'],
   ['TRUST_PROXY', '0.0.0.0/0 , loopback'],
   ['DATABASE_URL', 'mysql://localhost/agency'],
+  ['NEW_AGENCIES', 'no'],
   ['PORT', 'eighty'],
   ['APP_MODE', 'prod'],
 ])('production refuses %s=%s', (setting, value) => {

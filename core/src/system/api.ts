@@ -6,8 +6,12 @@ export const systemApi = {
   getHealth: {
     method: 'GET',
     path: '/health',
-    summary: 'Answers 200 once the server and its database are ready',
-    reply: z.object({ status: z.literal('ok'), mode: z.enum(['local', 'production']) }),
+    summary: 'Answers 200 once the server and its database are ready, and 507 while the disk is full',
+    reply: z.object({
+      status: z.literal('ok'),
+      mode: z.enum(['local', 'production']),
+      privacyUrl: z.string().nullable(),
+    }),
   },
   openDemo: {
     method: 'POST',
