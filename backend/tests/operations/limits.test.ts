@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { UNPAID_LIMITS } from '@agency/core/contract/limits';
 import { describe, expect, onTestFinished, test } from 'vitest';
+import { addMessage } from '../../src/chat/messages';
 import { exportOf, importFiles } from '../imports/exports';
 import { freshServer } from '../support/fresh-server';
 import { seedAgency, seedCreators, seedUser, setPlan } from '../support/seed';
@@ -58,11 +59,14 @@ describe('an agency without a plan', () => {
           followUp: null,
         },
       }),
-    messages: (owner) =>
-      owner.call('sendMessage', {
-        params: { id: owner.agencyId },
-        body: { body: 'Hello', clientId: randomUUID() },
-      }),
+    messages: (owner, _creatorId, turn, server) =>
+      server.write(owner.agencyId, (scope) =>
+        addMessage(scope, owner.membershipId, {
+          threadId: owner.agencyId,
+          body: 'Hello',
+          clientId: `${turn}`,
+        }),
+      ),
     recruits: (owner, _creatorId, turn) =>
       owner.call('createRecruit', { body: { ...recruit, handle: `demo_${turn}` } }),
     targetChanges: (owner, creatorId, turn) =>

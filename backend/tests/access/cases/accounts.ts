@@ -1,8 +1,16 @@
 import { randomUUID } from 'node:crypto';
+import { issueLink } from '../../../src/auth/links';
 import { PASSWORD } from '../../support/seed';
 
 const stranger = () => `${randomUUID()}@example.com`;
-const wrongLink = { input: () => ({ body: { token: 'unknown' } }), allowed: ['400 invalid_link'] };
+
+function withLink(purpose) {
+  return async (_side, caller, { server }) => {
+    const email = (purpose === 'confirm' && caller.email) || stranger();
+    const link = await issueLink(server.services, purpose, { email, locale: 'en' });
+    return { body: { token: link.split('=')[1] } };
+  };
+}
 
 export const cases = {
   getHealth: { who: 'public' },
@@ -16,8 +24,10 @@ export const cases = {
     input: (_side, _caller, { loner }) => ({ body: { email: loner.email, password: PASSWORD } }),
   },
   sendMagicLink: { who: 'public', input: () => ({ body: { email: stranger() } }) },
-  exchangeMagicLink: { who: 'public', ...wrongLink },
-  confirmEmail: { who: 'user', ...wrongLink },
+  previewLink: { who: 'public', input: withLink('magic') },
+  exchangeMagicLink: { who: 'public', input: withLink('magic') },
+  // An owner who views as an agent is refused that agent's link.
+  confirmEmail: { who: 'user', input: withLink('confirm'), allowed: ['400 invalid_link'] },
   resendConfirmation: { who: 'user' },
   logout: { who: 'user', destroys: true },
   getAccount: { who: 'user' },
