@@ -16,7 +16,7 @@ async function installation(env = {}) {
   await seedCreators(server, owner, [
     { handle: 'demo_a', target: 30_000, readings: [reading(today, 1_234)] },
   ]);
-  return { server, owner, roster: await owner.call('listCreators') };
+  return { server, owner, roster: { ...(await owner.call('listCreators')), version: expect.any(String) } };
 }
 
 test('--help lists the commands', async () => {
