@@ -12,3 +12,13 @@ export function coversToday({ db, agency, today }: Pick<Scope, 'db' | 'agency' |
     .where('covers.from', '<=', today)
     .where('covers.through', '>=', today);
 }
+
+/** Everyone but the owner who may see these agents' creators today. */
+export async function withTheirCover(
+  scope: Scope,
+  agentIds: Iterable<string | null>,
+): Promise<Set<string | null>> {
+  const agents = new Set(agentIds);
+  const covers = await coversToday(scope).selectAll().execute();
+  return new Set([...agents, ...covers.flatMap((cover) => (agents.has(cover.agentId) ? cover.coverId : []))]);
+}

@@ -1,5 +1,6 @@
 import type { ActivityDetails, ActivityKind } from '@agency/core/agency/activity';
 import type { WriteScope } from '../access/scope';
+import { OWNER_ONLY, pushChange } from '../live/push';
 
 /** Adds a line to the owner's activity log, in the name of the scope's member. */
 export async function logActivity(
@@ -18,4 +19,5 @@ export async function logActivity(
       at: scope.now.toISOString(),
     })
     .execute();
+  pushChange(scope, ['activity'], OWNER_ONLY);
 }

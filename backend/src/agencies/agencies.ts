@@ -10,7 +10,7 @@ import { enterAgency } from '../access/enter';
 import type { Audience, Scope, WriteScope, Writing } from '../access/scope';
 import { dayInZone } from '../clock';
 import type { Reader } from '../db/database';
-import { pushChange } from '../live/push';
+import { OWNER_ONLY, pushChange } from '../live/push';
 import { currencyOf } from './regions';
 import type { AgencyRow, MembershipRow } from '../db/tables/agencies';
 
@@ -27,6 +27,7 @@ export async function unusedInviteCode(db: Reader): Promise<string> {
 /** Makes the user an active member, reviving their earlier membership if they had one. Checks no seat. */
 export function addMember(scope: WriteScope, userId: string, role: Role): Promise<MembershipRow> {
   const state = { role, status: 'active', joinedAt: scope.now.toISOString(), endedAt: null } as const;
+  pushChange(scope, ['agency', 'team'], OWNER_ONLY);
   return scope.db
     .insertInto('memberships')
     .values({ ...state, id: randomUUID(), agencyId: scope.agency.id, userId })

@@ -1,3 +1,4 @@
+import type { Month } from '@agency/core/calendar/dates';
 import type { Person } from '@agency/core/team/api';
 import type { Scope } from '../access/scope';
 import type { MembershipRow } from '../db/tables/agencies';
@@ -21,6 +22,22 @@ export function listMembers({ db, agency }: Scope): Promise<Member[]> {
     .orderBy('joinedAt')
     .orderBy('memberships.id')
     .execute();
+}
+
+/** The agents that a past month ended with. For any other month, those who are active now. */
+export async function agentsOfMonth(scope: Scope, month: Month): Promise<Set<string>> {
+  const agencyId = scope.agency.id;
+  const agents =
+    month < scope.month
+      ? scope.db
+          .selectFrom('closedTeams')
+          .select('agentId as id')
+          .where((row) => row.and({ agencyId, month }))
+      : scope.db
+          .selectFrom('memberships')
+          .select('id')
+          .where((row) => row.and({ agencyId, role: 'agent', status: 'active' }));
+  return new Set((await agents.execute()).map(({ id }) => id));
 }
 
 /** Gives a function that names the memberships in a history. */

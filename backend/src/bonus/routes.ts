@@ -1,8 +1,9 @@
 import { MEMBER_READS, OWNER_EDITS, OWNER_READS } from '../access/door';
 import { route, type Route } from '../access/route';
-import { requireAgent } from '../agencies/members';
-import { bonusOf } from './projection';
-import { setBonusRule } from './rules';
+import { agentsOfMonth, requireAgent } from '../agencies/members';
+import { refuseConflicts } from '../refusal';
+import { bonusOf, statementsOf } from './projection';
+import { bonusTermsIn, setBonusRule } from './rules';
 
 export const bonusRoutes: Route[] = [
   route('getMyBonus', MEMBER_READS, ({ scope, query }) =>
@@ -14,8 +15,23 @@ export const bonusRoutes: Route[] = [
     return bonusOf(scope, id, query.month ?? scope.month);
   }),
 
+  route('listStatements', OWNER_READS, async ({ scope, params, query }) => {
+    const { id } = await requireAgent(scope, params.id);
+    return { statements: await statementsOf(scope, id, query.month ?? scope.month) };
+  }),
+
   route('setBonusRule', OWNER_EDITS, async ({ write, params, body }) => {
-    await write((scope) => setBonusRule(scope, params.id, body.rule));
+    await write(async (scope) => {
+      refuseConflicts(body, (await bonusTermsIn(scope, scope.month))(params.id));
+      await setBonusRule(scope, params.id, body.rule);
+    });
+    return {};
+  }),
+
+  route('setAllBonusRules', OWNER_EDITS, async ({ write, body }) => {
+    await write(async (scope) => {
+      for (const id of await agentsOfMonth(scope, scope.month)) await setBonusRule(scope, id, body.rule);
+    });
     return {};
   }),
 ];

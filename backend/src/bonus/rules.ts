@@ -1,8 +1,17 @@
-import { decimalsAllowed, fitsDecimals, minorDigitsOf, type BonusRule } from '@agency/core/bonus/projection';
+import { isDeepStrictEqual } from 'node:util';
+import {
+  decimalsAllowed,
+  fitsDecimals,
+  minorDigitsOf,
+  type BonusRule,
+  type Decimal,
+} from '@agency/core/bonus/projection';
 import type { Month } from '@agency/core/calendar/dates';
 import type { Scope, WriteScope } from '../access/scope';
-import { refuse } from '../refusal';
+import { logActivity } from '../agencies/activity';
 import { requireAgent } from '../agencies/members';
+import { pushChange } from '../live/push';
+import { notFound, refuse } from '../refusal';
 
 export interface BonusTerms {
   rule: BonusRule | null;
@@ -33,16 +42,24 @@ export async function bonusTermsIn(scope: Scope, month: Month): Promise<(agentId
   return (agentId) => terms.get(agentId) ?? { rule: null, currency: scope.agency.currency };
 }
 
-/** Only ever writes the present month's row, which is how past months keep theirs. */
-async function putTerms(scope: WriteScope, agentId: string, { rule, currency }: BonusTerms): Promise<void> {
-  const terms = { type: null, value: null, threshold: null, ...rule, currency };
-  await scope.db
+/** Writes the present month's row and drops any later one, so that past months keep theirs. */
+async function putRule(scope: WriteScope, agentId: string, rule: BonusRule | null): Promise<void> {
+  const { db, agency, month } = scope;
+  const { currency } = agency;
+  const old = (await bonusTermsIn(scope, month))(agentId);
+  await db.deleteFrom('bonusRules').where('agentId', '=', agentId).where('fromMonth', '>=', month).execute();
+  await db
     .insertInto('bonusRules')
-    .values({ ...terms, agencyId: scope.agency.id, agentId, fromMonth: scope.month })
-    .onConflict((conflict) => conflict.columns(['agentId', 'fromMonth']).doUpdateSet(terms))
+    .values({ ...rule, currency, agencyId: agency.id, agentId, fromMonth: month })
     .execute();
+  const oldRule = old.rule && { ...old.rule, currency: old.currency };
+  const newRule = rule && { ...rule, currency };
+  if (isDeepStrictEqual(oldRule, newRule)) return;
+  await logActivity(scope, 'bonus_rule_changed', { memberId: agentId, oldRule, newRule });
+  pushChange(scope, ['bonus'], { memberIds: [agentId] });
 }
 
+/** Sets or clears an active agent's rule, in the agency's currency. */
 export async function setBonusRule(
   scope: WriteScope,
   agentId: string,
@@ -54,12 +71,16 @@ export async function setBonusRule(
   if (rule && !fitsDecimals(rule.value, decimalsAllowed(rule.type, minorDigits))) {
     refuse('invalid_request', `An amount in ${currency} has at most ${minorDigits} decimals`);
   }
-  await putTerms(scope, agentId, { rule, currency });
+  await putRule(scope, agentId, rule);
 }
 
-/** When the agency changes currency, its rules follow from this month on. Their numbers are not converted. */
-export async function restateBonusRules(scope: WriteScope, currency: string): Promise<void> {
-  for (const [agentId, { rule }] of await storedTerms(scope, scope.month)) {
-    await putTerms(scope, agentId, { rule, currency });
+/** Gives rules their values in the agency's new currency. No number is ever carried from one currency to another. */
+export async function restateBonusRules(
+  scope: WriteScope,
+  values: readonly { agentId: string; value: Decimal }[],
+): Promise<void> {
+  const termsOf = await bonusTermsIn(scope, scope.month);
+  for (const { agentId, value } of values) {
+    await setBonusRule(scope, agentId, { ...(termsOf(agentId).rule ?? notFound()), value });
   }
 }

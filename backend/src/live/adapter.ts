@@ -13,7 +13,7 @@ interface SharedAdapter {
  */
 export function postgresAdapter(pool: pg.Pool, log: Logger): SharedAdapter {
   const errorHandler = ({ message }: Error): void =>
-    log.warn({ cause: message }, 'Chat could not reach the other instances');
+    log.warn({ cause: message }, 'The sockets could not reach the other instances');
   let listening: pg.Client | undefined;
   let closed = false;
 

@@ -1,6 +1,6 @@
 import type { PushEvents, Topic } from '@agency/core/live/api';
 import type { BroadcastOperator } from 'socket.io';
-import { coversToday } from '../access/covers';
+import { withTheirCover } from '../access/covers';
 import { visibleCreators } from '../access/creators';
 import { wholeAgency, type Audience, type Changes, type Scope } from '../access/scope';
 import { BATCH_SIZE } from '../db/batches';
@@ -13,6 +13,8 @@ export interface Dispatch {
   listeners: { room: string; topics: Topic[] }[];
   /** The socket of the app that made the change. */
   exceptRooms: string[];
+  /** Set when the agency's own details or plan have changed. */
+  editedAgencyId?: string;
 }
 
 /** The members whom a change concerns besides the owner, or `null` for everyone. */
@@ -25,9 +27,10 @@ async function membersOf(scope: Scope, audience: Audience | undefined): Promise<
     .select('agentId')
     .where('id', 'in', audience.creatorIds)
     .execute();
-  const agents = new Set(creators.map(({ agentId }) => agentId));
-  const covers = await coversToday(scope).selectAll().execute();
-  return new Set([...agents, ...covers.flatMap((cover) => (agents.has(cover.agentId) ? cover.coverId : []))]);
+  return withTheirCover(
+    scope,
+    creators.map(({ agentId }) => agentId),
+  );
 }
 
 export async function listenersOf(
@@ -59,10 +62,11 @@ export async function dispatchOf(db: Reader, { data, scopes, socketId }: Changes
     scopeRooms: [...scopes].map(scopeRoomOf),
     listeners: scope ? await listenersOf({ ...wholeAgency(scope), db }, data) : [],
     exceptRooms: socketId === undefined ? [] : [socketRoomOf(socketId)],
+    ...(scope && data.some(({ topics }) => topics.includes('agency')) && { editedAgencyId: scope.agency.id }),
   };
 }
 
-export type LocalSockets = Pick<BroadcastOperator<PushEvents, unknown>, 'to'>;
+type LocalSockets = Pick<BroadcastOperator<PushEvents, unknown>, 'to'>;
 
 export function send(sockets: LocalSockets, { scopeRooms, listeners, exceptRooms }: Dispatch): void {
   // Socket.IO takes an empty list of rooms for every socket.

@@ -10,7 +10,8 @@ import { refuse } from '../refusal';
 import type { Services } from '../access/services';
 import { postgresAdapter } from '../live/adapter';
 import { announce, deliver, type SocketServer } from '../chat/announce';
-import { dispatchOf, send } from '../live/dispatch';
+import { clockWatch, type ClockWatch } from '../live/clock-watch';
+import { dispatchOf, send, type Dispatch } from '../live/dispatch';
 import { roomOf, scopeRoomOf, socketRoomOf } from '../live/rooms';
 import { SOCKET_EVENTS } from '../chat/events';
 
@@ -18,10 +19,11 @@ import { SOCKET_EVENTS } from '../chat/events';
 const MOST_WAITING = 1_000;
 
 /** A locked agency may connect and gets nothing, so chat resumes by itself when the owner subscribes. */
-async function admitSocket(services: Services, socket: Socket): Promise<void> {
+async function admitSocket(services: Services, clock: ClockWatch, socket: Socket): Promise<void> {
   const { token, membershipId } = socketCredentials.parse(socket.handshake.auth);
   const door = { who: 'member', plan: 'always' } as const;
   const { session, scope } = await admitMember(services, { token, membershipId }, door);
+  if (socket.conn.readyState === 'open') socket.conn.once('close', clock.watch(scope));
   socket.data = { token, membershipId: scope.member.id } satisfies Credentials;
   await socket.join([
     roomOf(scope.member.id, session.id),
@@ -84,9 +86,15 @@ export async function attachSockets(app: FastifyInstance, services: Services): P
     ...(shared && { adapter: shared.adapter }),
   });
 
+  const clock = clockWatch(services, (dispatch) => send(io.local, dispatch));
+  const dispatchHere = (dispatch: Dispatch): void => {
+    send(io.local, dispatch);
+    if (dispatch.editedAgencyId) clock.lookAgain(dispatch.editedAgencyId);
+  };
+
   io.use((socket, next) =>
     services.background(
-      admitSocket(services, socket).then(
+      admitSocket(services, clock, socket).then(
         () => next(),
         (error: unknown) => {
           const { body } = refusalFor(error, log);
@@ -96,11 +104,11 @@ export async function attachSockets(app: FastifyInstance, services: Services): P
     ),
   );
   io.on('deliver', (delivery) => deliver(io, delivery));
-  io.on('dispatch', (dispatch) => send(io.local, dispatch));
+  io.on('dispatch', dispatchHere);
   services.commits.on('changes', (changes) =>
     services.background(
       dispatchOf(database.reader, changes).then((dispatch) => {
-        send(io.local, dispatch);
+        dispatchHere(dispatch);
         if (shared) io.serverSideEmit('dispatch', dispatch);
       }),
     ),

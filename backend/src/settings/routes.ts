@@ -1,10 +1,12 @@
 import { OWNER_EDITS } from '../access/door';
 import { route, type Route } from '../access/route';
-import { reloaded } from '../access/enter';
+import { enterAgency } from '../access/enter';
+import { writingOf } from '../access/scope';
 import { requireRoomForAgency } from '../access/unpaid';
 import { restateBonusRules } from '../bonus/rules';
 import { wakeAllJobs } from '../jobs/job';
 import { agencyReply, createAgency, updateAgency } from '../agencies/agencies';
+import { refuseConflicts } from '../refusal';
 import { coveredBy } from '../team/cover';
 import { regionsIn, requireCurrency } from '../agencies/regions';
 
@@ -31,10 +33,13 @@ export const agenciesRoutes: Route[] = [
         currency = scope.agency.currency,
       } = body;
       requireCurrency(currency);
+      refuseConflicts(body, scope.agency);
       await updateAgency(scope, { name, timeZone, currency });
-      if (currency !== scope.agency.currency) await restateBonusRules(scope, currency);
-      if (timeZone !== scope.agency.timeZone) await wakeAllJobs(scope);
-      return agencyReply(await reloaded(scope));
+      // Another zone may be in another month, which entering closes or reopens.
+      const changed = { ...(await enterAgency(writingOf(scope), scope.agency.id)), member: scope.member };
+      await restateBonusRules(changed, body.bonusValues ?? []);
+      if (timeZone !== scope.agency.timeZone) await wakeAllJobs(changed);
+      return agencyReply(changed);
     }),
   ),
 

@@ -1,157 +1,57 @@
 import { randomUUID } from 'node:crypto';
-import type { AssignmentCause, AssignmentChange } from '@agency/core/team/api';
-import { destinationsOf, handoutsOf, type Handout } from '@agency/core/team/assignment';
-import type { SelectQueryBuilder } from 'kysely';
-import type { Tables } from '../db/tables/all';
-import {
-  onlyVisible,
-  requireCreator,
-  requireCreators,
-  updateCreators,
-  visibleCreators,
-} from '../access/creators';
-import type { Scope, WriteScope } from '../access/scope';
+import { addMonths, type Month } from '@agency/core/calendar/dates';
+import { destinationsOf, type Handout } from '@agency/core/team/assignment';
+import { requireCreators } from '../access/creators';
+import type { WriteScope } from '../access/scope';
 import { requireUnpaidRoom } from '../access/unpaid';
 import { logActivity } from '../agencies/activity';
-import { touchRoster } from '../agencies/agencies';
-import { inBatches } from '../db/batches';
-import { putRows } from '../db/put-rows';
-import { flag } from '../db/flag';
-import { pushScopeChange } from '../live/push';
-import { listMembers, memberNames, requireAssignees } from '../agencies/members';
+import { requireAssignees } from '../agencies/members';
+import { OWNER_ONLY, pushChange } from '../live/push';
+import { refuse } from '../refusal';
+import { moveCreators, movesOf, undoMoves } from './moves';
+import { replaceScheduled, scheduleMoves, undoScheduled } from './scheduled-moves';
 
-type ChangesQuery = SelectQueryBuilder<Omit<Tables, 'creators'>, 'assignmentChanges', object>;
-
-interface Move {
-  creatorId: string;
-  fromId: string | null;
-  toId: string | null;
-}
-
-async function announceMoves(scope: WriteScope, moves: readonly Move[]): Promise<void> {
-  await pushScopeChange(
-    scope,
-    moves.flatMap(({ fromId, toId }) => [fromId, toId]),
-  );
-  await touchRoster(scope, { creatorIds: moves.map(({ creatorId }) => creatorId) });
-}
-
-/** Changes creators' agents. `undoMoves` takes back the moves of one `batchId`. */
-export async function moveCreators(
+/** Moves creators now, or from next month. One unknown creator or agent makes it all a 404. */
+export async function assignCreators(
   scope: WriteScope,
-  moves: readonly Move[],
-  cause: AssignmentCause,
-  batchId: string = randomUUID(),
-): Promise<void> {
-  if (moves.length === 0) return;
-  const waiting = await visibleCreators(scope)
-    .select('id')
-    .where('agentId', 'is', null)
-    .where('everAssigned', '=', 0)
-    .execute();
-  const neverAssigned = new Set(waiting.map(({ id }) => id));
-  const handouts = handoutsOf(moves.map(({ creatorId, toId }) => ({ id: creatorId, agentId: toId })));
-  for (const { agentId, creatorIds } of handouts) {
-    await inBatches(creatorIds, (batch) =>
-      updateCreators(scope).set({ agentId, everAssigned: 1 }).where('id', 'in', batch).execute(),
-    );
-    // A departure has its own line in the log.
-    if (cause === 'removed' || cause === 'left') continue;
-    const count = creatorIds.length;
-    await logActivity(scope, 'assigned', {
-      count,
-      memberId: agentId,
-      ...(count === 1 && { creatorId: creatorIds[0] }),
-    });
+  handouts: readonly Handout[],
+  fromMonth: Month = scope.month,
+): Promise<{ moved: number; batchId: string }> {
+  const nextMonth = addMonths(scope.month, 1);
+  if (fromMonth !== scope.month && fromMonth !== nextMonth) {
+    refuse('invalid_request', `fromMonth must be ${scope.month} or ${nextMonth}`);
   }
-  const stamp = { agencyId: scope.agency.id, cause, batchId, at: scope.now.toISOString() };
-  await putRows(
-    scope.db,
-    'assignmentChanges',
-    moves.map((move) => ({ ...move, ...stamp, isFirst: flag(neverAssigned.has(move.creatorId)) })),
-  );
-  await announceMoves(scope, moves);
-}
-
-/** The changes after which their creator has not moved again. */
-function latestChanges({ db, agency }: Scope): ChangesQuery {
-  return db
-    .selectFrom('assignmentChanges')
-    .where('assignmentChanges.agencyId', '=', agency.id)
-    .where('assignmentChanges.id', '=', ({ selectFrom }) =>
-      selectFrom('assignmentChanges as other')
-        .select((row) => row.fn.max('other.id').as('id'))
-        .whereRef('other.creatorId', '=', 'assignmentChanges.creatorId'),
-    );
-}
-
-/**
- * Takes a batch's moves back and out of the history, as if they had not been made, and returns them. A creator
- * who has moved again since, or whose earlier agent has gone, stays where they are.
- */
-export async function undoMoves(scope: WriteScope, batchId: string): Promise<Move[]> {
-  const gone = new Set<string | null>(
-    (await listMembers(scope)).flatMap(({ id, status }) => (status === 'active' ? [] : id)),
-  );
-  const latest = await latestChanges(scope).selectAll().where('batchId', '=', batchId).execute();
-  const changes = latest.filter(({ fromId }) => !gone.has(fromId));
-  if (changes.length === 0) return [];
-  for (const isFirst of [0, 1]) {
-    const back = changes.flatMap((change) =>
-      change.isFirst === isFirst ? { id: change.creatorId, agentId: change.fromId } : [],
-    );
-    for (const { agentId, creatorIds } of handoutsOf(back)) {
-      await inBatches(creatorIds, (batch) =>
-        updateCreators(scope)
-          .set({ agentId, everAssigned: flag(!isFirst) })
-          .where('id', 'in', batch)
-          .execute(),
-      );
-    }
-  }
-  await inBatches(
-    changes.map(({ id }) => id),
-    (ids) => scope.db.deleteFrom('assignmentChanges').where('id', 'in', ids).execute(),
-  );
-  await announceMoves(scope, changes);
-  return changes;
-}
-
-/** Returns how many creators changed hands. One unknown creator or agent makes it all a 404. */
-export async function assignCreators(scope: WriteScope, handouts: readonly Handout[]): Promise<number> {
   await requireAssignees(
     scope,
     handouts.map(({ agentId }) => agentId),
   );
-  const destinations = destinationsOf(handouts);
-  const creators = await requireCreators(scope, [...destinations.keys()]);
-  const moves = creators
-    .map(({ id, agentId }) => ({ creatorId: id, fromId: agentId, toId: destinations.get(id) ?? null }))
-    .filter(({ fromId, toId }) => fromId !== toId);
-  await requireUnpaidRoom(scope, 'assignmentChanges', moves.length);
-  await moveCreators(scope, moves, 'owner');
-  return moves.length;
+  const moves = await movesOf(scope, handouts);
+  const batchId = randomUUID();
+  await replaceScheduled(scope, [...destinationsOf(handouts).keys()], batchId);
+  if (fromMonth === nextMonth) {
+    // An agency that has never had a plan has no agents to hand over to, and could pile up rows for nothing.
+    if (scope.plan.subscriptionState === 'none')
+      refuse('plan_required', 'This needs an active plan', { state: 'none' });
+    await scheduleMoves(scope, moves, nextMonth, batchId);
+  } else {
+    await requireUnpaidRoom(scope, 'assignmentChanges', moves.length);
+    await moveCreators(scope, moves, 'owner', batchId);
+  }
+  pushChange(scope, ['team'], OWNER_ONLY);
+  return { moved: moves.length, batchId };
 }
 
-export async function assignmentHistory(scope: Scope, creatorId: string): Promise<AssignmentChange[]> {
-  await requireCreator(scope, creatorId);
-  const named = await memberNames(scope);
-  const changes = await scope.db
-    .selectFrom('assignmentChanges')
-    .selectAll()
-    .where('creatorId', '=', creatorId)
-    .orderBy('id', 'desc')
-    .execute();
-  return changes.map(({ at, cause, fromId, toId }) => ({ at, cause, from: named(fromId), to: named(toId) }));
+/** Returns how many creators it concerned. */
+export async function undoAssignments(scope: WriteScope, batchId: string): Promise<number> {
+  const count = (await undoMoves(scope, batchId)).length + (await undoScheduled(scope, batchId));
+  if (count > 0) await logActivity(scope, 'move_undone', { count });
+  pushChange(scope, ['team'], OWNER_ONLY);
+  return count;
 }
 
-/** By former agent: the creators whom their going unassigned, and who have not moved since. */
-export async function releasedCreators(scope: Scope): Promise<Map<string | null, string[]>> {
-  const releases = await latestChanges(scope)
-    .select(['creatorId', 'fromId'])
-    .where('cause', 'in', ['removed', 'left'])
-    .execute();
-  const visible = await onlyVisible(scope, releases);
-  const released = visible.map(({ creatorId, fromId }) => ({ id: creatorId, agentId: fromId }));
-  return new Map(handoutsOf(released).map(({ agentId, creatorIds }) => [agentId, creatorIds]));
+export async function cancelScheduledMoves(scope: WriteScope, creatorIds: readonly string[]): Promise<void> {
+  await requireCreators(scope, creatorIds);
+  const count = await replaceScheduled(scope, creatorIds, randomUUID());
+  if (count > 0) await logActivity(scope, 'move_cancelled', { count });
+  pushChange(scope, ['team'], OWNER_ONLY);
 }

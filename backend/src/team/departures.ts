@@ -1,9 +1,13 @@
 import { visibleCreators } from '../access/creators';
 import { wholeAgency, type WriteScope } from '../access/scope';
 import { logActivity } from '../agencies/activity';
-import { passRecruitsToOwner } from '../recruits/recruits';
-import { moveCreators } from './assignments';
 import { requireAgent } from '../agencies/members';
+import { keepStatement } from '../bonus/statements';
+import { OWNER_ONLY, pushChange, pushEnded } from '../live/push';
+import { passRecruitsToOwner } from '../recruits/recruits';
+import { endCoversOf } from './cover';
+import { endMatchesOf } from './managers';
+import { moveCreators } from './moves';
 
 /** Ends an active agent's membership and returns the creators that this unassigned. */
 export async function endMembership(
@@ -14,18 +18,26 @@ export async function endMembership(
   const scope = wholeAgency(caller);
   const { db, now } = scope;
   const agent = await requireAgent(scope, agentId, 'active');
+  await keepStatement(scope, agentId, scope.month, scope.today);
   const creators = await visibleCreators(scope).select('id').where('agentId', '=', agentId).execute();
   const moves = creators.map(({ id }) => ({ creatorId: id, fromId: agentId, toId: null }));
   await moveCreators(scope, moves, status);
   await passRecruitsToOwner(scope, agentId);
-  await db.deleteFrom('managerMatches').where('agentId', '=', agentId).execute();
+  await endCoversOf(scope, agentId);
+  await endMatchesOf(scope, agentId);
+  await db
+    .deleteFrom('scheduledMoves')
+    .where((row) => row.and({ agencyId: agent.agencyId, toId: agentId }))
+    .execute();
   await db
     .updateTable('memberships')
-    .set({ status, endedAt: now.toISOString() })
+    .set({ status, endedAt: now.toISOString(), deputy: 0 })
     .where('id', '=', agentId)
     .execute();
   const actor = status === 'left' ? agent : scope.member;
   await logActivity({ ...scope, member: actor }, status, { memberId: agentId, count: moves.length });
+  pushEnded(scope, [agentId]);
+  pushChange(scope, ['agency', 'team', 'bonus', 'recruits'], OWNER_ONLY);
   return creators.map(({ id }) => id);
 }
 
@@ -35,4 +47,5 @@ export async function allowBack(scope: WriteScope, agentId: string): Promise<voi
   if (status !== 'removed') return;
   await scope.db.updateTable('memberships').set({ status: 'left' }).where('id', '=', agentId).execute();
   await logActivity(scope, 'allowed_back', { memberId: agentId });
+  pushChange(scope, ['team'], OWNER_ONLY);
 }

@@ -1,93 +1,157 @@
-import type { Manager } from '@agency/core/team/api';
-import { managerKey, suggestAgent } from '@agency/core/team/assignment';
+import { portalKey, suggestAgent } from '@agency/core/team/assignment';
+import type { PortalName, PortalNames } from '@agency/core/team/assignments-api';
 import { visibleCreators } from '../access/creators';
 import type { Scope, WriteScope } from '../access/scope';
+import { listMembers, requireAssignees } from '../agencies/members';
 import { inBatches } from '../db/batches';
 import { putRows } from '../db/put-rows';
+import type { CreatorRow } from '../db/tables/figures';
+import { OWNER_ONLY, pushChange } from '../live/push';
 import { notFound } from '../refusal';
-import { moveCreators } from './assignments';
-import { listMembers, requireAssignees } from '../agencies/members';
+import { moveCreators } from './moves';
 
-type ManagerColumn = Map<string, Pick<Manager, 'name' | 'creatorCount' | 'waitingIds'>>;
+/** The export's two columns that can be matched to agents, with the tables of their matches. */
+const TABLE_OF = { manager: 'managerMatches', portalGroup: 'groupMatches' } as const;
+type Column = keyof typeof TABLE_OF;
 
-/** The managers that the export gives active creators, by key. */
-async function readManagerColumn(scope: Scope): Promise<ManagerColumn> {
-  const creators = await visibleCreators(scope)
-    .select(['id', 'manager', 'everAssigned'])
+type Placed = Pick<CreatorRow, 'id' | 'handle' | 'displayName' | 'agentId' | 'everAssigned' | Column>;
+type Choice = Pick<PortalName, 'name' | 'agentId'>;
+
+function activeCreators(scope: Scope): Promise<Placed[]> {
+  return visibleCreators(scope)
+    .select(['id', 'handle', 'displayName', 'agentId', 'everAssigned', 'manager', 'portalGroup'])
     .where('status', '=', 'active')
-    .where('manager', 'is not', null)
-    .orderBy('manager')
-    .$narrowType<{ manager: string }>()
     .execute();
-  const column: ManagerColumn = new Map();
-  for (const { id, manager, everAssigned } of creators) {
-    const key = managerKey(manager);
-    const entry = column.get(key) ?? { name: manager, creatorCount: 0, waitingIds: [] };
-    entry.creatorCount += 1;
-    if (!everAssigned) entry.waitingIds.push(id);
-    column.set(key, entry);
+}
+
+/** The creators under each name in a column, by its key. */
+function namesIn(
+  creators: readonly Placed[],
+  column: Column,
+): Map<string, { name: string; creators: Placed[] }> {
+  const names = new Map<string, { name: string; creators: Placed[] }>();
+  for (const creator of creators) {
+    const name = creator[column];
+    if (name === null) continue;
+    const key = portalKey(name);
+    const entry = names.get(key) ?? { name, creators: [] };
+    if (name < entry.name) entry.name = name;
+    entry.creators.push(creator);
+    names.set(key, entry);
   }
-  return column;
+  return names;
 }
 
-async function confirmedMatches({ db, agency }: Scope): Promise<Map<string, string>> {
-  const rows = await db.selectFrom('managerMatches').selectAll().where('agencyId', '=', agency.id).execute();
-  return new Map(rows.map((row) => [row.managerKey, row.agentId]));
+async function matchesIn({ db, agency }: Scope, column: Column): Promise<Map<string, string>> {
+  const rows = await db.selectFrom(TABLE_OF[column]).selectAll().where('agencyId', '=', agency.id).execute();
+  return new Map(rows.map((row) => [row.nameKey, row.agentId]));
 }
 
-export async function listManagers(scope: Scope): Promise<Manager[]> {
-  const matches = await confirmedMatches(scope);
+/** The active creators whom a match leads to an agent. A manager's match wins over their group's. */
+export async function matchedCreators(
+  scope: Scope,
+): Promise<{ creator: Placed; toId: string; name: string }[]> {
+  const matches = {
+    manager: await matchesIn(scope, 'manager'),
+    portalGroup: await matchesIn(scope, 'portalGroup'),
+  };
+  if (matches.manager.size + matches.portalGroup.size === 0) return [];
+  return (await activeCreators(scope)).flatMap((creator) => {
+    for (const column of ['manager', 'portalGroup'] as const) {
+      const name = creator[column];
+      const toId = name && matches[column].get(portalKey(name));
+      if (toId) return { creator, toId, name };
+    }
+    return [];
+  });
+}
+
+export async function listPortalNames(scope: Scope): Promise<PortalNames> {
   const members = (await listMembers(scope)).flatMap(({ id, status, email, displayName }) =>
     status === 'active' && email !== null && displayName !== null ? [{ id, email, displayName }] : [],
   );
-  return [...(await readManagerColumn(scope))]
-    .map(([key, entry]) => ({
-      ...entry,
-      agentId: matches.get(key) ?? null,
-      suggestedAgentId: suggestAgent(entry.name, members),
-    }))
-    .sort((a, b) => b.creatorCount - a.creatorCount);
+  const everyone = await activeCreators(scope);
+  const groups = namesIn(everyone, 'portalGroup');
+  const groupOf = new Map(
+    [...groups.values()].flatMap(({ name, creators }) => creators.map(({ id }) => [id, name])),
+  );
+
+  async function describe(column: Column): Promise<PortalNames['managers']> {
+    const matches = await matchesIn(scope, column);
+    return [...namesIn(everyone, column)]
+      .map(([key, { name, creators }]) => ({
+        name,
+        creatorCount: creators.length,
+        waitingIds: creators.flatMap(({ id, everAssigned }) => (everAssigned ? [] : id)),
+        agentId: matches.get(key) ?? null,
+        suggestedAgentId: suggestAgent(name, members),
+        groups: [...new Set(creators.flatMap(({ id }) => groupOf.get(id) ?? []))].sort(),
+      }))
+      .sort((a, b) => b.creatorCount - a.creatorCount || (a.name < b.name ? -1 : 1));
+  }
+
+  return {
+    managers: await describe('manager'),
+    groups: (await describe('portalGroup')).map(({ groups: _itself, ...group }) => group),
+  };
 }
 
-/** Gives those of these creators who were never assigned to their manager's confirmed agent. */
+/** Gives those of these creators who were never assigned to the agent of their manager or group. */
 export async function assignByManager(
   scope: WriteScope,
   creatorIds: readonly string[],
   batchId?: string,
 ): Promise<number> {
-  const matches = await confirmedMatches(scope);
-  if (matches.size === 0 || creatorIds.length === 0) return 0;
+  if (creatorIds.length === 0) return 0;
   const offered = new Set(creatorIds);
-  const moves = [...(await readManagerColumn(scope))].flatMap(([key, { waitingIds }]) => {
-    const toId = matches.get(key);
-    if (toId === undefined) return [];
-    return waitingIds.filter((id) => offered.has(id)).map((creatorId) => ({ creatorId, fromId: null, toId }));
-  });
+  const moves = (await matchedCreators(scope))
+    .filter(({ creator }) => !creator.everAssigned && offered.has(creator.id))
+    .map(({ creator, toId }) => ({ creatorId: creator.id, fromId: null, toId }));
   await moveCreators(scope, moves, 'manager_match', batchId);
   return moves.length;
 }
 
-/** Returns how many waiting creators the matches assigned. Clearing a match moves nobody. */
-export async function matchManagers(
+/** Returns the creators under the chosen names. */
+async function storeMatches(
   scope: WriteScope,
-  matches: readonly Pick<Manager, 'name' | 'agentId'>[],
-): Promise<number> {
+  everyone: readonly Placed[],
+  column: Column,
+  choices: readonly Choice[],
+): Promise<Placed[]> {
   const { db, agency } = scope;
-  const wanted = new Map(matches.map(({ name, agentId }) => [managerKey(name), agentId]));
+  const wanted = new Map(choices.map(({ name, agentId }) => [portalKey(name), agentId]));
   await requireAssignees(scope, [...wanted.values()]);
-  const column = await readManagerColumn(scope);
-  const waitingIds = [...wanted.keys()].flatMap((key) => (column.get(key) ?? notFound()).waitingIds);
-
+  const names = namesIn(everyone, column);
+  const creators = [...wanted.keys()].flatMap((key) => (names.get(key) ?? notFound()).creators);
   await inBatches([...wanted.keys()], (keys) =>
-    db
-      .deleteFrom('managerMatches')
-      .where('agencyId', '=', agency.id)
-      .where('managerKey', 'in', keys)
-      .execute(),
+    db.deleteFrom(TABLE_OF[column]).where('agencyId', '=', agency.id).where('nameKey', 'in', keys).execute(),
   );
-  const rows = [...wanted].flatMap(([key, agentId]) =>
-    agentId === null ? [] : [{ agencyId: agency.id, managerKey: key, agentId }],
+  const rows = [...wanted].flatMap(([nameKey, agentId]) =>
+    agentId === null ? [] : { agencyId: agency.id, nameKey, agentId },
   );
-  await putRows(db, 'managerMatches', rows);
-  return assignByManager(scope, waitingIds);
+  await putRows(db, TABLE_OF[column], rows);
+  return creators;
+}
+
+/** Returns how many waiting creators the matches assigned. Clearing a match unassigns nobody. */
+export async function matchPortalNames(
+  scope: WriteScope,
+  managers: readonly Choice[],
+  groups: readonly Choice[],
+): Promise<number> {
+  const everyone = await activeCreators(scope);
+  const named = [
+    ...(await storeMatches(scope, everyone, 'manager', managers)),
+    ...(await storeMatches(scope, everyone, 'portalGroup', groups)),
+  ];
+  pushChange(scope, ['team'], OWNER_ONLY);
+  return assignByManager(
+    scope,
+    named.map(({ id }) => id),
+  );
+}
+
+export async function endMatchesOf({ db }: WriteScope, agentId: string): Promise<void> {
+  for (const table of Object.values(TABLE_OF))
+    await db.deleteFrom(table).where('agentId', '=', agentId).execute();
 }

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { PLAN_STATES } from './subscription';
 import { role } from '../accounts/api';
+import { bonusValue } from '../bonus/api';
+import { was } from '../contract/edits';
 import type { Endpoints } from '../contract/endpoint';
 import { count, day, id, instant, language, name, timeZone } from '../contract/fields';
 
@@ -53,6 +55,11 @@ export const agency = z.object({
 });
 export type Agency = z.infer<typeof agency>;
 
+const bonusValues = z
+  .array(z.object({ agentId: id, value: bonusValue }))
+  .max(100)
+  .describe("The values of agents' bonus rules in the new currency. A rule left out keeps its old currency");
+
 export const agencyApi = {
   createAgency: {
     method: 'POST',
@@ -66,7 +73,7 @@ export const agencyApi = {
     method: 'PATCH',
     path: '/agency',
     summary: 'Change name, time zone or currency',
-    body: z.object({ name, timeZone, currency }).partial(),
+    body: z.object({ name, timeZone, currency, was, bonusValues }).partial(),
     reply: agency,
   },
   listRegions: {

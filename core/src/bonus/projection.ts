@@ -43,6 +43,15 @@ export function fitsDecimals(value: Decimal, decimals: number): boolean {
   return Big(value).round(decimals).eq(value);
 }
 
+/** The percent rule's rate as an amount for each 1,000 diamonds: 0.05% is 0.5. */
+export function perThousandOf(percent: Decimal): Decimal {
+  return Big(percent).times(10).toFixed();
+}
+
+export function percentOf(perThousand: Decimal): Decimal {
+  return Big(perThousand).div(10).toFixed();
+}
+
 function isOnTarget({ projected, target }: Earner): boolean {
   return projected !== null && target !== null && projected >= target;
 }

@@ -1,16 +1,13 @@
 import { z } from 'zod';
 import { ACTIVITY_KINDS, activityDetails, type ActivityKind } from '../agency/activity';
-import { LIMITS } from '../contract/limits';
-import { membership } from '../accounts/api';
-import { bonusSummary } from '../bonus/api';
+import { membership, role } from '../accounts/api';
+import { bonusSummary, statementSummary } from '../bonus/api';
 import { totals } from '../roster/api';
 import type { Endpoints, Refusals } from '../contract/endpoint';
-import { count, done, id, idParams, instant, month, monthQuery, text } from '../contract/fields';
+import { count, day, done, id, idParams, instant, month, monthQuery, text } from '../contract/fields';
+import { assignmentsApi, handout, person } from './assignments-api';
 
 const typedCode = z.object({ code: text(64).min(1) });
-const creatorIds = z.array(id).max(LIMITS.creators);
-const handout = z.object({ creatorIds, agentId: id.nullable() });
-const moved = z.object({ moved: count });
 
 /** `creatorCount` counts active creators; `totals` also holds the diamonds of those who left. */
 const group = z.object({ creatorCount: count, atRiskCount: count, totals });
@@ -24,7 +21,18 @@ const teamMember = group.extend({
 });
 export type TeamMember = z.infer<typeof teamMember>;
 
-const agent = teamMember.extend({ bonus: bonusSummary });
+const cover = z.object({ coverId: id, from: day, through: day });
+export type Cover = z.infer<typeof cover>;
+
+const agent = teamMember.extend({
+  /** For an agent who went during the month and did not come back, this is their statement's. */
+  bonus: bonusSummary,
+  /** One for each time that they went during the month, oldest first. */
+  statements: z.array(statementSummary),
+  /** Who covers their creators, now or on days to come. */
+  cover: cover.nullable(),
+  deputy: z.boolean(),
+});
 export type Agent = z.infer<typeof agent>;
 
 const formerAgent = agent.extend({
@@ -35,46 +43,56 @@ const formerAgent = agent.extend({
   status: z.enum(['left', 'removed']),
   /** The creators they had when they went, who still have no agent. */
   releasedIds: z.array(id),
+  /** How many of those are active. */
+  releasedCount: count,
+  /** The day on which they last went, in the agency's zone. */
+  endedOn: day.nullable(),
 });
 export type FormerAgent = z.infer<typeof formerAgent>;
 
-export const team = z.object({
+/** A past month lists the agents it had. Those of them who have gone since are under `former`. */
+const team = z.object({
   month,
   agents: z.array(agent),
   /** The owner takes no seat and may also manage creators. */
   owner: teamMember,
   unassigned: group,
   former: z.array(formerAgent),
+  /** How many creators the portal now puts with another agent. */
+  differing: count,
 });
 export type Team = z.infer<typeof team>;
 
-const ASSIGNMENT_CAUSES = ['owner', 'manager_match', 'removed', 'left'] as const;
-export type AssignmentCause = (typeof ASSIGNMENT_CAUSES)[number];
+/** Anyone who is or was in the agency. Name and address are `null` once their account is deleted. */
+const member = person.extend({ email: z.string().nullable(), role, active: z.boolean() });
+export type Member = z.infer<typeof member>;
 
-/** Someone named in a history. The name is `null` once their account is deleted. */
-const person = z.object({ id, displayName: z.string().nullable() });
+const members = z.object({
+  members: z.array(member),
+  /** The moves that will be made when next month begins. */
+  scheduled: z.array(handout),
+});
+export type Members = z.infer<typeof members>;
+
 export type Person = z.infer<typeof person>;
 
-const assignmentChange = z.object({
-  at: instant,
-  from: person.nullable(),
-  to: person.nullable(),
-  cause: z.enum(ASSIGNMENT_CAUSES),
+/** How an agent's month is going. */
+const review = z.object({
+  agentId: id,
+  /** The month's newest finished day, and what the agent's creators had earned by its end. */
+  through: day.nullable(),
+  diamonds: count.nullable(),
+  /** What the same creators had earned by the same day of the month before. */
+  lastMonth: z.object({ through: day, diamonds: count, estimated: z.boolean() }).nullable(),
+  handled: count,
+  notesWritten: count,
+  followUpsOverdue: count,
+  joins: count,
+  quits: count,
 });
-export type AssignmentChange = z.infer<typeof assignmentChange>;
+export type Review = z.infer<typeof review>;
 
-const manager = z.object({
-  /** As the export's manager column spells it. */
-  name: z.string(),
-  creatorCount: count,
-  /** Active creators who have never been assigned. Confirming a match assigns these. */
-  waitingIds: z.array(id),
-  agentId: id.nullable(),
-  suggestedAgentId: id.nullable(),
-});
-export type Manager = z.infer<typeof manager>;
-
-export const ACTIVITY_TOPICS = ['team', 'assignments', 'targets', 'imports'] as const;
+export const ACTIVITY_TOPICS = ['team', 'assignments', 'targets', 'bonus', 'imports'] as const;
 export type ActivityTopic = (typeof ACTIVITY_TOPICS)[number];
 
 export const TOPIC_OF: Record<ActivityKind, ActivityTopic> = {
@@ -83,7 +101,17 @@ export const TOPIC_OF: Record<ActivityKind, ActivityTopic> = {
   removed: 'team',
   allowed_back: 'team',
   code_changed: 'team',
+  cover_set: 'team',
+  cover_ended: 'team',
+  deputy_named: 'team',
+  deputy_ended: 'team',
   assigned: 'assignments',
+  move_scheduled: 'assignments',
+  move_cancelled: 'assignments',
+  move_undone: 'assignments',
+  bonus_rule_changed: 'bonus',
+  goal_changed: 'targets',
+  standing_rule_changed: 'targets',
   targets_changed: 'targets',
   targets_undone: 'targets',
   imported: 'imports',
@@ -104,12 +132,16 @@ const activityEntry = z.object({
 export type ActivityEntry = z.infer<typeof activityEntry>;
 
 export const teamApi = {
+  ...assignmentsApi,
   previewInvite: {
     method: 'POST',
     path: '/invites/preview',
     summary: 'The name of the agency that a code opens',
     body: typedCode,
-    reply: z.object({ agencyName: z.string() }),
+    reply: z.object({
+      agencyName: z.string(),
+      membership: membership.optional().describe("The caller's own, if they already belong"),
+    }),
   },
   joinAgency: {
     method: 'POST',
@@ -130,6 +162,19 @@ export const teamApi = {
     summary: "The team, with each agent's totals and projected bonus",
     query: monthQuery,
     reply: team,
+  },
+  listMembers: {
+    method: 'GET',
+    path: '/members',
+    summary: 'Everyone who is or was in the agency, and the scheduled moves, without figures',
+    reply: members,
+  },
+  listReviews: {
+    method: 'GET',
+    path: '/agents/reviews',
+    summary: "Each agent's month against the same day of the last, with their work, joins and quits",
+    query: monthQuery,
+    reply: z.object({ reviews: z.array(review) }),
   },
   removeAgent: {
     method: 'DELETE',
@@ -152,49 +197,32 @@ export const teamApi = {
     summary: "End the caller's membership as an agent and unassign their creators",
     reply: done,
   },
-  assignCreators: {
+  setCover: {
     method: 'PUT',
-    path: '/assignments',
-    summary: 'Give creators to an agent, or unassign them with null. All or nothing',
-    body: handout,
-    reply: moved,
-  },
-  assignHandouts: {
-    method: 'PUT',
-    path: '/assignments/handouts',
-    summary: 'Give creators to several agents at once. All or nothing',
-    body: z.object({
-      handouts: z
-        .array(handout)
-        .max(100)
-        .refine((handouts) => {
-          const all = handouts.flatMap((each) => each.creatorIds);
-          return all.length <= LIMITS.creators && new Set(all).size === all.length;
-        }, `Name each creator once, and at most ${LIMITS.creators} in all`),
-    }),
-    reply: moved,
-  },
-  listAssignmentChanges: {
-    method: 'GET',
-    path: '/creators/:id/assignments',
-    summary: "A creator's assignment history, newest first",
+    path: '/agents/:id/cover',
+    summary:
+      "Let another agent see and work this agent's creators on these days. It replaces an earlier cover",
     params: idParams,
-    reply: z.object({ changes: z.array(assignmentChange) }),
-  },
-  listManagers: {
-    method: 'GET',
-    path: '/managers',
-    summary: "The names in the export's manager column, with their matches and suggestions",
-    reply: z.object({ managers: z.array(manager) }),
-  },
-  matchManagers: {
-    method: 'PUT',
-    path: '/managers',
-    summary: 'Confirm or clear manager-to-agent matches, and assign their never-assigned creators',
-    body: z.object({
-      matches: z.array(z.object({ name: text(1000).min(1), agentId: id.nullable() })).max(LIMITS.creators),
+    body: cover.refine(({ from, through }) => from <= through, {
+      path: ['through'],
+      error: 'Must not be before `from`',
     }),
-    reply: moved,
+    reply: done,
+  },
+  endCover: {
+    method: 'DELETE',
+    path: '/agents/:id/cover',
+    summary: "End the cover of this agent's creators",
+    params: idParams,
+    reply: done,
+  },
+  setDeputy: {
+    method: 'PUT',
+    path: '/agents/:id/deputy',
+    summary: 'Let an agent upload the daily file, or stop them',
+    params: idParams,
+    body: z.object({ deputy: z.boolean() }),
+    reply: done,
   },
   listActivity: {
     method: 'GET',
@@ -213,4 +241,5 @@ export const teamRefusals = {
   invalid_code: 404,
   agency_full: 409,
   removed: 403,
+  demo_account: 403,
 } as const satisfies Refusals;

@@ -1,3 +1,5 @@
+import { groupedByAgent } from '../roster/groups';
+
 /** What moving a creator needs to know of them. */
 export interface Assignable {
   id: string;
@@ -18,36 +20,27 @@ interface Workload {
   target: number;
 }
 
-export interface WorkloadChange {
+/** One agent's creators, before and after a move. */
+export interface RosterChange<C> {
   agentId: string | null;
-  before: Workload;
-  after: Workload;
+  before: C[];
+  after: C[];
 }
 
 /** `equal` gives each agent the same share of the chosen creators; `level` evens out their whole rosters. */
 export type SpreadMode = 'equal' | 'level';
 
-const IDLE: Workload = { creators: 0, target: 0 };
-
-function workloadsOf(creators: readonly Assignable[]): Map<string | null, Workload> {
-  const workloads = new Map<string | null, Workload>();
-  for (const { agentId, status, target } of creators) {
-    if (status === 'left') continue;
-    const sum = workloads.get(agentId) ?? IDLE;
-    workloads.set(agentId, { creators: sum.creators + 1, target: sum.target + (target ?? 0) });
-  }
-  return workloads;
+export function workloadOf(creators: readonly Assignable[] = []): Workload {
+  const active = creators.filter(({ status }) => status === 'active');
+  return { creators: active.length, target: active.reduce((sum, { target }) => sum + (target ?? 0), 0) };
 }
 
 /** Gathers moves by their destination. */
 export function handoutsOf(moves: readonly Pick<Assignable, 'id' | 'agentId'>[]): Handout[] {
-  const handouts = new Map<string | null, Handout>();
-  for (const { id, agentId } of moves) {
-    const handout = handouts.get(agentId) ?? { agentId, creatorIds: [] };
-    handout.creatorIds.push(id);
-    handouts.set(agentId, handout);
-  }
-  return [...handouts.values()];
+  return [...groupedByAgent(moves)].map(([agentId, group]) => ({
+    agentId,
+    creatorIds: group.map(({ id }) => id),
+  }));
 }
 
 export function destinationsOf(handouts: readonly Handout[]): Map<string, string | null> {
@@ -55,10 +48,10 @@ export function destinationsOf(handouts: readonly Handout[]): Map<string, string
 }
 
 /** Before and after for everyone who gains or loses a creator, receivers first. */
-export function previewHandouts(
-  roster: readonly Assignable[],
+export function previewHandouts<C extends Assignable>(
+  roster: readonly C[],
   handouts: readonly Handout[],
-): WorkloadChange[] {
+): RosterChange<C>[] {
   const destinations = destinationsOf(handouts);
   const receivers = new Set<string | null>();
   const givers = new Set<string | null>();
@@ -69,12 +62,12 @@ export function previewHandouts(
     givers.add(creator.agentId);
     return { ...creator, agentId };
   });
-  const before = workloadsOf(roster);
-  const after = workloadsOf(moved);
+  const before = groupedByAgent(roster);
+  const after = groupedByAgent(moved);
   return [...new Set([...receivers, ...givers])].map((agentId) => ({
     agentId,
-    before: before.get(agentId) ?? IDLE,
-    after: after.get(agentId) ?? IDLE,
+    before: before.get(agentId) ?? [],
+    after: after.get(agentId) ?? [],
   }));
 }
 
@@ -103,13 +96,13 @@ export function spreadEvenly(
   const wanted = new Set(chosenIds);
   const chosen = roster.filter(({ id }) => wanted.has(id)).sort((a, b) => (b.target ?? 0) - (a.target ?? 0));
   const active = chosen.filter(({ status }) => status === 'active');
-  const others = workloadsOf(mode === 'level' ? roster.filter(({ id }) => !wanted.has(id)) : []);
-  const held = workloadsOf(active);
+  const others = groupedByAgent(mode === 'level' ? roster.filter(({ id }) => !wanted.has(id)) : []);
+  const held = groupedByAgent(active);
   const hands = agentIds.map((agentId) => ({
-    ...(others.get(agentId) ?? IDLE),
+    ...workloadOf(others.get(agentId)),
     agentId,
     room: 0,
-    holds: held.get(agentId)?.creators ?? 0,
+    holds: held.get(agentId)?.length ?? 0,
   }));
   const handOf = new Map<string | null, Hand>(hands.map((hand) => [hand.agentId, hand]));
 
@@ -138,31 +131,29 @@ export function spreadEvenly(
     );
   }
 
-  // Creators who have left are no work, so they are simply dealt in turn.
-  chosen
-    .filter(({ status }) => status === 'left')
-    .forEach(({ id, agentId }, index) =>
-      moves.push({
-        id,
-        agentId: handOf.has(agentId) ? agentId : (agentIds[index % agentIds.length] ?? null),
-      }),
-    );
+  // Creators who have left are no work, so they are simply dealt in turn. The roster may not list them.
+  const dealt = new Set(moves.map(({ id }) => id));
+  const agentOf = new Map(chosen.map(({ id, agentId }) => [id, agentId]));
+  for (const [index, id] of chosenIds.filter((each) => !dealt.has(each)).entries()) {
+    const agentId = agentOf.get(id) ?? null;
+    moves.push({ id, agentId: handOf.has(agentId) ? agentId : (agentIds[index % agentIds.length] ?? null) });
+  }
   return handoutsOf(moves);
 }
 
-/** The portal spells one manager in several ways, differing in case and spacing. */
-export function managerKey(manager: string): string {
-  return manager.normalize('NFKC').trim().replace(/\s+/g, ' ').toLowerCase();
+/** The portal spells one manager or group in several ways, differing in case and spacing. */
+export function portalKey(name: string): string {
+  return name.normalize('NFKC').trim().replace(/\s+/g, ' ').toLowerCase();
 }
 
-/** The one member whose address, or else whose name, is the export's manager. The owner still confirms it. */
+/** The one member whose address, or else whose name, is this manager or group. The owner still confirms it. */
 export function suggestAgent(
-  manager: string,
+  name: string,
   members: readonly { id: string; email: string; displayName: string }[],
 ): string | null {
-  const key = managerKey(manager);
-  const byAddress = members.filter(({ email }) => managerKey(email) === key);
+  const key = portalKey(name);
+  const byAddress = members.filter(({ email }) => portalKey(email) === key);
   const [only, another] =
-    byAddress.length > 0 ? byAddress : members.filter(({ displayName }) => managerKey(displayName) === key);
+    byAddress.length > 0 ? byAddress : members.filter(({ displayName }) => portalKey(displayName) === key);
   return only && !another ? only.id : null;
 }

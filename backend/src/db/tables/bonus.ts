@@ -1,5 +1,6 @@
 import type { BonusType, Decimal } from '@agency/core/bonus/projection';
-import type { Month } from '@agency/core/calendar/dates';
+import type { Day, Month } from '@agency/core/calendar/dates';
+import type { Generated } from 'kysely';
 
 export interface BonusTables {
   /** A row holds from its month until the agent's next row. One without a type clears the rule. */
@@ -11,5 +12,14 @@ export interface BonusTables {
     value: Decimal | null;
     threshold: number | null;
     currency: string;
+  };
+  /** An agent's month on the day they went. `basis` is JSON: the terms, and each creator's figures. */
+  statements: {
+    id: Generated<number>;
+    agencyId: string;
+    agentId: string;
+    month: Month;
+    day: Day;
+    basis: string;
   };
 }
