@@ -4,7 +4,7 @@ import { SOCKET_EVENTS } from '../../src/chat/events';
 import { setPlan, signInAgain } from '../support/seed';
 import { startTestServer } from '../support/server';
 import { connectAs } from '../support/sockets';
-import { seedWorld } from './world';
+import { seedWorld, setCover } from './world';
 
 const IN = 'let in';
 
@@ -40,7 +40,7 @@ test('only a signed-in, active member can connect', async () => {
 });
 
 test('local mode refuses a socket by way of a proxy, another host name or another origin', async () => {
-  const { owner } = (await seedWorld(server)).ours;
+  const { owner } = (await seedWorld(server, {})).ours;
   const withHeaders = (extraHeaders) => connectAs(server, owner, { extraHeaders });
   for (const headers of [
     { 'x-forwarded-for': '192.0.2.1' },
@@ -66,6 +66,7 @@ describe.each(Object.keys(SOCKET_EVENTS))('%s', (event) => {
       [ours.owner, [IN, IN, IN, 'not_found']],
       [ours.agent, [IN, IN, 'not_found', 'not_found']],
       [ours.otherAgent, [IN, 'not_found', 'not_found', 'not_found']],
+      [ours.deputy, [IN, 'not_found', 'not_found', 'not_found']],
       [theirs.owner, ['not_found', 'not_found', 'not_found', 'not_found']],
     ];
     const sockets = await Promise.all(callers.map(([member]) => connectAs(server, member)));
@@ -79,8 +80,21 @@ describe.each(Object.keys(SOCKET_EVENTS))('%s', (event) => {
     }
   });
 
+  test('reaches a covered thread, and is heard by the cover, on the days of cover alone', async () => {
+    const { ours } = await seedWorld(server, {});
+    const [byCover, byOwner] = [await connectAs(server, ours.cover), await connectAs(server, ours.owner)];
+    for (const [when, expected] of Object.entries({ ahead: 'not_found', today: IN, over: 'not_found' })) {
+      await setCover(ours, when);
+      await byOwner.say(ours.creatorId, when);
+      expect(await outcome(byCover, ours.creatorId), when).toBe(expected);
+      expect(await outcome(byCover, ours.otherCreatorId), when).toBe('not_found');
+      await byCover.caughtUp();
+      expect(byCover.heard.splice(0).length > 0, when).toBe(expected === IN);
+    }
+  });
+
   test('follows the plan on a socket that is already open', async () => {
-    const { owner, agent, creatorId } = (await seedWorld(server)).ours;
+    const { owner, agent, creatorId } = (await seedWorld(server, {})).ours;
     const socket = await connectAs(server, agent);
     for (const [state, expected] of Object.entries(BY_PLAN[CASES[event].plan])) {
       await setPlan(server, owner.agencyId, state, { seats: 10 });
@@ -89,7 +103,7 @@ describe.each(Object.keys(SOCKET_EVENTS))('%s', (event) => {
   });
 
   test('is refused on an open socket after a move, a sign-out and a removal', async () => {
-    const { owner, agent, creatorId } = (await seedWorld(server)).ours;
+    const { owner, agent, creatorId } = (await seedWorld(server, {})).ours;
     const first = await connectAs(server, agent);
     const second = await connectAs(server, await signInAgain(server, agent));
     await owner.call('assignCreators', { body: { creatorIds: [creatorId], agentId: null } });

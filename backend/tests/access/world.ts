@@ -7,13 +7,15 @@ import { dailyReadings, seedAgency, seedAgent, seedCreators, seedUser } from '..
  * `seed` runs once for each agency. It adds the feature's records, puts `side.mark.*` into their text, and
  * keeps their ids on `side`.
  *
- * An entry is `{ who, plan, input?, foreign?, allowed?, destroys? }`:
+ * An entry is `{ who, plan, input?, foreign?, allowed?, destroys?, … }`:
  * - `who` and `plan` repeat the route's door, so that loosening a door fails here
  * - `input(side, caller, world)` gives a valid call that names records of `side.agent`; it may be async, and
  *   may seed what the call uses up, through `world.server.write`
  * - `foreign`: the input names a record, so that another agency gets 404 (`'agency'`), or another agent does
  *   too (`'agent'`)
  * - `allowed`: outcomes besides success that mean the caller got past the door, such as `'400 invalid_link'`
+ * - `rightInput(side, caller, world)`: where `input` lets nobody succeed, a call that succeeds for the owner
+ * - `covering`: the answer for an agent who covers `side.agent`, where it is not that agent's own
  * - `destroys`: success spoils the world for later calls, so each is made in a fresh one
  * - `caller(side, world)`: the client to try the plan states with, for a route that takes a key
  */
@@ -38,18 +40,19 @@ async function seedSide(world, name) {
     owner: { displayName: `Owner ${mark.agency}` },
   });
   const agentNamed = (label) => seedAgent(server, owner, { displayName: `${label} ${mark.agency}` });
-  const [agent, otherAgent, removedAgent] = [
+  const [agent, otherAgent, cover, deputy, removedAgent] = [
     await agentNamed('Agent'),
     await agentNamed('Other'),
+    await agentNamed('Cover'),
+    await agentNamed('Deputy'),
     await seedAgent(server, owner),
   ];
-  await server.write(owner.agencyId, ({ db }) =>
-    db
-      .updateTable('memberships')
-      .set({ status: 'removed' })
-      .where('id', '=', removedAgent.membershipId)
-      .execute(),
-  );
+  await server.write(owner.agencyId, async ({ db }) => {
+    const change = (member, to) =>
+      db.updateTable('memberships').set(to).where('id', '=', member.membershipId).execute();
+    await change(removedAgent, { status: 'removed' });
+    await change(deputy, { deputy: 1 });
+  });
   const figures = { target: 30_000, readings: dailyReadings('2027-03-01', new Array(40).fill(500)) };
   const [creatorId, otherCreatorId, unassignedCreatorId] = await seedCreators(server, owner, [
     { handle: mark.agent, agent, ...figures },
@@ -61,6 +64,8 @@ async function seedSide(world, name) {
     owner,
     agent,
     otherAgent,
+    cover,
+    deputy,
     removedAgent,
     creatorId,
     otherCreatorId,
@@ -70,10 +75,18 @@ async function seedSide(world, name) {
   return side;
 }
 
-/** Two agencies with every kind of record, on 10 April 2027. */
-export async function seedWorld(server) {
+/** Two agencies with every kind of record, on 10 April 2027. The second is seeded unless one is given. */
+export async function seedWorld(server, theirs?) {
   const world = { server, loner: await seedUser(server) };
   world.ours = await seedSide(world, 'ours');
-  world.theirs = await seedSide(world, 'theirs');
+  world.theirs = theirs ?? (await seedSide(world, 'theirs'));
   return world;
+}
+
+const COVER_DAYS = { ahead: '2027-04-11', today: '2027-04-10', over: '2027-04-09' };
+
+/** Has `side.cover`, who has no creators of their own, cover for `side.agent` on one day. */
+export function setCover({ owner, agent, cover }, when) {
+  const body = { coverId: cover.membershipId, from: COVER_DAYS[when], through: COVER_DAYS[when] };
+  return owner.call('setCover', { params: { id: agent.membershipId }, body });
 }

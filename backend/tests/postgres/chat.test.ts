@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { freshServer } from '../support/fresh-server';
-import { seedAgency, seedAgent } from '../support/seed';
+import { seedAgency, seedAgent, seedCreators } from '../support/seed';
 import { connectAs } from '../support/sockets';
 
 const until = (check) => vi.waitFor(check, { timeout: 60_000, interval: 50 });
@@ -45,15 +45,27 @@ test('chat crosses between instances, a message too long for NOTIFY included', a
   await until(() => expect(byOwner.bodies()).toContain('Received'));
 });
 
-test('a removal on one instance silences the agent on both', async () => {
+test('a removal on one instance reaches and silences the agent on both', async () => {
   const { first, second, owner, agent, team, linked } = await twoInstances();
   const sockets = [await connectAs(first, agent), await connectAs(second, agent)];
   await owner.call('removeAgent', { params: { id: agent.membershipId } });
   await linked('Private');
   for (const socket of sockets) {
+    await until(() => expect(socket.pushed).toContainEqual({ event: 'scope:changed' }));
     expect(await socket.say(team, 'Still here?')).toMatchObject({ error: 'no_membership' });
     expect(socket.bodies().filter((body) => body.startsWith('Private'))).toEqual([]);
   }
+});
+
+test('a move and a change of data on one instance are pushed on the other', async () => {
+  const { first, second, owner, agent, byWitness } = await twoInstances();
+  const creatorIds = await seedCreators(first, owner, [{ handle: 'mover' }]);
+  const byAgent = await connectAs(second, agent);
+  await owner.call('assignCreators', { body: { creatorIds, agentId: agent.membershipId } });
+  await owner.call('updateAgency', { body: { name: 'Renamed' } });
+  await until(() => expect(byAgent.pushed).toContainEqual({ event: 'scope:changed' }));
+  await until(() => expect(byWitness.pushed).toContainEqual({ event: 'data:changed', topics: ['agency'] }));
+  expect(byWitness.pushed).not.toContainEqual({ event: 'scope:changed' });
 });
 
 test('instances find each other again after losing their listening connections', async () => {

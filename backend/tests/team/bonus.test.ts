@@ -1,10 +1,8 @@
 import { expect, test } from 'vitest';
 import { reading, seedReadings } from '../support/seed';
-import { about, twoAgents } from './two-agents';
+import { about, percent, ruleFor, twoAgents } from './two-agents';
 
-const percent = (value, threshold?) => ({ type: 'percent_of_diamonds', value, threshold });
 const perCreator = (value) => ({ type: 'per_creator_on_target', value });
-const ruleFor = (agent, rule) => ({ ...about(agent), body: { rule } });
 const APRIL = { query: { month: '2027-04' } };
 
 test('without a rule nothing is projected, and a rule can be cleared', async () => {
@@ -50,8 +48,8 @@ test('a past month keeps its rule, currency and creators, and hides those who mo
   expect(await ana.call('getMyBonus')).toMatchObject({ rule: { value: '1' }, amount: null });
 
   await owner.call('updateAgency', { body: { currency: 'JPY' } });
-  expect(await ana.call('getMyBonus')).toMatchObject({ currency: 'JPY', minorDigits: 0 });
   await owner.call('setBonusRule', ruleFor(ana, perCreator('500')));
+  expect(await ana.call('getMyBonus')).toMatchObject({ currency: 'JPY', minorDigits: 0 });
   await assign([a2], ben);
 
   expect(await ana.call('getMyBonus', APRIL)).toMatchObject({
@@ -73,4 +71,62 @@ test('a rule that cannot be meant is refused', async () => {
       '400 invalid_request',
     );
   }
+});
+
+test('a change of currency takes the new amounts with it, and never relabels an old one', async () => {
+  const { owner, ana, ben } = await twoAgents();
+  await owner.call('setAllBonusRules', { body: { rule: perCreator('3000') } });
+  const toYen = (value) => ({
+    body: { currency: 'JPY', bonusValues: [{ agentId: ana.membershipId, value }] },
+  });
+
+  expect(await owner.outcome('updateAgency', toYen('0.5'))).toBe('400 invalid_request');
+  expect((await owner.call('getAgency')).currency).toBe('GBP');
+  await owner.call('updateAgency', toYen('570000'));
+
+  expect(await ana.call('getMyBonus')).toMatchObject({ currency: 'JPY', amount: '570000' });
+  expect(await ben.call('getMyBonus')).toMatchObject({ currency: 'GBP', rule: { value: '3000' } });
+});
+
+test('rule changes are logged, and a rule does not come back with a returning agent', async () => {
+  const { owner, ana } = await twoAgents();
+  for (const value of ['1', '1', '2']) await owner.call('setBonusRule', ruleFor(ana, percent(value)));
+  await ana.call('leaveAgency');
+  await ana.call('joinAgency', { body: { code: owner.inviteCode } });
+
+  expect((await ana.call('getMyBonus')).rule).toBeNull();
+  const { entries } = await owner.call('listActivity', { query: { topic: 'bonus' } });
+  expect(entries.map(({ details }) => [details.oldRule?.value, details.newRule?.value])).toEqual([
+    ['2', undefined],
+    ['1', '2'],
+    [undefined, '1'],
+  ]);
+});
+
+test('an edit of a rule or of the agency is refused when it would overwrite one unseen', async () => {
+  const { owner, ana } = await twoAgents();
+  const firstRule = (value) =>
+    owner.outcome('setBonusRule', { ...about(ana), body: { rule: percent(value), was: { rule: null } } });
+  const rename = (name) => owner.outcome('updateAgency', { body: { name, was: { name: 'Test Agency' } } });
+  await owner.call('updateAgency', { body: { timeZone: 'Europe/Paris', currency: 'EUR' } });
+  expect([await firstRule('1'), await firstRule('2')]).toEqual(['200', '409 edit_conflict']);
+  expect([await rename('One'), await rename('Two')]).toEqual(['200', '409 edit_conflict']);
+  expect(await owner.call('getAgency')).toMatchObject({
+    name: 'One',
+    timeZone: 'Europe/Paris',
+    currency: 'EUR',
+  });
+});
+
+test('a creator whom the export no longer lists counts with what they earned, in a month that turns final', async () => {
+  const { server, owner, ana, a1 } = await twoAgents();
+  await owner.call('setBonusRule', ruleFor(ana, percent('1')));
+  server.clock.set('2027-04-26T12:00:00Z');
+  await seedReadings(server, owner, { [a1]: [reading('2027-04-25', 2_500)] });
+  expect(await ana.call('getMyBonus')).toMatchObject({ projected: 13_000, amount: '130.00', final: false });
+
+  server.clock.set('2027-05-01T12:00:00Z');
+  expect((await ana.call('getMyBonus', APRIL)).final).toBe(false);
+  await seedReadings(server, owner, { [a1]: [reading('2027-04-30', 2_600)] });
+  expect(await ana.call('getMyBonus', APRIL)).toMatchObject({ amount: '126.00', final: true });
 });

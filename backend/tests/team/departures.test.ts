@@ -51,6 +51,22 @@ test('the set to hand over shrinks as its creators are placed', async () => {
   expect((await owner.call('listAgents')).former).toMatchObject([{ status: 'left', releasedIds: [a2] }]);
 });
 
+test('undoing a hand-over brings its offer back, and no undo returns a creator to an agent who has gone', async () => {
+  const { owner, ana, ben, a1, a2, assign } = await twoAgents();
+  const undo = ({ batchId }) => owner.call('undoAssignments', { body: { batchId } });
+  const earlier = await assign([a1], ben);
+  await ana.call('leaveAgency');
+  const handOver = await assign([a2], ben);
+
+  expect([await undo(handOver), await undo(handOver), await undo(earlier)]).toEqual([
+    { moved: 1 },
+    { moved: 0 },
+    { moved: 0 },
+  ]);
+  expect((await owner.call('listAgents')).former).toMatchObject([{ releasedIds: [a2], releasedCount: 1 }]);
+  expect(await handlesOf(ben)).toEqual(['a1', 'b1']);
+});
+
 test('the owner can neither leave nor be removed, and nobody is removed twice', async () => {
   const { owner, ana } = await twoAgents();
   await owner.call('removeAgent', about(ana));

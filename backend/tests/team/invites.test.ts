@@ -1,3 +1,4 @@
+import { DEMO_DOMAIN } from '@agency/core/agency/demo';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { freshServer } from '../support/fresh-server';
 import { seedAgency, seedAgent, seedUser, setPlan } from '../support/seed';
@@ -29,6 +30,17 @@ describe('joining', () => {
         creatorCount: 0,
       },
     ]);
+  });
+
+  test("a member's preview says that they already belong, and a demo account takes no seat", async () => {
+    const server = await freshServer();
+    const owner = await seedAgency(server);
+    const { membership } = await owner.call('previewInvite', withCode(owner.inviteCode));
+    expect(membership).toMatchObject({ id: owner.membershipId, role: 'owner' });
+
+    const demo = await seedUser(server, { email: `visitor@${DEMO_DOMAIN}` });
+    expect(await demo.outcome('joinAgency', withCode(owner.inviteCode))).toBe('403 demo_account');
+    expect((await owner.call('getAgency')).seatsUsed).toBe(0);
   });
 
   test('joining twice is harmless, even once the agency is full, and never demotes the owner', async () => {

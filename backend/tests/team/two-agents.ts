@@ -13,8 +13,8 @@ export async function seedTwoAgents(server) {
     { handle: 'b1', agent: ben, ...figures(300, undefined) },
     { handle: 'free' },
   ]);
-  const assign = (creatorIds, agent) =>
-    owner.call('assignCreators', { body: { creatorIds, agentId: agent?.membershipId ?? null } });
+  const assign = (creatorIds, agent, fromMonth?) =>
+    owner.call('assignCreators', { body: { creatorIds, agentId: agent?.membershipId ?? null, fromMonth } });
   return { server, owner, ana, ben, a1, a2, b1, free, assign };
 }
 
@@ -28,3 +28,9 @@ export async function handlesOf(member, month?) {
 }
 
 export const about = (member) => ({ params: { id: member.membershipId } });
+export const percent = (value, threshold?) => ({ type: 'percent_of_diamonds', value, threshold });
+export const ruleFor = (agent, rule) => ({ ...about(agent), body: { rule } });
+
+export function coverOf(absent, cover, from = '2027-04-10', through = '2027-04-20') {
+  return { ...about(absent), body: { coverId: cover.membershipId, from, through } };
+}

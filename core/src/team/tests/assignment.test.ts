@@ -1,6 +1,13 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { destinationsOf, previewHandouts, spreadEvenly, suggestAgent, type Assignable } from '../assignment';
+import {
+  destinationsOf,
+  previewHandouts,
+  spreadEvenly,
+  suggestAgent,
+  workloadOf,
+  type Assignable,
+} from '../assignment';
 
 const creator = (id: string, agentId: string | null, target: number | null = null): Assignable => ({
   id,
@@ -11,6 +18,13 @@ const creator = (id: string, agentId: string | null, target: number | null = nul
 const many = (count: number, agentId: string | null) =>
   Array.from({ length: count }, (_, index) => creator(`${agentId}-${index}`, agentId));
 const ids = (creators: Assignable[]) => creators.map(({ id }) => id);
+
+const workloads = (roster, handouts) =>
+  previewHandouts(roster, handouts).map(({ agentId, before, after }) => ({
+    agentId,
+    before: workloadOf(before),
+    after: workloadOf(after),
+  }));
 
 const rosters = fc
   .array(
@@ -27,22 +41,20 @@ const rosters = fc
 describe('previewing a move', () => {
   test('shows the receiver first, then those who lose creators, and nobody else', () => {
     const roster = [creator('1', 'a', 100), creator('2', 'a', 50), creator('3', 'b'), creator('4', 'c', 7)];
-    expect(previewHandouts(roster, [{ agentId: 'b', creatorIds: ['1', '3'] }])).toEqual([
+    expect(workloads(roster, [{ agentId: 'b', creatorIds: ['1', '3'] }])).toEqual([
       { agentId: 'b', before: { creators: 1, target: 0 }, after: { creators: 2, target: 100 } },
       { agentId: 'a', before: { creators: 2, target: 150 }, after: { creators: 1, target: 50 } },
     ]);
   });
 
   test('is empty when nobody moves', () => {
-    expect(previewHandouts([creator('1', 'a')], [{ agentId: 'a', creatorIds: ['1'] }])).toEqual([]);
+    expect(workloads([creator('1', 'a')], [{ agentId: 'a', creatorIds: ['1'] }])).toEqual([]);
   });
 
   test('neither gains nor loses creators or targets', () => {
     fc.assert(
       fc.property(rosters, fc.constantFrom('a', null), (roster, agentId) => {
-        const changes = previewHandouts(roster, [
-          { agentId, creatorIds: ids(roster.filter((c) => c.chosen)) },
-        ]);
+        const changes = workloads(roster, [{ agentId, creatorIds: ids(roster.filter((c) => c.chosen)) }]);
         for (const key of ['creators', 'target'] as const) {
           expect(changes.reduce((sum, { before, after }) => sum + after[key] - before[key], 0)).toBe(0);
         }

@@ -1,0 +1,3 @@
+import { checkRoutes } from './check-routes';
+
+checkRoutes(({ endpoint, door }) => endpoint.method !== 'GET' && door.who !== 'owner');
