@@ -62,8 +62,3 @@ export function seenBy<S extends Scope>(agency: S, member: MembershipRow): S & {
 export function wholeAgency<S extends Scope>(scope: S): S {
   return { ...scope, agentId: null };
 }
-
-/** The transaction alone, to enter its agency afresh. */
-export function writingOf({ db, now, changes, afterCommit, turnMonths }: Writing): Writing {
-  return { db, now, changes, afterCommit, turnMonths };
-}

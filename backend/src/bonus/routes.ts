@@ -1,7 +1,7 @@
 import { MEMBER_READS, OWNER_EDITS, OWNER_READS } from '../access/door';
 import { route, type Route } from '../access/route';
 import { agentsOfMonth, requireAgent } from '../agencies/members';
-import { refuseConflicts } from '../refusal';
+import { acceptedEdits } from '../edits';
 import { bonusOf, statementsOf } from './projection';
 import { bonusTermsIn, setBonusRule } from './rules';
 
@@ -22,8 +22,8 @@ export const bonusRoutes: Route[] = [
 
   route('setBonusRule', OWNER_EDITS, async ({ write, params, body }) => {
     await write(async (scope) => {
-      refuseConflicts(body, (await bonusTermsIn(scope, scope.month))(params.id));
-      await setBonusRule(scope, params.id, body.rule);
+      const { rule } = acceptedEdits(body, (await bonusTermsIn(scope, scope.month))(params.id));
+      await setBonusRule(scope, params.id, rule);
     });
     return {};
   }),

@@ -1,12 +1,11 @@
 import { OWNER_EDITS } from '../access/door';
 import { route, type Route } from '../access/route';
 import { enterAgency } from '../access/enter';
-import { writingOf } from '../access/scope';
 import { requireRoomForAgency } from '../access/unpaid';
 import { restateBonusRules } from '../bonus/rules';
 import { wakeAllJobs } from '../jobs/job';
 import { agencyReply, createAgency, updateAgency } from '../agencies/agencies';
-import { refuseConflicts } from '../refusal';
+import { acceptedEdits } from '../edits';
 import { coveredBy } from '../team/cover';
 import { regionsIn, requireCurrency } from '../agencies/regions';
 
@@ -31,13 +30,13 @@ export const agenciesRoutes: Route[] = [
         name = scope.agency.name,
         timeZone = scope.agency.timeZone,
         currency = scope.agency.currency,
-      } = body;
+        bonusValues = [],
+      } = acceptedEdits(body, scope.agency);
       requireCurrency(currency);
-      refuseConflicts(body, scope.agency);
       await updateAgency(scope, { name, timeZone, currency });
       // Another zone may be in another month, which entering closes or reopens.
-      const changed = { ...(await enterAgency(writingOf(scope), scope.agency.id)), member: scope.member };
-      await restateBonusRules(changed, body.bonusValues ?? []);
+      const changed = { ...(await enterAgency(scope, scope.agency.id)), member: scope.member };
+      await restateBonusRules(changed, bonusValues);
       if (timeZone !== scope.agency.timeZone) await wakeAllJobs(changed);
       return agencyReply(changed);
     }),

@@ -34,6 +34,15 @@ export async function reviewsOf(scope: Scope, month: Month): Promise<Review[]> {
   const workOf = await workDone(scope, firstDayOf(month), lastDayOf(month));
   const agents = (await listMembers(scope)).filter(({ role }) => role === 'agent');
 
+  const closed = await scope.db
+    .selectFrom('closedRosters')
+    .select(['creatorId', 'status'])
+    .where((row) => row.and({ agencyId: scope.agency.id, month: lastMonth }))
+    .execute();
+  const earlier = new Map(closed.map(({ creatorId, status }) => [creatorId, status === 'active']));
+  /** A leaver whom the month before did not know was there in this one if it has figures of theirs. */
+  const wasActive = ({ id, diamonds }: Creator): boolean => earlier.get(id) ?? diamonds !== null;
+
   function compare(creators: Creator[]): Pick<Review, 'through' | 'diamonds' | 'lastMonth'> {
     const through = summaryOf({ month, today: scope.today, creators, movedAway: null }, null).finishedThrough;
     if (through === null) return { through, diamonds: null, lastMonth: null };
@@ -53,7 +62,7 @@ export async function reviewsOf(scope: Scope, month: Month): Promise<Review[]> {
       ...compare(creators),
       ...workOf(id),
       joins: creators.filter(({ joinedOn }) => joinedOn !== null && monthOf(joinedOn) === month).length,
-      quits: creators.filter(({ status }) => status === 'left').length,
+      quits: creators.filter((creator) => creator.status === 'left' && wasActive(creator)).length,
     };
   });
 }

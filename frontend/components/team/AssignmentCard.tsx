@@ -1,5 +1,5 @@
 import type { Creator } from '@agency/core/roster/api';
-import type { AssignmentChange } from '@agency/core/team/api';
+import type { AssignmentChange } from '@agency/core/team/assignments-api';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';

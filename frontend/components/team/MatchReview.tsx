@@ -1,4 +1,5 @@
-import type { Manager, Team } from '@agency/core/team/api';
+import type { Team } from '@agency/core/team/api';
+import type { PortalName } from '@agency/core/team/assignments-api';
 import { previewHandouts } from '@agency/core/team/assignment';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +10,7 @@ import { agentNamer } from '@/components/members/names';
 import { WorkloadPreview } from './WorkloadPreview';
 
 /** A manager with the agent that the screen shows for them, confirmed or not. */
-export type Draft = Manager & { chosenId: string | null };
+export type Draft = PortalName & { chosenId: string | null };
 
 type Props = { team: Team; drafts: Draft[]; onClose: () => void };
 

@@ -1,5 +1,5 @@
 import type { Team } from '@agency/core/team/api';
-import type { WorkloadChange } from '@agency/core/team/assignment';
+import { workloadOf, type Assignable, type RosterChange } from '@agency/core/team/assignment';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,17 +9,21 @@ import { colors, radii, space } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { agentNamer } from '@/components/members/names';
 
-type Props = { team: Team; changes: readonly WorkloadChange[] };
+type Props = { team: Team; changes: readonly RosterChange<Assignable>[] };
 
 export function WorkloadPreview({ team, changes }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   if (changes.length === 0) return <Text muted>{t('assign.noChange')}</Text>;
-  const loses = ({ before, after }: WorkloadChange): number => Number(after.creators < before.creators);
   const nameOf = agentNamer(t, team);
   const ordered = changes
-    .map((change) => ({ ...change, name: nameOf(change.agentId) }))
-    .sort((a, b) => loses(a) - loses(b) || a.name.localeCompare(b.name));
+    .map((change) => ({
+      ...change,
+      before: workloadOf(change.before),
+      after: workloadOf(change.after),
+      name: nameOf(change.agentId),
+    }))
+    .sort((a, b) => a.name.localeCompare(b.name));
   return (
     <Column gap={space.sm}>
       <Text variant="eyebrow">{t('assign.preview')}</Text>
