@@ -176,3 +176,50 @@ test('an unsafe messenger link is refused and leaves the old one, and null clear
   expect([await set('javascript:void(0)'), await stored()]).toEqual(['400 invalid_request', 'tel:+15550100']);
   expect([await set(null), await stored()]).toEqual(['200', null]);
 });
+
+test('phone numbers are taken as people type them, singly and in pasted rows', async () => {
+  const { server, owner, agent, other, creatorId } = await agency();
+  const params = { id: creatorId };
+  const set = async (link, via?) =>
+    (await agent.call('setMessengerLink', { params, body: { link, via } })).link;
+  for (const typed of [
+    '+44 7700 900123',
+    '07700 900-123',
+    '0044 (0)7700 900123',
+    '\u202a+٤٤ ٧٧٠٠ ٩٠٠١٢٣\u202c',
+  ]) {
+    expect(await set(typed)).toBe('https://wa.me/447700900123');
+  }
+  expect(await set('+1 (202) 555-0100', 'telegram')).toBe('https://t.me/+12025550100');
+  expect(await set('tel:+44 7700 900123')).toBe('tel:+447700900123');
+  expect(await agent.outcome('setMessengerLink', { params, body: { link: '+44 77' } })).toBe(
+    '400 invalid_request',
+  );
+
+  const [id] = await seedCreators(server, owner, [
+    { handle: 'mia.live', agent },
+    { handle: 'theirs', agent: other },
+  ]);
+  const text = 'Handle\tPhone\r\n@Mia.Live\t07700 900456\n\ntheirs, +44 7700 900789\nluna 4.477E+11\n';
+  expect(await agent.call('pasteMessengers', { body: { text, via: 'sms' } })).toEqual({
+    saved: 1,
+    problems: [
+      { line: 1, problem: 'unknown_handle' },
+      { line: 4, problem: 'unknown_handle' },
+      { line: 5, problem: 'bad_number' },
+    ],
+  });
+  expect((await agent.call('listMessages', { params: { id } })).messengerLink).toBe('sms:+447700900456');
+});
+
+test('a message that waited is dated when it was written, and reaches an agent who joined meanwhile', async () => {
+  const { server, owner, team, sockets } = await agency();
+  const written = server.clock().toISOString();
+  server.clock.advance({ days: 2 });
+  const late = await seedAgent(server, owner);
+  const sent = { threadId: team, body: 'From the train', clientId: 'a', writtenAt: written };
+  expect(await sockets[0].ask('message:send', sent)).toMatchObject({ sentAt: written });
+  expect((await late.call('listThreads')).threads).toMatchObject([
+    { unread: 1, preview: { sentAt: written } },
+  ]);
+});

@@ -1,7 +1,10 @@
+import { UNPAID_LIMITS } from '@agency/core/contract/limits';
 import { expect, test } from 'vitest';
-import { closeFollowUps, dueFollowUps, reopenFollowUps } from '../src/coaching/follow-ups';
+import { addMessage } from '../src/chat/messages';
+import { addNote } from '../src/coaching/notes';
+import { inBatches } from '../src/db/batches';
 import { freshServer } from './support/fresh-server';
-import { seedAgency, seedAgent, seedCreators } from './support/seed';
+import { seedAgency, seedAgent, seedCreators, setPlan } from './support/seed';
 
 const CONTENT = { date: '2027-04-05', topics: ['Schedule'], actions: 'Start at eight', followUp: null };
 
@@ -51,26 +54,78 @@ test('notes move with the creator, and only their author or the owner changes th
   expect(await notes(next)).toEqual([]);
 });
 
-test('a follow-up stays due until closed, can be reopened that day, and reopens with a new date', async () => {
-  const { server, owner, agent, creatorId, write } = await agency();
-  const inAgency = (work) => server.write(owner.agencyId, (scope) => work(scope, creatorId));
+test('a follow-up is closed and opened from its note, and a new date opens it too', async () => {
+  const { server, owner, agent, write } = await agency();
   const params = { id: (await write({ followUp: '2027-04-07' })).id };
-  await write({ followUp: '2027-04-10' });
   await write({ followUp: '2027-04-12' });
-  const overdue = { creatorId, followUp: '2027-04-07' };
-  expect(await inAgency(dueFollowUps)).toEqual([{ ...overdue, closed: false }]);
-  await inAgency(closeFollowUps);
-  expect(await inAgency(dueFollowUps)).toEqual([{ ...overdue, closed: true }]);
-  await inAgency(reopenFollowUps);
-  expect(await inAgency(dueFollowUps)).toEqual([{ ...overdue, closed: false }]);
+  const due = async () => (await agent.call('getToday')).actions.map(({ followUpOn }) => followUpOn);
+  const set = (member, done) => member.outcome('setFollowUpDone', { params, body: { done } });
+  expect([await set(owner, true), await due()]).toEqual(['403 forbidden', ['2027-04-07']]);
+  expect([await set(agent, true), await due()]).toEqual(['200', []]);
+  expect([await set(agent, false), await due()]).toEqual(['200', ['2027-04-07']]);
 
-  await inAgency(closeFollowUps);
-  server.clock.advance({ days: 1 });
-  await inAgency(reopenFollowUps);
-  expect(await inAgency(dueFollowUps)).toEqual([]);
+  await set(agent, true);
   const rewrite = (followUp) => agent.call('updateNote', { params, body: { ...CONTENT, followUp } });
   expect(await rewrite('2027-04-07')).toMatchObject({ followUpDone: true });
   expect(await rewrite('2027-04-13')).toMatchObject({ followUpDone: false });
-  server.clock.advance({ days: 1 });
-  expect(await inAgency(dueFollowUps)).toEqual([{ creatorId, followUp: '2027-04-12', closed: false }]);
+  server.clock.advance({ days: 2 });
+  expect(await due()).toEqual(['2027-04-12']);
+});
+
+test('edits of different fields both stay, and one that would overwrite another is refused', async () => {
+  const { owner, agent, write } = await agency();
+  const params = { id: (await write({ followUp: '2027-04-07' })).id };
+  const edit = (body) => agent.outcome('editNote', { params, body });
+  await owner.call('editNote', { params, body: { actions: 'Start at eight. Buy a light.' } });
+  expect(await edit({ topics: ['Gifts'], was: { topics: ['Schedule'] } })).toBe('200');
+  expect(await edit({ actions: 'Start at nine', was: { actions: 'Start at eight' } })).toBe(
+    '409 edit_conflict',
+  );
+  expect(await edit({ date: '2027-04-08' })).toBe('400 invalid_request');
+  expect(await agent.call('getNote', { params })).toMatchObject({
+    date: '2027-04-05',
+    topics: ['Gifts'],
+    actions: 'Start at eight. Buy a light.',
+    followUp: '2027-04-07',
+  });
+});
+
+test("a creator's notes come 50 to a page", async () => {
+  const { server, owner, creatorId } = await agency();
+  await server.write(owner.agencyId, async (scope) => {
+    for (let n = 0; n < 52; n++) await addNote(scope, owner.membershipId, { ...CONTENT, creatorId });
+  });
+  const first = await owner.call('listNotes', { params: { id: creatorId } });
+  const second = await owner.call('listNotes', { params: { id: creatorId }, query: { page: 2 } });
+  expect([first.notes.length, first.hasMore, second.hasMore]).toEqual([50, true, false]);
+  expect(new Set([...first.notes, ...second.notes].map(({ id }) => id)).size).toBe(52);
+});
+
+test.each(['notes', 'messages', 'recruits'])('without a plan, %s stop at their limit', async (table) => {
+  const { server, owner, creatorId } = await agency();
+  await setPlan(server, owner.agencyId, 'none');
+  const inAgency = (work) => server.write(owner.agencyId, work);
+  const add = {
+    notes: (clientId) => owner.outcome('createNote', { body: { ...CONTENT, creatorId, clientId } }),
+    recruits: (name) => owner.outcome('createRecruit', { body: { name, handle: name, followers: 0 } }),
+    messages: (clientId) =>
+      inAgency((scope) =>
+        addMessage(scope, owner.membershipId, { threadId: creatorId, body: 'Hi', clientId }),
+      ).then(
+        () => '200',
+        ({ status, code }) => `${status} ${code}`,
+      ),
+  }[table];
+  await add('first');
+  await inAgency(async ({ db }) => {
+    const row = await db.selectFrom(table).selectAll().executeTakeFirstOrThrow();
+    const copies = Array.from({ length: UNPAID_LIMITS[table] - 2 }, (_, n) => ({
+      ...row,
+      id: `copy-${n}`,
+      ...(row.clientId && { clientId: `copy-${n}` }),
+      ...(row.position && { position: -n }),
+    }));
+    await inBatches(copies, (batch) => db.insertInto(table).values(batch).execute());
+  });
+  expect([await add('last'), await add('one_more')]).toEqual(['200', '409 plan_required']);
 });

@@ -51,6 +51,19 @@ test('600 followers fail that criterion alone, until the recruit or the criteria
   expect(await shown()).toBeNull();
 });
 
+test('an edit that would overwrite a newer one is refused, for a recruit and for the criteria', async () => {
+  const { owner, agent, params } = await pipeline();
+  await owner.call('updateRecruit', { params, body: { notes: 'Sings and dances' } });
+  const stale = { notes: 'Sings well', was: { notes: 'Sings' } };
+  expect(await agent.outcome('updateRecruit', { params, body: stale })).toBe('409 edit_conflict');
+  expect((await agent.call('listRecruits')).recruits).toMatchObject([{ notes: 'Sings and dances' }]);
+
+  const criteria = await owner.call('setEligibilityCriteria', { body: { minFollowers: 500 } });
+  expect(criteria).toEqual({ requireAdult: true, minFollowers: 500, requireNoOtherAgency: true });
+  const body = { minFollowers: 800, was: { minFollowers: 1_000 } };
+  expect(await owner.outcome('setEligibilityCriteria', { body })).toBe('409 edit_conflict');
+});
+
 test.each(['removed', 'left'])("a %s agent's recruits pass to the owner", async (how) => {
   const { server, owner, agent } = await pipeline();
   const other = await seedAgent(server, owner);

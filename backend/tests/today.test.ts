@@ -1,6 +1,14 @@
 import { describe, expect, test } from 'vitest';
 import { freshServer } from './support/fresh-server';
-import { dailyReadings, reading, seedAgency, seedAgent, seedCreators, seedReadings } from './support/seed';
+import {
+  dailyReadings,
+  reading,
+  seedAgency,
+  seedAgent,
+  seedCreators,
+  seedReadings,
+  signInAgain,
+} from './support/seed';
 
 /** Through 9 April. 1,000 a day is exactly on pace for 30,000. */
 const earning = (perDay) => ({
@@ -19,10 +27,10 @@ const listed = async (person) =>
     ({ creator, reason, status }) => `${creator.handle} ${reason} ${status}`,
   );
 
-async function mark(person, handle, status) {
+async function mark(person, handle, status, until?) {
   const { actions } = await person.call('getToday');
   const { id } = actions.find(({ creator }) => creator.handle === handle);
-  await person.call('markAction', { params: { id }, body: { status } });
+  return person.outcome('markAction', { params: { id }, body: { status, until } });
 }
 
 describe('the action list', () => {
@@ -93,7 +101,7 @@ describe('the action list', () => {
     );
   });
 
-  test("done and snoozed last for the day, on one person's list, and leave the badge alone", async () => {
+  test("done rests a creator and a snooze returns, on one person's list, leaving the badge alone", async () => {
     const { server, owner, agent } = await team();
     await seedCreators(server, owner, [
       { handle: 'a', agent, ...earning(700) },
@@ -107,9 +115,115 @@ describe('the action list', () => {
     expect(await listed(owner)).toEqual(['a at_risk open', 'b at_risk open']);
 
     server.clock.advance({ days: 1 });
-    expect(await listed(agent)).toEqual(['a at_risk open', 'b at_risk open']);
-    const yesterdays = { params: { id: actions[0].id }, body: { status: 'done' } };
-    expect(await agent.outcome('markAction', yesterdays)).toBe('404 not_found');
+    expect(await listed(agent)).toEqual(['b at_risk open']);
+    expect((await owner.call('getToday')).actions).toMatchObject([
+      { agentName: 'Test Agent', agentMark: { by: 'Test Agent', date: '2027-04-10', until: null } },
+      { agentMark: null },
+    ]);
+    const yesterdays = { params: { id: actions[1].id }, body: { status: 'done' } };
+    expect(await agent.outcome('markAction', yesterdays)).toBe('200');
+    expect(await listed(agent)).toEqual(['b at_risk done']);
+    server.clock.advance({ days: 3 });
+    expect(await listed(agent)).toEqual(['a at_risk open']);
+  });
+
+  test('a snooze comes back on its day, after a good day and across a month end', async () => {
+    const { server, owner } = await team();
+    const [a] = await seedCreators(server, owner, [
+      { handle: 'a', ...earning(700) },
+      { handle: 'b', ...earning(800) },
+    ]);
+    for (const until of ['2027-04-10', '2027-05-11', 'soon']) {
+      expect(await mark(owner, 'a', 'snoozed', until)).toBe('400 invalid_request');
+    }
+    expect(await mark(owner, 'a', 'done', '2027-04-12')).toBe('400 invalid_request');
+    await mark(owner, 'a', 'snoozed');
+    await mark(owner, 'b', 'snoozed', '2027-05-01');
+    await seedReadings(server, owner, { [a]: [reading('2027-04-10', 30_000)] });
+    expect(await listed(owner)).toEqual(['b at_risk snoozed', 'a at_risk snoozed']);
+
+    server.clock.advance({ days: 1 });
+    expect((await owner.call('getToday')).actions).toMatchObject([
+      { creatorId: a, returned: true, cleared: true },
+    ]);
+    await server.services.settled();
+    server.clock.set('2027-04-30T12:00:00Z');
+    expect(await listed(owner)).toEqual([]);
+    server.clock.advance({ days: 1 });
+    expect(await listed(owner)).toEqual(['b at_risk open']);
+  });
+
+  test('marks survive a clock that jumps a year ahead and back', async () => {
+    const { server, owner } = await team();
+    await seedCreators(
+      server,
+      owner,
+      [...'abc'].map((handle, n) => ({ handle, ...earning(700 + n) })),
+    );
+    await server.runJobs();
+    await mark(owner, 'a', 'done');
+    await mark(owner, 'b', 'snoozed', '2027-04-12');
+
+    server.clock.advance({ days: 365 });
+    await server.runJobs();
+    await listed(await signInAgain(server, owner));
+    await server.services.settled();
+    server.clock.advance({ days: -365 });
+    const again = await signInAgain(server, owner);
+    expect(await listed(again)).toEqual(['a at_risk done', 'b at_risk snoozed', 'c at_risk open']);
+    server.clock.advance({ days: 2 });
+    expect(await listed(again)).toEqual(['b at_risk open', 'c at_risk open']);
+  });
+
+  test('slipping creators who found no place get one on the next day, though nothing was marked', async () => {
+    const { server, owner } = await team();
+    const quiet = (n) => ({ handle: `c${n}`, readings: dailyReadings('2027-04-06', [900 - 9 * n, 0, 0, 0]) });
+    await seedCreators(
+      server,
+      owner,
+      Array.from({ length: 21 }, (_, n) => quiet(n)),
+    );
+    expect(await listed(owner)).not.toContain('c20 at_risk open');
+    await server.services.settled();
+    server.clock.advance({ days: 1 });
+    expect(await listed(owner)).toContain('c20 at_risk open');
+  });
+
+  test('covered creators are on the list and out of the briefing, and the cover closes their follow-ups', async () => {
+    const { server, owner, agent } = await team();
+    const absent = await seedAgent(server, owner, { displayName: 'Ana' });
+    const [creatorId] = await seedCreators(server, owner, [
+      { handle: 'theirs', agent: absent, ...earning(700) },
+      { handle: 'mine', agent, ...earning(1_000) },
+    ]);
+    const note = {
+      creatorId,
+      date: '2027-04-08',
+      topics: [],
+      actions: 'Buy a light',
+      followUp: '2027-04-10',
+    };
+    const { id } = await absent.call('createNote', { body: note });
+    const { briefing } = await agent.call('getToday');
+    await owner.call('setCover', {
+      params: { id: absent.membershipId },
+      body: { coverId: agent.membershipId, from: '2027-04-10', through: '2027-04-10' },
+    });
+    expect(await agent.call('getToday')).toMatchObject({
+      briefing,
+      actions: [
+        {
+          creator: { handle: 'theirs', covered: true },
+          followUpNote: { id, agreed: 'Buy a light' },
+          lastContact: { date: '2027-04-08', by: 'Ana' },
+        },
+      ],
+    });
+    await mark(agent, 'theirs', 'done');
+    expect(await absent.call('getNote', { params: { id } })).toMatchObject({ followUpDone: true });
+    await mark(agent, 'theirs', 'snoozed');
+    server.clock.advance({ days: 1 });
+    expect(await listed(agent)).toEqual([]);
   });
 
   test('the cap of 20 is per person', async () => {
@@ -160,15 +274,15 @@ describe('the action list', () => {
     return { owner, agent, isClosed: async () => (await agent.call('getNote', { params })).followUpDone };
   }
 
-  test.each(['open', 'snoozed'])(
-    'a follow-up that another closed leaves a list where it is %s',
-    async (status) => {
-      const { owner, agent } = await followUpOnTwoLists(1_000);
-      await mark(agent, 'a', status);
-      await mark(owner, 'a', 'done');
-      expect([await listed(agent), await listed(owner)]).toEqual([[], ['a follow_up done']]);
-    },
-  );
+  test("the owner's Done leaves an agent's follow-up open, and the agent's takes it off both lists", async () => {
+    const { owner, agent, isClosed } = await followUpOnTwoLists(1_000);
+    await mark(owner, 'a', 'done');
+    expect([await listed(agent), await listed(owner)]).toEqual([['a follow_up open'], ['a follow_up done']]);
+    expect(await isClosed()).toBe(false);
+    await mark(owner, 'a', 'open');
+    await mark(agent, 'a', 'done');
+    expect([await listed(agent), await listed(owner)]).toEqual([['a follow_up done'], []]);
+  });
 
   test("the owner's undo does not reopen a follow-up that the agent is done with", async () => {
     const { owner, agent, isClosed } = await followUpOnTwoLists(800);
@@ -253,6 +367,22 @@ describe('milestones', () => {
     }
   });
 
+  test('one that was marked done while undecided is listed anew when it proves missed', async () => {
+    const { server, owner } = await team();
+    const { joinedOn, readings } = joined('2027-03-27', 5);
+    const [id] = await seedCreators(server, owner, [
+      { handle: 'a', joinedOn, readings: readings.slice(0, -1) },
+    ]);
+    await mark(owner, 'a', 'done');
+    await seedReadings(server, owner, { [id]: readings.slice(-1) });
+    expect(await listed(owner)).toEqual(['a milestone_due open']);
+    server.clock.advance({ days: 1 });
+    await mark(owner, 'a', 'done');
+    expect(await listed(owner)).toEqual(['a milestone_due done']);
+    server.clock.advance({ days: 1 });
+    expect(await listed(owner)).toEqual([]);
+  });
+
   test('new criteria apply from today, and leave earlier verdicts alone', async () => {
     const { server, owner } = await team();
     const [earlier, due] = await seedCreators(server, owner, [
@@ -278,7 +408,7 @@ describe('milestones', () => {
   });
 });
 
-test("tier history follows each month before's diamonds", async () => {
+test("tier history follows each month before's diamonds, by that month's own tiers", async () => {
   const { server, owner } = await team();
   const readings = [
     reading('2027-01-31', 50_000),
@@ -291,6 +421,9 @@ test("tier history follows each month before's diamonds", async () => {
     { month: '2027-03', tier: '3', tierMove: 'ranked_up' },
     { month: '2027-02', tier: '1', tierMove: null },
   ]);
+  await owner.call('updateAgency', { body: { tierFloors: [0, 10_000, 20_000, 30_000] } });
+  const { months } = await owner.call('getTierHistory', { params: { id } });
+  expect(months.map(({ tier }) => tier)).toEqual(['4', '3', '1']);
 });
 
 test('finishing setup is remembered, and twice is harmless', async () => {

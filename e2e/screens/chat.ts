@@ -25,6 +25,11 @@ export default screens(async ({ server, owner, agent, creatorId }) => {
   });
   return {
     owner: ['/chat', `/chat/${owner.agencyId}`],
-    agent: [`/chat/${creatorId}`, `/note/new?creatorId=${creatorId}`, `/note/${note.id}/edit`],
+    agent: [
+      `/chat/${creatorId}`,
+      `/note/new?creatorId=${creatorId}`,
+      `/note/${note.id}`,
+      `/note/${note.id}/edit`,
+    ],
   };
 });

@@ -1,10 +1,21 @@
 import { randomUUID } from 'node:crypto';
+import { DAY_MS } from '@agency/core/calendar/dates';
 import { MESSAGE_PAGE, type Message, type MessagePage, type PayloadOf } from '@agency/core/chat/api';
 import type { SelectQueryBuilder } from 'kysely';
 import type { Scope, WriteScope } from '../access/scope';
+import { requireUnpaidRoom } from '../access/unpaid';
+import { after, MINUTE_MS } from '../clock';
 import type { Tables } from '../db/tables/all';
 import { countOwnMessage } from './read-marks';
 import { hiddenThrough, requireThread, takePosition } from './threads';
+
+const LONGEST_WAIT_MS = 90 * DAY_MS;
+
+/** When a message was written, if it has waited. A time in the future or the far past comes from a wrong clock. */
+function earlierWriting(writtenAt: string | undefined, now: Date): string | null {
+  const waited = writtenAt ? now.getTime() - Date.parse(writtenAt) : 0;
+  return waited >= MINUTE_MS && waited <= LONGEST_WAIT_MS ? after(now, -waited).toISOString() : null;
+}
 
 function messagesIn(
   scope: Scope,
@@ -12,7 +23,8 @@ function messagesIn(
 ): SelectQueryBuilder<Pick<Tables, 'messages'>, 'messages', Message> {
   return scope.db
     .selectFrom('messages')
-    .select(['id', 'threadId', 'position', 'senderId', 'clientId', 'body', 'sentAt'])
+    .select(['id', 'threadId', 'position', 'senderId', 'clientId', 'body'])
+    .select(({ fn }) => fn.coalesce('writtenAt', 'sentAt').as('sentAt'))
     .select((message) =>
       message
         .selectFrom('memberships')
@@ -43,7 +55,7 @@ export async function readPage(scope: Scope, threadId: string, before = Infinity
 export async function addMessage(
   scope: WriteScope,
   senderId: string,
-  { threadId, body, clientId }: PayloadOf<'message:send'>,
+  { threadId, body, clientId, writtenAt }: PayloadOf<'message:send'>,
 ): Promise<{ message: Message; isNew: boolean }> {
   await requireThread(scope, threadId);
   const stored = messagesIn(scope, threadId)
@@ -52,6 +64,7 @@ export async function addMessage(
   const first = await stored.executeTakeFirst();
   if (first) return { message: first, isNew: false };
 
+  await requireUnpaidRoom(scope, 'messages');
   const position = await takePosition(scope, threadId);
   const sentAt = scope.now.toISOString();
   await scope.db
@@ -65,6 +78,7 @@ export async function addMessage(
       clientId,
       body,
       sentAt,
+      writtenAt: earlierWriting(writtenAt, scope.now),
     })
     .execute();
   await countOwnMessage(scope, senderId, threadId);

@@ -19,7 +19,8 @@ export async function listThreads(scope: MemberScope): Promise<Thread[]> {
     .innerJoin('messages', (join) =>
       join.onRef('threadId', '=', 'threads.id').onRef('position', '=', 'newest'),
     )
-    .select(['position', 'senderId', 'body', 'sentAt'])
+    .select(['position', 'senderId', 'body'])
+    .select(({ fn }) => fn.coalesce('writtenAt', 'sentAt').as('sentAt'))
     .where('threads.id', '=', teamId)
     .where('newest', '>', hidden)
     .executeTakeFirst();
@@ -28,7 +29,8 @@ export async function listThreads(scope: MemberScope): Promise<Thread[]> {
     .leftJoin('messages', (join) =>
       join.onRef('threadId', '=', 'threads.id').onRef('position', '=', 'newest'),
     )
-    .select(['creators.id', 'displayName', 'position', 'senderId', 'body', 'sentAt'])
+    .select(['creators.id', 'displayName', 'position', 'senderId', 'body'])
+    .select(({ fn }) => fn.coalesce('writtenAt', 'sentAt').as('sentAt'))
     .execute();
   const markRows = await scope.db
     .selectFrom('readMarks')
@@ -38,9 +40,14 @@ export async function listThreads(scope: MemberScope): Promise<Thread[]> {
   const marks = new Map(markRows.map((mark) => [mark.threadId, mark]));
   const named = await memberNames(scope);
 
-  const stateOf = (id: string, newest: Newest, from: number): Pick<Thread, 'unread' | 'preview'> => ({
+  const stateOf = (
+    id: string,
+    newest: Newest,
+    from: number,
+  ): Pick<Thread, 'unread' | 'readThrough' | 'preview'> => ({
     // A mark may have moved on since the messages were read.
     unread: Math.max(0, unreadOf(newest.position, from, marks.get(id) ?? UNMARKED)),
+    readThrough: Math.max(from, marks.get(id)?.readThrough ?? 0),
     preview: previewOf({ ...newest, senderName: named(newest.senderId)?.displayName ?? null }),
   });
   const threads: Thread[] = creators
@@ -55,7 +62,7 @@ export async function listThreads(scope: MemberScope): Promise<Thread[]> {
     id: teamId,
     kind: 'team',
     creatorName: null,
-    ...(team ? stateOf(teamId, team, hidden) : { unread: 0, preview: null }),
+    ...(team ? stateOf(teamId, team, hidden) : { unread: 0, readThrough: hidden, preview: null }),
   });
   return threads.sort(byRecency);
 }

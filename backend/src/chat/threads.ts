@@ -46,16 +46,3 @@ export async function takePosition(scope: WriteScope, threadId: string): Promise
     .executeTakeFirstOrThrow();
   return newest;
 }
-
-export async function setMessengerLink(
-  scope: WriteScope,
-  creatorId: string,
-  messengerLink: string | null,
-): Promise<void> {
-  await requireCreator(scope, creatorId);
-  await scope.db
-    .insertInto('threads')
-    .values({ id: creatorId, agencyId: scope.agency.id, creatorId, newest: 0, messengerLink })
-    .onConflict((conflict) => conflict.column('id').doUpdateSet({ messengerLink }))
-    .execute();
-}

@@ -1,9 +1,13 @@
 import { randomUUID } from 'node:crypto';
-import type { NewNote, Note, NoteContent } from '@agency/core/coaching/api';
+import { NOTE_PAGE, noteContent, type NewNote, type Note, type NoteContent } from '@agency/core/coaching/api';
+import type { Edits } from '@agency/core/contract/edits';
 import { requireCreator, visibleCreators } from '../access/creators';
 import type { Scope, WriteScope } from '../access/scope';
-import { notFound, refuse } from '../refusal';
+import { requireUnpaidRoom } from '../access/unpaid';
 import type { NoteRow } from '../db/tables/coaching';
+import { notFound, refuse } from '../refusal';
+import { acceptedEdits } from '../edits';
+import { mayClose, pushNotes, setFollowUpsDone } from './follow-ups';
 
 type NoteFilter = Partial<Record<'notes.id' | 'creatorId' | 'authorId' | 'clientId', string>>;
 
@@ -12,30 +16,38 @@ function contentColumns(content: NoteContent): Pick<NoteRow, keyof NoteContent> 
   return { date, topics: JSON.stringify([...new Set(topics)]), actions, followUp };
 }
 
-/** Newest first. A note is seen by whoever may see its creator now. */
-async function findNotes(scope: Scope, filter: NoteFilter): Promise<Note[]> {
+/** Newest first: a page, and the first note of the next. A note is seen by whoever may see its creator now. */
+async function findNotes(scope: Scope, filter: NoteFilter, page = 1): Promise<Note[]> {
   const rows = await visibleCreators(scope)
     .innerJoin('notes', 'notes.creatorId', 'creators.id')
     .innerJoin('memberships', 'memberships.id', 'notes.authorId')
     .leftJoin('users', 'users.id', 'memberships.userId')
     .select(['notes.id', 'creatorId', 'clientId', 'authorId', 'users.displayName as authorName'])
-    .select(['date', 'topics', 'actions', 'followUp', 'followUpClosedOn'])
+    .select(['date', 'topics', 'actions', 'followUp', 'followUpClosedOn', 'creators.agentId'])
     .where((row) => row.and(filter))
     .orderBy('date', 'desc')
     .orderBy('notes.createdAt', 'desc')
     .orderBy('notes.id')
+    .offset((page - 1) * NOTE_PAGE)
+    .limit(NOTE_PAGE + 1)
     .execute();
-  return rows.map(({ authorId, topics, followUpClosedOn, ...row }) => ({
+  return rows.map(({ authorId, agentId, topics, followUpClosedOn, ...row }) => ({
     ...row,
     topics: JSON.parse(topics) as string[],
     followUpDone: followUpClosedOn !== null,
     editable: scope.agentId === null || scope.agentId === authorId,
+    closable: mayClose(scope, authorId, agentId),
   }));
 }
 
-export async function listNotes(scope: Scope, creatorId: string): Promise<Note[]> {
+export async function listNotes(
+  scope: Scope,
+  creatorId: string,
+  page = 1,
+): Promise<{ notes: Note[]; hasMore: boolean }> {
   await requireCreator(scope, creatorId);
-  return findNotes(scope, { creatorId });
+  const notes = await findNotes(scope, { creatorId }, page);
+  return { notes: notes.slice(0, NOTE_PAGE), hasMore: notes.length > NOTE_PAGE };
 }
 
 export async function getNote(scope: Scope, id: string): Promise<Note> {
@@ -48,19 +60,23 @@ export async function addNote(scope: WriteScope, authorId: string, note: NewNote
   const { creatorId, clientId = randomUUID() } = note;
   await requireCreator(scope, creatorId);
   const identity = { creatorId, authorId, clientId };
+  const [first] = await findNotes(scope, identity);
+  if (first) return first;
+
+  await requireUnpaidRoom(scope, 'notes');
+  const id = randomUUID();
   await scope.db
     .insertInto('notes')
     .values({
       ...identity,
       ...contentColumns(note),
-      id: randomUUID(),
+      id,
       agencyId: scope.agency.id,
       createdAt: scope.now.toISOString(),
     })
-    .onConflict((conflict) => conflict.doNothing())
     .execute();
-  const [stored] = await findNotes(scope, identity);
-  return stored ?? notFound();
+  pushNotes(scope, creatorId);
+  return getNote(scope, id);
 }
 
 async function editableNote(scope: Scope, id: string): Promise<Note> {
@@ -68,17 +84,33 @@ async function editableNote(scope: Scope, id: string): Promise<Note> {
   return note.editable ? note : refuse('forbidden', "Only a note's author or the owner can change it");
 }
 
-export async function updateNote(scope: WriteScope, id: string, content: NoteContent): Promise<Note> {
-  const { followUp } = await editableNote(scope, id);
+/** Fields that are left out stay as they are. */
+export async function editNote(scope: WriteScope, id: string, edits: Edits<NoteContent>): Promise<Note> {
+  const note = await editableNote(scope, id);
+  const { data: content, error } = noteContent.safeParse({ ...note, ...acceptedEdits(edits, note) });
+  if (!content) refuse('invalid_request', error.issues.map(({ message }) => message).join('; '));
   await scope.db
     .updateTable('notes')
-    .set({ ...contentColumns(content), ...(content.followUp !== followUp && { followUpClosedOn: null }) })
+    .set({
+      ...contentColumns(content),
+      ...(content.followUp !== note.followUp && { followUpClosedOn: null }),
+    })
     .where('id', '=', id)
     .execute();
+  pushNotes(scope, note.creatorId);
   return getNote(scope, id);
 }
 
+export async function setFollowUpDone(scope: WriteScope, id: string, done: boolean): Promise<Note> {
+  const note = await getNote(scope, id);
+  if (!note.closable) refuse('forbidden', "Only its author, the creator's agent or their cover can close it");
+  if (note.followUp === null) refuse('invalid_request', 'This note has no follow-up');
+  if (note.followUpDone !== done) await setFollowUpsDone(scope, note.creatorId, [id], done);
+  return { ...note, followUpDone: done };
+}
+
 export async function deleteNote(scope: WriteScope, id: string): Promise<void> {
-  await editableNote(scope, id);
+  const { creatorId } = await editableNote(scope, id);
   await scope.db.deleteFrom('notes').where('id', '=', id).execute();
+  pushNotes(scope, creatorId);
 }

@@ -1,5 +1,7 @@
 import type { Creator } from '@agency/core/roster/api';
+import type { Edits } from '@agency/core/contract/edits';
 import {
+  criteriaOn,
   MILESTONE_KINDS,
   milestoneMonths,
   milestoneOf,
@@ -11,6 +13,8 @@ import { requireCreator } from '../access/creators';
 import type { Scope, WriteScope } from '../access/scope';
 import { inBatches } from '../db/batches';
 import { loadReadings } from '../figures/read-ledger';
+import { pushChange } from '../live/push';
+import { acceptedEdits } from '../edits';
 
 export async function criteriaChanges(scope: Scope): Promise<CriteriaChange[]> {
   const rows = await scope.db
@@ -22,9 +26,14 @@ export async function criteriaChanges(scope: Scope): Promise<CriteriaChange[]> {
   return rows.map(({ since, criteria }) => ({ since, criteria: JSON.parse(criteria) as MilestoneCriteria }));
 }
 
-export async function setMilestoneCriteria(scope: WriteScope, criteria: MilestoneCriteria): Promise<void> {
+export async function setMilestoneCriteria(
+  scope: WriteScope,
+  edits: Edits<MilestoneCriteria>,
+): Promise<MilestoneCriteria> {
+  const stored = criteriaOn(scope.today, await criteriaChanges(scope));
+  const criteria = { ...stored, ...acceptedEdits(edits, stored) };
   const agencyId = scope.agency.id;
-  // A change of time zone can put today before the last change.
+  // A change of time zone, or a corrected clock, can put today before the last change.
   await scope.db
     .deleteFrom('milestoneCriteria')
     .where('agencyId', '=', agencyId)
@@ -34,6 +43,8 @@ export async function setMilestoneCriteria(scope: WriteScope, criteria: Mileston
     .insertInto('milestoneCriteria')
     .values({ agencyId, since: scope.today, criteria: JSON.stringify(criteria) })
     .execute();
+  pushChange(scope, ['agency', 'roster']);
+  return criteria;
 }
 
 /** Both milestones by creator id. A creator whose joining day is unknown has none. */

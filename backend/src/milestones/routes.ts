@@ -13,8 +13,7 @@ export const milestonesRoutes: Route[] = [
     criteriaOn(scope.today, await criteriaChanges(scope)),
   ),
 
-  route('setMilestoneCriteria', OWNER_EDITS, async ({ write, body }) => {
-    await write((scope) => setMilestoneCriteria(scope, body));
-    return body;
-  }),
+  route('setMilestoneCriteria', OWNER_EDITS, ({ write, body }) =>
+    write((scope) => setMilestoneCriteria(scope, body)),
+  ),
 ];

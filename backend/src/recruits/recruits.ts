@@ -1,16 +1,20 @@
 import { randomUUID } from 'node:crypto';
-import type { Recruit, RecruitFields, RecruitSummary } from '@agency/core/recruits/api';
+import type { Recruit, RecruitFields } from '@agency/core/recruits/api';
 import { eligibilityOf } from '@agency/core/recruits/eligibility';
+import type { Edits } from '@agency/core/contract/edits';
 import { LIMITS } from '@agency/core/contract/limits';
 import type { Updateable } from 'kysely';
 import type { Scope, WriteScope } from '../access/scope';
+import { requireUnpaidRoom } from '../access/unpaid';
 import { flag } from '../db/flag';
+import { pushChange } from '../live/push';
 import { notFound, refuse } from '../refusal';
+import { acceptedEdits } from '../edits';
 import { eligibilityCriteriaOf } from './criteria';
 import type { RecruitRow } from '../db/tables/recruits';
 
 /** The recruits that the caller may see, or just the one with this id. Every read and edit starts here. */
-export async function listRecruits(scope: Scope, id?: string): Promise<RecruitSummary[]> {
+export async function listRecruits(scope: Scope, id?: string): Promise<Recruit[]> {
   const { agency, agentId } = scope;
   const criteria = await eligibilityCriteriaOf(scope);
   const rows = await scope.db
@@ -26,7 +30,7 @@ export async function listRecruits(scope: Scope, id?: string): Promise<RecruitSu
       'followers',
       'stage',
     ])
-    .select(['ageConfirmed', 'noOtherAgency', 'liveDaysLast30', 'eligibility', 'recruits.updatedAt'])
+    .select(['ageConfirmed', 'noOtherAgency', 'liveDaysLast30', 'notes', 'eligibility', 'recruits.updatedAt'])
     .where((row) =>
       row.and({
         'recruits.agencyId': agency.id,
@@ -46,13 +50,8 @@ export async function listRecruits(scope: Scope, id?: string): Promise<RecruitSu
 }
 
 export async function getRecruit(scope: Scope, id: string): Promise<Recruit> {
-  const [summary] = await listRecruits(scope, id);
-  const written = await scope.db
-    .selectFrom('recruits')
-    .select('notes')
-    .where('id', '=', id)
-    .executeTakeFirst();
-  return summary && written ? { ...summary, ...written } : notFound();
+  const [recruit] = await listRecruits(scope, id);
+  return recruit ?? notFound();
 }
 
 export async function createRecruit(
@@ -70,6 +69,7 @@ export async function createRecruit(
     const message = `An agency can keep at most ${LIMITS.recruits} recruits: delete some first`;
     refuse('too_many_recruits', message, { limit: LIMITS.recruits });
   }
+  await requireUnpaidRoom(scope, 'recruits');
   const id = randomUUID();
   await scope.db
     .insertInto('recruits')
@@ -82,6 +82,7 @@ export async function createRecruit(
       updatedAt: scope.now.toISOString(),
     })
     .execute();
+  pushChange(scope, ['recruits'], { memberIds: [agentId] });
   return getRecruit(scope, id);
 }
 
@@ -91,22 +92,27 @@ function columnsOf(fields: RecruitFields): Pick<RecruitRow, keyof RecruitFields>
   return { name, handle, followers, liveDaysLast30, notes, stage, ...flags };
 }
 
-async function revise(scope: WriteScope, { id }: Recruit, change: Updateable<RecruitRow>): Promise<Recruit> {
+async function revise(
+  scope: WriteScope,
+  { id, agentId }: Recruit,
+  change: Updateable<RecruitRow>,
+): Promise<Recruit> {
   await scope.db
     .updateTable('recruits')
     .set({ ...change, updatedAt: scope.now.toISOString() })
     .where('id', '=', id)
     .execute();
+  pushChange(scope, ['recruits'], { memberIds: [agentId] });
   return getRecruit(scope, id);
 }
 
 export async function updateRecruit(
   scope: WriteScope,
   id: string,
-  change: Partial<RecruitFields>,
+  edits: Edits<RecruitFields>,
 ): Promise<Recruit> {
   const recruit = await getRecruit(scope, id);
-  return revise(scope, recruit, columnsOf({ ...recruit, ...change }));
+  return revise(scope, recruit, columnsOf({ ...recruit, ...acceptedEdits(edits, recruit) }));
 }
 
 export async function checkEligibility(scope: WriteScope, id: string): Promise<Recruit> {
@@ -116,12 +122,14 @@ export async function checkEligibility(scope: WriteScope, id: string): Promise<R
 }
 
 export async function deleteRecruit(scope: WriteScope, id: string): Promise<void> {
-  await getRecruit(scope, id);
+  const { agentId } = await getRecruit(scope, id);
   await scope.db.deleteFrom('recruits').where('id', '=', id).execute();
+  pushChange(scope, ['recruits'], { memberIds: [agentId] });
 }
 
 /** Call when an agent's membership ends. */
-export async function passRecruitsToOwner({ db, agency }: WriteScope, membershipId: string): Promise<void> {
+export async function passRecruitsToOwner(scope: WriteScope, membershipId: string): Promise<void> {
+  const { db, agency } = scope;
   const owner = db
     .selectFrom('memberships')
     .select('id')
@@ -133,4 +141,5 @@ export async function passRecruitsToOwner({ db, agency }: WriteScope, membership
     .where('agencyId', '=', agency.id)
     .where('agentId', '=', membershipId)
     .execute();
+  pushChange(scope, ['recruits'], { memberIds: [] });
 }

@@ -34,8 +34,7 @@ export const recruitsRoutes: Route[] = [
 
   route('getEligibilityCriteria', MEMBER_READS, ({ scope }) => eligibilityCriteriaOf(scope)),
 
-  route('setEligibilityCriteria', OWNER_EDITS, async ({ write, body }) => {
-    await write((scope) => setEligibilityCriteria(scope, body));
-    return body;
-  }),
+  route('setEligibilityCriteria', OWNER_EDITS, ({ write, body }) =>
+    write((scope) => setEligibilityCriteria(scope, body)),
+  ),
 ];

@@ -4,7 +4,8 @@ import { seenBy } from '../access/scope';
 import { nextHourInZone } from '../clock';
 import type { Job } from '../jobs/job';
 import type { Services } from '../access/services';
-import { listFor, oldestMarkDay, storeList, type PersonalList } from './lists';
+import { forgetOldAppearances } from './appearances';
+import { listFor, storeList, type PersonalList } from './lists';
 
 const MORNING_HOUR = 6;
 
@@ -23,14 +24,9 @@ async function buildLists(services: Services, agencyId: string): Promise<void> {
     await setImmediate();
   }
   await writeAgency(services, agencyId, async (scope) => {
-    const { db } = scope;
-    await db.deleteFrom('morningLists').where('agencyId', '=', agencyId).execute();
+    await scope.db.deleteFrom('morningLists').where('agencyId', '=', agencyId).execute();
     for (const list of lists) await storeList(scope, list);
-    await db
-      .deleteFrom('actionMarks')
-      .where('agencyId', '=', agencyId)
-      .where('date', '<', oldestMarkDay(scope))
-      .execute();
+    await forgetOldAppearances(scope);
   });
 }
 

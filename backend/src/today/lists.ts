@@ -1,122 +1,93 @@
 import { createHash } from 'node:crypto';
-import { MILESTONE_LISTED_DAYS, type ActionStatus } from '@agency/core/today/actions';
-import type { ActionItem, Morning } from '@agency/core/today/api';
-import { addDays, type Day } from '@agency/core/calendar/dates';
+import { isDeepStrictEqual } from 'node:util';
+import pLimit from 'p-limit';
+import { writeAgency } from '../access/enter';
 import type { Scope, WriteScope } from '../access/scope';
-import type { MembershipRow } from '../db/tables/agencies';
-import { closeFollowUps, dueFollowUps, reopenFollowUps } from '../coaching/follow-ups';
-import { notFound } from '../refusal';
-import { RELEASE } from '../release';
-import { buildMorning, type ListInputs } from './build';
-import { criteriaChanges } from '../milestones/milestones';
+import type { Services } from '../access/services';
+import { dueFollowUps, type DueFollowUp } from '../coaching/follow-ups';
 import type { MarkRow } from '../db/tables/today';
+import { criteriaChanges } from '../milestones/milestones';
+import { RELEASE } from '../release';
+import { appearanceOf, appearancesSince, rememberShown, type PersonScope } from './appearances';
+import { buildMorning, type BuiltMorning, type ListInputs } from './build';
 
-type PersonScope = Scope & { member: MembershipRow };
+/** Raise it when `BuiltMorning` or a rule behind it changes, so that no stored list is served. */
+const LIST_FORMAT = 2;
+
+/** When many agencies open Today at once, other requests get in between a few builds, not after them all. */
+const building = pLimit(4);
 
 export interface PersonalList {
   membershipId: string;
   basis: string;
-  /** With today's marks applied. */
-  morning: Morning;
+  built: BuiltMorning;
+  isStored: boolean;
+  /** Today's, by creator id. */
+  appearances: Map<string, MarkRow>;
+  followUps: DueFollowUp[];
 }
 
-/** Older marks no longer bear on any list. */
-export function oldestMarkDay({ today }: Scope): Day {
-  return addDays(today, 1 - MILESTONE_LISTED_DAYS);
-}
-
-/** By creator id. */
-function statusesToday({ today }: Scope, marks: readonly MarkRow[]): Map<string, ActionStatus> {
-  return new Map(
-    marks.filter(({ date }) => date === today).map(({ creatorId, status }) => [creatorId, status]),
-  );
-}
-
-async function inputsOf(scope: PersonScope): Promise<ListInputs> {
-  const marks = await scope.db
-    .selectFrom('actionMarks')
-    .selectAll()
-    .where('membershipId', '=', scope.member.id)
-    .where('date', '>=', oldestMarkDay(scope))
-    .execute();
-  // A follow-up that was closed today stays on the list of whoever marked it done, so that they can undo that.
-  const statuses = statusesToday(scope, marks);
-  const followUps = new Map<string, Day>();
-  for (const { creatorId, followUp, closed } of await dueFollowUps(scope)) {
-    if (!closed || statuses.get(creatorId) === 'done') followUps.set(creatorId, followUp);
-  }
-  return { marks, followUps, changes: await criteriaChanges(scope) };
+export function notesClosedBy(mark: Pick<MarkRow, 'closedNotes'> | undefined): string[] {
+  return mark ? (JSON.parse(mark.closedNotes) as string[]) : [];
 }
 
 function basisOf({ agency, today }: Scope, { changes, followUps }: ListInputs): string {
-  const parts = [RELEASE, today, agency.rosterVersion, agency.tierFloors, changes, [...followUps].sort()];
+  const due = followUps.map(({ creatorId, followUp }) => [creatorId, followUp]);
+  const parts = [RELEASE, LIST_FORMAT, today, agency.rosterVersion, agency.tierFloors, changes, due];
   return createHash('sha256').update(JSON.stringify(parts)).digest('base64url');
 }
 
-/** The stored list while nothing behind it has changed, and otherwise one worked out now. */
+/** The stored list while nothing behind it has changed, and otherwise one worked out now. Never call it in a write. */
 export async function listFor(scope: PersonScope): Promise<PersonalList> {
   const membershipId = scope.member.id;
-  const inputs = await inputsOf(scope);
+  const appearances = await appearancesSince(scope, scope.today);
+  // A follow-up keeps its place on the list of whoever closed it there today, so that they can undo that.
+  const closedHere = new Set(appearances.flatMap(notesClosedBy));
+  const followUps = (await dueFollowUps(scope)).filter(
+    ({ noteId, closed }) => !closed || closedHere.has(noteId),
+  );
+  const inputs = { followUps, changes: await criteriaChanges(scope) };
   const basis = basisOf(scope, inputs);
   const stored = await scope.db
     .selectFrom('morningLists')
     .select('list')
-    .where('membershipId', '=', membershipId)
-    .where('basis', '=', basis)
+    .where((row) => row.and({ membershipId, basis }))
     .executeTakeFirst();
-  const morning = stored ? (JSON.parse(stored.list) as Morning) : await buildMorning(scope, inputs);
-  const statuses = statusesToday(scope, inputs.marks);
-  const actions = morning.actions.map((item) => ({
-    ...item,
-    status: statuses.get(item.creatorId) ?? 'open',
-  }));
-  return { membershipId, basis, morning: { ...morning, actions } };
+  return {
+    membershipId,
+    basis,
+    built: stored ? (JSON.parse(stored.list) as BuiltMorning) : await building(buildMorning, scope, inputs),
+    isStored: stored !== undefined,
+    appearances: new Map(appearances.map((appearance) => [appearance.creatorId, appearance])),
+    followUps,
+  };
 }
 
 export async function storeList(
   scope: WriteScope,
-  { membershipId, basis, morning }: PersonalList,
+  { membershipId, basis, built }: PersonalList,
 ): Promise<void> {
-  const built = { basis, list: JSON.stringify(morning) };
+  const columns = { basis, list: JSON.stringify(built) };
   await scope.db
     .insertInto('morningLists')
-    .values({ agencyId: scope.agency.id, membershipId, ...built })
-    .onConflict((conflict) => conflict.column('membershipId').doUpdateSet(built))
+    .values({ agencyId: scope.agency.id, membershipId, ...columns })
+    .onConflict((conflict) => conflict.column('membershipId').doUpdateSet(columns))
     .execute();
 }
 
-/** The owner and the creator's agent each have the creator on a list of their own. */
-async function isDoneOnAnyList({ db, today }: Scope, creatorId: string): Promise<boolean> {
-  const mark = await db
-    .selectFrom('actionMarks')
-    .select('status')
-    .where((row) => row.and({ creatorId, date: today, status: 'done' }))
-    .executeTakeFirst();
-  return mark !== undefined;
-}
-
-export async function markAction(
-  scope: WriteScope<PersonScope>,
-  id: string,
-  status: ActionStatus,
-): Promise<ActionItem> {
-  const list = await listFor(scope);
-  const item = list.morning.actions.find((action) => action.id === id) ?? notFound();
-  const { creatorId } = item;
-  const mark = { status, milestoneDue: item.milestone?.dueDate ?? null };
-  await scope.db
-    .insertInto('actionMarks')
-    .values({
-      agencyId: scope.agency.id,
-      membershipId: scope.member.id,
-      date: scope.today,
-      creatorId,
-      ...mark,
-    })
-    .onConflict((conflict) => conflict.columns(['membershipId', 'date', 'creatorId']).doUpdateSet(mark))
-    .execute();
-  if (status === 'done') await closeFollowUps(scope, creatorId);
-  else if (!(await isDoneOnAnyList(scope, creatorId))) await reopenFollowUps(scope, creatorId);
-  await storeList(scope, list);
-  return { ...item, status };
+/** Keeps a list that its person has been shown. The read does not wait for this write, or fail with it. */
+export function keepShown(services: Services, reader: PersonScope, list: PersonalList): void {
+  const unrecorded = list.built.actions
+    .map((action) => appearanceOf(reader, action))
+    .filter((shown) => {
+      const known = list.appearances.get(shown.creatorId);
+      return !known || (known.status === 'open' && !isDeepStrictEqual({ ...known }, shown));
+    });
+  if (list.isStored && unrecorded.length === 0) return;
+  services.background(
+    writeAgency(services, reader.agency.id, async (scope) => {
+      if (!list.isStored) await storeList(scope, list);
+      await rememberShown(scope, unrecorded);
+    }),
+  );
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../contract/limits';
-import { messengerLinkOf } from './messenger';
+import { PHONE_MESSENGERS } from './messenger';
+import { was } from '../contract/edits';
 import type { Endpoints, RefusalBody } from '../contract/endpoint';
 import { count, id, idParams, instant, text } from '../contract/fields';
 
@@ -16,6 +17,7 @@ const message = z.object({
   senderName: z.string().nullable(),
   clientId: id,
   body: z.string(),
+  /** When it was written, which for one that waited offline is before it took its place. */
   sentAt: instant,
 });
 export type Message = z.infer<typeof message>;
@@ -30,6 +32,8 @@ const thread = z.object({
   /** Null for the Team channel. */
   creatorName: z.string().nullable(),
   unread: count,
+  /** The position up to which the caller has read. */
+  readThrough: count,
   /** The newest message that the caller may read, cut short. */
   preview: message.pick({ position: true, senderName: true, body: true, sentAt: true }).nullable(),
 });
@@ -43,10 +47,15 @@ const messagePage = z.object({
 });
 export type MessagePage = z.infer<typeof messagePage>;
 
-const messengerLink = z
-  .string()
-  .transform(messengerLinkOf)
-  .pipe(z.string('Expected an https, tel, sms, mailto or messenger link'));
+/** The messenger that a bare phone number opens. */
+const via = z.enum(PHONE_MESSENGERS).default('whatsapp');
+
+const pastedMessengers = z.object({
+  saved: count,
+  /** The rows that were not saved. Lines count from 1. */
+  problems: z.array(z.object({ line: count, problem: z.enum(['unknown_handle', 'bad_number']) })),
+});
+export type PastedMessengers = z.infer<typeof pastedMessengers>;
 
 export const chatApi = {
   listThreads: {
@@ -66,17 +75,19 @@ export const chatApi = {
   setMessengerLink: {
     method: 'PUT',
     path: '/creators/:id/messenger',
-    summary: "Set or clear the link to a creator's preferred messenger",
+    summary: "Set or clear a creator's preferred messenger, as a link or a phone number",
     params: idParams,
-    body: z.object({ link: messengerLink.nullable() }),
+    body: z.object({ link: z.string().nullable(), via, was }),
     reply: z.object({ link: z.string().nullable() }),
   },
+  pasteMessengers: {
+    method: 'POST',
+    path: '/messengers/paste',
+    summary: "Set many creators' messengers from rows of a handle and then a phone number or a link",
+    body: z.object({ text: z.string().min(1), via }),
+    reply: pastedMessengers,
+  },
 } as const satisfies Endpoints;
-
-export const SOCKET_PATH = '/api/socket';
-
-/** The `auth` of a socket's handshake. A user with one membership need not name it. */
-export const socketCredentials = z.object({ token: z.string().optional(), membershipId: id.optional() });
 
 const unreadUpdate = z.object({
   threadId: id,
@@ -89,7 +100,13 @@ export type UnreadUpdate = z.infer<typeof unreadUpdate>;
 /** What the app may emit. Each is acknowledged with its reply or with a refusal. */
 export const socketEvents = {
   'message:send': {
-    payload: z.object({ threadId: id, body: text(LIMITS.messageCharacters).min(1), clientId: id }),
+    payload: z.object({
+      threadId: id,
+      body: text(LIMITS.messageCharacters).min(1),
+      clientId: id,
+      /** For one that waited offline. */
+      writtenAt: instant.optional(),
+    }),
     reply: message,
   },
   'thread:read': {

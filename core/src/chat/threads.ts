@@ -87,7 +87,9 @@ export function threadsWith(threads: Thread[], message: Message): Thread[] | nul
 
 export function threadsCounting(threads: Thread[], { threadId, unread, position }: UnreadUpdate): Thread[] {
   return threads.map((each) =>
-    each.id === threadId && position >= (each.preview?.position ?? 0) ? { ...each, unread } : each,
+    each.id === threadId && position >= (each.preview?.position ?? 0)
+      ? { ...each, unread, readThrough: unread === 0 ? position : each.readThrough }
+      : each,
   );
 }
 
@@ -108,6 +110,7 @@ export function searchThreads(
       kind: 'creator',
       creatorName: displayName,
       unread: 0,
+      readThrough: 0,
       preview: null,
     }));
   return [...threads.filter(({ id }) => typed.trim() === '' || found.has(id)), ...empty];

@@ -1,17 +1,22 @@
 import { z } from 'zod';
+import { was } from '../contract/edits';
 import type { Endpoints } from '../contract/endpoint';
 import { day, done, id, idParams, text } from '../contract/fields';
 
 export const NOTE_LIMITS = { topics: 10, topicCharacters: 60, actionCharacters: 4_000 } as const;
 
+export const NOTE_PAGE = 50;
+
+const noteFields = z.object({
+  date: day,
+  topics: z.array(text(NOTE_LIMITS.topicCharacters).min(1)).max(NOTE_LIMITS.topics),
+  actions: text(NOTE_LIMITS.actionCharacters),
+  followUp: day.nullable(),
+});
+
 /** What an author writes. The form and the server both check it with this. */
-export const noteContent = z
-  .object({
-    date: day,
-    topics: z.array(text(NOTE_LIMITS.topicCharacters).min(1)).max(NOTE_LIMITS.topics),
-    actions: text(NOTE_LIMITS.actionCharacters),
-    followUp: day.nullable().default(null),
-  })
+export const noteContent = noteFields
+  .extend({ followUp: noteFields.shape.followUp.default(null) })
   .refine(({ topics, actions }) => topics.length > 0 || actions !== '', {
     path: ['actions'],
     message: 'A note needs a topic or an agreed action',
@@ -39,6 +44,8 @@ const note = z.object({
   followUpDone: z.boolean(),
   /** The caller is its author or the owner. */
   editable: z.boolean(),
+  /** The caller may close its follow-up: its author, the creator's agent or their cover. */
+  closable: z.boolean(),
 });
 export type Note = z.infer<typeof note>;
 
@@ -46,9 +53,10 @@ export const coachingApi = {
   listNotes: {
     method: 'GET',
     path: '/creators/:id/notes',
-    summary: "A creator's coaching notes, newest first",
+    summary: "A creator's coaching notes, newest first, 50 to a page",
     params: idParams,
-    reply: z.object({ notes: z.array(note) }),
+    query: z.object({ page: z.coerce.number<number>().pipe(z.int32().min(1)).optional() }),
+    reply: z.object({ notes: z.array(note), hasMore: z.boolean() }),
   },
   createNote: {
     method: 'POST',
@@ -64,6 +72,22 @@ export const coachingApi = {
     summary: 'Rewrite a note, as its author or the owner. A new follow-up date opens the follow-up again',
     params: idParams,
     body: noteContent,
+    reply: note,
+  },
+  editNote: {
+    method: 'PATCH',
+    path: '/notes/:id',
+    summary: "Change some of a note's fields, as its author or the owner",
+    params: idParams,
+    body: noteFields.partial().extend({ was }),
+    reply: note,
+  },
+  setFollowUpDone: {
+    method: 'PUT',
+    path: '/notes/:id/follow-up',
+    summary: "Close a note's follow-up or open it again, as its author, the creator's agent or their cover",
+    params: idParams,
+    body: z.object({ done: z.boolean() }),
     reply: note,
   },
   deleteNote: {

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { was } from '../contract/edits';
 import type { Endpoints } from '../contract/endpoint';
 import { count, day, idParams } from '../contract/fields';
 import { MILESTONE_DAYS, MILESTONE_KINDS, type Goal, type Milestone } from './milestones';
@@ -41,7 +42,7 @@ export const milestonesApi = {
     method: 'PUT',
     path: '/settings/milestones',
     summary: 'Change the criteria of milestones due from today on',
-    body: milestoneCriteria,
+    body: milestoneCriteria.partial().extend({ was }),
     reply: milestoneCriteria,
   },
 } as const satisfies Endpoints;

@@ -45,7 +45,7 @@ export interface Milestone {
   /** `null` when no figures state the measure. */
   liveDays: Bounds | null;
   liveMinutes: Bounds | null;
-  /** `null` before the due date, and for as long as the figures cannot decide. */
+  /** Met as soon as the figures satisfy it, and missed no sooner than its due date. Otherwise `null`. */
   met: boolean | null;
 }
 
@@ -91,7 +91,6 @@ function measureWindow(
 ): { bounds: Bounds | null; met: boolean | null } {
   const bounds: Bounds = { least: 0, most: 0 };
   let stated = false;
-  let covered = false;
   for (const month of monthsFrom(monthOf(joinedOn), monthOf(lastDay))) {
     const series = seriesOf(readingsIn(month), measure, month, joinedOn);
     const first = month === monthOf(joinedOn) ? dayOfMonth(joinedOn) : 1;
@@ -100,10 +99,9 @@ function measureWindow(
     bounds.least += part.least;
     bounds.most = bounds.most === null || part.most === null ? null : bounds.most + part.most;
     stated ||= series.total !== null;
-    covered = series.finished >= last;
   }
   let met: boolean | null = null;
-  if (goal === 0 || (covered && bounds.least >= goal)) met = true;
+  if (bounds.least >= goal) met = true;
   else if (bounds.most !== null && bounds.most < goal) met = false;
   return { bounds: stated ? bounds : null, met };
 }
@@ -122,13 +120,8 @@ export function milestoneOf(kind: MilestoneKind, inputs: MilestoneInputs): Miles
     criteria,
     liveDays: days.bounds,
     liveMinutes: minutes.bounds,
-    met: inputs.today >= dueDate ? verdict : null,
+    met: verdict === false && inputs.today < dueDate ? null : verdict,
   };
-}
-
-/** The figures so far already satisfy both criteria, though the verdict may still be to come. */
-export function hasReached({ criteria, liveDays, liveMinutes }: Milestone): boolean {
-  return (liveDays?.least ?? 0) >= criteria.liveDays && (liveMinutes?.least ?? 0) >= criteria.liveHours * 60;
 }
 
 /** To a tenth, rounded down, so that 599 minutes never read as the ten hours that a milestone asks for. */

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 import { ELIGIBILITY_CHECKS, type Eligibility, type EligibilityCriteria } from './eligibility';
+import { handleIn } from './handle';
+import { was } from '../contract/edits';
 import type { Endpoints, Refusals } from '../contract/endpoint';
 import { count, done, id, idParams, instant, name, text } from '../contract/fields';
 
@@ -11,9 +13,14 @@ const followers = count.max(1_000_000_000);
 /** What a person types or ticks. The form and the server both check it with this. */
 export const recruitFields = z.object({
   name,
-  handle: text(100)
-    .overwrite((handle) => handle.replace(/^@+/, ''))
-    .min(1),
+  handle: z
+    .string()
+    .overwrite(handleIn)
+    .pipe(
+      text(100)
+        .min(1)
+        .regex(/^[^/]*$/, 'Expected a handle, or a link that names one'),
+    ),
   followers,
   ageConfirmed: z.boolean(),
   noOtherAgency: z.boolean(),
@@ -29,7 +36,7 @@ const eligibility = z.object({
   results: z.array(z.object({ criterion: z.enum(ELIGIBILITY_CHECKS), passed: z.boolean() })),
 }) satisfies z.ZodType<Eligibility>;
 
-const recruitSummary = z.object({
+const recruit = z.object({
   id,
   agentId: id,
   agentName: z.string(),
@@ -39,14 +46,12 @@ const recruitSummary = z.object({
   ageConfirmed: z.boolean(),
   noOtherAgency: z.boolean(),
   liveDaysLast30: count,
+  notes: z.string(),
   stage: z.enum(RECRUIT_STAGES),
   /** `null` until checked, and again once an edit to the recruit or the criteria changes the result. */
   eligibility: eligibility.nullable(),
   updatedAt: instant,
 });
-export type RecruitSummary = z.infer<typeof recruitSummary>;
-
-const recruit = recruitSummary.extend({ notes: z.string() });
 export type Recruit = z.infer<typeof recruit>;
 
 export const eligibilityCriteria = z.object({
@@ -62,7 +67,7 @@ export const recruitsApi = {
     method: 'GET',
     path: '/recruits',
     summary: "The caller's recruits, or all of them for the owner, last changed first",
-    reply: z.object({ recruits: z.array(recruitSummary) }),
+    reply: z.object({ recruits: z.array(recruit) }),
   },
   createRecruit: {
     method: 'POST',
@@ -89,7 +94,7 @@ export const recruitsApi = {
     path: '/recruits/:id',
     summary: 'Edit a recruit, or move them to another stage',
     params: idParams,
-    body: recruitFields.partial(),
+    body: recruitFields.partial().extend({ was }),
     reply: recruit,
   },
   deleteRecruit: {
@@ -116,7 +121,7 @@ export const recruitsApi = {
     method: 'PUT',
     path: '/settings/eligibility',
     summary: 'Change what a recruit must meet',
-    body: eligibilityCriteria,
+    body: eligibilityCriteria.partial().extend({ was }),
     reply: eligibilityCriteria,
   },
 } as const satisfies Endpoints;

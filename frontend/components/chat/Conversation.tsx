@@ -1,28 +1,44 @@
 import { router } from 'expo-router';
-import { useRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useRoster } from '@/components/creators/use-roster';
+import { useCoverLabel } from '@/components/members/use-cover-label';
 import { nameOf } from '@/components/pace/pace-look';
 import { Button, EmptyState, IconButton, QueryState, Screen } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useAgency } from '@/hooks/use-agency';
-import { useCall } from '@/hooks/use-call';
-import { useThread } from './use-thread';
+import { useOnline } from '@/hooks/use-session';
+import { useReadingPlace } from './use-reading-place';
+import { useThread, type OpenThread } from './use-thread';
 import { Composer } from './Composer';
-import { linesOf, MessageLine, type Line } from './MessageLine';
+import { linesOf, MessageLine } from './MessageLine';
 import { MessengerLink } from './MessengerLink';
 
 type Props = { threadId: string };
 
+/** Loads history back to the first unread message, trying each page once. */
+function useBacklog({ page, unreadEarlier, query, loadEarlier }: OpenThread): void {
+  const before = useOnline() && unreadEarlier && !query.fetching ? page?.messages[0]?.position : undefined;
+  const tried = useRef<number>(undefined);
+  useEffect(() => {
+    if (before !== undefined && before !== tried.current) void loadEarlier();
+    tried.current = before;
+  });
+}
+
 export function Conversation({ threadId }: Props): ReactElement {
   const { t } = useTranslation();
   const isTeam = threadId === useAgency().agency.id;
-  const roster = useCall('listCreators', { query: {} }, { skip: isTeam });
+  const roster = useRoster(undefined, { skip: isTeam });
   const creator = roster.data?.creators.find(({ id }) => id === threadId);
   const thread = useThread(threadId);
-  const list = useRef<FlatList<Line>>(null);
+  const coverLabel = useCoverLabel();
   const { page } = thread;
-  const lines = linesOf(thread).reverse();
+  const lines = linesOf(thread);
+  const list = useRef<ScrollView>(null);
+  const place = useReadingPlace(list, thread, lines);
+  useBacklog(thread);
   const gone = thread.query.error?.code === 'not_found';
   const earlier = page?.hasEarlier && (
     <Button
@@ -39,6 +55,7 @@ export function Conversation({ threadId }: Props): ReactElement {
       narrow
       back="/chat"
       title={isTeam ? t('chat.team') : creator ? nameOf(creator) : t('nav.chat')}
+      subtitle={coverLabel(creator?.agentId) ?? undefined}
       actions={
         creator && (
           <IconButton
@@ -48,9 +65,7 @@ export function Conversation({ threadId }: Props): ReactElement {
           />
         )
       }
-      footer={
-        !gone && <Composer threadId={threadId} onSent={() => list.current?.scrollToOffset({ offset: 0 })} />
-      }
+      footer={!gone && <Composer threadId={threadId} onSent={place.goToEnd} />}
     >
       {!page && <QueryState query={thread.query} />}
       {page && !isTeam && <MessengerLink creatorId={threadId} link={page.messengerLink} />}
@@ -62,30 +77,31 @@ export function Conversation({ threadId }: Props): ReactElement {
         />
       )}
       {lines.length > 0 && (
-        <FlatList
+        <ScrollView
           ref={list}
-          inverted
           role="log"
           tabIndex={0}
-          data={lines}
-          // The list draws its rows in batches, which would push a footer away from under a finger.
-          renderItem={({ item, index }) => (
-            <View>
-              {index === lines.length - 1 && earlier}
-              <MessageLine line={item} />
-            </View>
-          )}
-          initialNumToRender={20}
+          onLayout={place.onLayout}
+          onScroll={place.onScroll}
+          scrollEventThrottle={16}
           keyboardShouldPersistTaps="handled"
-          style={styles.list}
+          style={[styles.list, !place.placed && styles.unplaced]}
           contentContainerStyle={styles.messages}
-        />
+        >
+          {lines.map((line, index) => (
+            <View key={line.key} onLayout={(event) => place.onLineLayout(line.key, event)}>
+              {index === 0 && earlier}
+              <MessageLine line={line} firstUnread={line.key === place.markerKey} />
+            </View>
+          ))}
+        </ScrollView>
       )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  list: { flex: 1 },
-  messages: { paddingVertical: space.md },
+  list: { flex: 1, marginBottom: space.sm },
+  unplaced: { opacity: 0 },
+  messages: { flexGrow: 1, justifyContent: 'flex-end' },
 });

@@ -23,9 +23,9 @@ export function linesOf({ page, queued }: OpenThread): Line[] {
   ];
 }
 
-type Props = { line: Line };
+type Props = { line: Line; firstUnread: boolean };
 
-export function MessageLine({ line }: Props): ReactElement {
+export function MessageLine({ line, firstUnread }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { agency } = useAgency();
@@ -44,6 +44,11 @@ export function MessageLine({ line }: Props): ReactElement {
   const newDay = !previous || format.date(previous.sentAt) !== date;
   return (
     <View>
+      {firstUnread && (
+        <Text variant="label" color={colors.dark} align="center" style={styles.unread}>
+          {t('chat.unreadFrom')}
+        </Text>
+      )}
       {newDay && (
         <Text variant="caption" muted align="center" style={styles.day}>
           {date}
@@ -65,6 +70,12 @@ export function MessageLine({ line }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  unread: {
+    marginTop: space.sm,
+    padding: space.xs,
+    borderRadius: radii.chip,
+    backgroundColor: colors.tintMid,
+  },
   day: { marginTop: space.md, marginBottom: space.xs },
   bubble: {
     maxWidth: '85%',

@@ -8,11 +8,16 @@ import { colors, radii, space } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { WrittenText } from '@/components/ui/WrittenText';
 
-type Props = { thread: Thread };
+type Props = {
+  thread: Thread;
+  /** The newest message that still waits to be sent to it. */
+  pending: string | undefined;
+  coverLabel: string | null;
+};
 
 const FACE = 44;
 
-export function ThreadRow({ thread }: Props): ReactElement {
+export function ThreadRow({ thread, pending, coverLabel }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { id, kind, preview, unread } = thread;
@@ -31,7 +36,8 @@ export function ThreadRow({ thread }: Props): ReactElement {
           <Text variant="rowTitle" numberOfLines={1} style={styles.grow}>
             {title}
           </Text>
-          {preview && (
+          {pending && <Tag label={t('outbox.pending')} tone="amber" icon="time-outline" />}
+          {preview && !pending && (
             <Text variant="caption" muted>
               {format.instant(preview.sentAt)}
             </Text>
@@ -39,22 +45,23 @@ export function ThreadRow({ thread }: Props): ReactElement {
         </Row>
         <Row gap={space.sm}>
           <Row gap={space.xs} style={styles.grow}>
-            {preview && (
+            {preview && !pending && (
               <Text variant="label" muted numberOfLines={1} style={styles.sender}>
                 {preview.senderName?.split(' ')[0] ?? t('chat.formerAgent')}
               </Text>
             )}
             <View style={styles.grow}>
               <WrittenText
-                text={preview?.body ?? t('chat.noMessages')}
+                text={pending ?? preview?.body ?? t('chat.noMessages')}
                 muted={unread === 0}
                 selectable={false}
                 numberOfLines={1}
               />
             </View>
           </Row>
-          {unread > 0 && <Tag tone="violet" label={t('chat.unread', { unread })} />}
+          {unread > 0 && <Tag tone="violet" label={t('chat.unread', { count: unread })} />}
         </Row>
+        {coverLabel && <Tag tone="blue" label={coverLabel} />}
       </View>
     </Touchable>
   );

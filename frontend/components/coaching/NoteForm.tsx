@@ -1,21 +1,20 @@
 import { NOTE_LIMITS, noteContent, type NoteContent } from '@agency/core/coaching/api';
-import type { ReactElement, ReactNode } from 'react';
+import { day } from '@agency/core/contract/fields';
+import type { Edits } from '@agency/core/contract/edits';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { nameOf } from '@/components/pace/pace-look';
-import { Button, Card, DateField, Screen, TextField } from '@/components/ui';
+import { Card, DateField, SaveButton, Screen, TextField } from '@/components/ui';
 import { useAgency } from '@/hooks/use-agency';
-import { useCall } from '@/hooks/use-call';
-import { useEditForm } from '@/hooks/use-edit-form';
-import { useLeaveGuard } from '@/hooks/use-leave-guard';
+import { useSavingForm } from '@/hooks/use-saving-form';
+import type { Outcome } from '@/services/failure';
 import { goBack } from '@/utils/go-back';
+import { useCreatorName } from './use-creator-name';
 
 type Props = {
   title: string;
   creatorId: string;
-  initial: NoteContent;
-  saving?: boolean;
-  /** Resolves to whether the note is safe, so that the form may close. */
-  onSave: (content: NoteContent) => Promise<boolean>;
+  stored: NoteContent;
+  save: (sent: { body: NoteContent; edits: Edits<NoteContent> }) => Promise<Outcome<unknown>>;
   /** Drawn below the fields. `leave` closes the form without asking. */
   below?: (leave: () => void) => ReactNode;
 };
@@ -26,34 +25,37 @@ function topicsIn(typed: string): string[] {
   return [...new Set(topics.filter(Boolean))];
 }
 
-export function NoteForm({ title, creatorId, initial, saving, onSave, below }: Props): ReactElement {
+export function NoteForm({ title, creatorId, stored, save, below }: Props): ReactElement {
   const { t } = useTranslation();
   const { canEdit } = useAgency();
-  const creator = useCall('listCreators', { query: {} }).data?.creators.find(({ id }) => id === creatorId);
-  const { date, topics, actions, followUp } = initial;
-  const form = useEditForm(
-    noteContent,
-    { date: date as string | null, topics: topics.join(', '), actions, followUp },
-    (values) => ({ ...values, topics: topicsIn(values.topics) }),
-  );
-  const guard = useLeaveGuard(form.dirty);
+  const name = useCreatorName(creatorId);
+  // While the screen slides away, Save is off and nothing is asked.
+  const [leaving, setLeaving] = useState(false);
   const back = `/creator/${creatorId}?tab=notes` as const;
+  const leave = (): void => setLeaving(true);
+  useEffect(() => {
+    if (leaving) goBack(back);
+  }, [leaving, back]);
+
+  const { date, topics, actions, followUp } = stored;
+  const form = useSavingForm({
+    schema: noteContent,
+    values: { date: date as string | null, topics: topics.join(', '), actions, followUp },
+    toInput: (values) => ({ ...values, topics: topicsIn(values.topics) }),
+    save,
+    onSaved: leave,
+  });
   const { values, errors } = form;
   const topicLimits = { most: NOTE_LIMITS.topics, characters: NOTE_LIMITS.topicCharacters };
+  const isEarly = errors.followUp && day.safeParse(values.followUp).success;
 
-  function leave(): void {
-    guard.allow();
-    goBack(back);
-  }
-
-  const save = form.submit(async (content) => (await onSave(content)) && leave());
   return (
     <Screen
       narrow
       title={title}
-      subtitle={creator && nameOf(creator)}
+      subtitle={name}
       back={back}
-      footer={<Button label={t('common.save')} loading={saving} disabled={!canEdit} onPress={save} />}
+      footer={<SaveButton form={form} disabled={!canEdit || leaving} guard={!leaving} />}
     >
       <Card>
         <DateField label={t('notes.date')} disabled={!canEdit} {...form.field('date')} />
@@ -62,7 +64,7 @@ export function NoteForm({ title, creatorId, initial, saving, onSave, below }: P
           help={t('notes.topicsHelp')}
           editable={canEdit}
           {...form.text('topics')}
-          error={errors.topics && t('notes.topicLimits', topicLimits)}
+          {...(errors.topics && { error: t('notes.topicLimits', topicLimits) })}
         />
         <TextField
           multiline
@@ -70,7 +72,7 @@ export function NoteForm({ title, creatorId, initial, saving, onSave, below }: P
           label={t('notes.actions')}
           editable={canEdit}
           {...form.text('actions')}
-          error={errors.actions && (values.actions.trim() === '' ? t('notes.blank') : errors.actions)}
+          {...(errors.actions && values.actions.trim() === '' && { error: t('notes.blank') })}
         />
         <DateField
           clearable
@@ -78,11 +80,10 @@ export function NoteForm({ title, creatorId, initial, saving, onSave, below }: P
           min={values.date ?? undefined}
           disabled={!canEdit}
           {...form.field('followUp')}
-          error={errors.followUp && t('notes.followUpEarly')}
+          {...(isEarly && { error: t('notes.followUpEarly') })}
         />
       </Card>
       {below?.(leave)}
-      {guard.dialog}
     </Screen>
   );
 }

@@ -2,21 +2,37 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueuedStatus } from '@/components/outbox/QueuedStatus';
-import { Button, Card, EmptyState, IconButton, QueryState } from '@/components/ui';
+import { Button, Card, EmptyState, QueryState } from '@/components/ui';
 import { useAgency } from '@/hooks/use-agency';
-import { useCall } from '@/hooks/use-call';
+import { useRead } from '@/hooks/use-read';
 import { useOutbox } from '@/components/outbox/use-outbox';
+import { listNotes } from './endpoints';
 import { NoteCard } from './NoteCard';
+import { StoredNote } from './StoredNote';
 
 type Props = { creatorId: string };
 
-const STEP = 20;
+/** A button that becomes the page, and offers the one after. */
+function LaterNotes({ creatorId, page }: Props & { page: number }): ReactElement {
+  const { t } = useTranslation();
+  const [wanted, setWanted] = useState(false);
+  const query = useRead(listNotes, { params: { id: creatorId }, query: { page } }, { skip: !wanted });
+  if (!wanted) return <Button variant="text" label={t('common.showMore')} onPress={() => setWanted(true)} />;
+  if (!query.data) return <QueryState query={query} />;
+  return (
+    <>
+      {query.data.notes.map((note) => (
+        <StoredNote key={note.id} note={note} />
+      ))}
+      {query.data.hasMore && <LaterNotes creatorId={creatorId} page={page + 1} />}
+    </>
+  );
+}
 
 export function NotesTab({ creatorId }: Props): ReactElement {
   const { t } = useTranslation();
   const { canEdit } = useAgency();
-  const query = useCall('listNotes', { params: { id: creatorId } });
-  const [shown, setShown] = useState(STEP);
+  const query = useRead(listNotes, { params: { id: creatorId } });
   const notes = query.data?.notes ?? [];
   const queued = useOutbox()
     .entriesFor('note', creatorId)
@@ -39,26 +55,10 @@ export function NotesTab({ creatorId }: Props): ReactElement {
       {query.data && notes.length + queued.length === 0 && (
         <EmptyState icon="document-text-outline" title={t('notes.none')} help={t('notes.noneHelp')} />
       )}
-      {notes.slice(0, shown).map((note) => (
-        <NoteCard
-          key={note.id}
-          note={note}
-          author={note.authorName ?? t('chat.formerAgent')}
-          action={
-            canEdit &&
-            note.editable && (
-              <IconButton
-                icon="create-outline"
-                label={t('notes.edit')}
-                onPress={() => router.push(`/note/${note.id}/edit`)}
-              />
-            )
-          }
-        />
+      {notes.map((note) => (
+        <StoredNote key={note.id} note={note} />
       ))}
-      {notes.length > shown && (
-        <Button variant="text" label={t('common.showMore')} onPress={() => setShown(shown + STEP)} />
-      )}
+      {query.data?.hasMore && <LaterNotes creatorId={creatorId} page={2} />}
     </Card>
   );
 }

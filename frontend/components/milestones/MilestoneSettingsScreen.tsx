@@ -4,27 +4,32 @@ import { asTyped, readWhole } from '@agency/core/text/typed-numbers';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { Button, Card, Loaded, NumberField, Screen, toast } from '@/components/ui';
-import { useAction } from '@/hooks/use-action';
+import { Card, Loaded, NumberField, SaveButton, Screen, toast } from '@/components/ui';
 import { useAgency } from '@/hooks/use-agency';
-import { useCall } from '@/hooks/use-call';
-import { useEditForm } from '@/hooks/use-edit-form';
 import { useFormat } from '@/hooks/use-format';
-import { useLeaveGuard } from '@/hooks/use-leave-guard';
+import { useRead } from '@/hooks/use-read';
+import { useSavingForm } from '@/hooks/use-saving-form';
+import { useWrite } from '@/hooks/use-write';
+import { getMilestoneCriteria, setMilestoneCriteria } from './endpoints';
 
 const { t14, t30 } = milestoneCriteria.shape;
 
 /** The contract's rules, one to a field, so that each error shows beside its own. */
-const fields = z.object({
-  t14Days: t14.shape.liveDays,
-  t14Hours: t14.shape.liveHours,
-  t30Days: t30.shape.liveDays,
-  t30Hours: t30.shape.liveHours,
-});
+const fields = z
+  .object({
+    t14Days: t14.shape.liveDays,
+    t14Hours: t14.shape.liveHours,
+    t30Days: t30.shape.liveDays,
+    t30Hours: t30.shape.liveHours,
+  })
+  .transform(({ t14Days, t14Hours, t30Days, t30Hours }) => ({
+    t14: { liveDays: t14Days, liveHours: t14Hours },
+    t30: { liveDays: t30Days, liveHours: t30Hours },
+  }));
 
 export default function MilestoneSettingsScreen(): ReactElement {
   const { t } = useTranslation();
-  const query = useCall('getMilestoneCriteria');
+  const query = useRead(getMilestoneCriteria);
   return (
     <Screen
       title={t('milestones.settingsTitle')}
@@ -44,28 +49,19 @@ function CriteriaForm({ criteria }: Props): ReactElement {
   const { language } = useFormat();
   const { isOwner, canEdit } = useAgency();
   const editable = isOwner && canEdit;
-  const store = useAction('setMilestoneCriteria');
-  const form = useEditForm(
-    fields,
-    {
+  const store = useWrite(setMilestoneCriteria, { quiet: true });
+  const form = useSavingForm({
+    schema: fields,
+    values: {
       t14Days: asTyped(criteria.t14.liveDays, language),
       t14Hours: asTyped(criteria.t14.liveHours, language),
       t30Days: asTyped(criteria.t30.liveDays, language),
       t30Hours: asTyped(criteria.t30.liveHours, language),
     },
-    (typed) =>
+    toInput: (typed) =>
       Object.fromEntries(Object.entries(typed).map(([name, text]) => [name, readWhole(text, language)])),
-  );
-  const guard = useLeaveGuard(form.dirty);
-
-  const save = form.submit(async ({ t14Days, t14Hours, t30Days, t30Hours }) => {
-    const body = {
-      t14: { liveDays: t14Days, liveHours: t14Hours },
-      t30: { liveDays: t30Days, liveHours: t30Hours },
-    };
-    if (!(await store.run({ body })).ok) return;
-    form.reset(form.values);
-    toast(t('common.saved'));
+    save: ({ edits }) => store.run({ body: edits }),
+    onSaved: () => toast(t('common.saved')),
   });
 
   return (
@@ -80,8 +76,7 @@ function CriteriaForm({ criteria }: Props): ReactElement {
           />
         </Card>
       ))}
-      <Button label={t('common.save')} disabled={!editable} loading={store.pending} onPress={save} />
-      {guard.dialog}
+      <SaveButton form={form} disabled={!editable} />
     </>
   );
 }

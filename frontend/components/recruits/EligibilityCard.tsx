@@ -3,8 +3,9 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Properties, PropertyRow, Tag, Text } from '@/components/ui';
-import { useAction } from '@/hooks/use-action';
 import { useAgency } from '@/hooks/use-agency';
+import { useWrite } from '@/hooks/use-write';
+import { checkEligibility } from './endpoints';
 
 const PASS = { tone: 'green', icon: 'checkmark-circle' } as const;
 const FAIL = { tone: 'red', icon: 'close-circle' } as const;
@@ -21,7 +22,7 @@ type Props = { recruit: Recruit };
 export function EligibilityCard({ recruit: { id, eligibility } }: Props): ReactElement {
   const { t } = useTranslation();
   const { isOwner, canEdit } = useAgency();
-  const check = useAction('checkEligibility');
+  const check = useWrite(checkEligibility);
   return (
     <Card
       title={t('recruits.eligibility')}
@@ -33,7 +34,7 @@ export function EligibilityCard({ recruit: { id, eligibility } }: Props): ReactE
           {eligibility.results.map(({ criterion, passed }) => (
             <PropertyRow
               key={criterion}
-              label={t(`recruits.criteria.${criterion}`, { number: eligibility.minFollowers })}
+              label={t(`recruits.criteria.${criterion}`, { count: eligibility.minFollowers })}
               value={
                 <Tag label={t(passed ? 'recruits.pass' : 'recruits.fail')} {...(passed ? PASS : FAIL)} />
               }

@@ -3,17 +3,17 @@ import type { EligibilityCriteria } from '@agency/core/recruits/eligibility';
 import { asTyped, readWhole } from '@agency/core/text/typed-numbers';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Loaded, NumberField, Screen, Switch, toast } from '@/components/ui';
-import { useAction } from '@/hooks/use-action';
+import { Card, Loaded, NumberField, SaveButton, Screen, Switch, toast } from '@/components/ui';
 import { useAgency } from '@/hooks/use-agency';
-import { useCall } from '@/hooks/use-call';
-import { useEditForm } from '@/hooks/use-edit-form';
 import { useFormat } from '@/hooks/use-format';
-import { useLeaveGuard } from '@/hooks/use-leave-guard';
+import { useRead } from '@/hooks/use-read';
+import { useSavingForm } from '@/hooks/use-saving-form';
+import { useWrite } from '@/hooks/use-write';
+import { getEligibilityCriteria, setEligibilityCriteria } from './endpoints';
 
 export default function EligibilitySettingsScreen(): ReactElement {
   const { t } = useTranslation();
-  const query = useCall('getEligibilityCriteria');
+  const query = useRead(getEligibilityCriteria);
   return (
     <Screen title={t('recruits.criteriaTitle')} subtitle={t('recruits.criteriaHelp')} back="/settings" narrow>
       <Loaded query={query}>{(criteria) => <CriteriaForm criteria={criteria} />}</Loaded>
@@ -28,18 +28,13 @@ function CriteriaForm({ criteria }: Props): ReactElement {
   const { language } = useFormat();
   const { isOwner, canEdit } = useAgency();
   const editable = isOwner && canEdit;
-  const store = useAction('setEligibilityCriteria');
-  const form = useEditForm(
-    eligibilityCriteria,
-    { ...criteria, minFollowers: asTyped(criteria.minFollowers, language) },
-    (typed) => ({ ...typed, minFollowers: readWhole(typed.minFollowers, language) }),
-  );
-  const guard = useLeaveGuard(form.dirty);
-
-  const save = form.submit(async (body) => {
-    if (!(await store.run({ body })).ok) return;
-    form.reset(form.values);
-    toast(t('common.saved'));
+  const store = useWrite(setEligibilityCriteria, { quiet: true });
+  const form = useSavingForm({
+    schema: eligibilityCriteria,
+    values: { ...criteria, minFollowers: asTyped(criteria.minFollowers, language) },
+    toInput: (typed) => ({ ...typed, minFollowers: readWhole(typed.minFollowers, language) }),
+    save: ({ edits }) => store.run({ body: edits }),
+    onSaved: () => toast(t('common.saved')),
   });
 
   return (
@@ -56,8 +51,7 @@ function CriteriaForm({ criteria }: Props): ReactElement {
         editable={editable}
         {...form.text('minFollowers')}
       />
-      <Button label={t('common.save')} disabled={!editable} loading={store.pending} onPress={save} />
-      {guard.dialog}
+      <SaveButton form={form} disabled={!editable} />
     </Card>
   );
 }

@@ -1,19 +1,21 @@
-import { RECRUIT_STAGES, type RecruitStage, type RecruitSummary } from '@agency/core/recruits/api';
+import { RECRUIT_STAGES, type RecruitStage, type Recruit } from '@agency/core/recruits/api';
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, Card, Chip, ChipRow, EmptyState, Loaded, Screen, Text } from '@/components/ui';
 import { colors, radii, space } from '@/constants/theme';
 import { useAgency } from '@/hooks/use-agency';
-import { useCall } from '@/hooks/use-call';
 import { useLayout } from '@/hooks/use-layout';
+import { useRead } from '@/hooks/use-read';
+import { listRecruits } from './endpoints';
 import { RecruitCards } from './RecruitCards';
+import { useBoardStage } from './use-board-stage';
 
 export default function PipelineScreen(): ReactElement {
   const { t } = useTranslation();
   const { canEdit } = useAgency();
-  const query = useCall('listRecruits');
+  const query = useRead(listRecruits);
   const add = (
     <Button
       label={t('recruits.add')}
@@ -44,18 +46,14 @@ export default function PipelineScreen(): ReactElement {
   );
 }
 
-type Props = { recruits: RecruitSummary[] };
+type Props = { recruits: Recruit[] };
 
 /** All six stages side by side where they fit, and otherwise one at a time. */
 function Board({ recruits }: Props): ReactElement {
   const { t } = useTranslation();
   const { twoColumns } = useLayout();
-  // A choice of stage lasts until a recruit changes, and then the board shows where that recruit now is.
-  const [latest] = recruits;
-  const [choice, setChoice] = useState<{ stage: RecruitStage; at: string | undefined }>();
-  const shown = (choice?.at === latest?.updatedAt ? choice : latest)?.stage ?? 'lead';
-  const inStage = (wanted: RecruitStage): RecruitSummary[] =>
-    recruits.filter(({ stage }) => stage === wanted);
+  const [shown, show] = useBoardStage(recruits[0]?.stage ?? 'lead');
+  const inStage = (wanted: RecruitStage): Recruit[] => recruits.filter(({ stage }) => stage === wanted);
   const labelOf = (stage: RecruitStage): string =>
     t('recruits.stageCount', { stage: t(`recruits.stages.${stage}`), number: inStage(stage).length });
 
@@ -77,12 +75,7 @@ function Board({ recruits }: Props): ReactElement {
     <>
       <ChipRow>
         {RECRUIT_STAGES.map((stage) => (
-          <Chip
-            key={stage}
-            label={labelOf(stage)}
-            selected={stage === shown}
-            onPress={() => setChoice({ stage, at: latest?.updatedAt })}
-          />
+          <Chip key={stage} label={labelOf(stage)} selected={stage === shown} onPress={() => show(stage)} />
         ))}
       </ChipRow>
       {inStage(shown).length === 0 && (

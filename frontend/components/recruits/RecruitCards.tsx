@@ -1,4 +1,4 @@
-import type { RecruitSummary } from '@agency/core/recruits/api';
+import type { Recruit } from '@agency/core/recruits/api';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +11,7 @@ import { EligibilityTag } from './EligibilityCard';
 
 const PAGE = 25;
 
-type Props = { recruits: RecruitSummary[] };
+type Props = { recruits: Recruit[] };
 
 export function RecruitCards({ recruits }: Props): ReactElement {
   const { t } = useTranslation();
@@ -25,7 +25,7 @@ export function RecruitCards({ recruits }: Props): ReactElement {
             {name}
           </Text>
           <Handle handle={handle} variant="caption" muted numberOfLines={1} />
-          <Text variant="caption">{t('recruits.followerCount', { number: followers })}</Text>
+          <Text variant="caption">{t('recruits.followerCount', { count: followers })}</Text>
           {isOwner && (
             <Text variant="caption" muted numberOfLines={1}>
               {t('recruits.with', { name: isolate(agentName) })}

@@ -1,14 +1,17 @@
 import { recruitFields, type Recruit } from '@agency/core/recruits/api';
+import { handleIn, isSameHandle } from '@agency/core/recruits/handle';
 import { asTyped, readWhole } from '@agency/core/text/typed-numbers';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Checkbox, FailureNotice, NumberField, TextField } from '@/components/ui';
-import { useAction } from '@/hooks/use-action';
+import { Card, Checkbox, ConfirmDialog, Notice, NumberField, SaveButton, TextField } from '@/components/ui';
 import { useAgency } from '@/hooks/use-agency';
-import { useEditForm } from '@/hooks/use-edit-form';
 import { useFormat } from '@/hooks/use-format';
-import { useLeaveGuard } from '@/hooks/use-leave-guard';
+import { useRead } from '@/hooks/use-read';
+import { useSavingForm } from '@/hooks/use-saving-form';
+import { useWrite } from '@/hooks/use-write';
+import { isolate } from '@/utils/bidi';
+import { createRecruit, listRecruits, updateRecruit } from './endpoints';
 
 const fields = recruitFields.omit({ stage: true });
 
@@ -19,12 +22,13 @@ export function RecruitForm({ recruit }: Props): ReactElement {
   const { t } = useTranslation();
   const { language } = useFormat();
   const { canEdit } = useAgency();
-  const create = useAction('createRecruit', { quiet: true });
-  const update = useAction('updateRecruit', { quiet: true });
-  const { error, pending } = recruit ? update : create;
-  const form = useEditForm(
-    fields,
-    {
+  const create = useWrite(createRecruit, { quiet: true });
+  const update = useWrite(updateRecruit, { quiet: true });
+  const pipeline = useRead(listRecruits).data?.recruits;
+  const [asking, setAsking] = useState(false);
+  const form = useSavingForm({
+    schema: fields,
+    values: {
       name: recruit?.name ?? '',
       handle: recruit?.handle ?? '',
       followers: recruit ? asTyped(recruit.followers, language) : '',
@@ -33,24 +37,30 @@ export function RecruitForm({ recruit }: Props): ReactElement {
       noOtherAgency: recruit?.noOtherAgency ?? false,
       notes: recruit?.notes ?? '',
     },
-    (typed) => ({
+    toInput: (typed) => ({
       ...typed,
       followers: readWhole(typed.followers, language),
       liveDaysLast30: readWhole(typed.liveDaysLast30, language),
     }),
-  );
-  const guard = useLeaveGuard(form.dirty);
-
-  const save = form.submit(async (body) => {
-    // The owner and the agent can both edit a recruit, so neither sends back the fields they left alone.
-    const edits = Object.fromEntries(Object.entries(body).filter(([name]) => form.isEdited(name)));
-    const outcome = await (recruit
-      ? update.run({ params: { id: recruit.id }, body: edits })
-      : create.run({ body }));
-    if (!outcome.ok) return;
-    guard.allow();
-    router.dismissTo(`/recruit/${outcome.data.id}`);
+    save: ({ body, edits }) =>
+      recruit ? update.run({ params: { id: recruit.id }, body: edits }) : create.run({ body }),
+    onSaved: ({ id }) => router.dismissTo(`/recruit/${id}`),
   });
+
+  const handle = handleIn(form.values.handle);
+  const twin =
+    !isSameHandle(handle, recruit?.handle ?? '') &&
+    pipeline?.find((other) => isSameHandle(other.handle, handle));
+  const warning =
+    twin &&
+    form.dirty &&
+    !form.saving &&
+    t('recruits.twice', { name: isolate(twin.name), stage: t(`recruits.stages.${twin.stage}`) });
+
+  function saveAnyway(): void {
+    setAsking(false);
+    form.submit();
+  }
 
   return (
     <Card>
@@ -61,15 +71,24 @@ export function RecruitForm({ recruit }: Props): ReactElement {
         autoCapitalize="none"
         autoCorrect={false}
         {...form.text('handle')}
+        {...(form.errors.handle && handle.includes('/') && { error: t('recruits.noHandleInLink') })}
+        onBlur={() => handle !== form.values.handle && form.set('handle', handle)}
       />
+      {warning && <Notice tone="amber" message={warning} />}
       <NumberField label={t('recruits.followers')} {...form.text('followers')} />
       <NumberField label={t('recruits.recentLive')} {...form.text('liveDaysLast30')} />
       <Checkbox label={t('recruits.criteria.age')} {...form.field('ageConfirmed')} />
       <Checkbox label={t('recruits.criteria.no_other_agency')} {...form.field('noOtherAgency')} />
       <TextField label={t('recruits.notes')} multiline {...form.text('notes')} />
-      <FailureNotice error={error} />
-      <Button label={t('common.save')} disabled={!canEdit} loading={pending} onPress={save} />
-      {guard.dialog}
+      <SaveButton form={warning ? { ...form, submit: () => setAsking(true) } : form} disabled={!canEdit} />
+      {asking && warning && (
+        <ConfirmDialog
+          title={warning}
+          confirmLabel={t('recruits.saveAnyway')}
+          onConfirm={saveAnyway}
+          onClose={() => setAsking(false)}
+        />
+      )}
     </Card>
   );
 }

@@ -15,17 +15,18 @@ import {
   PropertyRow,
   Screen,
 } from '@/components/ui';
-import { useAction } from '@/hooks/use-action';
 import { useAgency } from '@/hooks/use-agency';
-import { useCall } from '@/hooks/use-call';
 import { useFormat } from '@/hooks/use-format';
+import { useWrite } from '@/hooks/use-write';
 import { isolate } from '@/utils/bidi';
 import { EligibilityCard } from './EligibilityCard';
+import { deleteRecruit, updateRecruit } from './endpoints';
+import { useRecruit } from './use-recruit';
 
 export default function RecruitScreen(): ReactElement {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useCall('getRecruit', { params: { id } });
+  const query = useRecruit(id);
   return (
     <Screen title={query.data?.name ?? t('nav.pipeline')} back="/pipeline" narrow>
       <Loaded query={query}>{(recruit) => <RecruitDetail recruit={recruit} />}</Loaded>
@@ -39,12 +40,12 @@ function RecruitDetail({ recruit }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { isOwner, canEdit } = useAgency();
-  const move = useAction('updateRecruit');
-  const remove = useAction('deleteRecruit');
+  const move = useWrite(updateRecruit);
+  const remove = useWrite(deleteRecruit);
   const params = { id: recruit.id };
   const yesOrNo = (value: boolean): string => t(value ? 'common.yes' : 'common.no');
 
-  async function deleteRecruit(): Promise<void> {
+  async function removeAndLeave(): Promise<void> {
     if ((await remove.run({ params })).ok) router.dismissTo('/pipeline');
   }
 
@@ -103,7 +104,7 @@ function RecruitDetail({ recruit }: Props): ReactElement {
         variant="text"
         icon="trash-outline"
         disabled={!canEdit}
-        onConfirm={deleteRecruit}
+        onConfirm={removeAndLeave}
       />
     </>
   );

@@ -3,15 +3,15 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from '@/components/ui';
 import { useOnline, useSession } from '@/hooks/use-session';
-import { callApi } from '@/services/api';
+import { write } from '@/store/endpoints';
+import { registerDevice } from './endpoints';
 import { push } from './push';
 import { usePushPermission } from './use-push-permission';
 
-async function registerDevice(): Promise<void> {
+async function sendToken(): Promise<void> {
   // The reminder needs no token, so a phone that cannot give one loses nothing.
   const token = await push.getToken().catch(() => null);
-  if (token)
-    await callApi('registerDevice', { body: { token, platform: push.platform } }, { refetch: false });
+  if (token) await write(registerDevice, { body: { token, platform: push.platform } });
 }
 
 /** Keeps the daily reminder in step with the signed-in person's time and language, and opens Today from it. */
@@ -26,7 +26,7 @@ export function BriefingReminder(): null {
   const body = t('reminder.noticeBody');
 
   useEffect(() => {
-    if (userId && online) void registerDevice();
+    if (userId && online) void sendToken();
   }, [userId, online]);
 
   useEffect(() => {

@@ -1,19 +1,45 @@
-import type { Morning } from '@agency/core/today/api';
+import type { ActionItem, Morning } from '@agency/core/today/api';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { Fragment, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { nameOf } from '@/components/pace/pace-look';
 import { Button, Card, Column, EmptyState, Row, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { ActionRow } from './ActionRow';
 
-type Props = { morning: Morning };
+/** Rows move when one is marked, so the second tap of a double tap would land on something else. */
+const DOUBLE_TAP_MS = 500;
+const ROWS_IN_VIEW = 3;
 
-export function ActionList({ morning: { actions, more } }: Props): ReactElement {
+type Props = {
+  morning: Morning;
+  /** Shown after the rows that a phone has in view, so that it pushes none of them off the screen. */
+  aside: ReactNode;
+};
+
+export function ActionList({ morning: { date, actions, more }, aside }: Props): ReactElement {
   const { t } = useTranslation();
+  const progressText = nameOf;
+  const [moving, setMoving] = useState(false);
+  useEffect(() => {
+    const timer = moving ? setTimeout(() => setMoving(false), DOUBLE_TAP_MS) : undefined;
+    return () => clearTimeout(timer);
+  }, [moving]);
+
   const handled = actions.filter(({ status }) => status !== 'open').length;
   const seeCreators = { label: t('today.list.seeCreators'), onPress: () => router.navigate('/creators') };
+  const rowOf = (item: ActionItem): ReactElement => (
+    <ActionRow
+      key={item.creatorId}
+      item={item}
+      today={date}
+      progressText={progressText}
+      onMove={() => setMoving(true)}
+    />
+  );
   return (
-    <Column gap={space.md}>
+    <Column gap={space.sm}>
       <Row spread wrap>
         <Text variant="section" role="heading" aria-level={2}>
           {t('today.list.title')}
@@ -22,7 +48,7 @@ export function ActionList({ morning: { actions, more } }: Props): ReactElement 
           <Text muted>{t('today.list.handled', { number: handled, total: actions.length })}</Text>
         )}
       </Row>
-      {actions.length === 0 ? (
+      {actions.length === 0 && (
         <Card>
           <EmptyState
             icon="sunny-outline"
@@ -31,15 +57,19 @@ export function ActionList({ morning: { actions, more } }: Props): ReactElement 
             action={seeCreators}
           />
         </Card>
-      ) : (
-        actions.map((item) => <ActionRow key={item.id} item={item} />)
       )}
+      {[
+        ...actions.slice(0, ROWS_IN_VIEW).map(rowOf),
+        <Fragment key="aside">{aside}</Fragment>,
+        ...actions.slice(ROWS_IN_VIEW).map(rowOf),
+      ]}
       {more > 0 && (
         <Row spread wrap>
-          <Text muted>{t('today.list.more', { number: more })}</Text>
+          <Text muted>{t('today.list.more', { count: more })}</Text>
           <Button variant="outlined" compact {...seeCreators} />
         </Row>
       )}
+      {moving && <View style={StyleSheet.absoluteFill} />}
     </Column>
   );
 }

@@ -1,105 +1,133 @@
-import type { ActionStatus } from '@agency/core/today/actions';
-import type { ActionItem } from '@agency/core/today/api';
-import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { Day } from '@agency/core/calendar/dates';
+import type { Creator } from '@agency/core/roster/api';
+import type { ActionItem, Marking } from '@agency/core/today/api';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Button, Icon, IconButton, Tag, Text, Touchable } from '@/components/ui';
-import { colors, radii, space, tones } from '@/constants/theme';
-import { useAction } from '@/hooks/use-action';
+import { writeToCreator } from '@/components/chat/open-messenger';
+import { useOutbox } from '@/components/outbox/use-outbox';
+import { nameOf } from '@/components/pace/pace-look';
+import { Button, Icon, IconButton, Text, toast } from '@/components/ui';
+import { space, tones } from '@/constants/theme';
 import { useAgency } from '@/hooks/use-agency';
 import { useLayout } from '@/hooks/use-layout';
-import { putCached, readCached } from '@/store/cache';
+import { useWrite } from '@/hooks/use-write';
+import { failureText } from '@/services/failure';
 import { isolate } from '@/utils/bidi';
-import { ActionSummary } from './ActionSummary';
+import { ActionSummary, LastContact } from './ActionSummary';
+import { markAction } from './endpoints';
+import { HandledRow } from './HandledRow';
+import { MARK_LOOK, rowStyles, type Mark } from './row-look';
 import { Swipe } from './Swipe';
-
-const MARKS = {
-  done: { icon: 'checkmark-circle-outline', tone: 'green' },
-  snoozed: { icon: 'alarm-outline', tone: 'blue' },
-} as const;
-type Mark = keyof typeof MARKS;
 
 const SWIPES = { right: 'done', left: 'snoozed' } as const;
 
-/** Shows a saved mark at once, without waiting for the list to be read again. */
-function showMarked(marked: ActionItem): void {
-  const morning = readCached('getToday');
-  if (!morning) return;
-  const actions = morning.actions.map((item) => (item.id === marked.id ? marked : item));
-  putCached('getToday', undefined, { ...morning, actions });
-}
+type Props = {
+  item: ActionItem;
+  today: Day;
+  progressText: (creator: Creator) => string;
+  /** What is under the finger is about to change. */
+  onMove: () => void;
+};
 
-type Props = { item: ActionItem };
-
-export function ActionRow({ item }: Props): ReactElement {
+export function ActionRow({ item, today, progressText, onMove }: Props): ReactElement {
   const { t } = useTranslation();
   const { canEdit } = useAgency();
-  const { wide } = useLayout();
-  const save = useAction('markAction');
-  const { displayName } = item.creator;
-  const name = isolate(displayName);
+  const { twoColumns } = useLayout();
+  const { queue } = useOutbox();
+  const save = useWrite(markAction, { quiet: true });
+  /** The text that was handed to the messenger, until it is logged or dropped. */
+  const [written, setWritten] = useState<string | null>(null);
+  const name = isolate(nameOf(item.creator));
 
-  async function mark(status: ActionStatus): Promise<void> {
-    const outcome = await save.run({ params: { id: item.id }, body: { status } });
-    if (outcome.ok) showMarked(outcome.data);
+  async function mark(body: Marking): Promise<void> {
+    onMove();
+    const outcome = await save.run({ params: { id: item.id }, body });
+    if (outcome.ok) return;
+    if (outcome.error.code === 'not_found') toast(t('today.list.changed'));
+    else toast(failureText(t, outcome.error), { tone: 'red' });
   }
 
-  function open(): void {
-    router.push(`/creator/${item.creatorId}`);
+  function offerToLog(text: string | null): void {
+    onMove();
+    setWritten(text);
+  }
+
+  function write(): void {
+    const text = progressText(item.creator);
+    writeToCreator(item.messengerLink, text);
+    offerToLog(text);
+  }
+
+  function log(body: string): void {
+    queue({ kind: 'message', threadId: item.creatorId, body });
+    setWritten(null);
+    void mark({ status: 'done' });
   }
 
   if (item.status !== 'open') {
-    return (
-      <View style={styles.row}>
-        <Touchable role="link" style={styles.handled} onPress={open}>
-          <Text variant="strong" muted numberOfLines={1} style={styles.name}>
-            {displayName}
-          </Text>
-          <Tag label={t(`today.status.${item.status}`)} {...MARKS[item.status]} />
-        </Touchable>
-        {canEdit && (
-          <Button
-            label={t('common.undo')}
-            accessibilityLabel={t('today.mark.open', { name })}
-            variant="text"
-            compact
-            disabled={save.pending}
-            onPress={() => mark('open')}
-          />
-        )}
-      </View>
-    );
+    return <HandledRow item={item} status={item.status} today={today} saving={save.pending} onMark={mark} />;
   }
 
-  const button = (status: Mark): ReactElement => {
+  const markButton = (status: Mark): ReactElement => {
     const spoken = t(`today.mark.${status}`, { name });
-    const shared = { icon: MARKS[status].icon, disabled: save.pending, onPress: () => mark(status) };
-    return wide ? (
+    const shared = { icon: MARK_LOOK[status].icon, onPress: () => mark({ status }) };
+    if (!twoColumns) return <IconButton label={spoken} disabled={save.pending} {...shared} />;
+    return (
       <Button
-        key={status}
         label={t(`today.verb.${status}`)}
         accessibilityLabel={spoken}
-        variant="outlined"
-        compact
+        variant="text"
+        disabled={save.pending}
         {...shared}
       />
-    ) : (
-      <IconButton key={status} label={spoken} {...shared} />
     );
   };
+  const buttons =
+    written === null ? (
+      <>
+        <Button
+          compact
+          variant={twoColumns ? 'outlined' : 'text'}
+          icon="paper-plane-outline"
+          label={t('today.message.verb')}
+          accessibilityLabel={t('today.message.to', { name })}
+          onPress={write}
+        />
+        {markButton('snoozed')}
+        {markButton('done')}
+      </>
+    ) : (
+      <>
+        <Button
+          compact
+          icon="checkmark"
+          label={t('today.message.log')}
+          onPress={() => log(written)}
+          style={styles.log}
+        />
+        <IconButton icon="close" label={t('today.message.unsent')} onPress={() => offerToLog(null)} />
+      </>
+    );
 
   return (
     <Swipe
-      enabled={canEdit}
+      enabled={canEdit && !save.pending}
       underlay={(direction) => <Underlay status={SWIPES[direction]} />}
-      onSwipe={(direction) => mark(SWIPES[direction])}
+      onSwipe={(direction) => mark({ status: SWIPES[direction] })}
     >
-      <View style={styles.row}>
-        <Touchable role="link" style={styles.summary} onPress={open}>
+      <View testID="action" style={[rowStyles.frame, twoColumns && styles.across]}>
+        <View style={twoColumns && styles.grow}>
           <ActionSummary item={item} />
-        </Touchable>
-        {canEdit && <View style={wide && styles.buttons}>{(Object.keys(MARKS) as Mark[]).map(button)}</View>}
+        </View>
+        <View style={[styles.foot, twoColumns && styles.wideFoot]}>
+          {written === null && (
+            <View style={twoColumns ? styles.wideContact : styles.grow}>
+              <LastContact item={item} />
+            </View>
+          )}
+          {canEdit && buttons}
+        </View>
       </View>
     </Swipe>
   );
@@ -107,9 +135,9 @@ export function ActionRow({ item }: Props): ReactElement {
 
 function Underlay({ status }: { status: Mark }): ReactElement {
   const { t } = useTranslation();
-  const { icon, tone } = MARKS[status];
+  const { icon, tone } = MARK_LOOK[status];
   return (
-    <View aria-hidden style={[styles.underlay, { backgroundColor: tones[tone].fill }]}>
+    <View style={[styles.underlay, { backgroundColor: tones[tone].fill }]}>
       <Icon name={icon} color={tones[tone].text} />
       <Text variant="label" tone={tone} align="center">
         {t(`today.verb.${status}`)}
@@ -119,31 +147,11 @@ function Underlay({ status }: { status: Mark }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingEnd: space.xs,
-    borderRadius: radii.row,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
-  },
-  summary: {
-    flex: 1,
-    paddingVertical: space.md,
-    paddingStart: 16,
-    paddingEnd: space.sm,
-    borderRadius: radii.row,
-  },
-  handled: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    minHeight: 52,
-    paddingHorizontal: 16,
-  },
-  name: { flexShrink: 1 },
-  buttons: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.md },
+  across: { flexDirection: 'row', alignItems: 'center' },
+  grow: { flex: 1 },
+  foot: { flexDirection: 'row', alignItems: 'center', minHeight: 32, paddingStart: space.md, paddingEnd: 2 },
+  wideFoot: { gap: space.xs, paddingEnd: space.sm },
+  wideContact: { width: 130, marginEnd: space.sm },
+  log: { flexGrow: 1, flexShrink: 1, marginVertical: space.sm },
   underlay: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: space.xs },
 });

@@ -1,23 +1,19 @@
-import type { ActionReason } from '@agency/core/today/actions';
-import type { ActionItem } from '@agency/core/today/api';
 import { reachedShare } from '@agency/core/pace/display';
+import type { ActionItem } from '@agency/core/today/api';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { PACE_LOOK } from '@/components/pace/pace-look';
-import { Column, Row, Tag, Text } from '@/components/ui';
-import { colors, space } from '@/constants/theme';
+import { useMilestoneText } from '@/components/milestones/use-milestone-text';
+import { nameOf } from '@/components/pace/pace-look';
+import { Column, Icon, Row, Text, Touchable } from '@/components/ui';
+import { WrittenText } from '@/components/ui/WrittenText';
+import { colors, radii, space, tones, TOUCH_TARGET } from '@/constants/theme';
+import { useAgency } from '@/hooks/use-agency';
 import { useFormat } from '@/hooks/use-format';
 import { useLayout } from '@/hooks/use-layout';
-import { useMilestoneText } from '@/components/milestones/use-milestone-text';
-
-const REASON_TAGS = {
-  at_risk: { key: 'pace.at_risk', ...PACE_LOOK.at_risk },
-  milestone_due: { key: 'today.reason.milestone', tone: 'violet', icon: 'flag' },
-  behind_pace: { key: 'pace.behind', ...PACE_LOOK.behind },
-  no_live_3_days: { key: 'pace.silent', tone: 'red', icon: 'videocam-off' },
-  follow_up: { key: 'today.reason.followUp', tone: 'blue', icon: 'chatbubble-ellipses' },
-} as const satisfies Record<ActionReason, object>;
+import { isolate } from '@/utils/bidi';
+import { ActionTags } from './ActionTags';
 
 type Props = { item: ActionItem };
 
@@ -25,78 +21,106 @@ type Props = { item: ActionItem };
 export function ActionSummary({ item }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { wide } = useLayout();
+  const { isOwner, agency } = useAgency();
+  const { twoColumns } = useLayout();
   const milestoneText = useMilestoneText();
-  const { creator, milestone, followUpOn } = item;
+  const { creator, milestone } = item;
   const share = reachedShare(creator);
   const percent = format.percent(share);
-  const offPace = creator.pace === 'at_risk' || creator.pace === 'behind';
+  const offPace =
+    item.reason !== 'no_live_3_days' && (creator.pace === 'at_risk' || creator.pace === 'behind');
 
   return (
-    <View style={styles.summary}>
-      {wide && (
-        <View style={styles.leading}>
-          <Text variant="total" color={colors.deepest}>
-            {percent}
-          </Text>
-          <Text variant="caption" muted align="center">
-            {t(creator.target === null ? 'pace.no_target' : 'today.list.ofTarget')}
-          </Text>
-        </View>
-      )}
-      <Column gap={6} style={styles.body}>
-        <Row gap={space.sm} spread>
-          <Text variant="rowTitle" numberOfLines={1} style={styles.name}>
-            {creator.displayName}
-          </Text>
-          {!wide && share !== null && (
-            <Text variant="rowTitle" color={colors.dark}>
+    <>
+      <Touchable
+        role="link"
+        style={[styles.summary, twoColumns && styles.wideSummary]}
+        onPress={() => router.push(`/creator/${item.creatorId}`)}
+      >
+        {twoColumns && (
+          <View style={styles.leading}>
+            <Text variant="total" color={colors.deepest}>
               {percent}
             </Text>
-          )}
-        </Row>
-        <Row gap={6} wrap>
-          {[item.reason, ...item.tags].map((reason) => {
-            const { key, ...look } = REASON_TAGS[reason];
-            return <Tag key={reason} label={t(key)} {...look} />;
-          })}
-          {creator.neverLive && <Tag label={t('pace.neverLive')} tone="grey" />}
-          {share !== null && (
-            <Text variant="caption" muted>
-              {t('figures.ofTarget', {
-                diamonds: format.number(creator.diamonds),
-                target: format.number(creator.target),
+            <Text variant="caption" muted align="center">
+              {t(creator.target === null ? 'pace.no_target' : 'today.list.ofTarget')}
+            </Text>
+          </View>
+        )}
+        <Column gap={space.xs} style={styles.body}>
+          <Row gap={space.sm}>
+            <Text variant="rowTitle" numberOfLines={1} style={styles.name}>
+              {nameOf(creator)}
+            </Text>
+            <Text variant="caption" muted numberOfLines={1} style={styles.agent}>
+              {isOwner && agency.seatsUsed > 0 && (item.agentName ?? t('today.agent.none'))}
+            </Text>
+            {!twoColumns && share !== null && (
+              <Text variant="rowTitle" color={colors.dark}>
+                {percent}
+              </Text>
+            )}
+          </Row>
+          <ActionTags item={item} />
+          {offPace && (
+            <Text>
+              {t('today.reason.pace', {
+                required: format.number(creator.requiredDaily),
+                average: format.number(item.averageDaily),
               })}
             </Text>
           )}
-        </Row>
-        {offPace && (
-          <Text>
-            {t('today.reason.pace', {
-              required: format.number(creator.requiredDaily),
-              average: format.number(item.averageDaily),
-            })}
-          </Text>
-        )}
-        {milestone && (
-          <Text>
-            {t(
-              milestone.met === false ? 'today.reason.milestoneMissed' : 'today.reason.milestoneOpen',
-              milestoneText(milestone),
-            )}
-          </Text>
-        )}
-        {followUpOn && <Text>{t('today.reason.followUpOn', { date: format.day(followUpOn) })}</Text>}
-      </Column>
-    </View>
+          {milestone && (
+            <Text>
+              {t(
+                milestone.met === false ? 'today.reason.milestoneMissed' : 'today.reason.milestoneOpen',
+                milestoneText(milestone),
+              )}
+            </Text>
+          )}
+        </Column>
+      </Touchable>
+      <FollowUp item={item} />
+    </>
+  );
+}
+
+function FollowUp({ item: { followUpOn, followUpNote } }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  if (!followUpNote) return null;
+  return (
+    <Touchable role="link" style={styles.followUp} onPress={() => router.push(`/note/${followUpNote.id}`)}>
+      <View style={styles.body}>
+        <Text variant="caption" tone="blue">
+          {t('today.reason.followUpOn', { date: format.day(followUpOn) })}
+        </Text>
+        <WrittenText text={followUpNote.agreed} selectable={false} numberOfLines={1} />
+      </View>
+      <Icon name="chevron-forward" size={18} color={tones.blue.text} />
+    </Touchable>
+  );
+}
+
+export function LastContact({ item: { lastContact } }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const name = isolate(lastContact?.by ?? t('chat.formerAgent'));
+  return (
+    <Text variant="caption" muted numberOfLines={3}>
+      {lastContact
+        ? t('today.contact.last', { date: format.day(lastContact.date), name })
+        : t('today.contact.none')}
+    </Text>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', gap: 16 },
+  summary: { flexDirection: 'row', gap: 16, paddingTop: space.sm, paddingHorizontal: space.md },
+  wideSummary: { paddingTop: space.md, paddingBottom: space.md },
   leading: {
     width: 96,
-    paddingEnd: 16,
+    paddingEnd: space.md,
     alignItems: 'center',
     justifyContent: 'center',
     borderEndWidth: 1,
@@ -104,4 +128,15 @@ const styles = StyleSheet.create({
   },
   body: { flex: 1, justifyContent: 'center' },
   name: { flexShrink: 1 },
+  agent: { flexGrow: 1, flexShrink: 1 },
+  followUp: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: TOUCH_TARGET,
+    marginHorizontal: space.md,
+    marginVertical: space.xs,
+    paddingHorizontal: space.sm,
+    borderRadius: radii.chip,
+    backgroundColor: tones.blue.fill,
+  },
 });

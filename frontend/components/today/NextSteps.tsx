@@ -34,14 +34,14 @@ export function NextSteps({ briefing }: Props): ReactElement | null {
         href: '/targets',
         icon: 'speedometer-outline',
         title: t('today.next.targets'),
-        subtitle: t('today.next.withoutTarget', { number: withoutTarget }),
+        subtitle: t('today.next.withoutTarget', { count: withoutTarget }),
       } as const),
     unassigned > 0 &&
       ({
         href: '/assign',
         icon: 'person-add-outline',
         title: t('today.next.assign'),
-        subtitle: t('today.next.withoutAgent', { number: unassigned }),
+        subtitle: t('today.next.withoutAgent', { count: unassigned }),
       } as const),
   ].filter((row) => !!row);
   if (!canEdit || rows.length === 0) return null;

@@ -1,21 +1,34 @@
+import type { Message } from '@agency/core/chat/api';
 import type { Morning } from '@agency/core/today/api';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Columns, EmptyState, Loaded, Screen } from '@/components/ui';
+import { Card, Column, EmptyState, Loaded, Screen } from '@/components/ui';
+import { space } from '@/constants/theme';
 import { useAgency } from '@/hooks/use-agency';
-import { useCall } from '@/hooks/use-call';
 import { useFormat } from '@/hooks/use-format';
+import { useLayout } from '@/hooks/use-layout';
+import { useRead } from '@/hooks/use-read';
+import { onSocket } from '@/services/socket';
+import { patchCached } from '@/store/endpoints';
 import { ActionList } from './ActionList';
-import { BriefingCards } from './BriefingCards';
-import { MilestonesDueCard } from './MilestonesDueCard';
+import { BriefingCard } from './BriefingCard';
+import { getToday } from './endpoints';
 import { NextSteps } from './NextSteps';
+
+function showContact({ threadId, senderName }: Message): void {
+  patchCached(getToday, undefined, ({ date, actions }) => {
+    const item = actions.find(({ creatorId }) => creatorId === threadId);
+    if (item) item.lastContact = { date, by: senderName };
+  });
+}
 
 export default function TodayScreen(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { agency } = useAgency();
-  const today = useCall('getToday');
+  const today = useRead(getToday);
+  useEffect(() => onSocket('message:new', showContact), []);
   return (
     <Screen title={t('nav.today')} eyebrow={format.fullDay(today.data?.date ?? agency.today)}>
       <Loaded query={today}>{(morning) => <MorningView morning={morning} />}</Loaded>
@@ -27,9 +40,11 @@ type Props = { morning: Morning };
 
 function MorningView({ morning }: Props): ReactElement {
   const { isOwner } = useAgency();
-  const { briefing } = morning;
+  const { twoColumns } = useLayout();
+  const { briefing, actions } = morning;
+  const hasCreators = briefing.totals.creators > 0;
   const nextSteps = isOwner && <NextSteps briefing={briefing} />;
-  if (briefing.totals.creators === 0) {
+  if (!hasCreators && actions.length === 0) {
     return (
       <>
         <NoCreators />
@@ -37,17 +52,14 @@ function MorningView({ morning }: Props): ReactElement {
       </>
     );
   }
-  const list = <ActionList morning={morning} />;
+  const aside = <>{nextSteps}</>;
+  const asideFirst = twoColumns || actions.length === 0;
   return (
-    <>
-      <BriefingCards briefing={briefing} date={morning.date} />
-      {nextSteps}
-      {briefing.milestonesDue > 0 ? (
-        <Columns main={list} side={<MilestonesDueCard briefing={briefing} />} />
-      ) : (
-        list
-      )}
-    </>
+    <Column gap={space.md}>
+      {hasCreators && <BriefingCard briefing={briefing} date={morning.date} />}
+      {asideFirst && aside}
+      <ActionList morning={morning} aside={!asideFirst && aside} />
+    </Column>
   );
 }
 

@@ -19,7 +19,10 @@ export interface ChatTables {
     senderId: string;
     clientId: string;
     body: string;
+    /** When the server stored it. */
     sentAt: string;
+    /** Set for a message that waited on its sender's device. */
+    writtenAt: string | null;
   };
   readMarks: ReadMark & { agencyId: string; threadId: string; memberId: string };
 }

@@ -1,5 +1,5 @@
 import { addMessage } from '../../../src/chat/messages';
-import { setMessengerLink } from '../../../src/chat/threads';
+import { setMessengerLinks } from '../../../src/chat/messengers';
 
 export async function seed({ server }, side) {
   const { owner, mark } = side;
@@ -12,7 +12,7 @@ export async function seed({ server }, side) {
     ]) {
       await addMessage(scope, owner.membershipId, { threadId, body, clientId: 'seeded' });
     }
-    await setMessengerLink(scope, side.creatorId, `https://example.com/${mark.agent}`);
+    await setMessengerLinks(scope, new Map([[side.creatorId, `https://example.com/${mark.agent}`]]));
   });
 }
 
@@ -23,6 +23,11 @@ export const cases = {
     plan: 'read',
     foreign: 'agent',
     input: (side) => ({ params: { id: side.creatorId } }),
+  },
+  pasteMessengers: {
+    who: 'member',
+    plan: 'edit',
+    input: (side) => ({ body: { text: `${side.mark.agent}\t+44 7700 900123` } }),
   },
   setMessengerLink: {
     who: 'member',

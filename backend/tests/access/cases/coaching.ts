@@ -11,6 +11,7 @@ async function noteOn(server, author, creatorId, mark) {
 
 export async function seed({ server }, side) {
   side.noteId = await noteOn(server, side.agent, side.creatorId, side.mark.agent);
+  side.ownersNoteId = await noteOn(server, side.owner, side.creatorId, side.mark.agent);
   await noteOn(server, side.otherAgent, side.otherCreatorId, side.mark.otherAgent);
   await noteOn(server, side.owner, side.unassignedCreatorId, side.mark.owner);
 }
@@ -24,6 +25,8 @@ export const cases = {
     body: { ...content('Go LIVE earlier'), creatorId: side.creatorId },
   })),
   updateNote: door('edit', (side) => ({ params: { id: side.noteId }, body: content(side.mark.agent) })),
+  editNote: door('edit', (side) => ({ params: { id: side.noteId }, body: { topics: ['Gifts'] } })),
+  setFollowUpDone: door('edit', (side) => ({ params: { id: side.ownersNoteId }, body: { done: false } })),
   deleteNote: door('edit', async (side, _caller, { server }) => ({
     params: { id: await noteOn(server, side.agent, side.creatorId, side.mark.agent) },
   })),

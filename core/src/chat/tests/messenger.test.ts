@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { messengerLinkOf } from '../messenger';
+import { linkWithDraft, messengerLinkOf } from '../messenger';
 
 test.each([
   ['https://wa.me/15550100', 'https://wa.me/15550100'],
@@ -38,4 +38,14 @@ test('a stored link is accepted again unchanged', () => {
       expect(link && messengerLinkOf(link)).toBe(link);
     }),
   );
+});
+
+test.each([
+  ['https://wa.me/15550100?text=old', 'https://wa.me/15550100?text=50%25%20%26%20more'],
+  ['whatsapp://send?phone=15550100', 'whatsapp://send?phone=15550100&text=50%25%20%26%20more'],
+  ['https://t.me/luna_live#top', 'https://t.me/luna_live?text=50%25%20%26%20more'],
+  ['tel:+15550100', 'sms:+15550100?body=50%25%20%26%20more'],
+  ['https://ig.me/m/luna', null],
+])('%s with a draft is %s', (link, opened) => {
+  expect(linkWithDraft(link, '50% & more')).toBe(opened);
 });

@@ -26,6 +26,7 @@ describe('the 14-day milestone of a creator who joined on 1 March', () => {
     ['exactly 7 days and 600 minutes', [reading('2027-03-14', 7, 600)], true],
     ['one minute short', [reading('2027-03-14', 14, 599)], false],
     ['figures that end a day early', [reading('2027-03-13', 5, 900)], null],
+    ['enough, in figures that end a day early', [reading('2027-03-13', 13, 1_560)], true],
     ['a last day that was still running', [reading('2027-03-14', 6, 900, '2027-03-14T23:00Z')], null],
     ['no duration column', [reading('2027-03-14', 9, null)], null],
     ['no duration column, and too few days', [reading('2027-03-14', 6, null)], false],
@@ -41,13 +42,11 @@ describe('the 14-day milestone of a creator who joined on 1 March', () => {
     });
   });
 
-  test('shows progress but no verdict before the due date', () => {
-    expect(
-      milestoneOf('t14', inputs('2027-03-01', '2027-03-14', [reading('2027-03-14', 9, 700)])),
-    ).toMatchObject({
-      liveDays: { least: 9 },
-      met: null,
-    });
+  test('can be met before its due date, but not missed', () => {
+    const early = (liveDays) =>
+      milestoneOf('t14', inputs('2027-03-01', '2027-03-14', [reading('2027-03-14', liveDays, 700)]));
+    expect(early(9)).toMatchObject({ liveDays: { least: 9 }, met: true });
+    expect(early(6)).toMatchObject({ liveDays: { least: 6 }, met: null });
   });
 
   test.each([

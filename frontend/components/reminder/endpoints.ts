@@ -1,0 +1,4 @@
+import { devicesApi } from '@agency/core/devices/api';
+import { injectMutation } from '@/store/endpoints';
+
+export const registerDevice = injectMutation(devicesApi, 'registerDevice', { saves: false });
