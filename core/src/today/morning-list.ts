@@ -89,15 +89,16 @@ function claimantOf(candidate: Candidate, dates: Dates): Claimant | null {
 
   const dormant = quietnessOf(creator) === 'dormant';
   const quietThrough = reasons.includes('no_live_3_days') ? creator.quietThrough : null;
-  // A snooze puts off the follow-ups that its item showed, and no later one.
+  const isNewlySlipping =
+    quietThrough !== null && !dormant && !wasListedInSpell(creator.quietDays ?? 0, quietThrough, earlier);
+  // A snooze puts off a silence, as on a holiday, and the follow-ups that its item showed, but no later one.
   const putOffThrough = hold?.kind === 'snoozed' ? hold.mark.date : '';
   const followUps = reasons.includes('follow_up') ? candidate.followUps : [];
   const claims: Record<Claimant['claim'], boolean> = {
     promised_today: returned || followUps.includes(today),
     overdue: followUps.some((day) => day > putOffThrough),
     milestone: milestone !== null,
-    newly_slipping:
-      quietThrough !== null && !dormant && !wasListedInSpell(creator.quietDays ?? 0, quietThrough, earlier),
+    newly_slipping: isNewlySlipping && hold?.kind !== 'snoozed',
     marked_today: markToday !== undefined,
     none: hold === null,
   };
