@@ -1,3 +1,3 @@
 import { screens } from '../support/screens';
 
-export default screens(async () => ({ owner: ['/import', '/settings/figures', '/portal-return'] }));
+export default screens(async () => ({ owner: ['/import'] }));

@@ -4,14 +4,9 @@ import { setImmediate } from 'node:timers/promises';
 export const BATCH_SIZE = 250;
 
 /** Successive slices, never an empty one. */
-export function* slicesOf<T>(items: Iterable<T>, size = BATCH_SIZE): Generator<T[]> {
-  let slice: T[] = [];
-  for (const item of items) {
-    if (slice.push(item) < size) continue;
-    yield slice;
-    slice = [];
-  }
-  if (slice.length > 0) yield slice;
+export function slicesOf<T>(items: readonly T[], size = BATCH_SIZE): T[][] {
+  const length = Math.ceil(items.length / size);
+  return Array.from({ length }, (_, index) => items.slice(index * size, (index + 1) * size));
 }
 
 /** Runs `work` on successive slices, and lets other requests in between them. */
@@ -26,4 +21,9 @@ export async function inBatches<T, R>(
     results.push(await work(batch));
   }
   return results;
+}
+
+/** `items.map(compute)`, letting other requests in as it goes. */
+export async function mapInBatches<T, R>(items: readonly T[], compute: (item: T) => R): Promise<R[]> {
+  return (await inBatches(items, async (batch) => batch.map(compute))).flat();
 }

@@ -1,18 +1,18 @@
 import type { Month } from '@agency/core/calendar/dates';
-import type { Reading } from '@agency/core/figures/readings';
+import type { Reading, ReadingsByCreator } from '@agency/core/figures/readings';
+import { runningTotals } from '@agency/core/figures/running-totals';
 import { visibleCreators } from '../access/creators';
 import type { Scope } from '../access/scope';
-import { inBatches } from '../db/batches';
+import { inBatches, mapInBatches } from '../db/batches';
 import { areFew, monthlyRows, withMonth } from './monthly-rows';
 import { decodeReadings } from './readings-codec';
 
 /** A creator's readings for a month; empty where there are none. */
 export type ReadingsLookup = (creatorId: string, month: Month) => Reading[];
 
-/** One month's readings by creator. Those who have none are left out. */
-export type ReadingsByCreator = Map<string, Reading[]>;
+export type { ReadingsByCreator };
 
-async function storedMonth(
+async function rowsOfMonth(
   scope: Scope,
   creatorIds: readonly string[],
   month: Month,
@@ -28,20 +28,35 @@ async function storedMonth(
   return batches.flat();
 }
 
-/** Creators outside the scope come back as having no readings. */
-export async function loadMonth(
+async function decodedMonth(
+  scope: Scope,
+  creatorIds: readonly string[],
+  month: Month,
+  decode: (stored: string) => Reading[],
+): Promise<ReadingsByCreator> {
+  const wanted = new Set(creatorIds);
+  const rows = (await rowsOfMonth(scope, creatorIds, month)).flatMap(({ creatorId, readings }) =>
+    readings !== null && wanted.has(creatorId) ? { creatorId, readings } : [],
+  );
+  return new Map(await mapInBatches(rows, (row) => [row.creatorId, decode(row.readings)] as const));
+}
+
+/** Readings in their stored form, for changing them. */
+export function loadStoredMonth(
   scope: Scope,
   creatorIds: readonly string[],
   month: Month,
 ): Promise<ReadingsByCreator> {
-  const wanted = new Set(creatorIds);
-  const found: ReadingsByCreator = new Map();
-  await inBatches(await storedMonth(scope, creatorIds, month), async (batch) => {
-    for (const { creatorId, readings } of batch) {
-      if (readings !== null && wanted.has(creatorId)) found.set(creatorId, decodeReadings(readings));
-    }
-  });
-  return found;
+  return decodedMonth(scope, creatorIds, month, decodeReadings);
+}
+
+/** Readings as running totals. Creators outside the scope come back as having none. */
+export function loadMonth(
+  scope: Scope,
+  creatorIds: readonly string[],
+  month: Month,
+): Promise<ReadingsByCreator> {
+  return decodedMonth(scope, creatorIds, month, (stored) => runningTotals(decodeReadings(stored), month));
 }
 
 export async function loadReadings(

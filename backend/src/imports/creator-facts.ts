@@ -1,17 +1,7 @@
-import type { CreatorFacts } from '@agency/core/imports/matching';
+import { differenceOf, FACTS, type CreatorFacts } from '@agency/core/imports/register';
 import { updateCreators, visibleCreators } from '../access/creators';
 import type { Scope, WriteScope } from '../access/scope';
 import { inBatches } from '../db/batches';
-
-const FACTS = [
-  'portalCreatorId',
-  'handle',
-  'displayName',
-  'status',
-  'joinedOn',
-  'manager',
-  'listedAt',
-] as const;
 
 /** PostgreSQL may walk the whole agency for each statement, so they are few and large. */
 const IDS_PER_UPDATE = 2500;
@@ -20,12 +10,6 @@ export function loadFacts(scope: Scope): Promise<CreatorFacts[]> {
   return visibleCreators(scope)
     .select(['id', ...FACTS])
     .execute();
-}
-
-/** The facts of `one` that `other` does not share. */
-export function differenceOf(one: CreatorFacts, other: CreatorFacts): Partial<CreatorFacts> {
-  const differing = FACTS.filter((fact) => one[fact] !== other[fact]);
-  return Object.fromEntries(differing.map((fact) => [fact, one[fact]]));
 }
 
 /** Writes what differs, and returns the creators whose standings that puts out of date. */
@@ -46,6 +30,6 @@ export async function rewriteFacts(
     }
   });
   return changes
-    .filter(({ before, after }) => before.status !== after.status || before.joinedOn !== after.joinedOn)
+    .filter(({ before, after }) => before.joinedOn !== after.joinedOn)
     .map(({ after }) => after.id);
 }

@@ -1,52 +1,66 @@
-import { setImmediate } from 'node:timers/promises';
-import type { ImportRecord } from '@agency/core/imports/api';
-import type { Month } from '@agency/core/calendar/dates';
-import type { CreatorFacts } from '@agency/core/imports/matching';
-import { deleteCreators } from '../access/creators';
+import type { ImportChoices, ImportRecord } from '@agency/core/imports/api';
+import type { UndoRecord } from '@agency/core/imports/undo';
+import type { Updateable } from 'kysely';
 import type { Scope, WriteScope } from '../access/scope';
-import { logActivity } from '../agencies/activity';
-import { inBatches } from '../db/batches';
-import { removeReadings } from '../figures/ledger';
-import { refreshStandings } from '../figures/standings';
-import { clearRefusedUpload } from './upload-key';
-import { notFound, refuse } from '../refusal';
-import { applyFigures, requireMayLoadFigures } from './apply-figures';
-import { differenceOf, loadFacts, rewriteFacts } from './creator-facts';
-import { periodOf } from './preview';
-import type { ReportFile } from '../exports/read-files';
 import type { ImportRow } from '../db/tables/imports';
+import { pushChange } from '../live/push';
+import { notFound, refuse } from '../refusal';
 
 const MOST_LISTED = 100;
+const UNDO_DEPTH = 10;
 
-interface UndoRecord {
-  months: Month[];
-  /** Each creator that the import touched: the stamp it left, and the facts it replaced (`null` if it made them). */
-  creators: [id: string, listedAt: string | null, replaced: Partial<CreatorFacts> | null][];
+/** An import that is being applied or undone in several transactions. A stored format. */
+export type ImportWork = { done: number; total: number } & (
+  { doing: 'apply'; choices: ImportChoices } | { doing: 'undo' }
+);
+
+/** The numbers of the imports that undo can still reach, newest first. */
+async function undoableNumbers({ db, agency }: Scope): Promise<number[]> {
+  const rows = await db
+    .selectFrom('imports')
+    .select('number')
+    .where('agencyId', '=', agency.id)
+    .where('undo', 'is not', null)
+    .orderBy('number', 'desc')
+    .execute();
+  return rows.map(({ number }) => number);
 }
 
-export interface NewImport {
-  id: string;
-  files: readonly ReportFile[];
-  appliedBy: string | null;
-  markLeft?: readonly string[];
+/** The number of the oldest import that undo can reach, once the import `adding` is in. */
+export async function oldestUndoable(scope: Scope, adding: number | null): Promise<number> {
+  const numbers = new Set([...(adding === null ? [] : [adding]), ...(await undoableNumbers(scope))]);
+  return Math.min(...[...numbers].slice(0, UNDO_DEPTH));
+}
+
+export async function nextImportNumber({ db, agency }: Scope): Promise<number> {
+  const { last } = await db
+    .selectFrom('imports')
+    .select((row) => row.fn.max<number | null>('number').as('last'))
+    .where('agencyId', '=', agency.id)
+    .executeTakeFirstOrThrow();
+  return (last ?? 0) + 1;
 }
 
 /** The newest imports, or the one with this id. */
-export async function importRecords({ db, agency }: Scope, id?: string): Promise<ImportRecord[]> {
-  const rows = await db
+export async function importRecords(scope: Scope, id?: string): Promise<ImportRecord[]> {
+  const [newestUndoable] = await undoableNumbers(scope);
+  const rows = await scope.db
     .selectFrom('imports')
     .select(['id', 'fileNames', 'firstDay as from', 'lastDay as through', 'creators', 'added'])
-    .select(['appliedAt', 'appliedBy', 'undoneAt'])
-    .select((row) => row('undo', 'is not', null).as('canUndo'))
-    .where((row) => row.and({ agencyId: agency.id, ...(id !== undefined && { id }) }))
+    .select(['appliedAt', 'appliedBy', 'undoneAt', 'number', 'work'])
+    .where((row) => row.and({ agencyId: scope.agency.id, ...(id !== undefined && { id }) }))
     .orderBy('number', 'desc')
     .limit(MOST_LISTED)
     .execute();
-  return rows.map((row) => ({
-    ...row,
-    fileNames: JSON.parse(row.fileNames) as string[],
-    canUndo: Boolean(row.canUndo),
-  }));
+  return rows.map(({ number, work: stored, ...row }) => {
+    const work = workOf({ work: stored });
+    return {
+      ...row,
+      fileNames: JSON.parse(row.fileNames) as string[],
+      canUndo: number === newestUndoable && work === null,
+      progress: work && { doing: work.doing, done: work.done, total: work.total },
+    };
+  });
 }
 
 export async function requireImport(scope: Scope, id: string): Promise<ImportRecord> {
@@ -54,93 +68,57 @@ export async function requireImport(scope: Scope, id: string): Promise<ImportRec
   return record ?? notFound();
 }
 
-/** Applies files as the agency's latest import, the only one that can be undone. */
-export async function applyImport(
-  scope: WriteScope,
-  { id, files, appliedBy, markLeft }: NewImport,
-): Promise<ImportRecord> {
-  requireMayLoadFigures(scope);
-  const { db } = scope;
-  const agencyId = scope.agency.id;
-  const { last } = await db
+export function findImport({ db, agency }: Scope, id: string): Promise<ImportRow | undefined> {
+  return db
     .selectFrom('imports')
-    .select((row) => row.fn.max<number | null>('number').as('last'))
-    .where('agencyId', '=', agencyId)
-    .executeTakeFirstOrThrow();
-  const number = (last ?? 0) + 1;
-  const reports = files.flatMap((file) => file.reports);
-  const { listed, changes, months } = await applyFigures(scope, reports, { id, number }, markLeft);
-  await setImmediate();
+    .selectAll()
+    .where((row) => row.and({ agencyId: agency.id, id }))
+    .executeTakeFirst();
+}
 
-  const undo: UndoRecord = {
-    months,
-    creators: changes.map(({ before, after }) => [
-      after.id,
-      after.listedAt,
-      before && differenceOf(before, after),
-    ]),
-  };
-  const { from, through } = periodOf(reports);
-  const row: ImportRow = {
-    id,
-    agencyId,
-    number,
-    fileNames: JSON.stringify(files.map(({ name }) => name)),
-    firstDay: from,
-    lastDay: through,
-    creators: listed,
-    added: changes.filter(({ before }) => !before).length,
-    appliedAt: scope.now.toISOString(),
-    appliedBy,
-    undoneAt: null,
-    undo: JSON.stringify(undo),
-  };
+export function importUnderWay({ db, agency }: Scope): Promise<ImportRow | undefined> {
+  const rows = db.selectFrom('imports').selectAll().where('agencyId', '=', agency.id);
+  return rows.where('work', 'is not', null).executeTakeFirst();
+}
+
+export async function requireNoImportUnderWay(scope: Scope): Promise<void> {
+  if (await importUnderWay(scope)) refuse('import_under_way', 'An import is under way. Try again shortly');
+}
+
+export function workOf({ work }: Pick<ImportRow, 'work'>): ImportWork | null {
+  return work === null ? null : (JSON.parse(work) as ImportWork);
+}
+
+/** The `work` column once another step is done. */
+export function advanced(work: ImportWork): string | null {
+  return work.done + 1 < work.total ? JSON.stringify({ ...work, done: work.done + 1 }) : null;
+}
+
+export function undoRecordOf({ undo }: Pick<ImportRow, 'undo'>): UndoRecord {
+  return undo === null ? { months: [], creators: [] } : (JSON.parse(undo) as UndoRecord);
+}
+
+/** Has the owner's open apps read the history and the upload key's state again. */
+export function announceImports(scope: WriteScope): void {
+  pushChange(scope, ['imports'], { memberIds: [] });
+}
+
+export async function updateImport(
+  scope: WriteScope,
+  id: string,
+  change: Updateable<ImportRow>,
+): Promise<void> {
+  await scope.db.updateTable('imports').set(change).where('id', '=', id).execute();
+  announceImports(scope);
+}
+
+/** Puts the imports before number `first` beyond the reach of undo. */
+export async function settleImportsBefore({ db, agency }: WriteScope, first: number): Promise<void> {
   await db
     .updateTable('imports')
     .set({ undo: null })
-    .where('agencyId', '=', agencyId)
-    .where('number', '=', number - 1)
+    .where('agencyId', '=', agency.id)
+    .where('number', '<', first)
+    .where('undo', 'is not', null)
     .execute();
-  await db.insertInto('imports').values(row).execute();
-  await clearRefusedUpload(scope);
-  await logActivity(scope, 'imported', { count: listed, fileName: files[0]?.name });
-  return requireImport(scope, id);
-}
-
-/** Takes back an import's figures and what it did to creators, except what a later sync has confirmed. */
-export async function undoImport(scope: WriteScope, id: string): Promise<ImportRecord> {
-  const record = await requireImport(scope, id);
-  if (record.undoneAt !== null) return record;
-  const { number, undo } = await scope.db
-    .selectFrom('imports')
-    .select(['number', 'undo'])
-    .where('id', '=', id)
-    .executeTakeFirstOrThrow();
-  if (undo === null) refuse('import_not_undoable', 'Only the latest import can be undone');
-  const { months, creators } = JSON.parse(undo) as UndoRecord;
-
-  const current = new Map((await loadFacts(scope)).map((creator) => [creator.id, creator]));
-  const made: string[] = [];
-  const restored: { before: CreatorFacts; after: CreatorFacts }[] = [];
-  for (const [creatorId, listedAt, earlier] of creators) {
-    const creator = current.get(creatorId);
-    if (!creator || creator.listedAt !== listedAt) continue;
-    if (earlier) restored.push({ before: creator, after: { ...creator, ...earlier } });
-    else made.push(creatorId);
-  }
-  const outdated = await rewriteFacts(scope, restored);
-  await removeReadings(scope, number, months);
-  // `wentLive` is null for exactly those who have no figures left.
-  await inBatches(made, (batch) =>
-    deleteCreators(scope).where('id', 'in', batch).where('wentLive', 'is', null).execute(),
-  );
-  await refreshStandings(scope, outdated);
-
-  await scope.db
-    .updateTable('imports')
-    .set({ undo: null, undoneAt: scope.now.toISOString() })
-    .where('id', '=', id)
-    .execute();
-  await logActivity(scope, 'import_undone', { count: record.creators, fileName: record.fileNames[0] });
-  return requireImport(scope, id);
 }

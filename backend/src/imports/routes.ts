@@ -1,40 +1,55 @@
 import { randomUUID } from 'node:crypto';
 import { WORKBOOK_TYPE } from '@agency/core/text/table';
+import { requireCreator } from '../access/creators';
 import { OWNER_EDITS, OWNER_READS } from '../access/door';
-import { route, type Route } from '../access/route';
 import { writeAgency } from '../access/enter';
+import { route, type Route } from '../access/route';
+import { saveColumnChoices } from '../exports/column-choices';
+import { withUploadedExports } from '../exports/read-files';
 import { refusalFor } from '../http/errors';
 import { download } from '../http/raw-reply';
-import { agencyOfUploadKey, noteKeyUse } from './upload-key';
-import { mayLoadFigures, requireMayLoadFigures } from './apply-figures';
-import { saveColumnChoices } from '../exports/column-choices';
-import { applyImport, importRecords, requireImport, undoImport } from './history';
-import { keepPreview, previewOf, takePreview } from './preview';
-import { readUploadedExports } from '../exports/read-files';
+import { refuse } from '../refusal';
 import { sampleExport } from '../sample/sample-export';
+import { mayLoadFigures } from './apply-figures';
+import { requireMayImport } from './apply-import';
+import { previewForDeputy, recordForDeputy, refuseToDeputy } from './deputy';
+import { importRecords, requireImport } from './history';
+import { mergeCreators } from './merge-creators';
+import { previewOf } from './preview';
+import { removeCreators } from './remove-creators';
+import { applyImport, undoImport } from './run-import';
+import { agencyOfUploadKey, noteKeyUse } from './upload-key';
+import { keepFiles } from './waiting-files';
+
+const UPLOADER_EDITS = { who: 'uploader', plan: 'edit' } as const;
 
 export const importsRoutes: Route[] = [
-  route('previewImport', OWNER_EDITS, async ({ scope, request, write }) => {
-    requireMayLoadFigures(scope);
-    const files = await readUploadedExports(scope, request);
-    const preview = await previewOf(scope, files);
-    const id = await write(async (locked) => {
-      await keepPreview(locked, preview.id, files);
-      return preview.id;
+  route('previewImport', UPLOADER_EDITS, async ({ scope, request, write }) => {
+    await requireMayImport(scope);
+    const previewing = withUploadedExports(scope, request, async (files) => {
+      const preview = await previewOf(scope, files, randomUUID());
+      const id = await write((locked) => keepFiles(locked, preview.id, files).then(() => preview.id));
+      // A repeated request is answered with the preview that was kept the first time.
+      return id === preview.id ? preview : previewOf(scope, files, id);
     });
-    // A repeated request is answered with the preview that was kept the first time.
-    return id === preview.id ? preview : previewOf(scope, files, id);
+    return scope.member.role === 'owner' ? previewing : previewing.then(previewForDeputy, refuseToDeputy);
   }),
 
-  route('applyImport', OWNER_EDITS, ({ params: { id }, body, write }) =>
-    write(async (scope) => {
-      const files = await takePreview(scope, id);
-      if (files.length === 0) return requireImport(scope, id);
-      return applyImport(scope, { id, files, appliedBy: scope.user.displayName, markLeft: body.markLeft });
-    }),
-  ),
+  route('applyImport', UPLOADER_EDITS, async ({ params: { id }, body: choices, services, scope, write }) => {
+    const apply = (): Promise<void> =>
+      applyImport(services, { scope, write }, { id, choices, appliedBy: scope.user.displayName });
+    if (scope.member.role === 'owner') return apply().then(() => requireImport(scope, id));
+    if (choices.markLeft.length + choices.matches.length > 0) {
+      refuse('forbidden', 'Only the owner can say who has left');
+    }
+    await apply().catch(refuseToDeputy);
+    return recordForDeputy(scope, await requireImport(scope, id));
+  }),
 
-  route('undoImport', OWNER_EDITS, ({ params, write }) => write((scope) => undoImport(scope, params.id))),
+  route('undoImport', OWNER_EDITS, async ({ params: { id }, services, scope, write }) => {
+    await undoImport(services, { scope, write }, id);
+    return requireImport(scope, id);
+  }),
 
   route('listImports', OWNER_READS, async ({ scope }) => ({
     imports: await importRecords(scope),
@@ -50,13 +65,19 @@ export const importsRoutes: Route[] = [
     'importWithKey',
     { who: 'key', plan: 'edit', agencyOf: agencyOfUploadKey },
     async ({ scope, request, services, write }) => {
-      requireMayLoadFigures(scope);
+      await requireMayImport(scope);
       try {
-        const files = await readUploadedExports(scope, request);
-        return await write(async (locked) => {
-          await noteKeyUse(locked, null);
-          return applyImport(locked, { id: randomUUID(), files, appliedBy: null });
-        });
+        const id = await withUploadedExports(scope, request, (files) =>
+          write(async (locked) => {
+            const importId = randomUUID();
+            await noteKeyUse(locked, null);
+            await keepFiles(locked, importId, files);
+            return importId;
+          }),
+        );
+        const choices = { markLeft: [], matches: [] };
+        await applyImport(services, { scope, write }, { id, choices, appliedBy: null });
+        return await requireImport(scope, id);
       } catch (error) {
         // Nobody watches a scheduled upload, so the owner is told in the app. Not through `write`, which
         // would use up the request's key and answer a later try without importing.
@@ -67,6 +88,16 @@ export const importsRoutes: Route[] = [
       }
     },
   ),
+
+  route('mergeCreators', OWNER_EDITS, async ({ params, body, write }) => {
+    await write((scope) => mergeCreators(scope, params.id, body.otherId));
+    return {};
+  }),
+
+  route('deleteCreator', OWNER_EDITS, async ({ params, write }) => {
+    await write(async (scope) => removeCreators(scope, [(await requireCreator(scope, params.id)).id]));
+    return {};
+  }),
 
   route('getSampleExport', { who: 'public', localOnly: true }, async ({ services }) => {
     const { name, bytes } = await sampleExport(services.clock());

@@ -3,14 +3,16 @@ import type { Scope, WriteScope } from '../access/scope';
 import type { Reader } from '../db/database';
 import type { Refusal } from '../refusal';
 import { hashToken, randomToken } from '../secrets';
+import { announceImports } from './history';
 
 export async function agencyOfUploadKey(db: Reader, key: string): Promise<string | undefined> {
   const row = db.selectFrom('uploadKeys').select('agencyId').where('hash', '=', hashToken(key));
   return (await row.executeTakeFirst())?.agencyId;
 }
 
-export async function revokeUploadKey({ db, agency }: WriteScope): Promise<void> {
-  await db.deleteFrom('uploadKeys').where('agencyId', '=', agency.id).execute();
+export async function revokeUploadKey(scope: WriteScope): Promise<void> {
+  await scope.db.deleteFrom('uploadKeys').where('agencyId', '=', scope.agency.id).execute();
+  announceImports(scope);
 }
 
 /** Only its hash is kept. */
@@ -24,7 +26,8 @@ export async function createUploadKey(scope: WriteScope): Promise<string> {
   return key;
 }
 
-export async function noteKeyUse({ db, agency, now }: WriteScope, refusal: Refusal | null): Promise<void> {
+export async function noteKeyUse(scope: WriteScope, refusal: Refusal | null): Promise<void> {
+  const { db, agency, now } = scope;
   const at = now.toISOString();
   const refused: RefusedUpload | null = refusal && { ...refusal.body, details: refusal.details ?? {}, at };
   await db
@@ -32,10 +35,16 @@ export async function noteKeyUse({ db, agency, now }: WriteScope, refusal: Refus
     .set({ lastUsedAt: at, refusal: refused && JSON.stringify(refused) })
     .where('agencyId', '=', agency.id)
     .execute();
+  announceImports(scope);
 }
 
-export async function clearRefusedUpload({ db, agency }: WriteScope): Promise<void> {
-  await db.updateTable('uploadKeys').set({ refusal: null }).where('agencyId', '=', agency.id).execute();
+export async function clearRefusedUpload(scope: WriteScope): Promise<void> {
+  await scope.db
+    .updateTable('uploadKeys')
+    .set({ refusal: null })
+    .where('agencyId', '=', scope.agency.id)
+    .execute();
+  announceImports(scope);
 }
 
 export async function uploadKeyState({

@@ -1,21 +1,14 @@
 import { addDays } from '@agency/core/calendar/dates';
+import { LIMITS, UNPAID_LIMITS } from '@agency/core/contract/limits';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { readTables } from '../../src/files/read-tables';
+import { clientFor } from '../support/client';
 import { freshServer } from '../support/fresh-server';
 import { seedAgency, setPlan } from '../support/seed';
-import { exportOf, importFiles, portalId, rosterOf } from './exports';
+import { exportOf, importFiles, portalId, rosterOf, row, takenAt } from './exports';
+import { setUp } from './set-up';
 
-async function setUp(agency?) {
-  const server = await freshServer();
-  const owner = await seedAgency(server, agency);
-  const load = (through, rows, name?) => importFiles(owner, exportOf(through, rows, name));
-  const preview = (through, rows) => owner.call('previewImport', { files: [exportOf(through, rows)] });
-  const refusal = async (...files) => (await owner.send('previewImport', { files })).body;
-  return { server, owner, load, preview, refusal };
-}
-
-const row = (id, handle, diamonds, rest = {}) => ({ id, handle, diamonds, ...rest });
 const FIRST = [
   row(1, 'ana', 100),
   row(2, 'bo', 200),
@@ -53,7 +46,7 @@ describe('preview', () => {
     expect(await rosterOf(owner)).toEqual(before);
   });
 
-  test('is planned again when applied, and applied once', async () => {
+  test('is matched again when applied, and applied once', async () => {
     const { owner, preview } = await setUp();
     const [one, other] = [
       await preview('2027-04-09', [row(1, 'ana', 900)]),
@@ -151,18 +144,94 @@ describe('matching', () => {
     }
   });
 
-  test('the file taken later wins, whichever is uploaded last', async () => {
+  test("last month's columns count for those who had joined by then, or earned in it", async () => {
     const { owner, load } = await setUp();
-    await load('2027-04-09', [row(1, 'ana', 950)], 'Creator data 2027_04_10 09_00 UTC+0.csv');
-    await load('2027-04-09', [row(1, 'ana', 900)], 'Creator data 2027_04_09 20_00 UTC+0.csv');
-    expect((await rosterOf(owner)).ana).toMatchObject({ diamonds: 950, finishedThrough: '2027-04-09' });
+    await load('2027-04-09', [
+      row(1, 'new', 9, { joined: '2027-04-02', lastMonth: 0 }),
+      row(2, 'back', 9, { joined: '2027-04-02', lastMonth: 70 }),
+      row(3, 'old', 9, { joined: '2027-03-31', lastMonth: 0, group: 'North' }),
+    ]);
+    expect(await rosterOf(owner)).toMatchObject({
+      new: { lastMonthDiamonds: null },
+      back: { lastMonthDiamonds: 70 },
+      old: { lastMonthDiamonds: 0 },
+    });
   });
 
-  test("last month's columns are not figures for someone who joined this month", async () => {
-    const { owner, load } = await setUp();
-    await load('2027-04-09', [row(1, 'new', 9, { joined: '2027-04-02', lastMonth: 0 })]);
-    expect((await rosterOf(owner)).new.lastMonthDiamonds).toBeNull();
+  test('only active creators count towards the limit', async () => {
+    const { load, preview, refusal } = await setUp();
+    await load('2027-04-04', [row(0, 'c0', 1), row(1, 'c1', 1, { status: 'Quit' })]);
+    const joiners = Array.from({ length: LIMITS.creators }, (_, index) => row(index + 2, `c${index + 2}`, 0));
+    expect(await refusal(exportOf('2027-04-05', joiners))).toMatchObject({
+      error: 'too_large',
+      details: { what: 'creators', limit: LIMITS.creators },
+    });
+    const { creators } = await preview('2027-04-05', [...joiners, row(0, 'c0', 1, { status: 'Quit' })]);
+    expect(creators).toBe(LIMITS.creators + 1);
   });
+});
+
+describe('of two files for one period', () => {
+  const [EARLY, LATE] = [takenAt('2027-04-09 20:00'), takenAt('2027-04-10 09:00')];
+
+  test.each([
+    ['an older dated one is ignored', [LATE, EARLY], 0],
+    ['a later dated one wins', [EARLY, LATE], 1],
+    ['the original wins after an edited copy', ['april.csv', LATE], 1],
+    ['an edited copy wins after the original', [LATE, 'april.csv'], 1],
+    ['the original wins once more after its edited copy', [LATE, 'april.csv', LATE], 2],
+    ['an edited copy does not let an older one in', [LATE, 'april.csv', EARLY], 1],
+  ])('%s', async (_, names, winner) => {
+    const { owner, load } = await setUp();
+    for (const [index, name] of names.entries()) {
+      await load('2027-04-09', [row(1, `name${index}`, 900 + index)], name);
+    }
+    expect(Object.values(await rosterOf(owner))).toMatchObject([
+      { handle: `name${winner}`, diamonds: 900 + winner, finishedThrough: '2027-04-09' },
+    ]);
+  });
+
+  test('the preview says which is older, and whose figures would go down', async () => {
+    const { load, preview } = await setUp();
+    await load('2027-04-09', [row(1, 'ana', 950), row(2, 'bo', 5)], LATE);
+    const rows = [row(1, 'ana', 900), row(2, 'bo', 500)];
+    expect(await preview('2027-04-09', rows, EARLY)).toMatchObject({
+      files: [{ older: true }],
+      lowered: { count: 0 },
+      months: [{ before: 955, after: 955 }],
+    });
+    expect(await preview('2027-04-09', rows)).toMatchObject({
+      files: [{ older: false }],
+      lowered: { count: 1, creators: [{ handle: 'ana', month: '2027-04', before: 950, after: 900 }] },
+    });
+  });
+
+  test('the upload key refuses an undated one that lowers it, and nothing else', async () => {
+    const { server, owner, load } = await setUp();
+    await load('2027-04-08', [row(1, 'ana', 950)]);
+    const program = clientFor(server, { token: (await owner.call('createUploadKey')).key });
+    const send = (through, diamonds, name?) =>
+      program.outcome('importWithKey', { files: [exportOf(through, [row(1, 'ana', diamonds)], name)] });
+    expect(await send('2027-04-08', 900)).toBe('422 undated_lower');
+    expect((await rosterOf(owner)).ana.diamonds).toBe(950);
+    expect(await send('2027-04-08', 960)).toBe('200');
+    expect(await send('2027-04-08', 900, LATE)).toBe('200');
+    expect(await send('2027-04-09', 800)).toBe('200');
+  });
+});
+
+test('a preview names the local time from which yesterday is whole', async () => {
+  const { preview } = await setUp({ timeZone: 'Asia/Tokyo' });
+  const taken = async (time) => (await preview('2027-04-09', FIRST, takenAt(time))).dayEndsAt;
+  expect([await taken('2027-04-09 23:30'), await taken('2027-04-10 00:00')]).toEqual(['09:00', null]);
+});
+
+test('before a plan, undo gives the free import back only so often', async () => {
+  const { owner, load, refusal } = await setUp({ plan: 'none' });
+  for (let count = 0; count < UNPAID_LIMITS.imports; count++) {
+    await owner.call('undoImport', { params: { id: (await load('2027-04-05', FIRST)).id } });
+  }
+  expect((await refusal(exportOf('2027-04-05', FIRST))).error).toBe('plan_required');
 });
 
 describe('undo', () => {
@@ -180,7 +249,7 @@ describe('undo', () => {
     );
     expect((await owner.call('listImports')).imports).toMatchObject([
       { id, appliedBy: 'Test Owner', added: 1, undoneAt: '2027-04-10T12:00:00.000Z', canUndo: false },
-      { id: first.id, undoneAt: null, canUndo: false },
+      { id: first.id, undoneAt: null, canUndo: true },
     ]);
   });
 
@@ -256,7 +325,7 @@ test('unknown headers are mapped once, for this agency, wherever the columns lat
     'данные.csv',
     'ana',
   ]);
-  expect(details.fields).toEqual(['period', 'creatorId', 'handle', null, 'manager']);
+  expect(details.fields).toEqual(['period', 'creatorId', 'handle', 'group', 'manager']);
 
   const save = (fields) => owner.outcome('saveColumnChoices', { body: { headers: details.headers, fields } });
   expect(await save(details.fields)).toBe('400 invalid_request');
@@ -269,7 +338,7 @@ test('unknown headers are mapped once, for this agency, wherever the columns lat
 
 test.each([
   ['2027-04-10T12:00:00Z', '2027-04-09', 40],
-  ['2027-05-01T00:30:00Z', '2027-04-30', 38],
+  ['2027-05-01T00:30:00Z', '2027-04-30', 36],
 ])('the sample of %s has 41 columns and imports', async (now, through, creators) => {
   const server = await freshServer({ now });
   const { bytes } = await server.anonymous.send('getSampleExport');

@@ -1,4 +1,4 @@
-import { reportOfPage } from '@agency/core/portal/feed';
+import { figuresOfPage } from '@agency/core/portal/feed';
 import { describe, expect, test } from 'vitest';
 import { BATCH_SIZE } from '../../src/db/batches';
 import { applyFigures } from '../../src/imports/apply-figures';
@@ -78,7 +78,7 @@ describe.each([2, BATCH_SIZE + 10])('with %i creators', (count) => {
     await importFiles(owner, exportOf('2027-04-10', [{ id: 9999, handle: 'other', diamonds: 40 }]));
     const before = await rosterOf(owner);
     const { id } = await load('2027-04-20', { diamonds: 5 });
-    expect((await rosterOf(owner)).other).toEqual(before.other);
+    expect((await rosterOf(owner)).other).toMatchObject({ diamonds: 40, figuresThrough: '2027-04-10' });
     await owner.call('undoImport', { params: { id } });
     expect(await rosterOf(owner)).toEqual(before);
     await expectEveryone(neighbour, '2027-04', { diamonds: 7, liveMinutes: 60 });
@@ -94,7 +94,7 @@ test('a new creator of whom the feed has no days is unknown, not "never LIVE"', 
     creators: [{ id: '1', handle: 'ana', status: 'active', days: [] }],
   };
   await server.write(owner.agencyId, (scope) =>
-    applyFigures(scope, [reportOfPage(page, '2027-04-01', +now)]),
+    applyFigures(scope, [figuresOfPage(page, '2027-04-01', +now)]),
   );
   expect((await rosterOf(owner)).ana).toMatchObject({ diamonds: null, neverLive: false });
 });

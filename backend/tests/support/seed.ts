@@ -6,7 +6,8 @@ import { transact } from '../../src/access/transact';
 import { addMember, touchRoster } from '../../src/agencies/agencies';
 import { createUser } from '../../src/auth/accounts';
 import { openSession } from '../../src/auth/sessions';
-import { addReadings } from '../../src/figures/ledger';
+import { loadStoredMonth } from '../../src/figures/read-ledger';
+import { revisionAdding, writeRevisions } from '../../src/figures/write-ledger';
 import { putTargets } from '../../src/targets/store';
 import { clientFor } from './client';
 
@@ -87,6 +88,9 @@ export function reading(through, diamonds, { takenAt, ...rest } = {}) {
     diamonds,
     liveMinutes: null,
     liveDays: null,
+    from: 1,
+    dated: true,
+    origin: 'row',
     importNumber: null,
     tier: null,
     tierMove: null,
@@ -117,7 +121,7 @@ export function dailyReadings(first, values) {
 
 /** `readingsByCreator` maps a creator's id to readings made by `reading` or `dailyReadings`. */
 export function seedReadings(server, owner, readingsByCreator) {
-  return server.write(owner.agencyId, (scope) => {
+  return server.write(owner.agencyId, async (scope) => {
     const added = new Map();
     for (const [creatorId, readings] of Object.entries(readingsByCreator)) {
       for (const { month, takenAt = scope.now.getTime(), ...rest } of readings) {
@@ -129,7 +133,12 @@ export function seedReadings(server, owner, readingsByCreator) {
           .push({ ...rest, takenAt });
       }
     }
-    return addReadings(scope, added, null);
+    const revisions = [];
+    for (const [month, ofMonth] of added) {
+      const stored = await loadStoredMonth(scope, [...ofMonth.keys()], month);
+      revisions.push(await revisionAdding({ month, stored, added: ofMonth }, Infinity));
+    }
+    await writeRevisions(scope, revisions);
   });
 }
 

@@ -1,18 +1,10 @@
-import {
-  addMonths,
-  DAY_MS,
-  dayOfMonth,
-  daysInMonth,
-  firstDayOf,
-  monthOf,
-  type Day,
-  type Month,
-} from '../calendar/dates';
-import { FIELDS, latestValue, prevailing, type Measure, type Reading } from './readings';
+import { addMonths, dayOfMonth, daysInMonth, monthOf, type Day, type Month } from '../calendar/dates';
+import { daysEndedIn, finishedIn, prevailing, type Measure, type Reading } from './readings';
 
 /**
  * A month's running total by day number: `curve[0]` is 0, and `curve[5]` the total at the end of the 5th, or
- * `null` when unknown. It stops at the last covered day, whose value is the total so far.
+ * `null` when unknown. It stops at the last covered day, whose value is the total so far. For a creator whose
+ * first days are unknown, it is `null` from `curve[0]` up to the eve of their first figures, and 0 there.
  */
 export type Curve = (number | null)[];
 
@@ -22,28 +14,6 @@ export interface Series {
   total: number | null;
   /** The last covered day number that had ended when its figures were taken; 0 for none. */
   finished: number;
-}
-
-function startOf(month: Month): number {
-  return Date.parse(firstDayOf(month));
-}
-
-/** How many of the month's days were over when a reading was taken. */
-function daysEnded(monthStart: number, reading: Reading): number {
-  return Math.floor((reading.takenAt - monthStart) / DAY_MS);
-}
-
-/** Whether `added` only says again what `known` said once those days had ended, and so changes no figure. */
-export function onlyRepeats(added: readonly Reading[], known: readonly Reading[], month: Month): boolean {
-  return added.every((reading) => {
-    const final = known.filter(
-      (other) => other.day === reading.day && daysEnded(startOf(month), other) >= other.day,
-    );
-    return (
-      reading.diamonds !== null &&
-      FIELDS.every((field) => reading[field] === null || reading[field] === latestValue(final, field))
-    );
-  });
 }
 
 /** Works out as much of one measure's running total as the readings prove. */
@@ -58,27 +28,36 @@ export function seriesOf(
   if (!last) return { curve: [0], total: null, finished: 0 };
 
   const curve: Curve = new Array<number | null>(last.day + 1).fill(null);
+  const first = byDay.find(Boolean) ?? last;
   // Totals count from joining, unless a reading from before that day says otherwise.
   const eveOfJoining = joinedOn !== null && monthOf(joinedOn) === month ? dayOfMonth(joinedOn) - 1 : 0;
-  const start = byDay.findIndex(Boolean) > eveOfJoining ? eveOfJoining : 0;
+  const start = first.day > eveOfJoining ? eveOfJoining : 0;
   curve.fill(0, 0, start + 1);
 
-  const monthStart = startOf(month);
+  const daysEnded = daysEndedIn(month);
   let previous = { day: start, total: 0 };
   for (let day = start + 1; day <= last.day; day++) {
     const reading = byDay[day];
     if (!reading) continue;
     const total = reading[measure] ?? 0;
-    // A total that has not moved proves every day in between.
+    // A total that has not moved proves every day in between, and so does absence from those days' files.
     if (total === previous.total) curve.fill(total, previous.day, day);
-    if (daysEnded(monthStart, reading) >= day || day === last.day) curve[day] = total;
+    else if (reading.from > 1) curve.fill(previous.total, previous.day, reading.from);
+    if (daysEnded(reading) >= day || day === last.day) curve[day] = total;
     previous = { day, total };
   }
-  return {
-    curve,
-    total: last[measure],
-    finished: Math.max(0, Math.min(last.day, daysEnded(monthStart, last))),
-  };
+  if (first.from > 1 && readings.some(({ origin }) => origin === 'first_seen')) {
+    curve.fill(null, 0, first.from - 1);
+  }
+  return { curve, total: last[measure], finished: Math.max(0, Math.min(last.day, daysEnded(last))) };
+}
+
+/** Whether single days are unknown because a file was exported before the portal's day had ended. */
+export function exportsTooEarly(readings: readonly Reading[], month: Month): boolean {
+  const isFinished = finishedIn(month);
+  return prevailing(readings, 'diamonds').some(
+    (reading) => reading !== undefined && reading.importNumber !== null && !isFinished(reading),
+  );
 }
 
 /** What was earned on days `first` to `last`. Unknown when either end is, or when the total went down. */
@@ -110,8 +89,8 @@ export function sumOverFinished(seriesIn: SeriesByMonth, lastDay: Day, count: nu
 }
 
 /**
- * A group's running total. A creator whose figures stop early holds their last total; a day that is unknown
- * for anyone is unknown for the group.
+ * A group's running total. A creator adds nothing before their figures begin, and holds their last total once
+ * they stop. Any other day that is unknown for anyone is unknown for the group.
  */
 export function sumCurves(curves: readonly Curve[]): Curve {
   const length = curves.reduce((longest, curve) => Math.max(longest, curve.length), 1);
@@ -119,8 +98,8 @@ export function sumCurves(curves: readonly Curve[]): Curve {
     let total = 0;
     for (const curve of curves) {
       const value = curve[Math.min(day, curve.length - 1)] ?? null;
-      if (value === null) return null;
-      total += value;
+      if (value !== null) total += value;
+      else if (day > curve.indexOf(0)) return null;
     }
     return total;
   });

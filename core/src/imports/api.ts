@@ -14,14 +14,49 @@ export const fileLayout = z.object({
   fields: columnFields,
 });
 
-/** A group of creators: how many, and the first of them by name. */
+/** A group of creators: how many, and the first of them who have a handle. */
 const named = z.object({ count, handles: z.array(z.string()) });
+
+const person = z.object({ id, handle: z.string(), displayName: z.string() });
+
+/** A known creator has gone missing, and one of these leavers' rows may be theirs. */
+const leaverQuestion = z.object({
+  creator: person,
+  /** What they have so far in the month, when the rows count from the 1st too. */
+  diamonds: count.nullable(),
+  /** The key of the row that is taken for theirs unless the owner says otherwise. */
+  assumed: z.string().nullable(),
+  rows: z.array(
+    z.object({
+      key: z.string(),
+      row: count,
+      handle: z.string(),
+      diamonds: count.nullable(),
+      liveMinutes: count.nullable(),
+      /** The diamonds that would count twice if the row were theirs and not matched to them. */
+      shared: z.array(z.object({ month, diamonds: count })),
+    }),
+  ),
+});
+export type LeaverQuestion = z.infer<typeof leaverQuestion>;
 
 export const importPreview = z.object({
   id,
   from: day,
   through: day,
-  files: z.array(z.object({ name: z.string(), from: day, through: day, rows: count, layout: fileLayout })),
+  files: z.array(
+    z.object({
+      name: z.string(),
+      from: day,
+      through: day,
+      rows: count,
+      layout: fileLayout,
+      /** The optional columns that it lacks. */
+      columnsNotFound: z.array(z.enum(EXPORT_FIELDS)),
+      /** Figures taken later are held for its period, and count instead of its own. */
+      older: z.boolean(),
+    }),
+  ),
   /** How many creators the files list. */
   creators: count,
   added: named,
@@ -29,8 +64,13 @@ export const importPreview = z.object({
   departed: named,
   returned: named,
   /** Active creators whom the newest file does not list. */
-  missing: z.array(z.object({ id, handle: z.string() })),
-  /** The agency's diamonds in each month that the files speak of, newest first. */
+  missing: z.array(person),
+  questions: z.array(leaverQuestion),
+  /** How many creators' diamonds would go down, and the largest falls. */
+  lowered: z.object({ count, creators: z.array(person.extend({ month, before: count, after: count })) }),
+  /** Set when the last day was still running at export: the agency's local time at which a portal day ends. */
+  dayEndsAt: z.string().nullable(),
+  /** The diamonds of the agency, or of a deputy's own creators, in each month that the files speak of, newest first. */
   months: z.array(z.object({ month, before: count.nullable(), after: count.nullable() })),
 });
 export type ImportPreview = z.infer<typeof importPreview>;
@@ -43,12 +83,26 @@ export const importRecord = z.object({
   creators: count,
   added: count,
   appliedAt: instant,
-  /** The owner's name; `null` for the upload key. */
+  /** The name of the owner or deputy; `null` for the upload key. */
   appliedBy: z.string().nullable(),
   undoneAt: instant.nullable(),
+  /** True for the newest import that still stands, as far as ten back. */
   canUndo: z.boolean(),
+  /** Set while a long import is being applied or undone, in `total` steps. */
+  progress: z.object({ doing: z.enum(['apply', 'undo']), done: count, total: count }).nullable(),
 });
 export type ImportRecord = z.infer<typeof importRecord>;
+
+const importChoices = z.object({
+  /** Missing creators who have left. */
+  markLeft: z.array(id).max(LIMITS.creators).default([]),
+  /** Answers to the preview's `questions`: the `key` of the creator's row, or `null` for none of them. */
+  matches: z
+    .array(z.object({ creatorId: id, row: text(40).nullable() }))
+    .max(LIMITS.creators)
+    .default([]),
+});
+export type ImportChoices = z.infer<typeof importChoices>;
 
 const columnChoices = z
   .object({ headers: z.array(text(LONGEST_HEADER)).max(MOST_COLUMNS), fields: columnFields })
@@ -76,13 +130,13 @@ export const importsApi = {
     path: '/imports/:id/apply',
     summary: 'Apply a preview, all or nothing',
     params: idParams,
-    body: z.object({ markLeft: z.array(id).max(LIMITS.creators).default([]) }),
+    body: importChoices,
     reply: importRecord,
   },
   undoImport: {
     method: 'POST',
     path: '/imports/:id/undo',
-    summary: 'Take back the latest import',
+    summary: 'Take back the newest import that still stands',
     params: idParams,
     reply: importRecord,
   },
@@ -110,6 +164,22 @@ export const importsApi = {
     upload: true,
     reply: importRecord,
   },
+  mergeCreators: {
+    method: 'POST',
+    path: '/creators/:id/merge',
+    summary:
+      'Merge another record of the same person into this one, with its figures, targets, notes and messages',
+    params: idParams,
+    body: z.object({ otherId: id }),
+    reply: done,
+  },
+  deleteCreator: {
+    method: 'DELETE',
+    path: '/creators/:id',
+    summary: 'Delete a creator with their figures, targets, notes and messages',
+    params: idParams,
+    reply: done,
+  },
   getSampleExport: {
     method: 'GET',
     path: '/imports/sample.xlsx',
@@ -124,5 +194,8 @@ export const importsRefusals = {
   unknown_columns: 422,
   unusable_period: 422,
   bad_rows: 422,
+  undated_lower: 422,
   import_not_undoable: 409,
+  import_under_way: 409,
+  different_creators: 409,
 } as const satisfies Refusals;

@@ -1,145 +1,110 @@
-import type { Day } from '../calendar/dates';
-import { LIMITS } from '../contract/limits';
-import { badRows, tooManyCreators, type BadCell } from './refusals';
-import { handleKey, type Listing, type SourceFigures } from './source-figures';
+import { MEASURES } from '../figures/readings';
+import { badRows, type BadCell } from './refusals';
+import { described, isUnnamedLeaver, type CreatorFacts, type CreatorRegister } from './register';
+import type { Row } from './rounds';
+import { handleKey, type Amounts, type Listing } from './source-figures';
 import { HEADER_NAMES } from './vocabulary';
 
-/** What reports decide about a creator, apart from figures. */
-export interface CreatorFacts {
-  id: string;
-  portalCreatorId: string | null;
-  handle: string;
-  displayName: string;
-  status: 'active' | 'left';
-  joinedOn: Day | null;
-  manager: string | null;
-  /** The `stampOf` the newest report that spoke of them. */
-  listedAt: string | null;
-}
-
-/** Makes a new creator's id. The seed tells them from everyone else in the same reports. */
-export type NewId = (seed: string) => string;
-
-/** Orders reports as text: by their last day, then by when they were taken. */
-export function stampOf(report: Pick<SourceFigures, 'through' | 'takenAt'>): string {
-  return `${report.through} ${new Date(report.takenAt).toISOString()}`;
-}
-
-/** The newest report has the say. An older one, loaded to backfill, only fills in blanks. */
-function described(creator: CreatorFacts, listing: Listing, stamp: string): CreatorFacts {
-  const portalCreatorId = creator.portalCreatorId ?? listing.portalCreatorId;
-  if (stamp < (creator.listedAt ?? '')) {
-    const joinedOn = creator.joinedOn ?? listing.joinedOn;
-    return { ...creator, portalCreatorId, joinedOn, manager: creator.manager ?? listing.manager };
-  }
-  const handle = handleKey(listing.handle) === handleKey(creator.handle) ? creator.handle : listing.handle;
-  return {
-    id: creator.id,
-    portalCreatorId,
-    handle,
-    displayName:
-      listing.displayName ?? (creator.displayName === creator.handle ? handle : creator.displayName),
-    status: listing.left ? 'left' : 'active',
-    joinedOn: listing.joinedOn ?? creator.joinedOn,
-    manager: listing.manager ?? creator.manager,
-    listedAt: stamp,
-  };
-}
+/** Says whose row each stray is, among the known creators whom no other row lists. */
+export type Identify = (strays: Row[], missing: CreatorFacts[]) => Map<Row, CreatorFacts>;
 
 function haveSameFigures(one: Listing, other: Listing): boolean {
   return JSON.stringify([one.totals, one.lastMonth]) === JSON.stringify([other.totals, other.lastMonth]);
 }
 
-/** An agency's creators, which changes as reports are matched to it. */
-export class CreatorRegister {
-  readonly creators = new Map<string, CreatorFacts>();
-  private readonly byPortalId = new Map<string, string>();
-  /** A handle that was given up can be taken by someone else, so it may lead to several creators. */
-  private readonly byHandle = new Map<string, Set<string>>();
-  private readonly newId: NewId;
-
-  constructor(known: readonly CreatorFacts[], newId: NewId) {
-    this.newId = newId;
-    for (const creator of known) this.put(creator);
-  }
-
-  /** Gives each listed creator's listing by their id, adding those who are new. */
-  match(report: SourceFigures): Map<string, Listing> {
-    const stamp = stampOf(report);
-    const matched = new Map<string, Listing>();
-    const listedHandles = new Map<string, string>();
-    const faults: BadCell[] = [];
-
-    // Sure matches go first, so that a handle cannot claim a creator whom an ID names.
-    const rank = ({ portalCreatorId }: Listing): number =>
-      portalCreatorId === null ? 2 : this.byPortalId.has(portalCreatorId) ? 0 : 1;
-    for (const listing of [...report.listings].sort((one, other) => rank(one) - rank(other))) {
-      const key = handleKey(listing.handle);
-      const id =
-        listing.portalCreatorId === null
-          ? listedHandles.get(key)
-          : this.byPortalId.get(listing.portalCreatorId);
-      const creator =
-        this.creators.get(id ?? '') ?? this.findByHandle(listing, matched) ?? this.create(listing, stamp);
-      const earlier = matched.get(creator.id);
-      if (!earlier) {
-        this.put(described(creator, listing, stamp));
-        matched.set(creator.id, listing);
-        listedHandles.set(key, creator.id);
-      } else if (!haveSameFigures(earlier, listing)) {
-        const column = HEADER_NAMES.handle[0] ?? '';
-        faults.push({ row: listing.row, column, value: listing.handle, repeats: earlier.row });
-      }
-    }
-    if (faults.length > 0) throw badRows(faults, { fileName: report.source });
-    return matched;
-  }
-
-  /** Of the unmatched creators with this handle and no other ID, the one listed most recently. */
-  private findByHandle(listing: Listing, matched: Map<string, Listing>): CreatorFacts | undefined {
-    const key = handleKey(listing.handle);
-    const ids = this.byHandle.get(listing.portalCreatorId === null ? key : withoutId(key)) ?? [];
-    let found: CreatorFacts | undefined;
-    for (const id of ids) {
-      const creator = matched.has(id) ? undefined : this.creators.get(id);
-      if (creator && (!found || (creator.listedAt ?? '') > (found.listedAt ?? ''))) found = creator;
-    }
-    return found;
-  }
-
-  private create({ handle, row, portalCreatorId }: Listing, stamp: string): CreatorFacts {
-    if (this.creators.size >= LIMITS.creators) throw tooManyCreators();
-    const id = this.newId([stamp, row, portalCreatorId, handle].join());
-    return {
-      id,
-      portalCreatorId,
-      handle,
-      displayName: handle,
-      status: 'active',
-      joinedOn: null,
-      manager: null,
-      listedAt: null,
-    };
-  }
-
-  private put(creator: CreatorFacts): void {
-    const before = this.creators.get(creator.id);
-    this.creators.set(creator.id, creator);
-    if (before?.handle === creator.handle && before.portalCreatorId === creator.portalCreatorId) return;
-    for (const key of before ? keysOf(before) : []) this.byHandle.get(key)?.delete(creator.id);
-    for (const key of keysOf(creator)) {
-      this.byHandle.set(key, (this.byHandle.get(key) ?? new Set<string>()).add(creator.id));
-    }
-    if (creator.portalCreatorId !== null) this.byPortalId.set(creator.portalCreatorId, creator.id);
-  }
+/** The sum of `parts`, in the measures that any of `stated` gives. */
+function sumOf(parts: readonly Amounts[], stated: readonly Amounts[]): Amounts {
+  const [diamonds = null, liveMinutes = null, liveDays = null] = MEASURES.map((measure) =>
+    stated.some((amounts) => amounts[measure] !== null)
+      ? parts.reduce((sum, amounts) => sum + (amounts[measure] ?? 0), 0)
+      : null,
+  );
+  return { diamonds, liveMinutes, liveDays };
 }
 
-/** Creators who have no ID yet are indexed a second time, under a key that no handle can have. */
-function withoutId(key: string): string {
-  return `\n${key}`;
+/** One leaver's row, in the place of `model`, that holds the figures of all these rows. */
+function together(rows: readonly Row[], model: Row): Row {
+  const sum = (amountsOf: (row: Row) => Amounts | Amounts[]): Amounts =>
+    sumOf(rows.flatMap(amountsOf), [model, ...rows].flatMap(amountsOf));
+  const totals = { through: model.source.through, tier: null, tierMove: null };
+  const listing: Listing = {
+    ...model.listing,
+    joinedOn: null,
+    manager: null,
+    group: null,
+    left: true,
+    totals: [{ ...totals, ...sum((row) => row.listing.totals) }],
+    lastMonth: sum((row) => row.listing.lastMonth ?? []),
+  };
+  return { ...model, listing };
 }
 
-function keysOf({ handle, portalCreatorId }: CreatorFacts): string[] {
-  const key = handleKey(handle);
-  return portalCreatorId === null ? [key, withoutId(key)] : [key];
+/**
+ * Gives each listed creator's row by their id, and updates the register with what the rows say of them.
+ * A stray is a row with no ID and no known handle that is a leaver's or has no name.
+ */
+export function matchRows(register: CreatorRegister, rows: Row[], identify: Identify): Map<string, Row> {
+  const matched = new Map<string, Row>();
+  const listedHandles = new Map<string, CreatorFacts>();
+  const repeats: { row: Row; earlier: Row }[] = [];
+
+  const give = (row: Row, creator = register.newFor(row.listing, row.key)): void => {
+    const earlier = matched.get(creator.id);
+    if (!earlier) {
+      register.put(described(creator, row.listing, row.stamp));
+      matched.set(creator.id, row);
+      if (row.listing.handle !== '') listedHandles.set(handleKey(row.listing.handle), creator);
+    } else if (!haveSameFigures(earlier.listing, row.listing)) repeats.push({ row, earlier });
+  };
+  const byHandle = ({ listing }: Row): CreatorFacts | undefined => {
+    const listed = listedHandles.get(handleKey(listing.handle));
+    const unlisted = register.findByHandle(listing, matched);
+    // A leaver's handle may already be someone else's.
+    return listing.left ? (unlisted ?? listed) : (listed ?? unlisted);
+  };
+
+  // Sure matches go first, so that a handle cannot claim a creator whom an ID names.
+  const withNewId: Row[] = [];
+  const withoutId: Row[] = [];
+  for (const row of rows) {
+    const creator = register.findById(row.listing);
+    if (creator) give(row, creator);
+    else (row.listing.portalCreatorId === null ? withoutId : withNewId).push(row);
+  }
+  for (const row of withNewId) {
+    give(row, register.findById(row.listing) ?? register.findByHandle(row.listing, matched));
+  }
+  const strays: Row[] = [];
+  for (const row of withoutId) {
+    const creator = byHandle(row);
+    if (creator || (row.listing.handle !== '' && !row.listing.left)) give(row, creator);
+    else strays.push(row);
+  }
+
+  if (strays.length > 0) {
+    const missing = [...register.creators.values()].filter(({ id }) => !matched.has(id));
+    const unnamed = missing.find(isUnnamedLeaver);
+    const identified = identify(
+      strays,
+      missing.filter((creator) => creator !== unnamed),
+    );
+    const nameless: Row[] = [];
+    for (const row of strays) {
+      if (identified.has(row) || row.listing.handle !== '') give(row, identified.get(row) ?? byHandle(row));
+      else nameless.push(row);
+    }
+    // Once every nameless row has an owner, the unnamed leaver must give up what it held for them.
+    const model = nameless[0] ?? (unnamed && strays.find(({ listing }) => listing.handle === ''));
+    if (model) give(together(nameless, model), unnamed);
+  }
+
+  if (repeats.length === 0) return matched;
+  const column = HEADER_NAMES.handle[0] ?? '';
+  const cells = repeats.map(({ row: { listing }, earlier }): BadCell => ({
+    row: listing.row,
+    column,
+    value: listing.handle || (listing.portalCreatorId ?? ''),
+    repeats: earlier.listing.row,
+  }));
+  throw badRows(cells, { fileName: repeats[0]?.row.source.source });
 }

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column, Row, Tag, Text } from '@/components/ui';
-import { space, type Tone } from '@/constants/theme';
+import { Text } from '@/components/ui';
+import type { Tone } from '@/constants/theme';
 import { leftToRight } from '@/utils/bidi';
+import { PreviewSection } from './PreviewSection';
 
 const MOST_SHOWN = 12;
 
@@ -25,11 +26,8 @@ export function CreatorGroup({ kind, count, handles }: Props): ReactElement | nu
   const names = handles.slice(0, MOST_SHOWN).map((handle) => leftToRight(`@${handle}`));
   const more = count > names.length ? [t('imports.more', { number: count - names.length })] : [];
   return (
-    <Column gap={space.xs}>
-      <Row>
-        <Tag label={t(`imports.${kind}`, { number: count })} tone={TONES[kind]} />
-      </Row>
-      <Text muted>{[...names, ...more].join(' · ')}</Text>
-    </Column>
+    <PreviewSection title={t(`imports.${kind}`, { count })} tone={TONES[kind]}>
+      {names.length > 0 && <Text muted>{[...names, ...more].join(' · ')}</Text>}
+    </PreviewSection>
   );
 }

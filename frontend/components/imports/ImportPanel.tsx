@@ -1,70 +1,38 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Button, Column, Icon, Notice, Text } from '@/components/ui';
+import { Platform, StyleSheet, View } from 'react-native';
+import { Button, Column, Icon, Text } from '@/components/ui';
 import { colors, radii, space } from '@/constants/theme';
 import { useAgency } from '@/hooks/use-agency';
-import { useFormat } from '@/hooks/use-format';
-import { ColumnsSheet } from './ColumnsSheet';
-import { PreviewDetails } from './PreviewDetails';
-import { problemText, refusedFileName } from './problem-text';
-import { useImport } from './use-import';
-
-type Props = { onApplied: () => void };
+import { useLayout } from '@/hooks/use-layout';
+import { ImportSteps } from './ImportSteps';
+import { useImport, type ImportEvents } from './use-import';
 
 /** From choosing the portal's export to applying it. */
-export function ImportPanel({ onApplied }: Props): ReactElement {
+export function ImportPanel(events: ImportEvents): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
   const { canEdit } = useAgency();
-  const flow = useImport(onApplied);
-  const { preview, failure, refusedLayout, mapping, setMapping } = flow;
-
-  const problem = failure && (
-    <Notice
-      tone="red"
-      title={refusedFileName(failure)}
-      message={problemText(t, format, failure)}
-      action={
-        refusedLayout
-          ? { label: t('imports.columns.check'), onPress: () => setMapping(refusedLayout) }
-          : undefined
-      }
-    />
-  );
+  const { wide } = useLayout();
+  const flow = useImport(events);
 
   return (
     <Column gap={space.md}>
-      {preview ? (
-        <PreviewDetails
-          key={preview.id}
-          preview={preview}
-          problem={problem}
-          applying={flow.applying}
-          onApply={flow.apply}
-          onCancel={flow.cancel}
-          onCheckColumns={setMapping}
+      <ImportSteps flow={flow} />
+      <View style={[styles.chooser, flow.dragging && styles.dragging]}>
+        <Icon name="cloud-upload-outline" size={36} color={colors.primary} />
+        <Text align="center">{t('imports.help')}</Text>
+        <Button
+          label={t('imports.choose')}
+          icon="document-outline"
+          loading={flow.reading}
+          disabled={!canEdit}
+          onPress={flow.choose}
         />
-      ) : (
-        <>
-          {problem}
-          <View style={styles.chooser}>
-            <Icon name="cloud-upload-outline" size={36} color={colors.primary} />
-            <Text align="center">{t('imports.help')}</Text>
-            <Button
-              label={t('imports.choose')}
-              icon="document-outline"
-              loading={flow.reading}
-              disabled={!canEdit}
-              onPress={flow.choose}
-            />
-            <Text variant="caption" align="center">
-              {t('imports.formats')}
-            </Text>
-          </View>
-        </>
-      )}
-      {mapping && <ColumnsSheet layout={mapping} onSaved={flow.reread} onClose={() => setMapping(null)} />}
+        {Platform.OS === 'web' && wide && <Text align="center">{t('imports.drop')}</Text>}
+        <Text variant="caption" align="center">
+          {t('imports.formats')}
+        </Text>
+      </View>
     </Column>
   );
 }
@@ -80,4 +48,5 @@ const styles = StyleSheet.create({
     borderColor: colors.tintStrong,
     backgroundColor: colors.page,
   },
+  dragging: { borderStyle: 'solid', borderColor: colors.primary, backgroundColor: colors.tint },
 });

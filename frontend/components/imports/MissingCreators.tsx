@@ -1,12 +1,10 @@
 import type { ImportPreview } from '@agency/core/imports/api';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Checkbox, Column, Row, Tag, Text } from '@/components/ui';
-import { space } from '@/constants/theme';
-import { leftToRight } from '@/utils/bidi';
-
-const FIRST_SHOWN = 5;
-const MORE_SHOWN = 50;
+import { Checkbox, Text } from '@/components/ui';
+import { nameOf } from './name-of';
+import { PreviewSection } from './PreviewSection';
+import { ShortList } from './ShortList';
 
 type Props = {
   creators: ImportPreview['missing'];
@@ -17,7 +15,6 @@ type Props = {
 
 export function MissingCreators({ creators, chosen, onChange }: Props): ReactElement {
   const { t } = useTranslation();
-  const [shown, setShown] = useState(FIRST_SHOWN);
 
   function toggle(id: string): void {
     const next = new Set(chosen);
@@ -26,34 +23,25 @@ export function MissingCreators({ creators, chosen, onChange }: Props): ReactEle
   }
 
   return (
-    <Column gap={space.xs}>
-      <Row>
-        <Tag label={t('imports.missing', { number: creators.length })} tone="amber" />
-      </Row>
+    <PreviewSection title={t('imports.missing', { count: creators.length })} tone="amber">
       <Text muted>{t('imports.missingHelp')}</Text>
       {creators.length > 1 && (
         <Checkbox
           label={t('common.all')}
-          value={chosen.size === creators.length}
+          value={creators.every(({ id }) => chosen.has(id))}
           onChange={(all) => onChange(new Set(all ? creators.map(({ id }) => id) : []))}
         />
       )}
-      {creators.slice(0, shown).map(({ id, handle }) => (
-        <Checkbox
-          key={id}
-          label={leftToRight(`@${handle}`)}
-          value={chosen.has(id)}
-          onChange={() => toggle(id)}
-        />
-      ))}
-      {shown < creators.length && (
-        <Button
-          label={t('common.showMore')}
-          variant="text"
-          compact
-          onPress={() => setShown(shown + MORE_SHOWN)}
-        />
-      )}
-    </Column>
+      <ShortList items={creators}>
+        {(creator) => (
+          <Checkbox
+            key={creator.id}
+            label={nameOf(creator)}
+            value={chosen.has(creator.id)}
+            onChange={() => toggle(creator.id)}
+          />
+        )}
+      </ShortList>
+    </PreviewSection>
   );
 }

@@ -1,12 +1,25 @@
-import { fileLayout, type ImportPreview } from '@agency/core/imports/api';
-import type { Layout } from '@agency/core/imports/columns';
 import { LIMITS, MEGABYTE } from '@agency/core/contract/limits';
+import {
+  fileLayout,
+  type ImportChoices,
+  type ImportPreview,
+  type ImportRecord,
+} from '@agency/core/imports/api';
+import type { Layout } from '@agency/core/imports/columns';
 import { useState } from 'react';
-import { useAction } from '@/hooks/use-action';
+import { useAgency } from '@/hooks/use-agency';
+import { useWrite } from '@/hooks/use-write';
 import type { Failure } from '@/services/failure';
 import { pickFiles, type PickedFile } from '@/services/files';
+import { applyImport, previewImport } from './endpoints';
+import { useDroppedFiles } from './use-dropped-files';
 
-interface ImportFlow {
+export interface ImportEvents {
+  onChosen?: () => void;
+  onApplied: (record: ImportRecord) => void;
+}
+
+export interface ImportFlow {
   preview: ImportPreview | null;
   failure: Failure | null;
   /** The columns of the refused file, when choosing them might mend it. */
@@ -14,12 +27,14 @@ interface ImportFlow {
   /** The columns that the owner is choosing. */
   mapping: Layout | null;
   setMapping(layout: Layout | null): void;
+  /** A file is being dragged over the screen. */
+  dragging: boolean;
   reading: boolean;
   applying: boolean;
   choose(): Promise<void>;
   /** Reads the same files once more. */
   reread(): Promise<void>;
-  apply(markLeft: string[]): Promise<void>;
+  apply(choices: ImportChoices): Promise<void>;
   cancel(): void;
 }
 
@@ -27,10 +42,11 @@ function layoutIn(failure: Failure | null): Layout | null {
   return fileLayout.safeParse(failure?.details).data ?? null;
 }
 
-/** Choosing files, previewing them, mapping their columns and applying them. */
-export function useImport(onApplied: () => void): ImportFlow {
-  const upload = useAction('previewImport', { quiet: true, refetch: false });
-  const confirm = useAction('applyImport', { quiet: true });
+/** Choosing or dropping files, previewing them, mapping their columns and applying them. */
+export function useImport({ onChosen, onApplied }: ImportEvents): ImportFlow {
+  const { canEdit } = useAgency();
+  const upload = useWrite(previewImport, { quiet: true });
+  const confirm = useWrite(applyImport, { quiet: true });
   const [files, setFiles] = useState<PickedFile[]>([]);
   const [preview, setPreview] = useState<ImportPreview | null>(null);
   const [failure, setFailure] = useState<Failure | null>(null);
@@ -43,7 +59,9 @@ export function useImport(onApplied: () => void): ImportFlow {
   }
 
   async function read(chosen: PickedFile[]): Promise<void> {
+    if (chosen.length === 0) return;
     cancel();
+    onChosen?.();
     setFiles(chosen);
     const oversized = chosen.find(({ size }) => (size ?? 0) > LIMITS.uploadBytes);
     if (oversized) {
@@ -56,32 +74,30 @@ export function useImport(onApplied: () => void): ImportFlow {
     if (outcome.error.code === 'unknown_columns') setMapping(layoutIn(outcome.error));
   }
 
-  async function choose(): Promise<void> {
-    const chosen = await pickFiles({ multiple: true });
-    if (chosen.length > 0) await read(chosen);
-  }
-
-  async function apply(markLeft: string[]): Promise<void> {
+  async function apply(choices: ImportChoices): Promise<void> {
     if (!preview) return;
-    const outcome = await confirm.run({ params: { id: preview.id }, body: { markLeft } });
+    setFailure(null);
+    const outcome = await confirm.run({ params: { id: preview.id }, body: choices });
     if (outcome.ok) {
       cancel();
-      onApplied();
+      onApplied(outcome.data);
     } else if (outcome.error.code === 'not_found') {
       // The server has let the preview go, so the owner is shown a fresh one.
       await read(files);
     } else setFailure(outcome.error);
   }
 
+  const dragging = useDroppedFiles(canEdit && !upload.pending && !confirm.pending ? read : null);
   return {
     preview,
     failure,
     refusedLayout: layoutIn(failure),
     mapping,
     setMapping,
+    dragging,
     reading: upload.pending,
     applying: confirm.pending,
-    choose,
+    choose: async () => read(await pickFiles({ multiple: true })),
     reread: () => read(files),
     apply,
     cancel,

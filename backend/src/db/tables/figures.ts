@@ -6,6 +6,7 @@ export interface CreatorsTable {
   id: string;
   agencyId: string;
   portalCreatorId: string | null;
+  /** Empty while no row has named them. */
   handle: string;
   displayName: string;
   /** A membership. It alone decides which agent may see the creator. */
@@ -15,7 +16,7 @@ export interface CreatorsTable {
   manager: string | null;
   /** The export's group column. */
   portalGroup: string | null;
-  /** Stamp of the newest report that described the creator, so that a backfill cannot rename or revive them. */
+  /** Stamp of the newest figures that listed the creator, so that a backfill cannot rename or revive them. */
   listedAt: string | null;
   joinedOn: Day | null;
   status: 'active' | 'left';

@@ -1,6 +1,9 @@
 import type { Day } from '@agency/core/calendar/dates';
 import type { ExportField } from '@agency/core/imports/vocabulary';
 
+/** A deputy's membership, `key` for the upload key, or `null` for the owner. */
+export type Sender = string | null;
+
 export interface ImportRow {
   id: string;
   agencyId: string;
@@ -13,22 +16,29 @@ export interface ImportRow {
   creators: number;
   added: number;
   appliedAt: string;
-  /** The owner's name at the time; `null` for the upload key. */
+  /** The author's name at the time; `null` for the upload key. */
   appliedBy: string | null;
+  sentBy: Sender;
   undoneAt: string | null;
-  /** JSON, an `UndoRecord`. Only the latest import has one, until it is undone. */
+  /** JSON, an `UndoRecord`. Only the newest imports have one, until they are undone. */
   undo: string | null;
+  /** JSON, an `ImportWork`, while the import is being applied or undone step by step. */
+  work: string | null;
 }
 
 export interface ImportsTables {
   imports: ImportRow;
-  /** Files that were previewed and await the owner's word. `reports` is JSON. */
+  /** Files that were previewed and are not applied yet, with a row for each period in them. */
   previewFiles: {
     agencyId: string;
     importId: string;
     position: number;
     name: string;
-    reports: string;
+    sentBy: Sender;
+    lastDay: Day;
+    rowCount: number;
+    /** JSON, a `SourceFigures`. */
+    figures: string;
     createdAt: string;
   };
   /** What the owner said a header means. `header` is its `wordKey`. */

@@ -1,0 +1,10 @@
+import { reloaded } from '../access/enter';
+import type { WriteScope } from '../access/scope';
+
+/** What other features do in the same transaction, once figures and standings have changed. */
+const STEPS: ((scope: WriteScope) => Promise<void>)[] = [];
+
+export async function afterFigures(scope: WriteScope): Promise<void> {
+  const current = await reloaded(scope);
+  for (const step of STEPS) await step(current);
+}
