@@ -16,7 +16,8 @@ export default function TabsLayout(): ReactElement {
   const { wide } = useLayout();
   return (
     <Tabs
-      backBehavior="history"
+      // A browser's history lists a tab once for each visit, and the tabs' own must match it.
+      backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'history'}
       tabBar={() => (wide ? null : <BottomTabs />)}
       screenOptions={{ headerShown: false }}
       screenLayout={({ children }) => <TabScene>{children}</TabScene>}

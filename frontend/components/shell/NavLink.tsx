@@ -1,4 +1,11 @@
-import { router, usePathname, useSegments } from 'expo-router';
+import type { NavigationState, PartialState } from '@react-navigation/native';
+import {
+  router,
+  useNavigationContainerRef,
+  usePathname,
+  useSegments,
+  type UnknownInputParams,
+} from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -11,6 +18,15 @@ import type { Destination } from './destinations';
 
 const MOST_SHOWN = 99;
 
+/** A tab keeps its month and filters in its parameters, which a link without them would clear. */
+function paramsOf(
+  tab: string,
+  state?: NavigationState | PartialState<NavigationState>,
+): UnknownInputParams | undefined {
+  if (state?.type === 'tab') return { ...state.routes.find(({ name }) => name === tab)?.params };
+  return state?.routes.map((route) => paramsOf(tab, route.state)).findLast(Boolean);
+}
+
 /** One destination: an icon over its name in the tab bar, an underlined name in the header. */
 export function NavLink({ name, icon, activeIcon, badge = 0 }: Destination): ReactElement {
   const { t } = useTranslation();
@@ -18,14 +34,22 @@ export function NavLink({ name, icon, activeIcon, badge = 0 }: Destination): Rea
   const { wide } = useLayout();
   const active = usePathname() === `/${name}`;
   const amongTabs = useSegments()[0] === '(tabs)';
+  const navigation = useNavigationContainerRef();
   const label = t(`nav.${name}`);
   const ink = active ? colors.primary : wide ? colors.text : colors.muted;
+
+  function open(): void {
+    const href = { pathname: `/${name}`, params: paramsOf(name, navigation.getRootState()) } as const;
+    if (amongTabs) router.navigate(href);
+    else router.dismissTo(href);
+  }
+
   return (
     <Touchable
       role="tab"
       aria-selected={active}
-      aria-label={badge > 0 ? t('nav.unread', { label, number: badge }) : label}
-      onPress={() => (amongTabs ? router.navigate(`/${name}`) : router.dismissTo(`/${name}`))}
+      aria-label={badge > 0 ? t('nav.unread', { label, count: badge }) : label}
+      onPress={open}
       style={wide ? [styles.link, active && styles.underlined] : styles.tab}
     >
       {!wide && <Icon name={active ? activeIcon : icon} size={23} color={ink} />}

@@ -1,5 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Platform, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Surface } from 'react-native-paper';
 import { colors, radii, shadows, space, TOUCH_TARGET } from '@/constants/theme';
 import { useLayout } from '@/hooks/use-layout';
 import { Icon, type IconName } from './Icon';
@@ -16,6 +17,7 @@ type Props = {
   children?: ReactNode;
 };
 
+/** On Paper's Surface. Paper's Card would pass its own `index` and `total` props to each child. */
 export function Card({ title, icon, action, collapsible = false, style, children }: Props): ReactElement {
   const { wide } = useLayout();
   const [opened, setOpened] = useState(false);
@@ -30,7 +32,7 @@ export function Card({ title, icon, action, collapsible = false, style, children
     </>
   );
   return (
-    <View style={[styles.card, style]}>
+    <Surface mode="flat" style={[styles.card, style]}>
       {title !== undefined && (
         <Row wrap spread>
           {folds ? (
@@ -49,7 +51,7 @@ export function Card({ title, icon, action, collapsible = false, style, children
         </Row>
       )}
       {open && children}
-    </View>
+    </Surface>
   );
 }
 

@@ -8,6 +8,7 @@ import { Touchable } from './Touchable';
 
 type Props = { label: string; onPress: () => void; selected?: boolean; icon?: IconName; disabled?: boolean };
 
+/** Paper's chip cuts its label to one line, is too low for a thumb, and does not tell a browser that it is selected. */
 export function Chip({ label, onPress, selected, icon, disabled }: Props): ReactElement {
   const ink = selected ? colors.card : colors.text;
   const state = Platform.OS === 'web' ? { 'aria-pressed': selected } : { 'aria-selected': selected };

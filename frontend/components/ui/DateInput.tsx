@@ -27,7 +27,7 @@ export function DateInput(props: DateInputProps): ReactElement {
           onPress={() => setOpen(!open)}
           style={[inputStyles.box, styles.box, invalid && inputStyles.invalid]}
         >
-          <Text muted={!value} style={inputStyles.value}>
+          <Text muted={!value} style={inputStyles.text}>
             {shown}
           </Text>
           <Icon name="calendar-outline" />

@@ -32,6 +32,7 @@ export function Field({
   );
 }
 
+/** Paper has no select and no date input. These make ours look like its text input. */
 export const inputStyles = StyleSheet.create({
   box: {
     minHeight: 50,
@@ -44,11 +45,9 @@ export const inputStyles = StyleSheet.create({
     borderRadius: radii.control,
     backgroundColor: colors.card,
   },
-  focused: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
   invalid: { borderColor: colors.error },
-  readOnly: { backgroundColor: colors.rule },
   // Below 16, a phone's browser zooms in on focus.
-  value: { flex: 1, minWidth: 0, fontSize: 16, color: colors.text },
+  text: { flexGrow: 1, minWidth: 0, fontSize: 16, color: colors.text },
 });
 
 const styles = StyleSheet.create({ field: { gap: 6, minWidth: 0 } });

@@ -15,6 +15,7 @@ type Props = {
   children?: ReactNode;
 };
 
+/** Paper's list item without `onPress` is a disabled button, which disables the controls in it for a screen reader. */
 export function ListRow({
   title,
   subtitle,

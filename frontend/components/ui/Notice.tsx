@@ -50,6 +50,7 @@ export function Notice(props: Props): ReactElement {
   return <Message {...props} style={styles.notice} />;
 }
 
+/** Paper's banner is always an alert, and its margins are not mirrored in a browser. */
 export function Banner(props: Props): ReactElement {
   const { gutter } = useLayout();
   return <Message {...props} style={{ paddingHorizontal: gutter }} />;

@@ -39,7 +39,10 @@ function useItsTurn(): boolean {
   return itsTurn;
 }
 
-/** A bottom sheet on a phone and a dialog when wide. The modal traps focus, and closes on Escape or Android's back. */
+/**
+ * A bottom sheet on a phone and a dialog when wide. React Native's modal traps the focus and closes on Escape,
+ * neither of which Paper's dialog does.
+ */
 export function Overlay({ title, onClose, footer, fill, children }: OverlayProps): ReactElement {
   const { t } = useTranslation();
   const { wide } = useLayout();

@@ -14,6 +14,7 @@ function percentOf(fraction: number): number {
   return Math.min(100, Math.max(0, fraction * 100 || 0));
 }
 
+/** Paper's bar gives a browser's screen reader no value, and measures and animates itself in every row of a list. */
 export function ProgressBar({ value, label, marker, tone = 'violet' }: Props): ReactElement {
   return (
     <View

@@ -12,6 +12,7 @@ type Props<Value> = {
   disabled?: boolean;
 };
 
+/** Paper's segmented buttons cut each label to one line, and do not tell a browser which is selected. */
 export function Segmented<Value extends string | number>({
   label,
   value,

@@ -6,6 +6,7 @@ import { Text } from './Text';
 
 type Props = { label: string; tone?: Tone; icon?: IconName };
 
+/** Its label wraps, which those of Paper's badge and chip cannot. */
 export function Tag({ label, tone = 'grey', icon }: Props): ReactElement {
   return (
     <View style={styles.holder}>

@@ -1,13 +1,14 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { colors, space } from '@/constants/theme';
+import { TextInput as PaperTextInput } from 'react-native-paper';
+import { colors, radii, space, TOUCH_TARGET } from '@/constants/theme';
 import { isRtl } from '@/utils/bidi';
 import { Field, inputStyles, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
 import { ClearButton } from './IconButton';
 
 type Props = FieldProps &
-  TextInputProps & {
+  Omit<TextInputProps, 'selectionColor' | 'cursorColor'> & {
     icon?: IconName;
     trailing?: ReactNode;
     /** For addresses, codes and numbers, which read from the left in every language. */
@@ -17,6 +18,7 @@ type Props = FieldProps &
 
 // An input's sides are physical ones on phones too.
 const START = isRtl ? 'right' : 'left';
+const SIDE = 14;
 
 export function TextField({
   label,
@@ -27,45 +29,42 @@ export function TextField({
   trailing,
   ltr,
   style,
-  onFocus,
-  onBlur,
   ...input
 }: Props): ReactElement {
-  const [focused, setFocused] = useState(false);
   return (
     <Field label={label} hideLabel={hideLabel} help={help} error={error}>
-      <View
-        style={[
-          inputStyles.box,
-          focused && inputStyles.focused,
-          !!error && inputStyles.invalid,
-          input.editable === false && inputStyles.readOnly,
-          !!trailing && styles.withTrailing,
-        ]}
-      >
-        {icon && <Icon name={icon} color={colors.muted} />}
-        <TextInput
+      <View style={styles.box}>
+        <PaperTextInput
+          dense
+          mode="outlined"
+          error={!!error}
           aria-label={label}
           aria-invalid={!!error}
-          placeholderTextColor={colors.muted}
+          maxFontSizeMultiplier={0}
           {...input}
-          onFocus={(event) => {
-            setFocused(true);
-            onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setFocused(false);
-            onBlur?.(event);
-          }}
-          style={[
-            inputStyles.value,
-            styles.input,
-            input.multiline && styles.multiline,
-            ltr && styles.ltr,
-            style,
-          ]}
+          outlineStyle={[styles.outline, input.editable === false && styles.readOnly]}
+          // Paper gives its input a fixed height, which large text would outgrow.
+          render={(props) => (
+            <TextInput
+              {...props}
+              style={[
+                inputStyles.text,
+                styles.input,
+                input.multiline && styles.multiline,
+                ltr && styles.ltr,
+                style,
+              ]}
+            />
+          )}
+          style={{ paddingStart: icon ? 28 : 0, paddingEnd: trailing ? TOUCH_TARGET - SIDE : 0 }}
         />
-        {trailing}
+        {/* Paper's own icons are placed by left and right, which a browser does not mirror. */}
+        {icon && (
+          <View style={styles.icon}>
+            <Icon name={icon} color={colors.muted} />
+          </View>
+        )}
+        {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
       </View>
     </Field>
   );
@@ -92,15 +91,19 @@ export function SearchField(props: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  box: { justifyContent: 'center' },
+  outline: { borderRadius: radii.control, backgroundColor: colors.card },
+  readOnly: { backgroundColor: colors.rule },
   input: {
-    minHeight: 48,
+    minHeight: 50,
+    paddingHorizontal: SIDE,
     paddingVertical: space.md,
-    paddingHorizontal: 0,
     textAlign: START,
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
   multiline: { minHeight: 96, textAlignVertical: 'top' },
   ltr: { writingDirection: 'ltr' },
-  withTrailing: { paddingEnd: 2 },
+  icon: { position: 'absolute', start: SIDE, pointerEvents: 'none' },
+  trailing: { position: 'absolute', end: 2 },
 });

@@ -68,19 +68,22 @@ export function ToastHost({ position = 'bottom' }: { position?: 'top' | 'bottom'
   useEffect(() => (newest ? showLatestToast() : undefined), [newest]);
   if (!newest) return null;
   return (
-    <>
+    <View style={styles.layer}>
       <StillSaving top={insets.top + space.md} />
+      {/* Without our type, the library's own empty toast waits below the window, where Tab would find it. */}
       <Toast
+        type="notice"
         config={config}
         position={position}
         topOffset={insets.top + space.md}
         bottomOffset={insets.bottom + 140}
       />
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  layer: { ...StyleSheet.absoluteFillObject, overflow: 'hidden', pointerEvents: 'box-none' },
   card: {
     maxWidth: widths.dialog,
     marginHorizontal: space.lg,

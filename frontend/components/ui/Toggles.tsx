@@ -25,6 +25,7 @@ function Words({ label, help, error }: Pick<Props, 'label' | 'help' | 'error'>):
   );
 }
 
+/** Paper's checkbox is drawn from a second icon font, and does not tell a browser whether it is checked. */
 export function Checkbox({
   value,
   onChange,

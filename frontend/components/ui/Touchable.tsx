@@ -10,6 +10,7 @@ import {
 
 type Props = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
 
+/** Paper's ripple takes a single child, so it cannot lay out a row, and it ignores the space bar on a checkbox or a tab. */
 export function Touchable({ style, role, accessibilityRole, ...rest }: Props): ReactElement {
   const kind = role ?? accessibilityRole ?? 'button';
   // react-native-web presses with the space bar only what has the role of a button.
