@@ -1,12 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
-import { SERVER_URL } from './server';
 
-// By default NetInfo asks Google whether the internet is there.
-NetInfo.configure({
-  reachabilityUrl: `${SERVER_URL}/api/health`,
-  // A server with a full disk answers 507, and can still be read.
-  reachabilityTest: async (response) => [200, 507].includes(response.status),
-});
+// By default NetInfo asks Google every minute whether the internet is there. Our own calls tell us.
+NetInfo.configure({ reachabilityShouldRun: () => false });
 
 /** Reports when the device gains or loses its network. Returns the way to stop. */
 export function watchNetwork(onChange: (connected: boolean) => void): () => void {

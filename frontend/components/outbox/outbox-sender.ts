@@ -1,7 +1,7 @@
 import { outboxActions, type OutboxStore, type Queued } from '@/store/outbox';
 
 /** Resolves to null once the server has stored the entry, or else to a refusal code or `offline`. */
-type Deliver = (entry: Queued) => Promise<string | null>;
+export type Deliver = (entry: Queued) => Promise<string | null>;
 
 interface Sender {
   /** Ends the wait before the next try, as when the connection is back. */

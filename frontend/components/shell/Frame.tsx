@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PurchaseRecovery } from '@/components/billing/PurchaseRecovery';
-import { LiveConnection } from '@/components/chat/LiveConnection';
 import { BriefingReminder } from '@/components/reminder/BriefingReminder';
 import { ToastHost } from '@/components/ui';
 import { colors } from '@/constants/theme';
 import { useOptionalAgency } from '@/hooks/use-agency';
 import { useLayout } from '@/hooks/use-layout';
+import { Background } from './Background';
 import { AgencyBanners, LossBanner, OfflineBanner } from './Banners';
 import { Gate } from './Gate';
 import { TopBar } from './TopBar';
@@ -22,7 +22,7 @@ export function Frame(): ReactElement {
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.frame, { paddingTop: insets.top }]}>
       <Upkeep />
-      <LiveConnection />
+      <Background />
       <PurchaseRecovery />
       <BriefingReminder />
       {hasAgency && wide && <TopBar />}

@@ -39,9 +39,16 @@ export function NavLink({ name, icon, activeIcon, badge = 0 }: Destination): Rea
   const ink = active ? colors.primary : wide ? colors.text : colors.muted;
 
   function open(): void {
-    const href = { pathname: `/${name}`, params: paramsOf(name, navigation.getRootState()) } as const;
-    if (amongTabs) router.navigate(href);
-    else router.dismissTo(href);
+    const params = paramsOf(name, navigation.getRootState());
+    const href = { pathname: `/${name}`, params } as const;
+    if (amongTabs) return router.navigate(href);
+    if (!params) return router.dismissTo(href);
+    // In one step, a browser would forget the tab that lay underneath, and Back would skip it.
+    const stopWaiting = navigation.addListener('state', () => {
+      stopWaiting();
+      router.navigate(href);
+    });
+    router.dismissAll();
   }
 
   return (
