@@ -1,5 +1,7 @@
 import type { Creator } from './api';
 import { remainingOf, shortfallOf } from '../pace/display';
+import { spareDaysOf } from '../pace/valid-days';
+import { tierChanceOf } from './tier-aim';
 import type { View } from './filter';
 import { foldedName, foldText } from '../text/search';
 import { shareOfTarget } from '../pace/totals';
@@ -12,7 +14,14 @@ export const SORT_KEYS = [
   'remaining',
   'requiredDaily',
   'target',
+  'chance',
+  'tierChance',
+  'liveDays',
+  'liveHours',
+  'spareDays',
+  'quietDays',
   'lastMonth',
+  'joined',
   'tier',
   'name',
 ] as const;
@@ -36,21 +45,32 @@ const VALUE_OF: Record<SortKey, (creator: Creator) => number | string | null> = 
   remaining: remainingOf,
   requiredDaily: (creator) => creator.requiredDaily,
   target: (creator) => creator.target,
+  chance: (creator) => creator.chance,
+  tierChance: tierChanceOf,
+  liveDays: (creator) => creator.liveDays,
+  liveHours: (creator) => creator.liveMinutes,
+  spareDays: spareDaysOf,
+  quietDays: (creator) => creator.quietDays,
+  joined: (creator) => creator.joinedOn,
   lastMonth: (creator) => creator.lastMonthDiamonds,
   tier: (creator) => (creator.tier === null ? null : tierRank(creator.tier)),
   name: foldedName,
 };
 
+const LEAST_FIRST: readonly SortKey[] = ['name', 'remaining', 'spareDays', 'joined'];
+
 /** A key in the direction that people first want it. */
 export function naturalSort(key: SortKey): RosterSort {
-  return { key, descending: key !== 'name' && key !== 'remaining' };
+  return { key, descending: !LEAST_FIRST.includes(key) };
 }
 
 const VIEW_ORDER: Partial<Record<View, SortKey>> = {
   at_risk: 'shortfall',
   behind: 'shortfall',
-  within_reach: 'remaining',
-  missed: 'remaining',
+  near_tier: 'tierChance',
+  days_hours: 'spareDays',
+  new: 'joined',
+  dormant: 'lastMonth',
   never_live: 'name',
 };
 

@@ -1,3 +1,4 @@
+import { monthOf } from '../calendar/dates';
 import { chanceOf, chanceWordOf } from '../pace/chance';
 import { isProjecting, type Period } from '../pace/display';
 import { daysToGo } from '../pace/pace';
@@ -20,6 +21,18 @@ export interface TierAim {
   chance: number | null;
 }
 
+/** The odds of earning this many more diamonds in the month. */
+function chanceOfMore(creator: Creator, remaining: number | null): number | null {
+  const { diamonds, figuresThrough } = creator;
+  if (!remaining || diamonds === null || figuresThrough === null) return null;
+  return chanceOf({ ...creator, target: diamonds + remaining }, monthOf(figuresThrough));
+}
+
+/** The odds of the nearer aim. */
+export function tierChanceOf(creator: Creator): number | null {
+  return chanceOfMore(creator, creator.toKeepTier || creator.toNextTier);
+}
+
 function aimAt(creator: Creator, kind: TierAim['kind'], period: Period): TierAim | null {
   const remaining = kind === 'keep' ? creator.toKeepTier : creator.toNextTier;
   if (!remaining || !isProjecting(creator, period)) return null;
@@ -30,7 +43,7 @@ function aimAt(creator: Creator, kind: TierAim['kind'], period: Period): TierAim
     floor,
     remaining,
     requiredDaily: requiredPerDay(floor, creator.diamonds, daysToGo(creator, period.month, period.today)),
-    chance: chanceOf({ ...creator, target: floor }, period.month),
+    chance: chanceOfMore(creator, remaining),
   };
 }
 

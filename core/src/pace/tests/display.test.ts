@@ -63,14 +63,14 @@ test('10,000 of 30,000 on the tenth of April', () => {
   const creator = creatorWith({ diamondsAtClose: 9000 });
   expect(arithmeticOf(creator, APRIL_10)).toEqual({
     projection: {
-      diamonds: 10_000,
+      total: 10_000,
       days: 10,
       through: '2027-04-10',
       length: 30,
       projected: 30_000,
       share: 1,
     },
-    atClose: { diamonds: 9000, days: 9, through: '2027-04-09', length: 30, projected: 30_000, share: 1 },
+    atClose: { total: 9000, days: 9, through: '2027-04-09', length: 30, projected: 30_000, share: 1 },
     required: { remaining: 20_000, from: '2027-04-10', days: 21, daily: 952 },
   });
   expect(expectedShare(creator, APRIL_10)).toBe(1 / 3);
