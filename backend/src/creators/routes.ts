@@ -1,9 +1,7 @@
-import { addDays, daysFrom, monthOf, monthsFrom } from '@agency/core/calendar/dates';
-import { dailyStatsOf } from '@agency/core/roster/daily-stats';
 import { requireCreator } from '../access/creators';
 import { MEMBER_READS } from '../access/door';
 import { route, type Route } from '../access/route';
-import { loadReadings } from '../figures/read-ledger';
+import { recentDays } from './days';
 import { getCreator } from './roster';
 import { rosterReply } from './roster-reply';
 
@@ -22,10 +20,7 @@ export const creatorsRoutes: Route[] = [
     getCreator(scope, query.month ?? scope.month, params.id),
   ),
 
-  route('getCreatorStats', MEMBER_READS, async ({ scope, params, query }) => {
-    const { id, joinedOn } = await requireCreator(scope, params.id);
-    const first = addDays(scope.today, 1 - query.days);
-    const readings = await loadReadings(scope, [id], monthsFrom(monthOf(first), scope.month));
-    return { days: dailyStatsOf(daysFrom(first, scope.today), (month) => readings(id, month), joinedOn) };
-  }),
+  route('getCreatorStats', MEMBER_READS, async ({ scope, params, query }) => ({
+    days: await recentDays(scope, await requireCreator(scope, params.id), query.days),
+  })),
 ];

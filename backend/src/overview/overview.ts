@@ -1,15 +1,19 @@
 import type { Creator } from '@agency/core/roster/api';
-import type { Overview, OverviewAgent } from '@agency/core/overview/api';
+import type { Headcount, Overview, OverviewAgent } from '@agency/core/overview/api';
 import { addMonths, type Month } from '@agency/core/calendar/dates';
 import { sumCurves, type Curve } from '@agency/core/figures/curves';
+import { countRisk } from '@agency/core/pace/quiet';
+import { countViews } from '@agency/core/roster/filter';
+import { groupedByAgent } from '@agency/core/roster/groups';
 import { countPaces, summaryOf } from '@agency/core/roster/summary';
 import { totalsOf } from '@agency/core/pace/totals';
 import { visibleCreators } from '../access/creators';
 import { wholeAgency, type Scope } from '../access/scope';
-import { creditedCreators, groupedByAgent, rosterOf } from '../creators/roster';
+import { creditedCreators, rosterOf } from '../creators/roster';
 import { inBatches } from '../db/batches';
 import { withMonth } from '../figures/monthly-rows';
 import { memberNames } from '../agencies/members';
+import { openFollowUps } from './cues';
 
 async function groupCurve(scope: Scope, creators: readonly Creator[], month: Month): Promise<Curve> {
   const ids = creators.map(({ id }) => id);
@@ -22,8 +26,15 @@ async function groupCurve(scope: Scope, creators: readonly Creator[], month: Mon
   return sumCurves(sums);
 }
 
-function countAtRisk(creators: readonly Creator[]): number {
-  return creators.filter((creator) => creator.atRisk).length;
+function headcountOf(creators: readonly Creator[]): Headcount {
+  const count = (counts: (creator: Creator) => boolean): number => creators.filter(counts).length;
+  return {
+    active: count(({ status }) => status === 'active'),
+    atRisk: count(({ atRisk }) => atRisk),
+    dormant: countRisk(creators).dormant,
+    reached: count(({ pace }) => pace === 'reached'),
+    rankedUp: count(({ rankedUp }) => rankedUp),
+  };
 }
 
 /** Most diamonds first, and those without an agent last. */
@@ -35,8 +46,7 @@ async function agentRows(scope: Scope, creators: readonly Creator[], month: Mont
       agentId,
       displayName: named(agentId)?.displayName ?? null,
       totals: totalsOf(group, month),
-      atRisk: countAtRisk(group),
-      reached: group.filter((creator) => creator.pace === 'reached').length,
+      ...headcountOf(group),
     }))
     .sort((a, b) => rank(b) - rank(a));
 }
@@ -47,17 +57,22 @@ export async function overviewOf(scope: Scope, month: Month): Promise<Overview> 
   const isOwner = scope.agentId === null;
   const credited = isOwner ? creators : await creditedCreators(scope, month);
   const targeted = credited.filter((creator) => creator.target !== null);
-  const charted = targeted.length > 0 ? targeted : credited;
+  const goal = null;
+  const charted = goal === null && targeted.length > 0 ? targeted : credited;
+  const own = creators.filter(({ covered }) => !covered);
+  const followUps = new Set((await openFollowUps(scope)).map(({ creatorId }) => creatorId));
   return {
     month,
     today,
     movedAway,
+    goal,
     ...summaryOf(roster, scope.agentId),
     curve: await groupCurve(wholeAgency(scope), charted, month),
     // An agent is owed this month of the creators who moved on, and no other month of theirs.
     lastMonthCurve: await groupCurve(scope, movedAway ? [] : charted, addMonths(month, -1)),
-    paces: countPaces(creators, roster),
-    atRisk: countAtRisk(creators),
+    paces: countPaces(own, roster),
+    views: countViews(own, { month, today, followUps }),
+    ...headcountOf(own),
     agents: isOwner ? await agentRows(scope, creators, month) : [],
   };
 }

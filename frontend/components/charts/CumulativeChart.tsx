@@ -1,12 +1,12 @@
 import { dayIn } from '@agency/core/calendar/dates';
 import { chartDays, type ChartDay, type MonthLines } from '@agency/core/pace/chart-series';
+import type { TierAim } from '@agency/core/roster/tier-aim';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Line, Path } from 'react-native-svg';
+import { tierAimText, useWords } from '@/components/pace/wording';
 import { Column, Row, Text } from '@/components/ui';
 import { colors, space, tones } from '@/constants/theme';
-import { useFormat } from '@/hooks/use-format';
 import { useLayout } from '@/hooks/use-layout';
 import { Plot, type Scale } from './Plot';
 
@@ -26,6 +26,10 @@ const LINES = [
   { key: 'lastMonth', label: 'figures.lastMonth', pen: { stroke: colors.outline, strokeWidth: 1.5 } },
 ] as const;
 
+const TIER_PEN = { stroke: tones.amber.solid, strokeWidth: 1.5, strokeDasharray: '10 4 1 4' };
+/** A tier further above the other lines than this many times would flatten them, and is only named. */
+const TIER_REACH = 2;
+
 type Point = { day: number; value: number };
 
 function pointsOf(days: ChartDay[], key: keyof ChartDay): Point[] {
@@ -41,10 +45,10 @@ function pathOf(points: Point[], { x, y }: Scale, skipGaps = false): string {
     .join('');
 }
 
-/** The month's running total against the straight line to target, with the projection and last month. */
-export function CumulativeChart(lines: MonthLines): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
+/** The month's running total against the straight line to target, with the projection, last month and a tier. */
+export function CumulativeChart({ aim, ...lines }: MonthLines & { aim?: TierAim }): ReactElement {
+  const words = useWords();
+  const { t, format } = words;
   const { wide } = useLayout();
   const [pointed, setPointed] = useState<number | null>(null);
   const { month, curve } = lines;
@@ -61,11 +65,20 @@ export function CumulativeChart(lines: MonthLines): ReactElement {
   const day = Math.min(last, Math.max(1, Math.round(pointed ?? covered)));
   // Until a later day is read, the projection is given for the month's end.
   const atEnd = (key: keyof ChartDay): boolean => key === 'projected' && day <= covered;
-  const readout = drawn.map((line) => ({
+  const values = drawn.map((line) => ({
     ...line,
     name: atEnd(line.key) ? `${t(line.label)} · ${format.day(dayIn(month, last))}` : t(line.label),
     value: format.number(days[atEnd(line.key) ? last : day]?.[line.key] ?? null),
   }));
+  const highest = Math.max(...drawn.flatMap(({ points }) => points.map(({ value }) => value)));
+  const floor = aim && aim.floor <= highest * TIER_REACH ? aim.floor : null;
+  const tier = aim && {
+    key: 'tier',
+    pen: floor === null ? null : TIER_PEN,
+    name: tierAimText(words, aim),
+    value: t('pace.perDay', { daily: format.number(aim.requiredDaily) }),
+  };
+  const readout = tier ? [...values, tier] : values;
   const date = format.day(dayIn(month, day));
 
   return (
@@ -76,13 +89,14 @@ export function CumulativeChart(lines: MonthLines): ReactElement {
         )}
         height={wide ? 250 : 200}
         span={last}
-        highest={Math.max(...drawn.flatMap(({ points }) => points.map(({ value }) => value)))}
+        highest={Math.max(highest, floor ?? 0)}
         ticks={[1, 10, 20, last].map((position) => ({ position, label: format.day(dayIn(month, position)) }))}
         onPoint={setPointed}
       >
         {(scale) => (
           <G fill="none" strokeLinecap="round" strokeLinejoin="round">
             <Path d={`${pathOf(actual, scale)}V${scale.y(0)}Z`} fill={colors.primary} fillOpacity={0.09} />
+            {floor !== null && <Path d={`M${scale.x(0)} ${scale.y(floor)}H${scale.x(last)}`} {...TIER_PEN} />}
             {hasGaps && <Path d={pathOf(actual, scale)} stroke={colors.tintStrong} strokeWidth={2} />}
             <Line x1={scale.x(day)} x2={scale.x(day)} y1={14} y2={scale.y(0)} stroke={colors.tintStrong} />
             {[...drawn].reverse().map(({ key, points, pen }) => (
@@ -122,9 +136,11 @@ export function CumulativeChart(lines: MonthLines): ReactElement {
         {readout.map(({ key, pen, name, value }) => (
           <View key={key} style={styles.entry}>
             <Row gap={6}>
-              <Svg width={22} height={6} aria-hidden>
-                <Line x1={2} x2={20} y1={3} y2={3} strokeLinecap="round" {...pen} />
-              </Svg>
+              {pen && (
+                <Svg width={22} height={6} aria-hidden>
+                  <Line x1={2} x2={20} y1={3} y2={3} strokeLinecap="round" {...pen} />
+                </Svg>
+              )}
               <Text variant="caption" muted style={styles.name}>
                 {name}
               </Text>

@@ -1,52 +1,76 @@
-import type { Creator } from '@agency/core/roster/api';
-import type { CreatorCurves } from '@agency/core/overview/api';
 import { monthOf, type Month } from '@agency/core/calendar/dates';
+import type { CreatorPage } from '@agency/core/overview/api';
 import { isProjecting, type Period } from '@agency/core/pace/display';
+import type { Creator } from '@agency/core/roster/api';
+import { tierAimsOf } from '@agency/core/roster/tier-aim';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useDeferredValue, type ReactElement } from 'react';
+import { useDeferredValue, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CumulativeChart } from '@/components/charts/CumulativeChart';
 import { DailyChart } from '@/components/charts/DailyChart';
 import { DayTable } from '@/components/charts/DayTable';
-import { CreatorThread } from '@/components/chat/CreatorThread';
-import { NotesTab } from '@/components/coaching/NotesTab';
-import { TargetHistory } from '@/components/targets/TargetHistory';
-import { AssignmentCard } from '@/components/team/AssignmentCard';
-import { MilestonesCard } from '@/components/milestones/MilestonesCard';
-import { TierHistoryCard } from '@/components/tier-history/TierHistoryCard';
-import { Card, Column, Columns, Loaded, Segmented, Spinner } from '@/components/ui';
+import { Card, Column, Columns, Notice, QueryState, Segmented } from '@/components/ui';
 import { space } from '@/constants/theme';
-import { useAgency } from '@/hooks/use-agency';
-import { useCall, type Query } from '@/hooks/use-call';
+import { useFormat } from '@/hooks/use-format';
+import type { Reading } from '@/hooks/use-read';
 import { ActivityCard } from './ActivityCard';
-import { PaceCard } from './PaceCard';
+import { PaceCard, type TargetSheetPart } from './PaceCard';
 
 const TABS = ['pace', 'chat', 'notes'] as const;
 type Tab = (typeof TABS)[number];
 
-function RecentDaysCard({ creator }: { creator: Creator }): ReactElement {
+export type PageCardsProps = { creator: Creator; page: CreatorPage; isCurrent: boolean };
+
+/** What other features add to a creator's page. */
+export interface CreatorParts {
+  TargetSheet: TargetSheetPart;
+  SideCards: ComponentType<PageCardsProps>;
+  Chat: ComponentType<{ creatorId: string }>;
+  Notes: ComponentType<{ creatorId: string }>;
+}
+
+function ChartCards({ creator, page, isCurrent }: PageCardsProps): ReactElement {
   const { t } = useTranslation();
-  const stats = useCall('getCreatorStats', { params: { id: creator.id }, query: { days: 30 } });
+  const format = useFormat();
   return (
-    <Card title={t('charts.daily')} icon="bar-chart-outline">
-      <Loaded query={stats}>{({ days }) => <DailyChart days={days} creator={creator} />}</Loaded>
-    </Card>
+    <>
+      <Card title={t('charts.cumulative')} icon="trending-up">
+        <CumulativeChart
+          month={page.month}
+          curve={page.curve}
+          lastMonthCurve={page.lastMonthCurve}
+          newSince={creator.newSince}
+          target={creator.target}
+          projected={isProjecting(creator, page) ? creator.projected : null}
+          aim={tierAimsOf(creator, page)[0]}
+        />
+      </Card>
+      {isCurrent && (
+        <Card title={t('charts.daily')} icon="bar-chart-outline">
+          <DailyChart days={page.days} creator={creator} />
+          {page.dayEndsAt && (
+            <Notice tone="blue" icon="time-outline" message={format.timeOfDay(page.dayEndsAt)} />
+          )}
+        </Card>
+      )}
+      <DayTable curves={page} creator={creator} />
+    </>
   );
 }
 
 type Props = {
   creator: Creator;
   period: Period;
-  curves: Query<CreatorCurves>;
+  page: Reading<CreatorPage>;
+  parts: CreatorParts;
   onMonthChange: (month: Month) => void;
 };
 
-function PaceTab({ creator, period, curves, onMonthChange }: Props): ReactElement {
-  const { t } = useTranslation();
-  const { isOwner } = useAgency();
-  const isCurrent = period.month === monthOf(period.today);
+function PaceTab({ creator, period, page, parts, onMonthChange }: Props): ReactElement {
   // The figures are drawn first, and the charts and histories a moment later.
   const settled = useDeferredValue(true, false);
+  const cards = settled &&
+    page.data && { creator, page: page.data, isCurrent: period.month === monthOf(period.today) };
   return (
     <Columns
       main={
@@ -54,38 +78,18 @@ function PaceTab({ creator, period, curves, onMonthChange }: Props): ReactElemen
           <PaceCard
             creator={creator}
             period={period}
-            curve={curves.data?.curve}
+            curve={page.data?.curve}
+            TargetSheet={parts.TargetSheet}
             onMonthChange={onMonthChange}
           />
-          {!settled && <Spinner />}
-          {settled && (
-            <Card title={t('charts.cumulative')} icon="trending-up">
-              <Loaded query={curves}>
-                {(data) => (
-                  <CumulativeChart
-                    {...data}
-                    target={creator.target}
-                    projected={isProjecting(creator, period) ? creator.projected : null}
-                  />
-                )}
-              </Loaded>
-            </Card>
-          )}
-          {settled && isCurrent && <RecentDaysCard creator={creator} />}
-          {settled && curves.data && <DayTable curves={curves.data} creator={creator} />}
+          {cards && <ChartCards {...cards} />}
+          {!page.data && <QueryState query={page} />}
         </Column>
       }
       side={
         <Column gap={space.lg}>
           <ActivityCard creator={creator} period={period} />
-          {settled && (
-            <>
-              {isOwner && isCurrent && <AssignmentCard creator={creator} />}
-              <MilestonesCard creatorId={creator.id} />
-              <TierHistoryCard creatorId={creator.id} />
-              <TargetHistory creatorId={creator.id} />
-            </>
-          )}
+          {cards && <parts.SideCards {...cards} />}
         </Column>
       }
     />
@@ -96,7 +100,7 @@ export function CreatorDetail(props: Props): ReactElement {
   const { t } = useTranslation();
   const params = useLocalSearchParams();
   const tab = TABS.find((each) => each === params.tab) ?? 'pace';
-  const creatorId = props.creator.id;
+  const { Chat, Notes } = props.parts;
   return (
     <>
       <Segmented<Tab>
@@ -106,8 +110,8 @@ export function CreatorDetail(props: Props): ReactElement {
         onChange={(value) => router.setParams({ tab: value === 'pace' ? undefined : value })}
       />
       {tab === 'pace' && <PaceTab {...props} />}
-      {tab === 'chat' && <CreatorThread creatorId={creatorId} />}
-      {tab === 'notes' && <NotesTab creatorId={creatorId} />}
+      {tab === 'chat' && <Chat creatorId={props.creator.id} />}
+      {tab === 'notes' && <Notes creatorId={props.creator.id} />}
     </>
   );
 }

@@ -1,40 +1,48 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, QueryState, Screen, Spinner } from '@/components/ui';
-import { useCall } from '@/hooks/use-call';
-import { useMonth } from '@/hooks/use-month';
-import { isolate, leftToRight } from '@/utils/bidi';
-import { CreatorDetail } from './CreatorDetail';
 import { MonthPicker } from '@/components/pace/MonthPicker';
 import { nameOf } from '@/components/pace/pace-look';
+import { EmptyState, QueryState, Screen } from '@/components/ui';
+import { useMonth } from '@/hooks/use-month';
+import { useCached, useRead } from '@/hooks/use-read';
+import { isolate, leftToRight } from '@/utils/bidi';
+import { CreatorDetail, type CreatorParts } from './CreatorDetail';
+import { getCreatorPage, listCreators, rosterInput } from './endpoints';
 
-/** Reads its creator from the list's own reply, so it opens at once, works offline and agrees with the list. */
-export default function CreatorScreen(): ReactElement {
+/** One request brings the page. Until it answers, and offline, the figures come from the list's stored reply. */
+export function CreatorScreen({ parts }: { parts: CreatorParts }): ReactElement {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const { otherMonth, setMonth, query, picker } = useMonth();
-  const call = useCall('listCreators', { query });
-  const curves = useCall('getCreatorCurves', { params: { id }, query });
-  const roster = call.data;
-  const gone = curves.error?.status === 404;
-  const creator = gone ? undefined : roster?.creators.find((each) => each.id === id);
+  const page = useRead(getCreatorPage, { params: { id }, query });
+  const roster = useCached(listCreators, rosterInput(otherMonth));
+  const listed = roster?.creators.find((each) => each.id === id);
+  const isFresh = page.data && !page.fetching && !page.error;
+  const period = listed && !isFresh ? roster : page.data;
+  const creator = listed && !isFresh ? listed : page.data?.creator;
+  const heading = { title: t('creators.detail.title'), back: '/creators' } as const;
 
-  if (!roster || !creator) {
+  if (page.error?.status === 404) {
     return (
-      <Screen title={t('creators.detail.title')} back="/creators">
-        {otherMonth && !gone && <MonthPicker {...picker} />}
-        {!roster && !gone ? (
-          <QueryState query={call} />
-        ) : call.fetching && !gone ? (
-          <Spinner />
+      <Screen {...heading}>
+        <EmptyState
+          icon="person-outline"
+          title={t('creators.detail.notFound')}
+          help={t('creators.detail.notFoundHelp')}
+          action={{ label: t('nav.creators'), onPress: () => router.dismissTo('/creators') }}
+        />
+      </Screen>
+    );
+  }
+  if (!period || !creator) {
+    return (
+      <Screen {...heading}>
+        {otherMonth && <MonthPicker {...picker} />}
+        {page.data ? (
+          <EmptyState icon="calendar-outline" title={t('creators.detail.notJoined')} />
         ) : (
-          <EmptyState
-            icon="person-outline"
-            title={t('creators.detail.notFound')}
-            help={t('creators.detail.notFoundHelp')}
-            action={{ label: t('nav.creators'), onPress: () => router.dismissTo('/creators') }}
-          />
+          <QueryState query={page} />
         )}
       </Screen>
     );
@@ -42,11 +50,11 @@ export default function CreatorScreen(): ReactElement {
   const name = nameOf(creator);
   return (
     <Screen
+      {...heading}
       title={isolate(name)}
-      subtitle={name === creator.handle ? undefined : leftToRight(`@${creator.handle}`)}
-      back="/creators"
+      subtitle={creator.handle && name !== creator.handle ? leftToRight(`@${creator.handle}`) : undefined}
     >
-      <CreatorDetail creator={creator} period={roster} curves={curves} onMonthChange={setMonth} />
+      <CreatorDetail creator={creator} period={period} page={page} parts={parts} onMonthChange={setMonth} />
     </Screen>
   );
 }

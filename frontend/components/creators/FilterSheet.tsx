@@ -1,27 +1,14 @@
 import type { Roster } from '@agency/core/roster/api';
-import { filterRoster, UNASSIGNED } from '@agency/core/roster/filter';
-import { naturalSort, SORT_KEYS, tiersAmong, type SortKey } from '@agency/core/roster/sort';
+import { filterRoster, UNASSIGNED, type ViewContext } from '@agency/core/roster/filter';
+import { naturalSort, SORT_KEYS, tiersAmong } from '@agency/core/roster/sort';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Chip, ChipRow, Column, Segmented, Sheet, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useAgency } from '@/hooks/use-agency';
-import { useFormat } from '@/hooks/use-format';
 import type { RosterQuery } from './use-roster-query';
 import { useAgentNames } from '@/components/members/use-agent-names';
-
-export const SORT_LABELS = {
-  diamonds: 'figures.diamonds',
-  reached: 'figures.reached',
-  projected: 'figures.projected',
-  shortfall: 'creators.sort.shortfall',
-  remaining: 'figures.remaining',
-  requiredDaily: 'figures.requiredDaily',
-  target: 'figures.target',
-  lastMonth: 'figures.lastMonth',
-  tier: 'figures.tier',
-  name: 'creators.sort.name',
-} as const satisfies Record<SortKey, string>;
+import { SORT_LABELS } from './sorted-figures';
 
 type ChoicesProps<T> = {
   title: string;
@@ -53,11 +40,10 @@ function Choices<T extends string | undefined>({
   );
 }
 
-type Props = { roster: Roster; query: RosterQuery; onClose: () => void };
+type Props = { roster: Roster & ViewContext; query: RosterQuery; onClose: () => void };
 
 export function FilterSheet({ roster, query, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
   const { isOwner } = useAgency();
   const agentName = useAgentNames();
   const { filter, sort } = query;
@@ -69,12 +55,12 @@ export function FilterSheet({ roster, query, onClose }: Props): ReactElement {
     value: tier,
     label: t('figures.tierNamed', { tier }),
   }));
-  const number = format.number(filterRoster(roster.creators, filter, roster).length);
+  const count = filterRoster(roster.creators, filter, roster).length;
   return (
     <Sheet
       title={t('creators.filters')}
       onClose={onClose}
-      footer={<Button label={t('creators.showResults', { number })} onPress={onClose} />}
+      footer={<Button label={t('creators.showResults', { count })} onPress={onClose} />}
     >
       {isOwner && (
         <Choices

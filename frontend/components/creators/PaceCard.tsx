@@ -10,35 +10,39 @@ import {
   type Period,
 } from '@agency/core/pace/display';
 import { dominantDay, runningDayNote } from '@agency/core/pace/explanation';
-import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useState, type ComponentType, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TargetSheet } from '@/components/targets/TargetSheet';
+import { useCoverLabel } from '@/components/members/use-cover-label';
 import { Button, Card, Notice, Row, Tag } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useAgency } from '@/hooks/use-agency';
-import { useFormat } from '@/hooks/use-format';
+import { useWords } from '@/components/pace/wording';
 import { FigureTile, FigureTiles } from '@/components/pace/FigureTile';
 import { Headline } from '@/components/pace/Headline';
 import { MonthPicker } from '@/components/pace/MonthPicker';
 import { PaceBadge } from '@/components/pace/PaceBadge';
 import { PaceExplanation } from '@/components/pace/PaceExplanation';
 import { ShareSheet } from './ShareSheet';
-import { useCreatorTags } from './use-creator-tags';
+import { pageTags } from './creator-tags';
+import { Outlook } from './Outlook';
+
+export type TargetSheetPart = ComponentType<{ creator: Creator; month: Month; onClose: () => void }>;
 
 type Props = {
   creator: Creator;
   period: Period;
   curve: Curve | undefined;
+  TargetSheet: TargetSheetPart;
   onMonthChange: (month: Month) => void;
 };
 
 /** One creator's month: diamonds against target, where it is heading, and what it takes from here. */
-export function PaceCard({ creator, period, curve, onMonthChange }: Props): ReactElement {
-  const { t } = useTranslation();
-  const { number, percent, day } = useFormat();
+export function PaceCard({ creator, period, curve, TargetSheet, onMonthChange }: Props): ReactElement {
+  const words = useWords();
+  const { t } = words;
+  const { number, percent, day } = words.format;
   const { isOwner, canEdit } = useAgency();
-  const notes = useCreatorTags(creator, period);
+  const tags = pageTags(words, creator, period, useCoverLabel()(creator.agentId));
   const [sheet, setSheet] = useState<'why' | 'target' | 'share' | null>(null);
   const close = (): void => setSheet(null);
   const explain = (): void => setSheet('why');
@@ -60,10 +64,10 @@ export function PaceCard({ creator, period, curve, onMonthChange }: Props): Reac
         )}
       </View>
       <Headline diamonds={diamonds} progress={creator} period={period} />
-      {notes.length > 0 && (
+      {tags.length > 0 && (
         <Row gap={space.sm} wrap>
-          {notes.map((note) => (
-            <Tag key={note.label} {...note} />
+          {tags.map((tag) => (
+            <Tag key={tag.label} {...tag} />
           ))}
         </Row>
       )}
@@ -92,8 +96,11 @@ export function PaceCard({ creator, period, curve, onMonthChange }: Props): Reac
             onExplain={explain}
           />
         )}
-        {open && <FigureTile label={t('figures.recentDaily')} value={number(creator.recentDaily)} />}
+        {open && !creator.unlisted && (
+          <FigureTile label={t('figures.recentDaily')} value={number(creator.recentDaily)} />
+        )}
       </FigureTiles>
+      <Outlook creator={creator} period={period} />
       {dominant && (
         <Notice
           tone="amber"
@@ -125,7 +132,7 @@ export function PaceCard({ creator, period, curve, onMonthChange }: Props): Reac
       </Row>
       {sheet === 'why' && <PaceExplanation creator={creator} period={period} onClose={close} />}
       {sheet === 'target' && <TargetSheet creator={creator} month={period.month} onClose={close} />}
-      {sheet === 'share' && <ShareSheet creator={creator} onClose={close} />}
+      {sheet === 'share' && <ShareSheet creator={creator} period={period} onClose={close} />}
     </Card>
   );
 }

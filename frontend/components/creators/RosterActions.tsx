@@ -1,18 +1,17 @@
 import type { RosterFilter } from '@agency/core/roster/filter';
 import { router, type Href } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ReportButton } from '@/components/reports/ReportButton';
 import { Button, IconButton, Row, Sheet } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useAgency } from '@/hooks/use-agency';
 import { useLayout } from '@/hooks/use-layout';
 import type { MonthParam } from '@/hooks/use-month';
 
-type Props = { monthParam: MonthParam; filter: RosterFilter };
+type Props = { monthParam: MonthParam; filter: RosterFilter; report: ReactNode };
 
 /** The ways on from the list: in the title row where they fit, and otherwise in a sheet. */
-export function RosterActions({ monthParam: { month, otherMonth }, filter }: Props): ReactElement {
+export function RosterActions({ monthParam: { otherMonth }, filter, report }: Props): ReactElement {
   const { t } = useTranslation();
   const { isOwner } = useAgency();
   const { twoColumns } = useLayout();
@@ -21,11 +20,16 @@ export function RosterActions({ monthParam: { month, otherMonth }, filter }: Pro
     setOpen(false);
     router.push(href);
   };
-  const { search, ...narrowing } = filter;
-  const onShow = Object.entries({ ...narrowing, q: search, month: otherMonth }).filter(([, value]) => value);
+  const { search, view, ...narrowing } = filter;
+  const onShow = Object.entries({
+    ...narrowing,
+    view: view !== 'all' ? view : undefined,
+    q: search,
+    month: otherMonth,
+  }).filter(([, value]) => value);
   const buttons = (
     <>
-      <ReportButton month={month} />
+      {report}
       {isOwner && (
         <>
           <Button

@@ -8,9 +8,10 @@ import { useAgency } from '@/hooks/use-agency';
 type Props = {
   /** Given when there are creators, and the filters hide them all. */
   onClear?: () => void;
+  isPast?: boolean;
 };
 
-export function RosterEmpty({ onClear }: Props): ReactElement {
+export function RosterEmpty({ onClear, isPast }: Props): ReactElement {
   const { t } = useTranslation();
   const { isOwner } = useAgency();
   if (onClear) {
@@ -23,6 +24,7 @@ export function RosterEmpty({ onClear }: Props): ReactElement {
       />
     );
   }
+  if (isPast) return <EmptyState icon="calendar-outline" title={t('creators.empty.pastTitle')} />;
   if (!isOwner) {
     return (
       <EmptyState

@@ -1,56 +1,65 @@
 import type { Roster } from '@agency/core/roster/api';
-import { countViews, filterRoster, VIEWS, viewsIn, type View } from '@agency/core/roster/filter';
-import { useMemo, useState, type ReactElement } from 'react';
+import { countViews, filterRoster, VIEWS, type ViewContext } from '@agency/core/roster/filter';
+import { startTransition, useMemo, useOptimistic, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View as Box } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useAgentNames } from '@/components/members/use-agent-names';
 import { Chip, ChipRow, Column, IconButton, Row, SearchField, Text } from '@/components/ui';
-import { space } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { useLayout } from '@/hooks/use-layout';
-import type { RosterQuery } from './use-roster-query';
 import { FilterSheet } from './FilterSheet';
-import { useAgentNames } from '@/components/members/use-agent-names';
+import type { RosterQuery } from './use-roster-query';
+import { EXPLAINED_VIEWS, VIEW_LABELS } from './view-labels';
 
-const VIEW_LABELS = {
-  all: 'common.all',
-  at_risk: 'pace.at_risk',
-  behind: 'pace.behind',
-  within_reach: 'creators.withinReach',
-  reached: 'pace.reached',
-  missed: 'pace.missed',
-  no_target: 'pace.no_target',
-  never_live: 'pace.neverLive',
-} as const satisfies Record<View, string>;
+type SearchProps = { search: string; onSearch: (text: string) => void };
 
-type Props = { roster: Roster; query: RosterQuery };
+/** A key shows at once. The list follows in a transition, which the next key can interrupt. */
+function RosterSearch({ search, onSearch }: SearchProps): ReactElement {
+  const { t } = useTranslation();
+  const [typed, showTyped] = useOptimistic(search);
+  const type = (text: string): void =>
+    startTransition(() => {
+      showTyped(text);
+      onSearch(text);
+    });
+  return <SearchField label={t('creators.search')} value={typed} onChangeText={type} />;
+}
 
-/** Search, the ready-made views with their counts, and the filters that are on. */
-export function RosterFilters({ roster, query }: Props): ReactElement {
+type Props = Pick<ViewContext, 'followUps'> & { roster: Roster; query: RosterQuery; onSelect?: () => void };
+
+/** Search, the views that hold anyone with their counts, and the filters that are on. */
+export function RosterFilters({ roster, query, followUps, onSelect }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { wide } = useLayout();
   const agentName = useAgentNames();
   const [sheetOpen, setSheetOpen] = useState(false);
-  const { search = '', view = 'all', pace, tier, agent } = query.filter;
+  const { setFilter } = query;
+  const { search = '', view, pace, tier, agent } = query.filter;
   const counts = useMemo(
-    () => countViews(filterRoster(roster.creators, { tier, agent }, roster), roster),
-    [roster, tier, agent],
+    () => countViews(filterRoster(roster.creators, { tier, agent }, roster), { ...roster, followUps }),
+    [roster, followUps, tier, agent],
   );
-  const offered = viewsIn(roster);
   const narrowing = [
     { part: 'agent', label: agent && (agentName(agent) ?? t('common.agent')) },
     { part: 'tier', label: tier && t('figures.tierNamed', { tier }) },
     { part: 'pace', label: pace && t(`pace.${pace}`) },
   ];
+  const explained = EXPLAINED_VIEWS.find((each) => each === view);
+  const controls = (
+    <Row gap={0} style={wide && styles.amongChips}>
+      <View style={styles.search}>
+        <RosterSearch search={search} onSearch={query.setSearch} />
+      </View>
+      <IconButton icon="options-outline" label={t('creators.filters')} onPress={() => setSheetOpen(true)} />
+      {onSelect && <IconButton icon="checkbox-outline" label={t('creators.select')} onPress={onSelect} />}
+    </Row>
+  );
   return (
-    <Column gap={space.xs}>
-      <Row gap={space.xs}>
-        <Box style={styles.search}>
-          <SearchField label={t('creators.search')} value={search} onChangeText={query.setSearch} />
-        </Box>
-        <IconButton icon="options-outline" label={t('creators.filters')} onPress={() => setSheetOpen(true)} />
-      </Row>
+    <Column gap={0}>
+      {!wide && controls}
       <ChipRow scroll={!wide}>
+        {wide && controls}
         {narrowing.map(
           ({ part, label }) =>
             label && (
@@ -59,29 +68,28 @@ export function RosterFilters({ roster, query }: Props): ReactElement {
                 label={label}
                 icon="close"
                 selected
-                onPress={() => query.setFilter({ [part]: undefined })}
+                onPress={() => setFilter({ [part]: undefined })}
               />
             ),
         )}
-        {VIEWS.filter((each) => each === view || offered.includes(each)).map((each) => (
+        {VIEWS.filter((each) => each === 'all' || each === view || counts[each] > 0).map((each) => (
           <Chip
             key={each}
             label={`${t(VIEW_LABELS[each])} · ${format.number(counts[each])}`}
             selected={each === view && !pace}
-            onPress={() => query.setFilter({ view: each === 'all' ? undefined : each })}
+            onPress={() => setFilter({ view: each === 'all' ? undefined : each })}
           />
         ))}
       </ChipRow>
-      {(view === 'at_risk' || view === 'within_reach') && (
-        <Text variant="caption" muted>
-          {t(`creators.viewHelp.${view}`)}
-        </Text>
+      {explained && <Text variant="caption">{t(`creators.viewHelp.${explained}`)}</Text>}
+      {sheetOpen && (
+        <FilterSheet roster={{ ...roster, followUps }} query={query} onClose={() => setSheetOpen(false)} />
       )}
-      {sheetOpen && <FilterSheet roster={roster} query={query} onClose={() => setSheetOpen(false)} />}
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
   search: { flex: 1 },
+  amongChips: { width: 360 },
 });

@@ -1,21 +1,22 @@
-import type { Roster } from '@agency/core/roster/api';
 import { isPast } from '@agency/core/pace/display';
+import type { Roster } from '@agency/core/roster/api';
 import { filterRoster } from '@agency/core/roster/filter';
 import { summaryOf } from '@agency/core/roster/summary';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useAgentNames } from '@/components/members/use-agent-names';
 import { GroupHeadline } from '@/components/pace/GroupHeadline';
-import { GroupTiles } from '@/components/pace/GroupTiles';
+import { GroupProjection } from '@/components/pace/GroupProjection';
+import { MonthPicker } from '@/components/pace/MonthPicker';
 import { MovedAwayRow } from '@/components/pace/MovedAwayRow';
-import { Button, Card, Text } from '@/components/ui';
+import { rowFrame } from '@/components/pace/row-frame';
+import { Button, Row, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useAgency } from '@/hooks/use-agency';
 import { useLayout } from '@/hooks/use-layout';
 import type { MonthParam } from '@/hooks/use-month';
-import { MonthPicker } from '@/components/pace/MonthPicker';
-import { useAgentNames } from '@/components/members/use-agent-names';
 
 type Props = {
   roster: Roster | undefined;
@@ -24,7 +25,7 @@ type Props = {
   agent: string | undefined;
 };
 
-/** The card above the list. On a phone it stays short, so that creators show on the first screen. */
+/** The month and its totals, above the list. It stays short, so that creators show on the first screen. */
 export function RosterTotals({ roster, monthParam: { query, picker }, agent }: Props): ReactElement {
   const { t } = useTranslation();
   const { agency, isOwner, canEdit } = useAgency();
@@ -41,10 +42,18 @@ export function RosterTotals({ roster, monthParam: { query, picker }, agent }: P
     !!roster &&
     !isPast(roster) &&
     roster.creators.every(({ target }) => target === null);
+  const headline = roster && summary && (
+    <>
+      {isOwner && agent && <Text variant="eyebrow">{agentName(agent)}</Text>}
+      <GroupHeadline summary={summary} period={roster} compact />
+    </>
+  );
   return (
-    <Card style={styles.card}>
-      <View style={styles.controls}>
+    <View style={[rowFrame.plain, styles.card, !twoColumns && styles.stacked]}>
+      <Row gap={twoColumns ? space.lg : 0} spread style={styles.controls}>
         <MonthPicker {...picker} />
+        {twoColumns && <View style={styles.headline}>{headline}</View>}
+        {twoColumns && roster && summary && <GroupProjection summary={summary} period={roster} compact />}
         <Button
           variant="text"
           compact
@@ -52,20 +61,8 @@ export function RosterTotals({ roster, monthParam: { query, picker }, agent }: P
           label={t('overview.title')}
           onPress={() => router.push({ pathname: '/overview', params: query })}
         />
-      </View>
-      {roster && summary && (
-        <View style={twoColumns && styles.columns}>
-          <View style={twoColumns && styles.column}>
-            {isOwner && agent && <Text variant="eyebrow">{agentName(agent)}</Text>}
-            <GroupHeadline summary={summary} period={roster} compact={!twoColumns} />
-          </View>
-          {twoColumns && (
-            <View style={styles.column}>
-              <GroupTiles summary={summary} period={roster} />
-            </View>
-          )}
-        </View>
-      )}
+      </Row>
+      {!twoColumns && headline}
       {/* The title row has this button only where it fits. */}
       {needsTargets && !twoColumns && (
         <Button
@@ -73,23 +70,16 @@ export function RosterTotals({ roster, monthParam: { query, picker }, agent }: P
           icon="flag-outline"
           label={t('creators.targets')}
           onPress={() => router.push('/targets')}
-          style={styles.start}
         />
       )}
       {roster?.movedAway && <MovedAwayRow totals={roster.movedAway} />}
-    </Card>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { paddingTop: space.xs, paddingBottom: 14, gap: space.xs },
-  controls: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    marginHorizontal: -space.md,
-  },
-  start: { marginTop: space.xs },
-  columns: { flexDirection: 'row', alignItems: 'center', gap: space.xl },
-  column: { flex: 1 },
+  card: { paddingHorizontal: space.md },
+  stacked: { paddingBottom: space.sm, marginBottom: space.xs },
+  controls: { marginHorizontal: -space.sm },
+  headline: { flex: 1, paddingVertical: space.xs },
 });

@@ -1,5 +1,5 @@
 import { SHOWN_PACES } from '@agency/core/pace/display';
-import { VIEWS, type RosterFilter } from '@agency/core/roster/filter';
+import { VIEWS, type RosterFilter, type View } from '@agency/core/roster/filter';
 import { SORT_KEYS, sortOfView, type RosterSort } from '@agency/core/roster/sort';
 import type { NavigationProp, ParamListBase } from '@react-navigation/native';
 import { useLocalSearchParams, useNavigation } from 'expo-router';
@@ -25,7 +25,7 @@ type UrlParams = z.infer<typeof urlParams>;
 const TYPING_PAUSE_MS = 300;
 
 export interface RosterQuery {
-  filter: RosterFilter;
+  filter: RosterFilter & { view: View };
   sort: RosterSort;
   setSearch: (text: string) => void;
   /** A part given as `undefined` is cleared. Choosing a view also brings its own order. */
@@ -37,7 +37,7 @@ export interface RosterQuery {
 /** Search, filters and sort, kept in the screen's URL so that they survive going back and can be linked to. */
 export function useRosterQuery(): RosterQuery {
   const navigation = useNavigation<NavigationProp<ParamListBase>>();
-  const { q = '', view, pace, tier, agent, sort, order } = urlParams.parse(useLocalSearchParams());
+  const { q = '', view = 'all', pace, tier, agent, sort, order } = urlParams.parse(useLocalSearchParams());
   const write = (change: UrlParams): void => navigation.setParams(change);
 
   // Writing the URL renders the whole navigator, so typed text goes there only after a pause.

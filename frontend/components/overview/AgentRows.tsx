@@ -1,5 +1,5 @@
 import type { Overview, OverviewAgent } from '@agency/core/overview/api';
-import { isPast, isProjecting, reachedShare } from '@agency/core/pace/display';
+import { isPast } from '@agency/core/pace/display';
 import { UNASSIGNED, type RosterFilter } from '@agency/core/roster/filter';
 import { groupProgress } from '@agency/core/roster/summary';
 import { attainmentOf, GROUP_DECIMALS } from '@agency/core/pace/totals';
@@ -20,17 +20,14 @@ function AgentRow({ row, overview, onOpen }: Props & { row: OverviewAgent }): Re
   const { totals } = row;
   const progress = groupProgress({ ...overview, totals });
   const share = attainmentOf(totals);
-  const projected = reachedShare({ diamonds: totals.targetedProjected, target: totals.target });
   const name = row.displayName ?? t(row.agentId === null ? 'figures.unassigned' : 'creators.formerAgent');
   const facts = [
     `${t('figures.diamonds')}: ${number(totals.diamonds)}`,
-    t('overview.creatorCount', { number: number(totals.creators) }),
+    t('overview.creatorCount', { count: row.active }),
     isPast(overview)
-      ? t('overview.reachedCount', { number: number(row.reached) })
-      : t('overview.atRiskCount', { number: number(row.atRisk) }),
-    projected !== null &&
-      isProjecting(progress, overview) &&
-      t('pace.percentProjected', { percent: percent(projected) }),
+      ? t('overview.reachedCount', { count: row.reached })
+      : t('overview.atRiskCount', { count: row.atRisk - row.dormant }),
+    row.rankedUp > 0 && t('overview.rankUps', { count: row.rankedUp }),
   ];
   return (
     <Touchable role="link" onPress={() => onOpen({ agent: row.agentId ?? UNASSIGNED })} style={styles.row}>

@@ -11,21 +11,24 @@ import { RosterEmpty } from '@/components/creators/RosterEmpty';
 import { ReportButton } from '@/components/reports/ReportButton';
 import { Card, Column, Columns, Loaded, Row, Screen, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
-import { useCall } from '@/hooks/use-call';
+import { useRead } from '@/hooks/use-read';
 import { useMonth } from '@/hooks/use-month';
 import { AgentRows } from './AgentRows';
 import { GroupHeadline } from '@/components/pace/GroupHeadline';
 import { GroupTiles } from '@/components/pace/GroupTiles';
 import { MovedAwayRow } from '@/components/pace/MovedAwayRow';
+import { getOverview } from './endpoints';
 import { PaceCounts } from './PaceCounts';
 
 type Props = { overview: Overview; onOpen: (filter: RosterFilter) => void };
 
 function OverviewCards({ overview, onOpen }: Props): ReactElement {
   const { t } = useTranslation();
-  const { totals, movedAway } = overview;
+  const { totals, movedAway, goal } = overview;
   const progress = groupProgress(overview);
-  const projected = totals.target === null ? totals.projected : totals.targetedProjected;
+  // A chart of only those with a target would need a second projection, so it draws none.
+  const chartsEveryone =
+    goal !== null || totals.target === null || totals.targetedDiamonds === totals.diamonds;
   return (
     <Columns
       main={
@@ -40,10 +43,10 @@ function OverviewCards({ overview, onOpen }: Props): ReactElement {
               month={overview.month}
               curve={overview.curve}
               lastMonthCurve={overview.lastMonthCurve}
-              target={totals.target}
-              projected={isProjecting(progress, overview) ? projected : null}
+              target={goal ?? totals.target}
+              projected={chartsEveryone && isProjecting(progress, overview) ? totals.projected : null}
             />
-            {totals.target !== null && totals.targetedDiamonds !== totals.diamonds && (
+            {!chartsEveryone && (
               <Text variant="caption" muted>
                 {t('overview.targetedOnly')}
               </Text>
@@ -64,7 +67,7 @@ function OverviewCards({ overview, onOpen }: Props): ReactElement {
 export default function OverviewScreen(): ReactElement {
   const { t } = useTranslation();
   const { month, otherMonth, query, picker } = useMonth();
-  const call = useCall('getOverview', { query });
+  const call = useRead(getOverview, { query });
   const openList = (filter: RosterFilter): void =>
     router.push({ pathname: '/creators', params: { ...filter, ...query } });
   return (

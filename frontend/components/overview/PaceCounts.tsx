@@ -1,11 +1,12 @@
 import type { Overview } from '@agency/core/overview/api';
-import { SHOWN_PACES } from '@agency/core/pace/display';
-import type { RosterFilter } from '@agency/core/roster/filter';
+import type { ShownPace } from '@agency/core/pace/display';
+import type { RosterFilter, View as RosterView } from '@agency/core/roster/filter';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { VIEW_LABELS } from '@/components/creators/view-labels';
 import { PACE_LOOK } from '@/components/pace/pace-look';
-import { Card, Icon, Text, Touchable, type IconName } from '@/components/ui';
+import { Card, Icon, Tag, Text, Touchable, type IconName } from '@/components/ui';
 import { colors, space, tones, type Tone } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 
@@ -23,51 +24,49 @@ function CountLine({ label, count, icon, tone, onPress }: LineProps): ReactEleme
   );
 }
 
+type Look = Pick<LineProps, 'icon' | 'tone'>;
+
+/** Each line opens the list that it counts: a view, or everyone of one pace. */
+const LINES: ({ pace: ShownPace } | ({ view: RosterView } & Look))[] = [
+  { pace: 'reached' },
+  { pace: 'on_pace' },
+  { pace: 'behind' },
+  { view: 'at_risk', ...PACE_LOOK.at_risk },
+  { view: 'dormant', icon: 'moon-outline', tone: 'grey' },
+  { view: 'missed', ...PACE_LOOK.missed },
+  { view: 'awaiting', ...PACE_LOOK.awaiting },
+  { pace: 'too_early' },
+  { pace: 'no_figures' },
+  { view: 'no_target', ...PACE_LOOK.no_target },
+  { view: 'near_tier', icon: 'ribbon-outline', tone: 'violet' },
+  { view: 'gone', icon: 'exit-outline', tone: 'grey' },
+];
+
 type Props = { overview: Overview; onOpen: (filter: RosterFilter) => void };
 
-export function PaceCounts({ overview: { paces, atRisk }, onOpen }: Props): ReactElement {
+export function PaceCounts({ overview: { paces, views, rankedUp }, onOpen }: Props): ReactElement {
   const { t } = useTranslation();
-  const present = SHOWN_PACES.filter((pace) => paces[pace] > 0);
+  const lines = LINES.map((line) =>
+    'pace' in line
+      ? { ...PACE_LOOK[line.pace], label: t(`pace.${line.pace}`), count: paces[line.pace], filter: line }
+      : { ...line, label: t(VIEW_LABELS[line.view]), count: views[line.view], filter: { view: line.view } },
+  );
   return (
     <Card title={t('overview.byPace')} icon="speedometer-outline">
-      <View style={styles.bar}>
-        {present.map((pace) => (
-          <View
-            key={pace}
-            style={[
-              styles.part,
-              { flexGrow: paces[pace], backgroundColor: tones[PACE_LOOK[pace].tone].solid },
-            ]}
-          />
-        ))}
-      </View>
       <View>
-        {present.map((pace) => (
-          <CountLine
-            key={pace}
-            label={t(`pace.${pace}`)}
-            count={paces[pace]}
-            {...PACE_LOOK[pace]}
-            onPress={() => onOpen({ pace })}
-          />
-        ))}
-        {atRisk > paces.at_risk && (
-          <CountLine
-            label={t('overview.allAtRisk')}
-            count={atRisk}
-            icon="videocam-off-outline"
-            tone="red"
-            onPress={() => onOpen({ view: 'at_risk' })}
-          />
+        {lines.map(
+          ({ filter, ...line }) =>
+            line.count > 0 && <CountLine key={line.label} {...line} onPress={() => onOpen(filter)} />,
         )}
       </View>
+      {rankedUp > 0 && (
+        <Tag tone="green" icon="trending-up" label={t('overview.rankUps', { count: rankedUp })} />
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', gap: 2, height: 12, borderRadius: 6, overflow: 'hidden' },
-  part: { minWidth: 3 },
   line: {
     minHeight: 48,
     flexDirection: 'row',

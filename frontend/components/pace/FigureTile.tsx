@@ -8,13 +8,16 @@ type Props = {
   label: string;
   value: string;
   notes?: (string | false | null)[];
+  /** Only as large as its text, for a line of controls. */
+  compact?: boolean;
   /** Opens the figure's arithmetic. */
   onExplain?: () => void;
 };
 
-export function FigureTile({ label, value, notes = [], onExplain }: Props): ReactElement {
+export function FigureTile({ label, value, notes = [], compact, onExplain }: Props): ReactElement {
   const { t } = useTranslation();
   const shownNotes = notes.filter((note) => typeof note === 'string');
+  const style = [styles.tile, compact ? styles.compact : styles.roomy];
   const content = (
     <>
       <Row gap={space.xs} spread>
@@ -33,14 +36,10 @@ export function FigureTile({ label, value, notes = [], onExplain }: Props): Reac
       ))}
     </>
   );
-  if (!onExplain) return <View style={styles.tile}>{content}</View>;
+  if (!onExplain) return <View style={style}>{content}</View>;
   const spoken = [`${label}: ${value}`, ...shownNotes].join(', ');
   return (
-    <Touchable
-      accessibilityLabel={t('pace.why.open', { label: spoken })}
-      onPress={onExplain}
-      style={styles.tile}
-    >
+    <Touchable accessibilityLabel={t('pace.why.open', { label: spoken })} onPress={onExplain} style={style}>
       {content}
     </Touchable>
   );
@@ -52,13 +51,8 @@ export function FigureTiles({ children }: { children: ReactNode }): ReactElement
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  tile: {
-    flexGrow: 1,
-    flexBasis: 132,
-    gap: 2,
-    padding: space.md,
-    borderRadius: radii.row,
-    backgroundColor: colors.page,
-  },
+  tile: { paddingHorizontal: space.md, borderRadius: radii.row, backgroundColor: colors.page },
+  roomy: { flexGrow: 1, flexBasis: 132, gap: 2, paddingVertical: space.md },
+  compact: { minWidth: 132, paddingVertical: space.xs },
   label: { flexShrink: 1 },
 });

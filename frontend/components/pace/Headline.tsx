@@ -1,4 +1,4 @@
-import type { Earnings } from '@agency/core/pace/pace';
+import { hasStopped, type Earnings } from '@agency/core/pace/pace';
 import { awaitsFinalFigures, expectedShare, reachedShare, type Period } from '@agency/core/pace/display';
 import { asOfDay } from '@agency/core/pace/explanation';
 import type { ReactElement } from 'react';
@@ -18,7 +18,7 @@ type Props = {
   period: Period;
   /** Of the percentage. */
   decimals?: number;
-  /** Leaves out the marker's key. */
+  /** Smaller, and without the marker's key. */
   compact?: boolean;
 };
 
@@ -31,18 +31,20 @@ export function Headline({ diamonds, progress, period, decimals = 0, compact = f
   const share = reachedShare(progress, decimals);
   const expected = expectedShare(progress, period);
   const isEmpty = figuresThrough === null && target === null;
+  const size = compact ? 'compact' : wide ? 'wide' : 'phone';
+  const awaiting = !hasStopped(progress) && !isEmpty && awaitsFinalFigures(progress, period);
   const date = format.day(figuresThrough);
   return (
-    <Column gap={space.sm}>
+    <Column gap={compact ? 0 : space.sm}>
       <Row gap={space.sm} wrap spread style={styles.top}>
         <Row gap={space.sm}>
-          <Icon name="diamond" size={wide ? 26 : 20} color={colors.primary} />
-          <Text color={colors.deepest} style={wide ? styles.wideFigure : styles.figure}>
+          <Icon name="diamond" size={size === 'wide' ? 26 : 20} color={colors.primary} />
+          <Text color={colors.deepest} style={figures[size]}>
             {format.number(diamonds)}
           </Text>
         </Row>
         {share !== null && (
-          <Text variant={wide ? 'total' : 'rowTitle'} color={colors.dark}>
+          <Text variant={size === 'wide' ? 'total' : 'rowTitle'} color={colors.dark}>
             {t('pace.percentReached', { percent: format.percent(share, decimals) })}
           </Text>
         )}
@@ -71,7 +73,7 @@ export function Headline({ diamonds, progress, period, decimals = 0, compact = f
           </Text>
         </Row>
       )}
-      {progress.status === 'active' && !isEmpty && awaitsFinalFigures(progress, period) && (
+      {awaiting && (
         <Row>
           <Tag label={t('pace.awaiting')} {...PACE_LOOK.awaiting} tone="amber" />
         </Row>
@@ -80,10 +82,14 @@ export function Headline({ diamonds, progress, period, decimals = 0, compact = f
   );
 }
 
+const figures = StyleSheet.create({
+  compact: { fontSize: 22, lineHeight: 27, fontWeight: '800' },
+  phone: { fontSize: 28, lineHeight: 34, fontWeight: '800' },
+  wide: { fontSize: 38, lineHeight: 46, fontWeight: '800' },
+});
+
 const styles = StyleSheet.create({
   top: { rowGap: 0 },
-  figure: { fontSize: 28, lineHeight: 34, fontWeight: '800' },
-  wideFigure: { fontSize: 38, lineHeight: 46, fontWeight: '800' },
   marker: { width: 2, height: 12, borderRadius: 1, backgroundColor: colors.deepest },
   key: { flexShrink: 1 },
 });

@@ -12,7 +12,7 @@ export function MovedAwayRow({ totals }: Props): ReactElement {
   const format = useFormat();
   return (
     <PropertyRow
-      label={t('figures.movedAway', { number: format.number(totals.creators) })}
+      label={t('figures.movedAway', { count: totals.creators })}
       value={format.number(totals.diamonds)}
     />
   );

@@ -62,7 +62,7 @@ export function PaceExplanation({ creator, period, onClose }: Props): ReactEleme
         <Notice
           tone="red"
           icon="videocam-off-outline"
-          title={t('pace.silent')}
+          title={creator.neverLive ? t('pace.neverLive') : t('pace.quiet', { count: creator.quietDays ?? 0 })}
           message={t('pace.why.silent')}
         />
       )}
@@ -72,6 +72,9 @@ export function PaceExplanation({ creator, period, onClose }: Props): ReactEleme
         message={running ? t(`pace.running.${running}`) : t(`pace.rule.${pace}`)}
       />
       {creator.status === 'left' && <Text>{t('pace.why.left')}</Text>}
+      {creator.status === 'active' && creator.unlisted && (
+        <Text>{t('pace.why.unlisted', { date: day(creator.unlistedSince) })}</Text>
+      )}
       {reached !== null && (
         <Step
           title={t('pace.why.earned')}
@@ -79,7 +82,11 @@ export function PaceExplanation({ creator, period, onClose }: Props): ReactEleme
         />
       )}
       {projection && <Step title={t('figures.projected')} {...projecting(projection)} />}
-      {projection && joined && <Text muted>{t('pace.why.joined', { date: day(joined) })}</Text>}
+      {projection && joined && (
+        <Text muted>
+          {t(creator.newSince ? 'pace.why.joined' : 'pace.why.returning', { date: day(joined) })}
+        </Text>
+      )}
       {isEarlyEstimate(creator, period) && <Text muted>{t('pace.why.early')}</Text>}
       {atClose && <Step title={t('pace.why.atClose')} {...projecting(atClose)} />}
       {required && (

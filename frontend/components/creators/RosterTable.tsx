@@ -1,0 +1,182 @@
+import { naturalSort, type SortKey } from '@agency/core/roster/sort';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { nameOf } from '@/components/pace/pace-look';
+import { PaceBadge } from '@/components/pace/PaceBadge';
+import { TargetBar } from '@/components/pace/TargetBar';
+import { useWords } from '@/components/pace/wording';
+import { Icon, Text, Touchable } from '@/components/ui';
+import { colors, radii, space, TOUCH_TARGET } from '@/constants/theme';
+import { isolate, leftToRight } from '@/utils/bidi';
+import { rowTags, type CreatorTag } from './creator-tags';
+import { RowButton, TagLine, TickBox, type RowProps } from './row-parts';
+import { SORT_LABELS, SORTED_FIGURES } from './sorted-figures';
+import { BADGE_WIDTH, type TableColumn } from './table-columns';
+import type { RosterQuery } from './use-roster-query';
+
+/** Of the head and of every row. */
+export function useTableRowHeight(): number {
+  return Math.round(TOUCH_TARGET * Math.max(1, useWindowDimensions().fontScale));
+}
+
+type Sorting = Pick<RosterQuery, 'sort' | 'setSort'>;
+
+function Title({ by, style, sort, setSort }: Sorting & { by: SortKey; style: ViewStyle }): ReactElement {
+  const { t } = useTranslation();
+  const label = t(SORT_LABELS[by]);
+  const active = by === sort.key;
+  const order = t(sort.descending ? 'creators.descending' : 'creators.ascending');
+  return (
+    <Touchable
+      accessibilityLabel={active ? `${label}: ${order}` : label}
+      accessibilityHint={t('creators.sortBy')}
+      onPress={() => setSort(active ? { key: by, descending: !sort.descending } : naturalSort(by))}
+      style={[styles.title, style]}
+    >
+      {active && <Icon name={sort.descending ? 'arrow-down' : 'arrow-up'} size={14} color={colors.primary} />}
+      <Text
+        variant="caption"
+        color={active ? colors.deepest : undefined}
+        align="end"
+        numberOfLines={2}
+        style={styles.bold}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function RosterTableHead({ columns, ...sorting }: Sorting & { columns: TableColumn[] }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View style={[styles.line, styles.head, { height: useTableRowHeight() }]}>
+      <Title {...sorting} by="name" style={styles.nameTitle} />
+      {columns.map(({ key, width }) => (
+        <Title {...sorting} key={key} by={key} style={{ width }} />
+      ))}
+      <View style={styles.badge}>
+        <Text variant="caption" style={styles.bold}>
+          {t('creators.detail.tabs.pace')}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+/** A creator in the wide list. */
+export const RosterTableRow = memo(function RosterTableRow(
+  props: RowProps & { columns: TableColumn[] },
+): ReactElement {
+  const { creator, period, columns, agentLabel, coverLabel, sortKey = 'name', detail, selected } = props;
+  const words = useWords();
+  const height = useTableRowHeight();
+  const name = nameOf(creator);
+  const labelled = (key: SortKey, text: string): string => `${words.t(SORT_LABELS[key])}: ${text}`;
+  const cells = columns.map((column) => ({ ...column, text: SORTED_FIGURES[column.key](words, creator) }));
+  const hasColumn = sortKey === 'name' || columns.some(({ key }) => key === sortKey);
+  const leading = [!hasColumn && labelled(sortKey, SORTED_FIGURES[sortKey](words, creator)), detail];
+  const tags = [
+    ...leading.flatMap((label): CreatorTag[] => (label ? [{ label, tone: 'violet' }] : [])),
+    ...rowTags(words, creator, period, coverLabel),
+  ];
+  const about = [
+    creator.handle && name !== creator.handle && leftToRight(`@${creator.handle}`),
+    agentLabel && isolate(agentLabel),
+  ].filter(Boolean);
+
+  // The badge is a button of its own, so it lies over the row's button and not inside it.
+  return (
+    <View style={{ height }}>
+      <RowButton
+        id={creator.id}
+        linkMonth={props.linkMonth}
+        selected={selected}
+        onToggle={props.onToggle}
+        spoken={[
+          name,
+          ...cells.map(({ key, text }) => labelled(key, text)),
+          ...tags.map(({ label }) => label),
+          agentLabel,
+        ]}
+        style={[styles.line, styles.fill, selected && styles.selected]}
+      >
+        {selected !== undefined && <TickBox selected={selected} />}
+        <View style={styles.name}>
+          <View style={styles.who}>
+            <Text variant="strong" numberOfLines={1}>
+              {isolate(name)}
+            </Text>
+            <Text variant="caption" numberOfLines={1} style={styles.fill}>
+              {about.join(' · ')}
+            </Text>
+          </View>
+          <TagLine tags={tags} />
+        </View>
+        {cells.map(({ key, width, text }) =>
+          key === 'reached' ? (
+            <View key={key} style={[styles.share, { width }]}>
+              <Text variant="label" color={colors.deepest} align="end">
+                {text}
+              </Text>
+              <TargetBar progress={creator} period={period} />
+            </View>
+          ) : (
+            <Text
+              key={key}
+              variant={key === 'chance' ? 'caption' : key === sortKey ? 'strong' : 'body'}
+              color={colors.text}
+              align="end"
+              style={[styles.cell, { width }]}
+            >
+              {text}
+            </Text>
+          ),
+        )}
+      </RowButton>
+      <View style={styles.badge}>
+        <PaceBadge creator={creator} period={period} />
+      </View>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingStart: space.sm,
+    paddingEnd: BADGE_WIDTH,
+    borderWidth: 1,
+    borderTopWidth: 0,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  head: { borderTopWidth: 1, borderTopStartRadius: radii.row, borderTopEndRadius: radii.row },
+  selected: { backgroundColor: colors.page },
+  title: {
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: 2,
+  },
+  nameTitle: { flex: 1, justifyContent: 'flex-start', paddingStart: space.sm },
+  bold: { fontWeight: '700' },
+  fill: { flex: 1 },
+  name: { flex: 1, paddingStart: space.sm },
+  who: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  cell: { flexShrink: 0 },
+  share: { paddingStart: space.lg },
+  badge: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    end: 0,
+    width: BADGE_WIDTH,
+    justifyContent: 'center',
+    paddingStart: space.md,
+    paddingEnd: space.xs,
+  },
+});
