@@ -4,16 +4,18 @@ import { touchRoster, updateAgency } from '../agencies/agencies';
 import { closeRoster, reopenRoster } from '../creators/closed-months';
 import { stepRebuild } from '../figures/standings';
 import { carryTargets } from '../targets/store';
+import { closeTeam, reopenTeam } from '../team/months';
 
 /** Is given the month that ends or reopens. In its scope, that month is still open or still closed. */
 type MonthStep = (scope: WriteScope, month: Month) => Promise<unknown>;
 
 const CLOSING: MonthStep[] = [
   closeRoster,
+  closeTeam,
   async (scope, ended) => scope.agency.carryTargets && carryTargets(scope, addMonths(ended, 1)),
 ];
 
-const REOPENING: MonthStep[] = [reopenRoster];
+const REOPENING: MonthStep[] = [reopenTeam, reopenRoster];
 
 async function runSteps(
   steps: readonly MonthStep[],

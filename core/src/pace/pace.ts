@@ -81,11 +81,6 @@ export function paceOf(creator: Earnings, month: Month): Pace {
   return paceAt(diamondsProgress(creator, month));
 }
 
-export function decidingRate(creator: Earnings): { diamonds: number; days: number } | null {
-  const diamonds = averageDailyOf(creator);
-  return diamonds === null ? null : { diamonds, days: 1 };
-}
-
 /** The daily average that pace is judged on. None until one of the creator's days has finished. */
 export function averageDailyOf(creator: Earnings): number | null {
   const { figuresThrough } = creator;

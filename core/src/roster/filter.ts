@@ -18,7 +18,7 @@ import { nearTierAim } from './tier-aim';
 export const UNASSIGNED = 'unassigned';
 
 /** A creator counts as new until their last milestone falls due. */
-const NEW_FOR_DAYS = 30;
+export const NEW_FOR_DAYS = 30;
 /** More LIVE time than this on each day left is taken to be out of reach. */
 const MOST_MINUTES_A_DAY = 12 * 60;
 
@@ -54,10 +54,7 @@ export function viewsIn(period: Period): readonly View[] {
   return VIEWS.filter((view) => view !== 'awaiting');
 }
 
-export function isNewcomer(
-  { joinedOn }: Pick<Creator, 'joinedOn'>,
-  { today }: Pick<Period, 'today'>,
-): boolean {
+function isNewcomer({ joinedOn }: Pick<Creator, 'joinedOn'>, { today }: Pick<Period, 'today'>): boolean {
   return joinedOn !== null && daysBetween(joinedOn, today) <= NEW_FOR_DAYS;
 }
 

@@ -17,7 +17,7 @@ function SideCards({ creator, page, isCurrent }: PageCardsProps): ReactElement {
       {isOwner && isCurrent && <AssignmentCard creator={creator} />}
       <MilestonesCard milestones={page.milestones} today={page.today} />
       <TierHistoryCard months={page.tierHistory} />
-      <TargetHistory changes={page.targetChanges} />
+      <TargetHistory creatorId={creator.id} />
     </>
   );
 }
