@@ -26,6 +26,7 @@ function needsGuard(text: string): boolean {
 
 function cellOf(value: Value, kind: ColumnKind, language: Language): string {
   if (value === null) return '';
+  if (kind === 'money') return asTyped(value, language);
   if (typeof value === 'string') return kind === 'text' && needsGuard(value) ? `'${value}` : value;
   return asTyped(kind === 'share' ? Math.round(value * 1000) / 10 : value, language);
 }
@@ -38,6 +39,6 @@ export function csvOf({ columns, rows }: ReportSheet, language: Language): strin
   ];
   const delimiter = asTyped(0.5, language).includes(',') ? ';' : ',';
   // Quoted, a name with the other separator in it stays one cell even if the spreadsheet splits on both.
-  const quotes = (cell: string): boolean => /[,;\t]/.test(cell) && !/^\d+,\d$/.test(cell);
+  const quotes = (cell: string): boolean => /[,;\t]/.test(cell) && !/^\d+,\d+$/.test(cell);
   return `${BYTE_ORDER_MARK}${Papa.unparse(lines, { delimiter, quotes })}\r\n`;
 }

@@ -1,5 +1,5 @@
-/** `share` is a fraction, and `decimal` has one place. */
-export type ColumnKind = 'text' | 'day' | 'whole' | 'decimal' | 'share';
+/** `share` is a fraction, `decimal` has one place, and `money` is exact text such as `"2500.00"`. */
+export type ColumnKind = 'text' | 'day' | 'whole' | 'decimal' | 'share' | 'money';
 export type Value = string | number | null;
 
 interface Column {
@@ -16,10 +16,8 @@ export interface ReportSheet {
   rows: Value[][];
 }
 
-export function sheetOf<Item>(
-  name: string,
-  columns: (Column & { of: (item: Item) => Value })[],
-  items: readonly Item[],
-): ReportSheet {
+export type ColumnOf<Item> = Column & { of: (item: Item) => Value };
+
+export function sheetOf<Item>(name: string, columns: ColumnOf<Item>[], items: readonly Item[]): ReportSheet {
   return { name, columns, rows: items.map((item) => columns.map((column) => column.of(item))) };
 }

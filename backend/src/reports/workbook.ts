@@ -3,7 +3,7 @@ import writeExcelFile, { type Cell } from 'write-excel-file/node';
 import type { ColumnKind, ReportSheet, Value } from './sheet';
 
 /** A spreadsheet shows these with its own locale's marks. */
-const FORMATS: Record<ColumnKind, string> = {
+const FORMATS: Record<Exclude<ColumnKind, 'money'>, string> = {
   text: '@',
   day: 'yyyy-mm-dd',
   whole: '#,##0',
@@ -16,6 +16,10 @@ const USUAL_WIDTH = 16;
 
 function cellOf(value: Value, kind: ColumnKind): Cell {
   if (value === null) return null;
+  if (kind === 'money') {
+    const decimals = String(value).replace(/^\d+/, '').replace(/\d/g, '0');
+    return { value: Number(value), format: FORMATS.whole + decimals };
+  }
   return { value: kind === 'day' ? new Date(value) : value, format: FORMATS[kind] };
 }
 

@@ -1,23 +1,56 @@
-import type { TargetBaseline } from '@agency/core/targets/api';
 import { addMonths, type Month } from '@agency/core/calendar/dates';
-import { isFinal } from '@agency/core/pace/pace';
+import type { Creator } from '@agency/core/roster/api';
+import type { ClearedTargets, TargetBaseline } from '@agency/core/targets/api';
+import { baselinesOf, type CreatorBaseline } from '@agency/core/targets/baseline';
+import { byMeasure } from '@agency/core/targets/measures';
+import type { Opening } from '@agency/core/targets/opening';
+import type { RuleSet } from '@agency/core/targets/rules';
+import { tableRows, type TargetRow } from '@agency/core/targets/table';
 import type { Scope } from '../access/scope';
+import { tierFloorsOf } from '../agencies/agencies';
 import { listCreators } from '../creators/roster';
-import { openToCarry } from './store';
+import { targetSettingsOf } from './settings';
+import { storedTargets } from './store';
 
-/** A creator with neither target nor figures in the month before is left out. */
-export async function baselinesFor(scope: Scope, month: Month): Promise<TargetBaseline[]> {
+async function baselinesFor(scope: Scope, month: Month): Promise<CreatorBaseline[]> {
   const lastMonth = addMonths(month, -1);
-  const carries = scope.agency.carryTargets === 1 && month > scope.month;
-  const open = carries ? await openToCarry(scope, month) : new Set<string>();
-  const creators = await listCreators(scope, lastMonth);
-  return creators
-    .filter(({ target, projected }) => target !== null || projected !== null)
-    .map((row) => ({
-      creatorId: row.id,
-      lastTarget: row.target,
-      lastResult: row.projected,
-      estimated: row.status === 'active' && row.projected !== null && !isFinal(row, lastMonth),
-      willCarry: row.target !== null && open.has(row.id),
-    }));
+  return baselinesOf(await listCreators(scope, lastMonth), lastMonth);
+}
+
+/** A month's creators, each with what a rule starts from. */
+export async function subjectsOf(scope: Scope, month: Month): Promise<TargetRow[]> {
+  const period = { month, today: scope.today };
+  return tableRows(await listCreators(scope, month), await baselinesFor(scope, month), period);
+}
+
+export function openingOf(scope: Scope, month: Month, standingRule: RuleSet): Opening {
+  return { month, standingRule, carries: scope.agency.carryTargets === 1, tierFloors: tierFloorsOf(scope) };
+}
+
+export async function clearedTargets(scope: Scope, month: Month): Promise<ClearedTargets> {
+  const stored = [...(await storedTargets(scope, month))];
+  return byMeasure((measure) =>
+    stored.flatMap(([id, now]) => (now[`${measure}State`] === 'set' && now[measure] === null ? [id] : [])),
+  );
+}
+
+/** The creators of a month that has not begun, with the targets that it will start with. */
+export async function withComingTargets(
+  scope: Scope,
+  month: Month,
+  creators: readonly Creator[],
+): Promise<TargetRow[]> {
+  const { standingRule } = await targetSettingsOf(scope);
+  const opening = { ...openingOf(scope, month, standingRule), cleared: await clearedTargets(scope, month) };
+  return tableRows(creators, await baselinesFor(scope, month), { month, today: scope.today }, opening);
+}
+
+export async function listBaselines(scope: Scope, month: Month): Promise<TargetBaseline[]> {
+  const coming =
+    month > scope.month ? await withComingTargets(scope, month, await listCreators(scope, month)) : [];
+  const carried = new Set(
+    coming.flatMap(({ id, undecided }) => (undecided.diamonds === 'carry_over' ? [id] : [])),
+  );
+  const baselines = await baselinesFor(scope, month);
+  return baselines.map((baseline) => ({ ...baseline, willCarry: carried.has(baseline.creatorId) }));
 }

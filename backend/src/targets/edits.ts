@@ -1,62 +1,48 @@
 import { randomUUID } from 'node:crypto';
-import type { ActivityKind } from '@agency/core/agency/activity';
-import type { TargetChange, TargetEdit } from '@agency/core/targets/api';
-import { addMonths, monthOf, type Month } from '@agency/core/calendar/dates';
-import { MONTHS_AHEAD } from '@agency/core/targets/rules';
-import { requireCreator, visibleCreators } from '../access/creators';
-import type { Scope, WriteScope } from '../access/scope';
+import { monthOf, type Month } from '@agency/core/calendar/dates';
+import type { Batch, TargetEdit, Undone } from '@agency/core/targets/api';
+import { FIELDS, TARGET_MEASURES } from '@agency/core/targets/measures';
+import type { WriteScope } from '../access/scope';
+import { requireUnpaidRoom } from '../access/unpaid';
 import { logActivity } from '../agencies/activity';
 import { dayInZone } from '../clock';
-import { inBatches } from '../db/batches';
-import { deleteMonthlyRows, withMonth } from '../figures/monthly-rows';
-import { refreshStandings } from '../figures/standings';
+import type { StoredTargets } from '../db/tables/targets';
 import { notFound, refuse } from '../refusal';
-import { memberNames } from '../agencies/members';
-import { carryTargets, putTargets, recordChanges, type Change } from './store';
-import type { TargetChangesTable } from '../db/tables/targets';
+import { carryLate, followFigures } from './month-start';
+import { requireOpenMonth } from './open-month';
+import { changeTargets, storedTargets, type Change } from './store';
 
-type Before = Pick<TargetChangesTable, 'was' | 'wasState'>;
-
-/** A lookup of the targets as they stand. It answers 404 for a creator who is not the caller's. */
-async function storedTargets(
-  scope: Scope,
-  month: Month,
-  creatorIds: readonly string[],
-): Promise<(creatorId: string) => Before> {
-  const batches = await inBatches(creatorIds, (batch) =>
-    withMonth(visibleCreators(scope), 'targets', month)
-      .select(['id', 'diamonds', 'carried'])
-      .where('id', 'in', batch)
-      .execute(),
-  );
-  const rows = new Map(batches.flat().map((row) => [row.id, row]));
-  return (creatorId) => {
-    const { diamonds, carried } = rows.get(creatorId) ?? notFound();
-    return { was: diamonds, wasState: carried === null ? 'unset' : carried ? 'carried' : 'set' };
-  };
+function creatorsIn(changes: readonly { creatorId: string }[]): string[] {
+  return [...new Set(changes.map(({ creatorId }) => creatorId))];
 }
 
-function requireOpen(scope: Scope, month: Month): void {
-  if (month < scope.month) refuse('month_closed', 'A past month keeps the targets it ended with', { month });
-  if (month > addMonths(scope.month, MONTHS_AHEAD)) {
-    refuse('invalid_request', `Targets can be set at most ${MONTHS_AHEAD} months ahead`);
-  }
-}
-
-async function logChanges(
+async function saveBatch(
   scope: WriteScope,
-  kind: ActivityKind,
+  kind: 'targets_changed' | 'targets_undone',
   month: Month,
+  stored: ReadonlyMap<string, StoredTargets>,
   changes: readonly Change[],
-): Promise<void> {
-  const actorId = scope.member?.id ?? null;
-  await recordChanges(
-    scope,
+): Promise<Batch> {
+  if (changes.length === 0) return { changed: 0, batchId: null };
+  await requireUnpaidRoom(scope, 'targetChanges', changes.length);
+  const batchId = randomUUID();
+  await changeTargets(scope, month, stored, changes, batchId);
+  const ids = creatorsIn(changes);
+  await logActivity(scope, kind, {
     month,
-    changes.map((change) => ({ ...change, actorId })),
-  );
-  const only = changes.length === 1 ? changes[0] : undefined;
-  await logActivity(scope, kind, { month, count: changes.length, creatorId: only?.creatorId });
+    count: ids.length,
+    creatorId: ids.length === 1 ? ids[0] : undefined,
+  });
+  return { changed: ids.length, batchId };
+}
+
+function isStale(edit: TargetEdit, now: StoredTargets): boolean {
+  return TARGET_MEASURES.some((measure) => {
+    const [wanted, expected] = [edit[FIELDS[measure].edit], edit[FIELDS[measure].expected]];
+    return (
+      wanted !== undefined && expected !== undefined && expected !== now[measure] && wanted !== now[measure]
+    );
+  });
 }
 
 /** Sets or clears targets, all or nothing, and records who did. Each creator may appear once. */
@@ -64,85 +50,64 @@ export async function setTargets(
   scope: WriteScope,
   month: Month,
   edits: readonly TargetEdit[],
-): Promise<{ changed: number; batchId: string | null }> {
-  const stored = await storedTargets(
-    scope,
-    month,
-    edits.map((edit) => edit.creatorId),
-  );
-  const compared = edits.map((edit) => ({ ...edit, ...stored(edit.creatorId) }));
-  requireOpen(scope, month);
+): Promise<Batch> {
+  const stored = await storedTargets(scope, month, creatorsIn(edits));
+  const compared = edits.map((edit) => ({ edit, now: stored.get(edit.creatorId) ?? notFound() }));
+  requireOpenMonth(scope, month);
 
-  const stale = compared.filter(({ expected, was }) => expected !== undefined && expected !== was);
-  if (stale.length > 0) {
-    refuse('stale_target', 'A target has changed since it was read', {
-      current: stale.map(({ creatorId, was }) => ({ creatorId, diamondsTarget: was })),
+  const current = compared
+    .filter(({ edit, now }) => isStale(edit, now))
+    .map(({ edit: { creatorId }, now }) => {
+      return { creatorId, diamondsTarget: now.diamonds, daysTarget: now.days, hoursTarget: now.hours };
     });
+  if (current.length > 0) refuse('stale_target', 'A target has changed since it was read', { current });
+
+  const changes: Change[] = [];
+  for (const { edit, now } of compared) {
+    for (const measure of TARGET_MEASURES) {
+      const value = edit[FIELDS[measure].edit];
+      const state = now[`${measure}State`];
+      // Ahead of its month, clearing a target that was never set is a change: it stops the carry-over.
+      const isSettled = state === 'set' || (state === 'unset' && month === scope.month);
+      if (value === undefined || (value === now[measure] && isSettled)) continue;
+      changes.push({ creatorId: edit.creatorId, measure, value, state: 'set', cause: 'edit' });
+    }
   }
-
-  const batchId = randomUUID();
-  const changes = compared
-    // Ahead of its month, clearing a target that was never set is a change: it stops the carry-over.
-    .filter((edit) => edit.diamondsTarget !== edit.was || (month > scope.month && edit.wasState === 'unset'))
-    .map(({ creatorId, diamondsTarget: diamonds, was, wasState }) => {
-      return { creatorId, diamonds, was, wasState, batchId, cause: 'edit' as const };
-    });
-  if (changes.length === 0) return { changed: 0, batchId: null };
-  await putTargets(scope, month, changes);
-  await logChanges(scope, 'targets_changed', month, changes);
-  return { changed: changes.length, batchId };
+  return saveBatch(scope, 'targets_changed', month, stored, changes);
 }
 
 /** Puts back each target of a batch that still has the value the batch gave it. */
-export async function undoTargets(
-  scope: WriteScope,
-  batchId: string,
-): Promise<{ restored: number; kept: number }> {
+export async function undoTargets(scope: WriteScope, batchId: string): Promise<Undone> {
   const batch = await scope.db
     .selectFrom('targetChanges')
-    .select(['creatorId', 'month', 'was', 'wasState', 'diamonds', 'at'])
+    .select(['creatorId', 'month', 'measure', 'was', 'wasState', 'value', 'cause', 'at'])
     .where((row) => row.and({ agencyId: scope.agency.id, batchId }))
     .execute();
   const { month, at } = batch[0] ?? notFound();
-  requireOpen(scope, month);
-  const stored = await storedTargets(
-    scope,
-    month,
-    batch.map((edit) => edit.creatorId),
-  );
-  const intact = batch.filter(({ creatorId, diamonds }) => {
-    const now = stored(creatorId);
-    return now.wasState === 'set' && now.was === diamonds;
-  });
+  requireOpenMonth(scope, month);
+  const stored = await storedTargets(scope, month, creatorsIn(batch));
 
-  const unset = intact.filter((edit) => edit.wasState === 'unset').map((edit) => edit.creatorId);
-  await deleteMonthlyRows(scope, 'targets', month, unset);
-  await refreshStandings(scope, unset, month);
-  await putTargets(
-    scope,
-    month,
-    intact
-      .filter((edit) => edit.wasState !== 'unset')
-      .map(({ creatorId, was, wasState }) => ({ creatorId, diamonds: was, carried: wasState === 'carried' })),
-  );
-  const changes = intact.map(({ creatorId, was }): Change => {
-    return { ...stored(creatorId), creatorId, diamonds: was, cause: 'undo' };
-  });
-  if (changes.length > 0) await logChanges(scope, 'targets_undone', month, changes);
-  // Set ahead, they stood in the way of a carry-over that has since taken place.
-  const wasAhead = monthOf(dayInZone(new Date(at), scope.agency.timeZone)) < month;
-  if (wasAhead && month === scope.month && scope.agency.carryTargets) await carryTargets(scope, month, unset);
-  return { restored: intact.length, kept: batch.length - intact.length };
-}
+  const changes: Change[] = [];
+  const kept = new Set<string>();
+  for (const { creatorId, measure, was, wasState, value, cause } of batch) {
+    const now = stored.get(creatorId) ?? notFound();
+    const state = now[`${measure}State`];
+    // A month that lies ahead again has no automatic targets to go back to.
+    const back =
+      month > scope.month && wasState !== 'set'
+        ? { value: null, state: 'unset' as const }
+        : { value: was, state: wasState };
+    const isBack = back.value === now[measure] && back.state === state;
+    if (isBack || now[measure] !== value || (cause === 'edit' && state !== 'set')) kept.add(creatorId);
+    else changes.push({ creatorId, measure, ...back, cause: 'undo' });
+  }
+  const undo = await saveBatch(scope, 'targets_undone', month, stored, changes);
 
-export async function targetHistory(scope: Scope, creatorId: string): Promise<TargetChange[]> {
-  await requireCreator(scope, creatorId);
-  const personOf = await memberNames(scope);
-  const rows = await scope.db
-    .selectFrom('targetChanges')
-    .select(['month', 'was as from', 'diamonds as to', 'at', 'cause', 'actorId'])
-    .where('creatorId', '=', creatorId)
-    .orderBy('id', 'desc')
-    .execute();
-  return rows.map(({ actorId, ...change }) => ({ ...change, by: personOf(actorId)?.displayName ?? null }));
+  const automatic = creatorsIn(changes.filter(({ state }) => state !== 'set'));
+  if (month === scope.month && automatic.length > 0) {
+    // Set ahead, they stood in the way of a carry-over that has since taken place.
+    if (monthOf(dayInZone(new Date(at), scope.agency.timeZone)) < month) await carryLate(scope, automatic);
+    await followFigures(scope);
+  }
+  return { restored: undo.changed, kept: kept.size, batchId: undo.batchId };
 }

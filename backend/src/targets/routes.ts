@@ -1,13 +1,20 @@
+import { isDeepStrictEqual } from 'node:util';
 import { pastedTable } from '@agency/core/targets/sheet';
 import { MEMBER_READS, OWNER_EDITS, OWNER_READS } from '../access/door';
-import { route, type Route } from '../access/route';
 import { reloaded } from '../access/enter';
+import { route, type Route } from '../access/route';
+import { logActivity } from '../agencies/activity';
 import { agencyReply, touchRoster, updateAgency } from '../agencies/agencies';
 import { flag } from '../db/flag';
-import { readTables } from '../files/read-tables';
+import { acceptedEdits } from '../edits';
+import { tablesIn } from '../files/read-tables';
 import { uploadedFiles } from '../files/uploads';
-import { baselinesFor } from './baselines';
-import { setTargets, targetHistory, undoTargets } from './edits';
+import { pushChange } from '../live/push';
+import { clearedTargets, listBaselines } from './baselines';
+import { setTargets, undoTargets } from './edits';
+import { followFigures } from './month-start';
+import { targetHistory } from './records';
+import { storeTargetSettings, targetSettingsOf } from './settings';
 import { previewSheet } from './sheets';
 
 export const targetsRoutes: Route[] = [
@@ -18,32 +25,56 @@ export const targetsRoutes: Route[] = [
   route('undoTargets', OWNER_EDITS, ({ params, write }) => write((scope) => undoTargets(scope, params.id))),
 
   route('getTargetBaselines', OWNER_READS, async ({ scope, query }) => ({
-    baselines: await baselinesFor(scope, query.month ?? scope.month),
+    baselines: await listBaselines(scope, query.month ?? scope.month),
+  })),
+
+  route('listClearedTargets', OWNER_READS, async ({ scope, query }) => ({
+    cleared: await clearedTargets(scope, query.month ?? scope.month),
   })),
 
   route('previewPastedTargets', OWNER_EDITS, async ({ scope, query, body }) => {
     const table = pastedTable(body.text);
-    return previewSheet(scope, table ? [table] : await readTables(Buffer.from(body.text)), query);
+    return previewSheet(
+      scope,
+      table ? [table] : await tablesIn(scope.agency.id, Buffer.from(body.text)),
+      query,
+    );
   }),
 
   route('previewTargetFile', OWNER_EDITS, async ({ scope, query, request }) => {
     const [file] = await uploadedFiles(request, 1);
-    return previewSheet(scope, await readTables(file.bytes), query);
+    return previewSheet(scope, await tablesIn(scope.agency.id, file.bytes), query);
   }),
 
   route('listTargetChanges', MEMBER_READS, async ({ scope, params }) => ({
     changes: await targetHistory(scope, params.id),
   })),
 
+  route('getTargetSettings', OWNER_READS, async ({ scope }) => {
+    const { levels, standingRule } = await targetSettingsOf(scope);
+    return { levels, standingRule };
+  }),
+
   route('updateTargetSettings', OWNER_EDITS, ({ body, write }) =>
     write(async (scope) => {
-      const { carryTargets, tierFloors } = body;
+      const stored = await targetSettingsOf(scope);
+      acceptedEdits(body, { ...(await agencyReply(scope)), ...stored });
+      const { carryTargets, tierFloors, levels = stored.levels, standingRule = stored.standingRule } = body;
       if (carryTargets !== undefined) await updateAgency(scope, { carryTargets: flag(carryTargets) });
       if (tierFloors) {
         await updateAgency(scope, { tierFloors: JSON.stringify(tierFloors) });
         await touchRoster(scope);
       }
-      return agencyReply(await reloaded(scope));
+      if (body.levels ?? body.standingRule) {
+        await storeTargetSettings(scope, { ...stored, levels, standingRule });
+        pushChange(scope, ['targets'], { memberIds: [] });
+      }
+      const updated = await reloaded(scope);
+      if (!isDeepStrictEqual(standingRule, stored.standingRule)) {
+        await logActivity(scope, 'standing_rule_changed');
+        await followFigures(updated);
+      }
+      return agencyReply(updated);
     }),
   ),
 ];

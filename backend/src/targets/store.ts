@@ -1,94 +1,125 @@
-import { addMonths, type Month } from '@agency/core/calendar/dates';
-import type { Insertable } from 'kysely';
+import type { Month } from '@agency/core/calendar/dates';
+import type { TargetChange } from '@agency/core/targets/api';
+import { TARGET_MEASURES, type TargetMeasure } from '@agency/core/targets/measures';
 import { visibleCreators } from '../access/creators';
 import type { Scope, WriteScope } from '../access/scope';
-import { putRows } from '../db/put-rows';
+import { touchCreators } from '../creators/changes';
 import { flag } from '../db/flag';
-import { putMonthlyRows, withMonth } from '../figures/monthly-rows';
-import { refreshStandings } from '../figures/standings';
-import type { TargetChangesTable } from '../db/tables/targets';
+import { putRows } from '../db/put-rows';
+import type { StoredTargets, TargetState } from '../db/tables/targets';
+import { areFew, deleteMonthlyRows, putMonthlyRows, withMonth } from '../figures/monthly-rows';
 
-interface NewTarget {
-  creatorId: string;
-  /** `null` clears the target, which also stops last month's from being carried over. */
-  diamonds: number | null;
-  carried?: boolean;
+export const NOTHING_SET: StoredTargets = {
+  diamonds: null,
+  days: null,
+  hours: null,
+  diamondsState: 'unset',
+  daysState: 'unset',
+  hoursState: 'unset',
+};
+
+/** Takes each measure, with its state, from the row that is picked for it. */
+export function mixed(pick: (measure: TargetMeasure) => StoredTargets): StoredTargets {
+  const { diamonds, diamondsState } = pick('diamonds');
+  const { days, daysState } = pick('days');
+  const { hours, hoursState } = pick('hours');
+  return { diamonds, days, hours, diamondsState, daysState, hoursState };
 }
 
-/** Stores targets, one per creator of this agency, with the standings that follow from them. */
+/** The targets of the caller's creators: all of them, or at least those named. */
+export async function storedTargets(
+  scope: Scope,
+  month: Month,
+  creatorIds?: readonly string[],
+): Promise<Map<string, StoredTargets>> {
+  if (creatorIds?.length === 0) return new Map();
+  const everyone = visibleCreators(scope);
+  const creators = creatorIds && areFew(creatorIds) ? everyone.where('id', 'in', creatorIds) : everyone;
+  const rows = await withMonth(creators, 'targets', month)
+    .select(['id', 'diamonds', 'days', 'hours', 'diamondsState', 'daysState', 'hoursState'])
+    .execute();
+  return new Map(
+    rows.map(({ id, diamonds, days, hours, diamondsState, daysState, hoursState }) => [
+      id,
+      diamondsState && daysState && hoursState
+        ? { diamonds, days, hours, diamondsState, daysState, hoursState }
+        : NOTHING_SET,
+    ]),
+  );
+}
+
+/** Replaces all of a month's targets for these creators. One given without a state counts as set by a person. */
 export async function putTargets(
   scope: WriteScope,
   month: Month,
-  targets: readonly NewTarget[],
+  targets: readonly (Partial<StoredTargets> & { creatorId: string })[],
 ): Promise<void> {
-  const agencyId = scope.agency.id;
-  const rows = targets.map(({ creatorId, diamonds, carried = false }) => ({
-    agencyId,
+  const rows = targets.map(({ creatorId, diamonds = null, days = null, hours = null, ...states }) => ({
+    agencyId: scope.agency.id,
     creatorId,
     month,
     diamonds,
-    days: null,
-    hours: null,
-    carried: flag(carried),
+    days,
+    hours,
+    diamondsState: states.diamondsState ?? (diamonds === null ? 'unset' : 'set'),
+    daysState: states.daysState ?? (days === null ? 'unset' : 'set'),
+    hoursState: states.hoursState ?? (hours === null ? 'unset' : 'set'),
+    carried: flag(states.diamondsState === 'carried'),
   }));
-  await putMonthlyRows(scope, 'targets', month, rows);
-  await refreshStandings(
-    scope,
-    rows.map((row) => row.creatorId),
-    month,
-  );
+  const isEmpty = (row: StoredTargets): boolean =>
+    TARGET_MEASURES.every((each) => row[`${each}State`] === 'unset');
+  const idsOf = (some: typeof rows): string[] => some.map(({ creatorId }) => creatorId);
+  const filled = rows.filter((row) => !isEmpty(row));
+  await putMonthlyRows(scope, 'targets', month, filled);
+  await deleteMonthlyRows(scope, 'targets', month, idsOf(rows.filter(isEmpty)));
+  if (rows.length > 0) await touchCreators(scope, idsOf(rows));
 }
 
-export type Change = Omit<Insertable<TargetChangesTable>, 'agencyId' | 'month' | 'at'>;
+export interface Change {
+  creatorId: string;
+  measure: TargetMeasure;
+  value: number | null;
+  state: TargetState;
+  cause: TargetChange['cause'];
+}
 
-export async function recordChanges(
+/** Makes changes to the `stored` targets and adds them to the history. Those of a batch are the caller's doing. */
+export async function changeTargets(
   scope: WriteScope,
   month: Month,
+  stored: ReadonlyMap<string, StoredTargets>,
   changes: readonly Change[],
+  batchId: string | null = null,
 ): Promise<void> {
-  const shared = { agencyId: scope.agency.id, month, at: scope.now.toISOString() };
-  await putRows(
-    scope.db,
-    'targetChanges',
-    changes.map((change) => ({ ...shared, ...change })),
-  );
-}
-
-/** The creators whom a carry-over into `month` is for: active, with no target set or cleared ahead. */
-export async function openToCarry(scope: Scope, month: Month): Promise<Set<string>> {
-  const open = await withMonth(visibleCreators(scope).where('status', '=', 'active'), 'targets', month)
-    .select(['id', 'creatorId'])
-    .execute();
-  return new Set(open.filter(({ creatorId }) => creatorId === null).map(({ id }) => id));
-}
-
-/** Starts `month` with the month before's targets. */
-export async function carryTargets(
-  scope: WriteScope,
-  month: Month,
-  onlyIds?: readonly string[],
-): Promise<void> {
-  const open = await openToCarry(scope, month);
-  const only = new Set(onlyIds ?? open);
-  const ended = await withMonth(visibleCreators(scope), 'targets', addMonths(month, -1))
-    .select(['id as creatorId', 'diamonds'])
-    .execute();
-  const carried = ended.filter(
-    ({ creatorId, diamonds }) => diamonds !== null && open.has(creatorId) && only.has(creatorId),
-  );
-  await putTargets(
-    scope,
-    month,
-    carried.map((target) => ({ ...target, carried: true })),
-  );
-  await recordChanges(
-    scope,
-    month,
-    carried.map(({ creatorId, diamonds }) => ({
-      creatorId,
-      cause: 'carry_over',
-      wasState: 'unset',
-      diamonds,
-    })),
-  );
+  if (changes.length === 0) return;
+  const agencyId = scope.agency.id;
+  const actorId = batchId && (scope.member?.id ?? null);
+  const at = scope.now.toISOString();
+  const rows = new Map<string, StoredTargets & { creatorId: string }>();
+  const history = [];
+  for (const { creatorId, measure, value, state, cause } of changes) {
+    const row = rows.get(creatorId) ?? { creatorId, ...(stored.get(creatorId) ?? NOTHING_SET) };
+    const [was, wasState] = [row[measure], row[`${measure}State`]];
+    // That the standing rule came to the same answer again is no news.
+    if (batchId !== null || value !== was) {
+      history.push({
+        agencyId,
+        creatorId,
+        month,
+        measure,
+        was,
+        wasState,
+        value,
+        cause,
+        batchId,
+        actorId,
+        at,
+      });
+    }
+    row[measure] = value;
+    row[`${measure}State`] = state;
+    rows.set(creatorId, row);
+  }
+  await putTargets(scope, month, [...rows.values()]);
+  await putRows(scope.db, 'targetChanges', history);
 }

@@ -1,10 +1,33 @@
+import { z } from 'zod';
 import type { Endpoints } from '../contract/endpoint';
-import { language, monthQuery } from '../contract/fields';
+import { count, day, language, month, monthQuery } from '../contract/fields';
+import { goalsApi } from '../goals/api';
+import { totals } from '../roster/api';
+import { tally } from './tally';
 
 /** `locale` defaults to the user's. */
 const query = monthQuery.extend({ locale: language.optional() });
 
+const monthResult = z.object({
+  month,
+  today: day,
+  totals,
+  figuresThrough: day.nullable(),
+  finishedThrough: day.nullable(),
+  goal: count.nullable(),
+  tally,
+});
+export type MonthResult = z.infer<typeof monthResult>;
+
 export const reportsApi = {
+  ...goalsApi,
+  getMonthResult: {
+    method: 'GET',
+    path: '/month-result',
+    summary: "How a month went for the caller's own creators: totals, goal, targets reached and rank-ups",
+    query: monthQuery,
+    reply: monthResult,
+  },
   getCreatorsCsv: {
     method: 'GET',
     path: '/reports/creators.csv',

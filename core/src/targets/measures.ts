@@ -41,6 +41,11 @@ export function byMeasure<T>(of: (measure: TargetMeasure) => T): Record<TargetMe
   return { diamonds: of('diamonds'), days: of('days'), hours: of('hours') };
 }
 
+/** Leaves out the measures for which `of` gives `undefined`. */
+export function someTargets(of: (measure: TargetMeasure) => number | null | undefined): Partial<Targets> {
+  return Object.fromEntries(Object.entries(byMeasure(of)).filter(([, value]) => value !== undefined));
+}
+
 export const targetValue = byMeasure((measure) => z.int().min(1).max(LARGEST_TARGET[measure]));
 
 export type NumberProblem = 'unreadable' | 'too_large';
@@ -55,4 +60,10 @@ export function readTarget(text: string, language: Language, most: number, shown
 export function asTarget(value: number, most: number): TypedTarget {
   if (value > most) return { problem: 'too_large' };
   return value >= 0 ? { target: value === 0 ? null : value } : { problem: 'unreadable' };
+}
+
+/** The same for a form, whose schema does the refusing: what cannot be read is NaN. */
+export function readFormNumber(text: string, language: Language, shown?: string): number | null {
+  const typed = readTarget(text, language, Infinity, shown);
+  return 'target' in typed ? typed.target : NaN;
 }

@@ -1,139 +1,173 @@
-import type { Creator } from '../roster/api';
-import type { SheetPreview, SheetProblem } from './api';
 import { handleKey } from '../imports/source-figures';
+import type { Creator } from '../roster/api';
 import type { Language } from '../text/languages';
 import type { Cell, Table, TableRow } from '../text/table';
-import { asTarget, readTarget, type TypedTarget } from './rules';
 import { withoutInvisibles } from '../text/typed-text';
+import type { ColumnChoice, SheetColumns, SheetProblem, TargetEdit } from './api';
+import type { ValueRole } from './column-titles';
+import { editOf, targetsOf } from './edits';
+import { levelNamed, type Level } from './levels';
+import {
+  asTarget,
+  LARGEST_TARGET,
+  readTarget,
+  type TargetMeasure,
+  type Targets,
+  type TypedTarget,
+} from './measures';
+import { layoutOf, textOf, VALUE_ROLES, type Layout, type LayoutClues } from './sheet-layout';
 
-type Listed = Pick<Creator, 'id' | 'handle' | 'status' | 'target'>;
+type Listed = Pick<Creator, 'id' | 'handle' | 'status' | 'target' | 'daysTarget' | 'hoursTarget'>;
 
-/** The titles that each of the two columns goes by, in any language. */
-export interface ColumnTitles {
-  handle: readonly string[];
-  target: readonly string[];
+export interface SheetContext extends Omit<LayoutClues, 'namesCreator'> {
+  roster: readonly Listed[];
+  levels: readonly Level[];
+  language: Language;
+  /** The owner's word on which column is which. */
+  choice?: ColumnChoice | undefined;
 }
 
-interface Layout {
-  handle: number;
-  target: number;
-  firstRow: number;
-  /** The column after the target's has no title. */
-  endsAtTarget: boolean;
+export interface SheetReading extends Omit<SheetColumns, 'sheet'> {
+  targets: TargetEdit[];
+  problems: SheetProblem[];
+  namesCreators: boolean;
+  certainty: Layout['certainty'];
 }
 
-const HEADER_SEARCH_ROWS = 30;
+type RowReading = { values: Partial<Targets> } | Pick<SheetProblem, 'problem' | 'value' | 'measure'>;
+
 const QUOTED_CHARACTERS = 100;
+const MOST_OFFERED_COLUMNS = 100;
 
-function textOf(cell: Cell | undefined): string {
-  return String(cell ?? '').trim();
+/** As in "20h" and "8 days". A number with a further one after its unit, such as "20h 30m", stays unreadable. */
+const UNITS: Record<TargetMeasure, RegExp> = {
+  diamonds: /\s?(💎|diamonds)$/i,
+  days: /\s?(d|days?)$/i,
+  hours: /\s?(h|hrs?|hours?)$/i,
+};
+
+function quoted(cell: Cell | undefined): string {
+  return textOf(cell).slice(0, QUOTED_CHARACTERS);
 }
 
 /** Also ignores direction marks, and the apostrophe that keeps a report's cell text. */
-function keyOf(cell: Cell | undefined): string {
+function handleIn(cell: Cell | undefined): string {
   return handleKey(withoutInvisibles(textOf(cell)).replace(/^'/, ''));
 }
 
-/** Letters alone, so that case (Turkish included), accents and punctuation do not matter. */
-function titleKey(cell: Cell): string {
-  return textOf(cell).toUpperCase().normalize('NFKD').replace(/\P{L}/gu, '');
-}
-
-function columnsTitled(row: readonly Cell[], titles: readonly string[]): number[] {
-  const keys = titles.map(titleKey);
-  return row.flatMap((cell, column) => (keys.includes(titleKey(cell)) ? [column] : []));
-}
-
-/** The columns in use, the one that names the most creators first. */
-function columnsByMatches(rows: Table, creators: ReadonlyMap<string, Listed>): number[] {
-  const matches = new Map<number, number>();
-  for (const { cells } of rows) {
-    cells.forEach((cell, column) => {
-      if (textOf(cell) === '') return;
-      matches.set(column, (matches.get(column) ?? 0) + Number(creators.has(keyOf(cell))));
-    });
-  }
-  return [...matches].sort(([a, inA], [b, inB]) => inB - inA || a - b).map(([column]) => column);
-}
-
-function layoutOf(rows: Table, creators: ReadonlyMap<string, Listed>, titles: ColumnTitles): Layout | null {
-  for (const [index, { cells: row }] of rows.slice(0, HEADER_SEARCH_ROWS).entries()) {
-    const [target, rival] = columnsTitled(row, titles.target);
-    // A header has two titles or more, unlike a heading or the row of a creator called "target".
-    if (target === undefined || row.filter((cell) => titleKey(cell) !== '').length < 2) continue;
-    if (rival !== undefined) return null;
-    const handle =
-      columnsTitled(row, titles.handle)[0] ??
-      columnsByMatches(rows.slice(index + 1), creators).find((column) => column !== target);
-    const endsAtTarget = textOf(row[target + 1]) === '';
-    return handle === undefined ? null : { handle, target, firstRow: index + 1, endsAtTarget };
-  }
-  // With no title to go by, a third column could just as well be the target.
-  const [handle, target, third] = columnsByMatches(rows, creators);
-  if (handle === undefined || target === undefined || third !== undefined) return null;
-  return { handle, target, firstRow: 0, endsAtTarget: false };
-}
-
-function targetIn(cell: Cell, language: Language): TypedTarget {
-  if (typeof cell === 'string') return readTarget(cell, language);
-  // A formula such as =G2*1.1 leaves a fraction that the sheet shows rounded. 0.3 is a misplaced share.
-  return cell !== 0 && cell < 1 ? { problem: 'unreadable' } : asTarget(Math.round(cell));
-}
-
-/**
- * Matches rows of handle and target to creators. Every row below the header is either among `targets` or
- * among `problems`, unless it has nothing to say. `null` when the two columns cannot be told.
- */
-export function readTargetSheet(
-  rows: Table,
-  roster: readonly Listed[],
-  titles: ColumnTitles,
-  language: Language,
-): SheetPreview | null {
+function byHandle(roster: readonly Listed[]): Map<string, Listed> {
   const creators = new Map<string, Listed>();
   for (const creator of roster) {
     // A handle that a leaver gave up belongs to whoever holds it now.
-    const key = keyOf(creator.handle);
-    if (creators.get(key)?.status !== 'active') creators.set(key, creator);
+    const key = handleIn(creator.handle);
+    if (key !== '' && creators.get(key)?.status !== 'active') creators.set(key, creator);
   }
-  const layout = layoutOf(rows, creators, titles);
-  if (!layout) return null;
+  return creators;
+}
 
+function targetIn(cell: Cell, measure: TargetMeasure, language: Language): TypedTarget {
+  const most = LARGEST_TARGET[measure];
+  if (typeof cell === 'string')
+    return readTarget(cell.trim().replace(UNITS[measure], '') || cell, language, most);
+  // A formula such as =G2*1.1 leaves a fraction of a diamond that the sheet shows rounded. Half an hour is
+  // meant, though, and 0.3 is a misplaced share.
+  const whole = Math.round(cell);
+  const roundable = measure === 'diamonds' ? cell === 0 || cell >= 1 : Math.abs(cell - whole) < 1e-6;
+  return roundable ? asTarget(whole, most) : { problem: 'unreadable' };
+}
+
+function readRow({ cells }: TableRow, { titles, choice }: Layout, context: SheetContext): RowReading {
+  let values: Partial<Targets> = {};
+  for (const role of VALUE_ROLES) {
+    const column = choice[role] ?? -1;
+    const cell = cells[column] ?? '';
+    if (textOf(cell) === '') continue;
+    if (role === 'level') {
+      const level = levelNamed(quoted(cell), context.levels);
+      if (!level) return { problem: 'unknown_level', value: quoted(cell) };
+      values = { days: level.days, hours: level.hours, ...values };
+      continue;
+    }
+    // An unquoted 30,000 falls into two cells of a CSV file, and must not pass for 30.
+    const next = cells[column + 1];
+    const overflows = titles.length > 0 && lastFilled(cells) > lastFilled(titles);
+    const isSplit = overflows && typeof next === 'string' && /^\d{3}$/.test(next);
+    const read: TypedTarget = isSplit ? { problem: 'unreadable' } : targetIn(cell, role, context.language);
+    if ('problem' in read) return { ...read, value: quoted(cell), measure: role };
+    values[role] = read.target;
+  }
+  return { values };
+}
+
+function lastFilled(cells: readonly Cell[]): number {
+  return cells.map((cell) => textOf(cell) !== '').lastIndexOf(true);
+}
+
+/** Whether empty cells leave a target standing that their author may have meant to remove. */
+function keepsTarget(creator: Listed, choice: ColumnChoice): boolean {
+  const held: Record<ValueRole, number | null> = { ...targetsOf(creator), level: creator.daysTarget };
+  return VALUE_ROLES.some((role) => choice[role] !== undefined && held[role] !== null);
+}
+
+function readBody(
+  layout: Layout,
+  creators: ReadonlyMap<string, Listed>,
+  context: SheetContext,
+): Pick<SheetReading, 'targets' | 'problems'> {
   const problems: SheetProblem[] = [];
-  const list = ({ number, cells }: TableRow, problem: SheetProblem['problem']): void => {
-    const quote = (column: number): string => textOf(cells[column]).slice(0, QUOTED_CHARACTERS);
-    problems.push({ row: number, handle: quote(layout.handle), value: quote(layout.target), problem });
+  const { choice } = layout;
+  const cellsOf = ({ cells }: TableRow, roles: readonly (keyof ColumnChoice)[]): string =>
+    roles.flatMap((role) => quoted(cells[choice[role] ?? -1]) || []).join(' · ');
+  const list = (row: TableRow, found: Pick<SheetProblem, 'problem'>): void => {
+    const written = { handle: cellsOf(row, ['handle']), value: cellsOf(row, VALUE_ROLES) };
+    if (written.handle || written.value) problems.push({ row: row.number, ...written, ...found });
   };
 
-  const claims = new Map<Listed, { row: TableRow; target: number | null }[]>();
-  rows.slice(layout.firstRow).forEach((row) => {
-    const cell = row.cells[layout.target] ?? '';
-    const creator = creators.get(keyOf(row.cells[layout.handle]));
-    const isEmpty = textOf(cell) === '';
-    if (!creator) {
-      if (!isEmpty || textOf(row.cells[layout.handle]) !== '') list(row, 'unmatched');
-    } else if (isEmpty) {
-      if (creator.target !== null) list(row, 'empty');
-    } else {
-      // An unquoted 30,000 falls into two cells of a CSV file, and must not pass for 30.
-      const rest = row.cells[layout.target + 1];
-      if (layout.endsAtTarget && typeof rest === 'string' && /^\d{3}$/.test(rest))
-        return list(row, 'unreadable');
-      const read = targetIn(cell, language);
-      if ('problem' in read) return list(row, read.problem);
+  const claims = new Map<Listed, { row: TableRow; edit: TargetEdit }[]>();
+  for (const row of layout.body) {
+    const creator = creators.get(handleIn(row.cells[choice.handle ?? -1]));
+    const read = readRow(row, layout, context);
+    if (!creator) list(row, { problem: 'unmatched' });
+    else if ('problem' in read) list(row, read);
+    else if (Object.keys(read.values).length > 0) {
       if (!claims.has(creator)) claims.set(creator, []);
-      claims.get(creator)?.push({ row, target: read.target });
-    }
-  });
+      claims.get(creator)?.push({ row, edit: editOf(creator.id, read.values, targetsOf(creator)) });
+    } else if (keepsTarget(creator, choice)) list(row, { problem: 'empty' });
+  }
 
-  const targets: SheetPreview['targets'] = [];
-  for (const [creator, [first, ...repeats]] of claims) {
+  const targets: TargetEdit[] = [];
+  for (const [first, ...repeats] of claims.values()) {
     if (!first) continue;
-    for (const repeat of repeats) list(repeat.row, 'repeated');
-    if (repeats.some((repeat) => repeat.target !== first.target)) list(first.row, 'repeated');
-    else targets.push({ creatorId: creator.id, diamondsTarget: first.target, expected: creator.target });
+    const agree = repeats.every(({ edit }) => JSON.stringify(edit) === JSON.stringify(first.edit));
+    for (const { row } of agree ? repeats : [first, ...repeats]) list(row, { problem: 'repeated' });
+    if (agree) targets.push(first.edit);
   }
   return { targets, problems: problems.sort((a, b) => a.row - b.row) };
+}
+
+/**
+ * Matches a sheet's rows to creators by handle. Every row below the header is either among `targets` or among
+ * `problems`, unless it has nothing to say. Nothing is read while the columns are `unknown`.
+ */
+export function readTargetSheet(rows: Table, context: SheetContext): SheetReading {
+  const creators = byHandle(context.roster);
+  const namesCreator = (cell: Cell): boolean => creators.has(handleIn(cell));
+  const found = layoutOf(rows, { ...context, namesCreator });
+  const layout: Layout = context.choice ? { ...found, choice: context.choice, certainty: 'sure' } : found;
+  const { titles, body, used, choice, certainty } = layout;
+  const offered = used.slice(0, MOST_OFFERED_COLUMNS).map((column) => ({
+    column,
+    title: quoted(titles[column]),
+    example: quoted(body.find(({ cells }) => textOf(cells[column]) !== '')?.cells[column]),
+  }));
+  const read = certainty === 'unknown' ? { targets: [], problems: [] } : readBody(layout, creators, context);
+  return {
+    ...read,
+    offered,
+    choice,
+    certainty,
+    namesCreators: body.some(({ cells }) => cells.some(namesCreator)),
+  };
 }
 
 /**

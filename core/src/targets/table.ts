@@ -1,85 +1,57 @@
-import type { Creator } from '../roster/api';
-import type { TargetBaseline, TargetEdit } from './api';
 import type { Month } from '../calendar/dates';
-import { isAtRisk, paceOf, requiredDailyOf } from '../pace/pace';
 import type { Period } from '../pace/display';
-import { outcomeOf, type SkipReason, type TargetRule } from './rules';
 import { totalsOf, type Totals } from '../pace/totals';
+import type { Creator } from '../roster/api';
+import type { ClearedTargets } from './api';
+import { baselineFinder, type Baseline, type CreatorBaseline } from './baseline';
+import { targetsOf, withTargetsOf } from './edits';
+import { byMeasure, TARGET_MEASURES, type TargetMeasure, type Targets } from './measures';
+import { automaticTarget, type AutomaticTarget, type Opening } from './opening';
 
-/** A creator as the owner plans with them: ahead of its month, `target` is the one that will be carried over. */
-export interface TargetRow extends Creator, Omit<TargetBaseline, 'creatorId'> {
+/** A creator as the owner sets their targets. Ahead of its month, those are the ones that it will start with. */
+export interface TargetRow extends Creator, Baseline {
   /** What the server holds, and so what an edit expects. */
-  storedTarget: number | null;
+  stored: Targets;
+  /** Ahead of its month: the measures that nobody has set or cleared, and what will decide them. */
+  undecided: Partial<Record<TargetMeasure, AutomaticTarget['cause'] | 'nothing'>>;
 }
 
-const NO_BASELINE = { lastTarget: null, lastResult: null, estimated: false, willCarry: false };
+export type ComingOpening = Opening & { cleared: ClearedTargets };
 
-/** The row as it would be with another target. */
-export function withTarget(row: TargetRow, target: number | null, { month, today }: Period): TargetRow {
-  const next = { ...row, target, storedTarget: target, carriedOver: false, willCarry: false };
-  const pace = paceOf(next, month);
-  const atRisk = isAtRisk({ ...next, pace }, month, today);
-  return { ...next, pace, atRisk, requiredDaily: requiredDailyOf(next, month, today) };
+/** The row as it will be once these targets are saved. */
+export function withSaved(row: TargetRow, saved: Partial<Targets>, period: Period): TargetRow {
+  const undecided = Object.fromEntries(
+    Object.entries(row.undecided).filter(([measure]) => !(measure in saved)),
+  );
+  return withTargetsOf({ ...row, stored: { ...row.stored, ...saved }, undecided }, saved, period);
 }
 
-export function planOf(
+/** `opening` is given for a month that has not begun. */
+export function tableRows(
   creators: readonly Creator[],
-  baselines: readonly TargetBaseline[],
+  baselines: readonly CreatorBaseline[],
   period: Period,
+  opening?: ComingOpening,
 ): TargetRow[] {
-  const baselineOf = new Map(baselines.map((baseline) => [baseline.creatorId, baseline]));
+  const baselineOf = baselineFinder(baselines);
+  const cleared = byMeasure((measure) => new Set(opening?.cleared[measure]));
   return creators.map((creator) => {
-    const { lastTarget, lastResult, estimated, willCarry } = baselineOf.get(creator.id) ?? NO_BASELINE;
-    const baseline = { lastTarget, lastResult, estimated, willCarry: false };
-    const row = { ...creator, ...baseline, lastMonthDiamonds: lastResult, storedTarget: creator.target };
-    if (!willCarry || creator.target !== null) return row;
-    return { ...withTarget(row, lastTarget, period), storedTarget: null, willCarry };
+    const row: TargetRow = {
+      ...creator,
+      ...baselineOf(creator.id),
+      stored: targetsOf(creator),
+      undecided: {},
+    };
+    if (!opening) return row;
+    const coming: Partial<Targets> = {};
+    for (const measure of TARGET_MEASURES) {
+      if (row.stored[measure] !== null || cleared[measure].has(row.id)) continue;
+      const automatic = automaticTarget(measure, row, opening);
+      row.undecided[measure] = automatic?.cause ?? 'nothing';
+      coming[measure] = automatic?.value ?? null;
+    }
+    return withTargetsOf(row, coming, period);
   });
-}
-
-export interface ProposedTarget {
-  row: TargetRow;
-  target: number | null;
-}
-
-interface RulePreview {
-  changes: ProposedTarget[];
-  skipped: Map<SkipReason | 'left', number>;
-}
-
-/** A rule gives no target to a creator who has left, but can remove theirs. */
-export function previewRule(
-  rows: readonly TargetRow[],
-  rule: TargetRule,
-  tierFloors: readonly number[],
-): RulePreview {
-  const preview: RulePreview = { changes: [], skipped: new Map() };
-  for (const row of rows) {
-    const excluded = row.status === 'left' && rule.kind !== 'clear';
-    const outcome = excluded ? { skipped: 'left' as const } : outcomeOf(rule, row, tierFloors);
-    if ('skipped' in outcome)
-      preview.skipped.set(outcome.skipped, (preview.skipped.get(outcome.skipped) ?? 0) + 1);
-    else if (outcome.target !== row.target) preview.changes.push({ row, target: outcome.target });
-  }
-  return preview;
-}
-
-/** The edits that would make a difference. */
-export function previewEdits(rows: readonly TargetRow[], edits: readonly TargetEdit[]): ProposedTarget[] {
-  const rowOf = new Map(rows.map((row) => [row.id, row]));
-  return edits.flatMap(({ creatorId, diamondsTarget: target }) => {
-    const row = rowOf.get(creatorId);
-    return row && row.target !== target ? [{ row, target }] : [];
-  });
-}
-
-export function editOf({ row, target }: ProposedTarget): TargetEdit {
-  return { creatorId: row.id, diamondsTarget: target, expected: row.storedTarget };
-}
-
-/** How much the changes add to a total of targets. */
-export function totalShift(changes: readonly ProposedTarget[]): number {
-  return changes.reduce((sum, { row, target }) => sum + (target ?? 0) - (row.target ?? 0), 0);
 }
 
 /** How far a target lies above last month's result, as a fraction of that result. */
@@ -89,12 +61,12 @@ export function growthOf({ target, lastResult }: Pick<TargetRow, 'target' | 'las
 
 type Summed = 'target' | 'lastTarget' | 'lastResult' | 'requiredDaily';
 
-interface TargetTotals extends Totals, Pick<TargetRow, Summed> {
+export interface TargetTotals extends Totals, Pick<TargetRow, Summed> {
   /** Over the creators who have both a target and a result to compare it with. */
   growth: number | null;
 }
 
-function sumOf(rows: readonly TargetRow[], field: Summed): number | null {
+export function sumOf(rows: readonly TargetRow[], field: Summed): number | null {
   return rows.reduce<number | null>(
     (sum, row) => (row[field] === null ? sum : (sum ?? 0) + row[field]),
     null,

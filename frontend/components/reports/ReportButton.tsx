@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { Button, ListRow, Sheet } from '@/components/ui';
 import { colors } from '@/constants/theme';
-import { useAction } from '@/hooks/use-action';
 import { useFormat } from '@/hooks/use-format';
+import { useWrite } from '@/hooks/use-write';
+import { getAgentsCsv, getCreatorsCsv, getMonthWorkbook } from './endpoints';
 
 const REPORTS = [
-  { call: 'getMonthWorkbook', title: 'workbook', help: 'workbookHelp', icon: 'grid-outline' },
-  { call: 'getCreatorsCsv', title: 'byCreator', help: 'csv', icon: 'document-text-outline' },
-  { call: 'getAgentsCsv', title: 'byAgent', help: 'csv', icon: 'people-outline' },
+  { call: getMonthWorkbook, title: 'workbook', help: 'workbookHelp', icon: 'grid-outline' },
+  { call: getCreatorsCsv, title: 'byCreator', help: 'csv', icon: 'document-text-outline' },
+  { call: getAgentsCsv, title: 'byAgent', help: 'csv', icon: 'people-outline' },
 ] as const;
 
 type Props = { month: Month };
@@ -19,7 +20,7 @@ type ChoiceProps = Props & { report: (typeof REPORTS)[number]; onSaved: () => vo
 function ReportChoice({ report, month, onSaved }: ChoiceProps): ReactElement {
   const { t } = useTranslation();
   const { language } = useFormat();
-  const { run, pending } = useAction(report.call);
+  const { run, pending } = useWrite<(typeof report.call)['contract']>(report.call);
 
   async function download(): Promise<void> {
     if (!pending && (await run({ query: { month, locale: language } })).ok) onSaved();
@@ -54,7 +55,7 @@ export function ReportButton({ month }: Props): ReactElement {
       {open && (
         <Sheet title={t('reports.sheetTitle', { month: format.month(month) })} onClose={close}>
           {REPORTS.map((report) => (
-            <ReportChoice key={report.call} report={report} month={month} onSaved={close} />
+            <ReportChoice key={report.title} report={report} month={month} onSaved={close} />
           ))}
         </Sheet>
       )}

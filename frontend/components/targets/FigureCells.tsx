@@ -1,3 +1,4 @@
+import type { TargetMeasure } from '@agency/core/targets/measures';
 import type { TargetRow } from '@agency/core/targets/table';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -31,8 +32,8 @@ type Props = {
   reached: string | null;
   columns: ShownColumns;
   strong?: boolean;
-  /** What the target's cell holds. */
-  children: ReactNode;
+  /** What a target's cell holds. */
+  children: (measure: TargetMeasure) => ReactNode;
 };
 
 /** The columns between name and pace, for a creator or for the total. */
@@ -47,22 +48,27 @@ export function FigureCells({
   const { t } = useTranslation();
   const { number } = useFormat();
   const wording = useTargetWording();
+  const shown = columns.figures;
   return (
     <>
-      {columns.comparison && <NumberCell strong={strong} value={number(figures.lastTarget)} />}
-      <NumberCell strong={strong} value={number(figures.lastResult)} />
-      <View role="cell" style={cells.target}>
-        {children}
-      </View>
-      {columns.comparison && <NumberCell strong={strong} value={wording.growth(growth)} />}
-      {columns.diamonds && (
+      {shown.includes('lastTarget') && <NumberCell strong={strong} value={number(figures.lastTarget)} />}
+      {shown.includes('lastResult') && <NumberCell strong={strong} value={number(figures.lastResult)} />}
+      {columns.measures.map((measure) => (
+        <View key={measure} role="cell" style={cells[measure]}>
+          {children(measure)}
+        </View>
+      ))}
+      {shown.includes('growth') && <NumberCell strong={strong} value={wording.growth(growth)} />}
+      {shown.includes('diamonds') && (
         <NumberCell
           strong={strong}
           value={number(figures.diamonds)}
           note={reached && t('pace.percentReached', { percent: reached })}
         />
       )}
-      {columns.requiredDaily && <NumberCell strong={strong} value={number(figures.requiredDaily)} />}
+      {shown.includes('requiredDaily') && (
+        <NumberCell strong={strong} value={number(figures.requiredDaily)} />
+      )}
     </>
   );
 }

@@ -1,160 +1,140 @@
-import type { SheetPreview, SheetProblem } from '@agency/core/targets/api';
-import { previewEdits } from '@agency/core/targets/table';
+import { sheetColumns, type Batch, type SheetColumns, type SheetPreview } from '@agency/core/targets/api';
+import type { TargetMeasure } from '@agency/core/targets/measures';
+import { previewEdits } from '@agency/core/targets/proposals';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Button, Column, FailureNotice, Row, Segmented, Sheet, Text, TextField } from '@/components/ui';
-import { colors, space } from '@/constants/theme';
-import { useAction } from '@/hooks/use-action';
+import { StyleSheet } from 'react-native';
+import { Button, FailureNotice, Sheet, Text, TextField } from '@/components/ui';
 import { useFormat } from '@/hooks/use-format';
-import { pickFiles } from '@/services/files';
-import { leftToRight } from '@/utils/bidi';
+import { useWrite } from '@/hooks/use-write';
+import type { Failure } from '@/services/failure';
+import { pickFiles, type PickedFile } from '@/services/files';
 import { ApplyChanges } from './ApplyChanges';
-import { ChangeList, PreviewList } from './ChangeList';
-import type { Plan } from './use-target-table';
-import type { Batch } from './use-undo';
-import { useTargetWording } from './wording';
+import { ColumnQuestion, isComplete } from './ColumnQuestion';
+import { previewPastedTargets, previewTargetFile } from './endpoints';
+import { SheetOutcome } from './SheetOutcome';
+import type { MonthTable } from './use-target-table';
 
-function ProblemRow({ row, handle, value, problem }: SheetProblem): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const wording = useTargetWording();
-  const cause =
-    problem === 'unreadable' || problem === 'too_large'
-      ? wording.problem(problem)
-      : t(`targets.sheet.${problem}`);
-  return (
-    <View style={styles.problem}>
-      <Row spread>
-        <Text variant="strong">{leftToRight(handle)}</Text>
-        <Text>{leftToRight(value)}</Text>
-      </Row>
-      <Text variant="caption" tone="red">
-        {t('targets.sheet.row', { row: format.number(row), problem: cause })}
-      </Text>
-    </View>
-  );
+/** The list is `files` if it was uploaded, and otherwise the pasted text. */
+interface Stage {
+  files?: PickedFile[] | undefined;
+  question?: SheetColumns | undefined;
+  preview?: SheetPreview;
+  failure?: Failure;
 }
 
 type Props = {
-  plan: Plan;
-  /** Rows to start with. */
-  pasted: string;
+  table: MonthTable;
+  /** Rows to start with, and the measure of the cell that they were pasted into. */
+  pasted?: string;
+  untitled?: TargetMeasure;
   onApplied: (batch: Batch) => void;
   onClose: () => void;
 };
 
-/** Targets from pasted rows or a file: first the list, then what it would change and what it leaves out. */
-export function PasteSheet({ plan, pasted, onApplied, onClose }: Props): ReactElement {
+/** Targets from pasted rows or a file: the list, if need be a question about its columns, and what it would change. */
+export function PasteSheet({ table, pasted = '', untitled, onApplied, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const paste = useAction('previewPastedTargets', { quiet: true });
-  const upload = useAction('previewTargetFile', { quiet: true });
+  const paste = useWrite(previewPastedTargets, { quiet: true });
+  const upload = useWrite(previewTargetFile, { quiet: true });
   const [text, setText] = useState(pasted);
-  const [preview, setPreview] = useState<SheetPreview>();
-  const [part, setPart] = useState<'changes' | 'leftOut'>('changes');
-  const query = { month: plan.month, locale: format.language };
-  const failure = paste.error ?? upload.error;
-  const sheet = { title: t('targets.fromSheet'), onClose, dirty: text.trim() !== '' };
+  const [stage, setStage] = useState<Stage>({});
+  const { question, preview, failure } = stage;
+  const hasText = text.trim() !== '';
+  const sheet = { title: t('targets.fromSheet'), onClose, dirty: hasText };
 
-  function show(read: SheetPreview): void {
-    setPreview(read);
-    setPart(read.problems.length > 0 ? 'leftOut' : 'changes');
-  }
-
-  async function readText(): Promise<void> {
-    upload.reset();
-    const outcome = await paste.run({ query, body: { text } });
-    if (outcome.ok) show(outcome.data);
+  async function read({ files, question: answer }: Stage): Promise<void> {
+    const query = {
+      month: table.month,
+      locale: format.language,
+      untitled,
+      sheet: answer?.sheet,
+      ...answer?.choice,
+    };
+    const outcome = await (files ? upload.run({ query, files }) : paste.run({ query, body: { text } }));
+    if (outcome.ok) {
+      return setStage({
+        files,
+        ...(outcome.data.unsure ? { question: outcome.data.columns } : { preview: outcome.data }),
+      });
+    }
+    const asked = sheetColumns.safeParse(outcome.error.details).data;
+    const canAnswer = asked && asked.offered.length > 1;
+    setStage(canAnswer ? { files, question: asked } : { files, question: answer, failure: outcome.error });
   }
 
   async function readFile(): Promise<void> {
     const files = await pickFiles();
-    if (files.length === 0) return;
-    paste.reset();
-    const outcome = await upload.run({ query, files });
-    if (outcome.ok) show(outcome.data);
+    if (files.length > 0) await read({ files });
   }
 
-  if (!preview) {
+  if (preview) {
+    const changes = previewEdits(table.creators, preview.targets);
     return (
-      <Sheet
-        {...sheet}
-        footer={
-          <Button
-            label={t('targets.sheet.check')}
-            disabled={!sheet.dirty}
-            loading={paste.pending}
-            onPress={readText}
-          />
-        }
-      >
-        <FailureNotice error={failure} />
-        <TextField
-          multiline
-          ltr
-          label={t('targets.sheet.paste')}
-          help={t('targets.sheet.help')}
-          placeholder={plan.creators
-            .slice(0, 2)
-            .map(({ handle }, index) => `${handle}\t${format.number(30_000 * (index + 1))}`)
-            .join('\n')}
-          autoCapitalize="none"
-          autoCorrect={false}
-          value={text}
-          onChangeText={setText}
-          style={styles.pasted}
+      <Sheet {...sheet} fill footer={<ApplyChanges {...{ table, changes, onApplied, onClose }} />}>
+        <SheetOutcome
+          month={table.month}
+          preview={preview}
+          changes={changes}
+          onBack={() => setStage({})}
+          onChooseColumns={() => setStage({ files: stage.files, question: preview.columns })}
         />
-        <Button
-          variant="outlined"
-          icon="cloud-upload-outline"
-          label={t('targets.sheet.upload')}
-          loading={upload.pending}
-          onPress={readFile}
-        />
-        <Text variant="caption">{t('targets.sheet.uploadHelp')}</Text>
       </Sheet>
     );
   }
 
-  const changes = previewEdits(plan.creators, preview.targets);
-  const counts = { changes: changes.length, leftOut: preview.problems.length };
-  const header = (
-    <Column gap={space.xs} style={styles.header}>
-      <Row spread>
-        <Text muted>{format.month(plan.month)}</Text>
-        <Button compact variant="text" label={t('common.back')} onPress={() => setPreview(undefined)} />
-      </Row>
-      {counts.leftOut > 0 && (
-        <Segmented
-          label={t('targets.sheet.check')}
-          value={part}
-          onChange={setPart}
-          options={(['changes', 'leftOut'] as const).map((value) => ({
-            value,
-            label: t(`targets.sheet.${value}`, { number: format.number(counts[value]) }),
-          }))}
-        />
-      )}
-    </Column>
+  const footer = (
+    <>
+      <FailureNotice error={failure} />
+      <Button
+        label={t('targets.sheet.check')}
+        disabled={question ? !isComplete(question.choice) : !hasText}
+        loading={paste.pending || (!!question && upload.pending)}
+        onPress={() => read(question ? stage : {})}
+      />
+    </>
   );
-  return (
-    <Sheet {...sheet} fill footer={<ApplyChanges plan={plan} changes={changes} onApplied={onApplied} />}>
-      {part === 'changes' ? (
-        <ChangeList changes={changes} header={header} />
-      ) : (
-        <PreviewList
-          header={header}
-          data={preview.problems}
-          renderItem={({ item }) => <ProblemRow {...item} />}
+  if (question) {
+    return (
+      <Sheet {...sheet} footer={footer}>
+        <ColumnQuestion
+          columns={question}
+          onChange={(columns) => setStage({ ...stage, question: columns })}
         />
-      )}
+        <Button variant="text" label={t('common.back')} onPress={() => setStage({})} />
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet {...sheet} footer={footer}>
+      <TextField
+        multiline
+        ltr
+        label={t('targets.sheet.paste')}
+        help={t('targets.sheet.help')}
+        placeholder={table.creators
+          .slice(0, 2)
+          .map(({ handle }, index) => `${handle}\t${format.number(30_000 * (index + 1))}`)
+          .join('\n')}
+        autoCapitalize="none"
+        autoCorrect={false}
+        value={text}
+        onChangeText={setText}
+        style={styles.pasted}
+      />
+      <Button
+        variant="outlined"
+        icon="cloud-upload-outline"
+        label={t('targets.sheet.upload')}
+        loading={upload.pending}
+        onPress={readFile}
+      />
+      <Text variant="caption">{t('targets.sheet.uploadHelp')}</Text>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
   pasted: { height: 180 },
-  header: { paddingBottom: space.md },
-  problem: { paddingVertical: space.sm, borderTopWidth: 1, borderColor: colors.rule },
 });

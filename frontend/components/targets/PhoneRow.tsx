@@ -22,7 +22,13 @@ export function PhoneRow({ row, editable, selected, onToggle, onEdit }: Props): 
   const { t } = useTranslation();
   const format = useFormat();
   const wording = useTargetWording();
-  const note = wording.note(row);
+  const note = [
+    row.daysTarget && wording.amount('days', row.daysTarget),
+    row.hoursTarget && wording.amount('hours', row.hoursTarget),
+    wording.note(row),
+  ]
+    .filter(Boolean)
+    .join(' · ');
   const content = (
     <View style={styles.words}>
       <Row spread>

@@ -1,140 +1,140 @@
-import type { Language } from '@agency/core/text/languages';
 import {
+  LARGEST_TARGET,
   readTarget,
-  ROUNDING_STEPS,
-  RULE_KINDS,
-  type RuleKind,
-  type TargetRule,
-} from '@agency/core/targets/rules';
-import { readDecimal } from '@agency/core/text/typed-numbers';
-import type { ReactElement } from 'react';
+  TARGET_MEASURES,
+  type TargetMeasure,
+} from '@agency/core/targets/measures';
+import { isTierRule, PERCENT_BELOW, ROUNDING_STEPS } from '@agency/core/targets/rules';
+import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Chip, ChipRow, Column, NumberField, Row, Select, Text } from '@/components/ui';
-import { space } from '@/constants/theme';
+import { Chip, ChipRow, Column, NumberField, Segmented, Select, Switch, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/use-format';
+import { FieldRow } from './FieldRow';
+import { LevelChips } from './LevelChips';
+import { BLANK_RULE, percentOf, type RuleFields } from './rule-fields';
 import { useTargetWording } from './wording';
 
+const SUBJECTS = [...TARGET_MEASURES, 'level'] as const;
+const KINDS = ['last_result', 'last_target', 'fixed', 'keep_tier', 'next_tier', 'clear'] as const;
 const DIRECTIONS = ['raise', 'lower'] as const;
-const PERCENT_BELOW = { raise: 10_000, lower: 100 };
 
-export interface RuleFields {
-  kind: RuleKind;
-  direction: (typeof DIRECTIONS)[number];
-  percent: string;
-  step: string;
-  minimum: string;
-  amount: string;
-}
+type NumberName = 'minimum' | 'amount' | 'days' | 'hours' | 'above' | 'joiners';
 
-export const BLANK_RULE: RuleFields = {
-  kind: 'last_result',
-  direction: 'raise',
-  percent: '',
-  step: '1',
-  minimum: '',
-  amount: '',
+type Props = {
+  fields: RuleFields;
+  /** Only a rule for everyone can be repeated. */
+  repeats: 'never' | 'optionally' | 'always';
+  onChange: (fields: RuleFields) => void;
 };
 
-function percentOf({ percent, direction }: RuleFields, language: Language): string | null {
-  const size = readDecimal(percent.replace(/[%٪]/, '').trim() || '0', language);
-  if (size === null || Number(size) >= PERCENT_BELOW[direction]) return null;
-  return direction === 'lower' ? `-${size}` : size;
-}
-
-/** `null` while a field that the rule needs is empty or unreadable. */
-export function ruleOf(fields: RuleFields, language: Language): TargetRule | null {
-  const { kind } = fields;
-  if (kind === 'next_tier' || kind === 'clear') return { kind };
-  const typed = readTarget(kind === 'fixed' ? fields.amount : fields.minimum, language);
-  if ('problem' in typed) return null;
-  if (kind === 'fixed') return typed.target === null ? null : { kind, amount: typed.target };
-  const percent = percentOf(fields, language);
-  return percent === null ? null : { kind, percent, step: Number(fields.step), minimum: typed.target };
-}
-
-type Props = { fields: RuleFields; onChange: (fields: RuleFields) => void };
-
-export function RuleForm({ fields, onChange }: Props): ReactElement {
+export function RuleForm({ fields, repeats, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const wording = useTargetWording();
-  const { kind, direction } = fields;
+  const { subject, direction, repeat, above } = fields;
+  const measure = subject === 'level' ? undefined : subject;
+  const kind = measure && fields.kind;
+  const kinds = KINDS.filter((each) =>
+    each === 'clear' ? !repeat : measure === 'diamonds' || !isTierRule(each),
+  );
   const set = (change: Partial<RuleFields>): void => onChange({ ...fields, ...change });
-  const errorIn = (text: string): string | undefined => {
-    const typed = readTarget(text, format.language);
-    return 'problem' in typed ? wording.problem(typed.problem) : undefined;
-  };
   const percentRange = t('targets.rule.percentRange', { limit: format.number(PERCENT_BELOW[direction]) });
+
+  function number(
+    name: NumberName,
+    of: TargetMeasure = 'diamonds',
+  ): Omit<ComponentProps<typeof NumberField>, 'label'> {
+    const typed = readTarget(fields[name], format.language, LARGEST_TARGET[of]);
+    return {
+      value: fields[name],
+      onChangeText: (text) => set({ [name]: text }),
+      error: 'problem' in typed ? wording.problem(typed.problem, of) : undefined,
+    };
+  }
+
   return (
     <Column>
-      <ChipRow>
-        {RULE_KINDS.map((each) => (
-          <Chip
-            key={each}
-            label={t(`targets.rule.${each}`)}
-            selected={each === kind}
-            onPress={() => set({ kind: each })}
-          />
-        ))}
-      </ChipRow>
-      {kind === 'fixed' && (
-        <NumberField
-          label={t('figures.target')}
-          value={fields.amount}
-          onChangeText={(amount) => set({ amount })}
-          error={errorIn(fields.amount)}
-          autoFocus
-        />
+      <Segmented
+        label={t('targets.title')}
+        value={subject}
+        options={SUBJECTS.map((value) => ({ value, label: t(`targets.unit.${value}`) }))}
+        onChange={(value) => onChange({ ...BLANK_RULE, subject: value, repeat, above })}
+      />
+      {measure ? (
+        <ChipRow>
+          {kinds.map((each) => (
+            <Chip
+              key={each}
+              label={t(`targets.rule.${each}`)}
+              selected={each === kind}
+              onPress={() => set({ kind: each })}
+            />
+          ))}
+        </ChipRow>
+      ) : (
+        <>
+          <LevelChips typed={fields} onChoose={set} />
+          <FieldRow>
+            <NumberField label={t('targets.measure.days')} {...number('days', 'days')} />
+            <NumberField label={t('targets.measure.hours')} {...number('hours', 'hours')} />
+          </FieldRow>
+        </>
       )}
-      {kind === 'next_tier' && <Text muted>{t('targets.rule.nextTierHelp')}</Text>}
+      {measure && kind === 'fixed' && (
+        <NumberField label={t(`targets.measure.${measure}`)} {...number('amount', measure)} autoFocus />
+      )}
+      {kind && isTierRule(kind) && <Text muted>{t(`targets.rule.help.${kind}`)}</Text>}
       {(kind === 'last_result' || kind === 'last_target') && (
         <>
-          <Row gap={space.md} style={styles.pair}>
-            <View style={styles.half}>
-              <Select
-                label={t('targets.rule.direction')}
-                value={direction}
-                options={DIRECTIONS.map((value) => ({ value, label: t(`targets.rule.${value}`) }))}
-                onChange={(value) => set({ direction: value })}
-              />
-            </View>
-            <View style={styles.half}>
-              <NumberField
-                decimal
-                label={t('targets.rule.percent')}
-                placeholder={format.number(0)}
-                value={fields.percent}
-                onChangeText={(percent) => set({ percent })}
-                error={percentOf(fields, format.language) === null ? percentRange : undefined}
-              />
-            </View>
-          </Row>
-          <Row gap={space.md} style={styles.pair}>
-            <View style={styles.half}>
-              <Select
-                label={t('targets.rule.rounding')}
-                value={fields.step}
-                options={ROUNDING_STEPS.map((step) => ({ value: String(step), label: format.number(step) }))}
-                onChange={(step) => set({ step })}
-              />
-            </View>
-            <View style={styles.half}>
-              <NumberField
-                label={t('targets.rule.minimum')}
-                value={fields.minimum}
-                onChangeText={(minimum) => set({ minimum })}
-                error={errorIn(fields.minimum)}
-              />
-            </View>
-          </Row>
+          <FieldRow>
+            <Select
+              label={t('targets.rule.direction')}
+              value={direction}
+              options={DIRECTIONS.map((value) => ({ value, label: t(`targets.rule.${value}`) }))}
+              onChange={(value) => set({ direction: value })}
+            />
+            <NumberField
+              decimal
+              label={t('targets.rule.percent')}
+              placeholder={format.number(0)}
+              value={fields.percent}
+              onChangeText={(percent) => set({ percent })}
+              error={percentOf(fields, format.language) === null ? percentRange : undefined}
+            />
+          </FieldRow>
+          <FieldRow>
+            {measure === 'diamonds' && <StepSelect value={fields.step} onChange={(step) => set({ step })} />}
+            <NumberField label={t('targets.rule.minimum')} {...number('minimum', measure)} />
+          </FieldRow>
         </>
+      )}
+      <NumberField
+        label={t('targets.rule.above')}
+        placeholder={t('targets.rule.everyone')}
+        {...number('above')}
+      />
+      {repeats === 'optionally' && kind !== 'clear' && (
+        <Switch
+          label={t('targets.standing.repeat')}
+          help={repeat ? t('targets.standing.help') : undefined}
+          value={repeat}
+          onChange={(value) => set({ repeat: value })}
+        />
+      )}
+      {repeat && measure && (
+        <NumberField
+          label={t('targets.standing.joiners')}
+          placeholder={t('pace.no_target')}
+          {...number('joiners', measure)}
+        />
       )}
     </Column>
   );
 }
 
-const styles = StyleSheet.create({
-  pair: { alignItems: 'flex-start' },
-  half: { flex: 1 },
-});
+export function StepSelect(props: { value: number; onChange: (step: number) => void }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const options = ROUNDING_STEPS.map((value) => ({ value, label: format.number(value) }));
+  return <Select<number> label={t('targets.rule.rounding')} options={options} {...props} />;
+}

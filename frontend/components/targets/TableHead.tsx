@@ -48,23 +48,29 @@ type Props = Sorting & { columns: ShownColumns; editable: boolean; lastResult: s
 
 export function TableHead({ columns, editable, lastResult, selectAll, ...sorting }: Props): ReactElement {
   const { t } = useTranslation();
+  const shown = columns.figures;
   return (
     <View role="row" style={[cells.row, styles.head]}>
       <View role="cell" style={cells.check}>
         {editable && selectAll}
       </View>
       <Title {...sorting} label={t('targets.creator')} by="name" style={cells.name} atStart />
-      {columns.comparison && <Title {...sorting} label={t('targets.lastTarget')} />}
-      <Title {...sorting} label={lastResult} by="lastMonth" />
-      <Title
-        {...sorting}
-        label={t('figures.target')}
-        by="target"
-        style={[cells.target, editable && cells.inset]}
-      />
-      {columns.comparison && <Title {...sorting} label={t('targets.versusLast')} />}
-      {columns.diamonds && <Title {...sorting} label={t('figures.diamonds')} by="diamonds" />}
-      {columns.requiredDaily && <Title {...sorting} label={t('figures.requiredDaily')} by="requiredDaily" />}
+      {shown.includes('lastTarget') && <Title {...sorting} label={t('targets.lastTarget')} />}
+      {shown.includes('lastResult') && <Title {...sorting} label={lastResult} by="lastMonth" />}
+      {columns.measures.map((measure) => (
+        <Title
+          key={measure}
+          {...sorting}
+          label={t(`targets.measure.${measure}`)}
+          by={measure === 'diamonds' ? 'target' : undefined}
+          style={[cells[measure], editable && cells.inset]}
+        />
+      ))}
+      {shown.includes('growth') && <Title {...sorting} label={t('targets.versusLast')} />}
+      {shown.includes('diamonds') && <Title {...sorting} label={t('figures.diamonds')} by="diamonds" />}
+      {shown.includes('requiredDaily') && (
+        <Title {...sorting} label={t('figures.requiredDaily')} by="requiredDaily" />
+      )}
       <Title {...sorting} label={t('reports.pace')} by="shortfall" style={cells.pace} atStart />
     </View>
   );

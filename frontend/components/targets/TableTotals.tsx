@@ -26,7 +26,7 @@ export const TableTotals = memo(function TableTotals({
     <View role="row" style={[cells.row, styles.totals]}>
       <View role="cell" style={cells.check} />
       <Text role="rowheader" variant="strong" style={cells.name}>
-        {t('targets.totalOf', { number: format.number(rows.length) })}
+        {t('targets.totalOf', { count: rows.length })}
       </Text>
       <FigureCells
         strong
@@ -35,9 +35,13 @@ export const TableTotals = memo(function TableTotals({
         reached={share === null ? null : format.percent(share, GROUP_DECIMALS)}
         columns={columns}
       >
-        <Text variant="rowTitle" color={colors.primary} align="end" style={editable && cells.inset}>
-          {format.number(totals.target)}
-        </Text>
+        {(measure) =>
+          measure === 'diamonds' && (
+            <Text variant="rowTitle" color={colors.primary} align="end" style={editable && cells.inset}>
+              {format.number(totals.target)}
+            </Text>
+          )
+        }
       </FigureCells>
       <View role="cell" style={cells.pace} />
     </View>

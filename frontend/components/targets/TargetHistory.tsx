@@ -2,10 +2,11 @@ import type { TargetChange } from '@agency/core/targets/api';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Loaded, Properties, PropertyRow, Text } from '@/components/ui';
-import { useCall } from '@/hooks/use-call';
 import { useFormat } from '@/hooks/use-format';
+import { useRead } from '@/hooks/use-read';
 import { isolate } from '@/utils/bidi';
 import { OldAndNew } from '@/components/ui/OldAndNew';
+import { listTargetChanges } from './endpoints';
 
 const SHOWN_AT_FIRST = 5;
 
@@ -14,10 +15,12 @@ type Props = { creatorId: string };
 export function TargetHistory({ creatorId }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const history = useCall('listTargetChanges', { params: { id: creatorId } });
+  const history = useRead(listTargetChanges, { params: { id: creatorId } });
   const [shown, setShown] = useState(SHOWN_AT_FIRST);
-  const origin = ({ cause, by, at }: TargetChange): string =>
+  const origin = ({ measure, cause, by, at }: TargetChange): string =>
     [
+      measure !== 'diamonds' && t(`targets.measure.${measure}`),
+      cause === 'standing_rule' && t('targets.standing.title'),
       cause === 'carry_over' && t('pace.carriedOver'),
       cause === 'undo' && t('targets.history.undo'),
       by && isolate(by),

@@ -10,6 +10,7 @@ import { ROW_HEIGHT, useShownColumns } from './table-layout';
 import { TableHead } from './TableHead';
 import { TableRow } from './TableRow';
 import { TableTotals } from './TableTotals';
+import type { CellEdit } from './use-cell-edits';
 import { useRowActions, type TableState } from './use-row-actions';
 import { useTargetWording } from './wording';
 
@@ -18,12 +19,16 @@ type Props = TableState & { period: Period; editable: boolean; query: RosterQuer
 export function TargetTable({ period, editable, query, empty, ...table }: Props): ReactElement {
   const { t } = useTranslation();
   const wording = useTargetWording();
-  const columns = useShownColumns(period);
+  const columns = useShownColumns(period, table.measures);
   const list = useRef<FlatList<TargetRow>>(null);
   const actions = useRowActions(table, list);
   const { selection, edits } = table;
   const { shown, unordered } = table.rows;
   const { month, today } = period;
+  const editsOf = ({ id }: TargetRow): CellEdit[] | undefined => {
+    const own = [...edits.refused, ...edits.saving].filter(({ row }) => row.id === id);
+    return own.length > 0 ? own : undefined;
+  };
   return (
     <View role="table" aria-label={t('targets.title')} aria-rowcount={shown.length + 2} style={styles.table}>
       <TableHead
@@ -67,7 +72,7 @@ export function TargetTable({ period, editable, query, empty, ...table }: Props)
             columns={columns}
             editable={editable}
             selected={selection.ids.has(item.id)}
-            unsaved={edits.unsaved.get(item.id)}
+            edits={editsOf(item)}
             actions={actions}
           />
         )}

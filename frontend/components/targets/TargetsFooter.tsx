@@ -1,9 +1,10 @@
-import type { TargetRow } from '@agency/core/targets/table';
-import { totalsOf } from '@agency/core/pace/totals';
+import { sumOf, type TargetRow } from '@agency/core/targets/table';
 import type { Month } from '@agency/core/calendar/dates';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { GoalGap } from '@/components/goals/GoalGap';
+import { useGoal } from '@/components/goals/use-goal';
 import { Button, Row, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
@@ -14,7 +15,7 @@ type Props = {
   month: Month;
   status: ReactNode;
   /** Absent when the month cannot be edited. */
-  actions?: { onRule: () => void; onPaste: () => void };
+  actions?: { onRule: () => void; onPaste: () => void; onMoreColumns: (() => void) | undefined };
 };
 
 /** The agency's target, what just happened, and the two ways to set many targets. */
@@ -24,6 +25,8 @@ export function TargetsFooter({ rows, month, status, actions }: Props): ReactEle
   const { twoColumns } = useLayout();
   const active = rows.filter((row) => row.status === 'active');
   const set = active.filter((row) => row.target !== null);
+  const total = sumOf(rows, 'target');
+  const goal = useGoal(month, null);
   const half = !twoColumns && styles.grow;
   return (
     <View style={twoColumns ? styles.wide : styles.stacked}>
@@ -33,14 +36,24 @@ export function TargetsFooter({ rows, month, status, actions }: Props): ReactEle
           <Text variant="caption">
             {t('targets.coverage', { set: format.number(set.length), all: format.number(active.length) })}
           </Text>
+          {goal && <GoalGap goal={goal.diamondsGoal} targets={total} />}
         </View>
         <Text variant="total" testID="agency-target" style={styles.whole}>
-          {format.number(totalsOf(rows, month).target)}
+          {format.number(total)}
         </Text>
       </Row>
       <View style={twoColumns && styles.middle}>{status}</View>
       {actions && (
         <Row style={styles.buttons}>
+          {actions.onMoreColumns && (
+            <Button
+              compact
+              variant="text"
+              icon="add"
+              label={t('targets.daysAndHours')}
+              onPress={actions.onMoreColumns}
+            />
+          )}
           <Button
             compact
             variant="outlined"

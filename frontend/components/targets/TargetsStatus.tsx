@@ -1,86 +1,68 @@
 import { isPast, type Period } from '@agency/core/pace/display';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Selection } from '@/components/creators/use-selection';
 import { Button, Row, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
-import { useFormat } from '@/hooks/use-format';
 import { useLayout } from '@/hooks/use-layout';
 import type { CellEdits } from './use-cell-edits';
-import { useUndo, type Batch } from './use-undo';
+import type { UndoHistory } from './use-undo';
 
-type LineProps = {
-  text: string;
-  problem?: boolean;
-  action: string;
-  loading?: boolean;
-  onPress: () => unknown;
-};
+type LineProps = { text: string; problem?: boolean; children: ReactNode };
 
-function Line({ text, problem, action, loading, onPress }: LineProps): ReactElement {
+function Line({ text, problem, children }: LineProps): ReactElement {
   return (
     <Row spread gap={space.xs}>
       <Text role="status" variant="strong" tone={problem ? 'red' : undefined}>
         {text}
       </Text>
-      <Button compact variant="text" label={action} loading={loading} onPress={onPress} />
+      <Row gap={0}>{children}</Row>
     </Row>
   );
 }
 
 type Props = {
-  plan: Period;
+  period: Period;
   editable: boolean;
   edits: CellEdits;
+  history: UndoHistory;
   selection: Selection;
-  lastBatch: Batch | undefined;
-  onUndone: () => void;
 };
 
-/** What most needs saying below the targets, with the one thing to do about it. */
-export function TargetsStatus({
-  plan,
-  editable,
-  edits,
-  selection,
-  lastBatch,
-  onUndone,
-}: Props): ReactElement | null {
+/** What most needs saying below the targets, with what to do about it. */
+export function TargetsStatus({ period, editable, edits, history, selection }: Props): ReactElement | null {
   const { t } = useTranslation();
-  const format = useFormat();
   const { twoColumns } = useLayout();
-  const { undo, pending } = useUndo();
-  const counted = (number: number): { number: string } => ({ number: format.number(number) });
+  const { month } = period;
+  const { undo, redo } = history.stepsIn(month);
+  const [last] = undo.slice(-1);
+  const saving = edits.saving.length > 0;
+  const action = (label: string, onPress: () => void): ReactElement => (
+    <Button compact variant="text" label={label} disabled={history.pending} onPress={() => onPress()} />
+  );
 
-  if (isPast(plan)) return <Text variant="caption">{t('targets.closed')}</Text>;
-  if (edits.unsaved.size > 0) {
+  if (edits.refused.length > 0) {
     return (
-      <Line
-        problem
-        text={t('targets.unsaved', counted(edits.unsaved.size))}
-        action={t('common.clear')}
-        onPress={() => edits.discard(...edits.unsaved.keys())}
-      />
+      <Line problem text={t('targets.unsaved', { count: edits.refused.length })}>
+        {action(t('common.clear'), edits.discard)}
+      </Line>
     );
   }
+  if (isPast(period)) return <Text variant="caption">{t('targets.closed')}</Text>;
   if (selection.ids.size > 0) {
     return (
-      <Line
-        text={t('targets.selected', counted(selection.ids.size))}
-        action={t('common.clear')}
-        onPress={selection.clear}
-      />
+      <Line text={t('targets.selected', { count: selection.ids.size })}>
+        {action(t('common.clear'), selection.clear)}
+      </Line>
     );
   }
-  if (lastBatch?.batchId) {
-    const { batchId, changed } = lastBatch;
+  if (saving || last || redo.length > 0) {
+    const done = last ? t('targets.changed', { count: last.changed }) : t('targets.history.undo');
     return (
-      <Line
-        text={t('targets.changed', counted(changed))}
-        action={t('common.undo')}
-        loading={pending}
-        onPress={async () => (await undo(batchId)) && onUndone()}
-      />
+      <Line text={saving ? t('targets.saving') : done}>
+        {redo.length > 0 && action(t('targets.redo'), () => edits.step(month, 'redo'))}
+        {(saving || last) && action(t('common.undo'), () => edits.step(month, 'undo'))}
+      </Line>
     );
   }
   return twoColumns && editable ? <Text variant="caption">{t('targets.keys')}</Text> : null;

@@ -1,82 +1,96 @@
 import type { Month } from '@agency/core/calendar/dates';
 import { isAhead, isPast } from '@agency/core/pace/display';
+import type { Batch } from '@agency/core/targets/api';
+import { TARGET_MEASURES, type TargetMeasure } from '@agency/core/targets/measures';
+import { withSaved } from '@agency/core/targets/table';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RosterFilters } from '@/components/creators/RosterFilters';
+import { useRosterQuery, type RosterQuery } from '@/components/creators/use-roster-query';
 import { useSelection } from '@/components/creators/use-selection';
 import { EmptyState, ListScreen, Screen } from '@/components/ui';
-import { DiscardDialog } from '@/components/ui/ConfirmDialog';
 import { useAgency } from '@/hooks/use-agency';
 import { useLayout } from '@/hooks/use-layout';
-import { useLeaveGuard } from '@/hooks/use-leave-guard';
-import { useRosterQuery, type RosterQuery } from '@/components/creators/use-roster-query';
 import { BulkTargetsSheet } from './BulkTargetsSheet';
 import { PasteSheet } from './PasteSheet';
 import { PhoneRow } from './PhoneRow';
 import { TargetsFooter } from './TargetsFooter';
+import { RowSheet } from './TargetSheet';
 import { TargetsStatus } from './TargetsStatus';
-import { TargetSheet } from './TargetSheet';
 import { TargetTable } from './TargetTable';
-import { useCellEdits } from './use-cell-edits';
+import type { CellEdit, CellEdits } from './use-cell-edits';
 import { useHeading } from './use-heading';
-import type { Plan } from './use-target-table';
 import { useShownRows } from './use-shown-rows';
-import type { Batch } from './use-undo';
+import type { MonthTable } from './use-target-table';
+import type { UndoHistory } from './use-undo';
+
+const DIAMONDS_ALONE = ['diamonds'] as const;
 
 /** A month ahead has no diamonds to sort by, so the month before stands in. */
-function sortedFor(plan: Plan, query: RosterQuery): RosterQuery {
-  return isAhead(plan) && query.sort.key === 'diamonds'
+function sortedFor(table: MonthTable, query: RosterQuery): RosterQuery {
+  return isAhead(table) && query.sort.key === 'diamonds'
     ? { ...query, sort: { ...query.sort, key: 'lastMonth' } }
     : query;
 }
 
-type Props = { plan: Plan; onMonthChange: (month: Month) => void };
+/** The table as it will be once the cells on their way are saved. */
+function withEdits(table: MonthTable, saving: readonly CellEdit[]): MonthTable {
+  if (saving.length === 0) return table;
+  const creators = table.creators.map((stored) =>
+    saving.reduce(
+      (row, edit) => (edit.row.id === row.id ? withSaved(row, { [edit.measure]: edit.target }, table) : row),
+      stored,
+    ),
+  );
+  return { ...table, creators };
+}
+
+type Props = {
+  table: MonthTable;
+  edits: CellEdits;
+  history: UndoHistory;
+  onMonthChange: (month: Month) => void;
+};
 
 /** One month's targets: a table when there is room, and otherwise rows that open a sheet. */
-export function TargetsView({ plan, onMonthChange }: Props): ReactElement {
+export function TargetsView({ table: stored, edits, history, onMonthChange }: Props): ReactElement {
   const { t } = useTranslation();
   const { twoColumns } = useLayout();
-  const editable = useAgency().canEdit && !isPast(plan);
-  const query = sortedFor(plan, useRosterQuery());
+  const table = useMemo(() => withEdits(stored, edits.saving), [stored, edits.saving]);
+  const { month, creators } = table;
+  const editable = useAgency().canEdit && !isPast(table);
+  const query = sortedFor(table, useRosterQuery());
   const selection = useSelection();
-  const [lastBatch, setLastBatch] = useState<Batch>();
-  const [sheet, setSheet] = useState<'rule' | { pasted: string }>();
-  const [wantedMonth, setWantedMonth] = useState<Month>();
+  const [sheet, setSheet] = useState<'rule' | { pasted?: string; untitled?: TargetMeasure }>();
   const [editingId, setEditingId] = useState<string>();
-  const edits = useCellEdits(plan, setLastBatch);
-  const dirty = edits.unsaved.size > 0;
-  const guard = useLeaveGuard(dirty);
-  const { heading, toolbar } = useHeading(plan.month, (wanted) =>
-    dirty && wanted !== plan.month ? setWantedMonth(wanted) : onMonthChange(wanted),
-  );
-  const rows = useShownRows(edits.rows, query, plan);
-  const edited = useMemo(() => ({ ...plan, creators: edits.rows }), [plan, edits.rows]);
-  const selected = edits.rows.filter(({ id }) => selection.ids.has(id));
-  const editing = plan.creators.find(({ id }) => id === editingId);
-  const { month } = plan;
+  const [showsAll, setShowsAll] = useState(false);
+  if (!showsAll && creators.some((row) => row.daysTarget ?? row.hoursTarget)) setShowsAll(true);
+  const { heading, toolbar } = useHeading(month, onMonthChange);
+  const rows = useShownRows(creators, query, table);
+  const selected = creators.filter(({ id }) => selection.ids.has(id));
+  const editing = creators.find(({ id }) => id === editingId);
+  const close = (): void => setSheet(undefined);
 
   function applied(batch: Batch): void {
-    setLastBatch(batch);
-    setSheet(undefined);
+    history.add(month, batch);
     selection.clear();
     rows.release();
   }
 
-  const actions = editable
-    ? { onRule: () => setSheet('rule'), onPaste: () => setSheet({ pasted: '' }) }
-    : undefined;
-  const status = (
-    <TargetsStatus
-      plan={plan}
-      editable={editable}
-      edits={edits}
-      selection={selection}
-      lastBatch={lastBatch}
-      onUndone={() => setLastBatch(undefined)}
+  const actions = {
+    onRule: () => setSheet('rule'),
+    onPaste: () => setSheet({}),
+    onMoreColumns: twoColumns && !showsAll ? () => setShowsAll(true) : undefined,
+  };
+  const footer = (
+    <TargetsFooter
+      rows={creators}
+      month={month}
+      status={<TargetsStatus period={table} {...{ editable, edits, history, selection }} />}
+      actions={editable ? actions : undefined}
     />
   );
-  const footer = <TargetsFooter rows={edits.rows} month={month} status={status} actions={actions} />;
-  const filters = <RosterFilters roster={edited} query={query} />;
+  const filters = <RosterFilters roster={table} query={query} />;
   const empty = (
     <EmptyState
       icon="search-outline"
@@ -91,12 +105,13 @@ export function TargetsView({ plan, onMonthChange }: Props): ReactElement {
           {filters}
           <TargetTable
             rows={rows}
-            period={plan}
+            measures={showsAll ? TARGET_MEASURES : DIAMONDS_ALONE}
+            period={table}
             editable={editable}
             query={query}
             selection={selection}
             edits={edits}
-            onPaste={(pasted) => setSheet({ pasted })}
+            onPaste={(pasted, untitled) => setSheet({ pasted, untitled })}
             empty={empty}
           />
         </Screen>
@@ -126,35 +141,23 @@ export function TargetsView({ plan, onMonthChange }: Props): ReactElement {
       )}
       {sheet === 'rule' && (
         <BulkTargetsSheet
-          creators={selected.length > 0 ? selected : rows.matching}
+          creators={selected.length > 0 ? selected : rows.shown}
           month={month}
           onApplied={applied}
-          onClose={() => setSheet(undefined)}
+          onClose={close}
         />
       )}
       {typeof sheet === 'object' && (
-        <PasteSheet
-          plan={plan}
-          pasted={sheet.pasted}
-          onApplied={applied}
-          onClose={() => setSheet(undefined)}
-        />
+        <PasteSheet {...sheet} table={table} onApplied={applied} onClose={close} />
       )}
       {editing && (
-        <TargetSheet
-          creator={{ ...editing, target: editing.storedTarget }}
+        <RowSheet
+          row={editing}
           month={month}
-          onApplied={setLastBatch}
+          onApplied={(batch) => history.add(month, batch)}
           onClose={() => setEditingId(undefined)}
         />
       )}
-      {wantedMonth && (
-        <DiscardDialog
-          onDiscard={() => onMonthChange(wantedMonth)}
-          onClose={() => setWantedMonth(undefined)}
-        />
-      )}
-      {guard.dialog}
     </>
   );
 }

@@ -1,7 +1,9 @@
-import { firstBadFloor, MOST_TIERS, readTarget } from '@agency/core/targets/rules';
+import { targetsApi } from '@agency/core/targets/api';
+import { LARGEST_TARGET, readTarget, type TypedTarget } from '@agency/core/targets/measures';
+import { firstBadFloor, MOST_TIERS } from '@agency/core/targets/tier-floors';
 import { defaultTierFloors } from '@agency/core/tiers/ladder';
-import { Redirect } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { Redirect, router } from 'expo-router';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -10,77 +12,73 @@ import {
   Chip,
   ChipRow,
   IconButton,
+  ListRow,
+  Notice,
   NumberField,
   Row,
+  SaveButton,
   Screen,
-  Switch,
   Text,
   toast,
 } from '@/components/ui';
 import { TOUCH_TARGET } from '@/constants/theme';
-import { useAction } from '@/hooks/use-action';
 import { useAgency } from '@/hooks/use-agency';
 import { useFormat } from '@/hooks/use-format';
-import { useLeaveGuard } from '@/hooks/use-leave-guard';
-import { putCached } from '@/store/cache';
+import { useSavingForm } from '@/hooks/use-saving-form';
+import { useWrite } from '@/hooks/use-write';
+import { updateTargetSettings } from './endpoints';
+import { NewMonthCard } from './NewMonthCard';
 import { useTargetWording } from './wording';
 
 const PRESETS = ['GB', 'BR'] as const;
+
+const tierFields = targetsApi.updateTargetSettings.body.pick({ tierFloors: true });
 
 export default function TierSettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const wording = useTargetWording();
   const { agency, isOwner, canEdit } = useAgency();
-  const { run, pending } = useAction('updateTargetSettings');
-  const [draft, setDraft] = useState<string[]>();
-  const [checked, setChecked] = useState(false);
-  const guard = useLeaveGuard(draft !== undefined);
+  const update = useWrite(updateTargetSettings, { quiet: true });
+  const stored = agency.tierFloors.map(wording.typed);
+  const read = (texts: string[]): TypedTarget[] =>
+    texts.map((text, index) => readTarget(text, format.language, LARGEST_TARGET.diamonds, stored[index]));
+  // An unreadable floor counts as 0, which breaks the ladder at its own row.
+  const floorsIn = (texts: string[]): number[] =>
+    read(texts).map((typed) => ('target' in typed && typed.target) || 0);
+  const form = useSavingForm({
+    schema: tierFields,
+    values: { tierFloors: stored },
+    toInput: (typed) => ({ tierFloors: floorsIn(typed.tierFloors) }),
+    save: ({ edits }) => update.run({ body: edits }),
+    onSaved: () => toast(t('common.saved')),
+  });
   if (!isOwner) return <Redirect href="/settings" />;
 
-  const typedOut = (floors: number[]): string[] => floors.map((floor) => format.number(floor));
-  const texts = draft ?? typedOut(agency.tierFloors);
-  const read = texts.map((text) => readTarget(text, format.language));
-  // An unreadable floor counts as 0, which breaks the ladder at its own row.
-  const floors = read.map((typed) => ('target' in typed ? (typed.target ?? 0) : 0));
+  const { value: texts, onChange: setTexts, error: isRefused } = form.field('tierFloors');
+  const floors = floorsIn(texts);
   const bad = firstBadFloor(floors);
-  const errors = read.map((typed, index) => {
+  const errors = read(isRefused ? texts : []).map((typed, index) => {
     if ('problem' in typed) return wording.problem(typed.problem);
     return index === bad ? t('targets.tiers.mustRise') : undefined;
   });
+  const tierAt = (index: number): string => t('figures.tierNamed', { tier: format.number(index + 1) });
 
-  async function update(body: { carryTargets?: boolean; tierFloors?: number[] }): Promise<void> {
-    const outcome = await run({ body });
-    if (!outcome.ok) return;
-    putCached('getAgency', undefined, outcome.data);
-    if (body.tierFloors) setDraft(undefined);
-    toast(t('common.saved'));
-  }
-
-  function save(): void {
-    setChecked(bad !== -1);
-    if (bad === -1) void update({ tierFloors: floors });
-    else toast(errors[bad] ?? t('form.invalid'), { tone: 'red' });
-  }
-
+  const footer = form.dirty && (
+    <>
+      {errors[bad] && <Notice tone="red" title={tierAt(bad)} message={errors[bad]} />}
+      <SaveButton form={form} disabled={!canEdit} />
+    </>
+  );
   return (
-    <Screen
-      narrow
-      title={t('targets.settings')}
-      back="/targets"
-      footer={
-        draft && <Button label={t('common.save')} disabled={!canEdit} loading={pending} onPress={save} />
-      }
-    >
-      <Card>
-        <Switch
-          label={t('targets.carry.label')}
-          help={t('targets.carry.help')}
-          value={agency.carryTargets}
-          disabled={!canEdit || pending}
-          onChange={(carryTargets) => update({ carryTargets })}
-        />
-      </Card>
+    <Screen narrow title={t('targets.settings')} back="/targets" footer={footer}>
+      <NewMonthCard />
+      <ListRow
+        icon="time-outline"
+        title={t('targets.levels.title')}
+        subtitle={t('targets.daysAndHours')}
+        onPress={() => router.push('/settings/levels')}
+      />
       <Card title={t('targets.tiers.title')} icon="podium-outline">
         <Text muted>{t('targets.tiers.help')}</Text>
         <ChipRow>
@@ -90,49 +88,45 @@ export default function TierSettingsScreen(): ReactElement {
               label={t(`targets.tiers.${country}`)}
               selected={defaultTierFloors(country).join() === floors.join()}
               disabled={!canEdit}
-              onPress={() => setDraft(typedOut(defaultTierFloors(country)))}
+              onPress={() => setTexts(defaultTierFloors(country).map(wording.typed))}
             />
           ))}
         </ChipRow>
-        {texts.map((text, index) => {
-          const tier = format.number(index + 1);
-          return (
-            <Row key={index}>
-              <Text variant="strong" style={styles.tier}>
-                {t('figures.tierNamed', { tier })}
-              </Text>
-              <View style={styles.floor}>
-                <NumberField
-                  hideLabel
-                  label={t('figures.tierNamed', { tier })}
-                  value={text}
-                  editable={canEdit && index > 0}
-                  error={checked ? errors[index] : undefined}
-                  onChangeText={(typed) => setDraft(texts.map((each, at) => (at === index ? typed : each)))}
+        {texts.map((text, index) => (
+          <Row key={index}>
+            <Text variant="strong" style={styles.tier}>
+              {tierAt(index)}
+            </Text>
+            <View style={styles.floor}>
+              <NumberField
+                hideLabel
+                label={tierAt(index)}
+                value={text}
+                editable={canEdit && index > 0}
+                error={errors[index]}
+                onChangeText={(typed) => setTexts(texts.map((each, at) => (at === index ? typed : each)))}
+              />
+            </View>
+            <View style={styles.remove}>
+              {index > 0 && (
+                <IconButton
+                  icon="trash-outline"
+                  label={t('targets.tiers.remove', { tier: format.number(index + 1) })}
+                  disabled={!canEdit}
+                  onPress={() => setTexts(texts.filter((_, at) => at !== index))}
                 />
-              </View>
-              <View style={styles.remove}>
-                {index > 0 && (
-                  <IconButton
-                    icon="trash-outline"
-                    label={t('targets.tiers.remove', { tier })}
-                    disabled={!canEdit}
-                    onPress={() => setDraft(texts.filter((_, at) => at !== index))}
-                  />
-                )}
-              </View>
-            </Row>
-          );
-        })}
+              )}
+            </View>
+          </Row>
+        ))}
         <Button
           variant="outlined"
           icon="add"
           label={t('targets.tiers.add')}
           disabled={!canEdit || texts.length >= MOST_TIERS}
-          onPress={() => setDraft([...texts, ''])}
+          onPress={() => setTexts([...texts, ''])}
         />
       </Card>
-      {guard.dialog}
     </Screen>
   );
 }

@@ -1,49 +1,56 @@
-import { withTarget, type TargetRow } from '@agency/core/targets/table';
-import { readTarget } from '@agency/core/targets/rules';
-import { useLayoutEffect, useMemo, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import type { Month } from '@agency/core/calendar/dates';
+import { editOf, targetsOf } from '@agency/core/targets/edits';
+import { LARGEST_TARGET, readTarget, type TargetMeasure } from '@agency/core/targets/measures';
+import { proposalsFor } from '@agency/core/targets/proposals';
+import type { TargetRow } from '@agency/core/targets/table';
+import { useLayoutEffect, useRef, useState } from 'react';
 import { nameOf } from '@/components/pace/pace-look';
 import { toast } from '@/components/ui';
 import { useFormat } from '@/hooks/use-format';
-import { callApi } from '@/services/api';
-import { newUuid } from '@/services/uuid';
-import { putCached, refetchCalls } from '@/store/cache';
+import { useWrite } from '@/hooks/use-write';
 import { isolate } from '@/utils/bidi';
-import { planInput, type Plan } from './use-target-table';
-import type { Batch } from './use-undo';
-import { currentTargetIn, useTargetWording } from './wording';
+import { setTargets } from './endpoints';
+import type { Direction, UndoHistory } from './use-undo';
+import { useTargetWording } from './wording';
 
-/** Reading thousands of rows again after every cell would slow a fast typist. */
-const REREAD_AFTER_MS = 700;
-
-/** A cell that the roster does not show yet: on its way, or refused with its text kept. */
-type CellEdit = { target: number | null } | Unsaved;
-
-export interface Unsaved {
+/** What was typed into a cell, with the row as it was when typing began. */
+export interface Typing {
+  month: Month;
+  row: TargetRow;
+  measure: TargetMeasure;
   text: string;
-  message: string;
+}
+
+/** Typing that the server does not hold: on its way with its `target`, or refused with a `problem`. */
+export interface CellEdit extends Typing {
+  target?: number | null;
+  problem?: string;
 }
 
 export interface CellEdits {
-  /** The plan's creators with the edits on their way applied. */
-  rows: TargetRow[];
-  unsaved: ReadonlyMap<string, Unsaved>;
-  /** `row` is the row as it was when typing began. */
-  commit: (row: TargetRow, text: string) => void;
-  discard: (...creatorIds: string[]) => void;
+  saving: CellEdit[];
+  refused: CellEdit[];
+  commit: (typing: Typing) => void;
+  /** Drops the text of one refused cell, or of all. */
+  discard: (cell?: Pick<Typing, 'row' | 'measure'>) => void;
+  /** Takes its turn behind the cells on their way, so that Undo is of the last thing typed. */
+  step: (month: Month, direction: Direction) => void;
 }
 
-/** Saves cells one after another, and shows each at once. */
-export function useCellEdits(plan: Plan, onSaved: (batch: Batch) => void): CellEdits {
-  const { t } = useTranslation();
+function isOf(edit: CellEdit, { row, measure }: Pick<Typing, 'row' | 'measure'>): boolean {
+  return edit.row.id === row.id && edit.measure === measure;
+}
+
+/** Saves cells one after another. */
+export function useCellEdits(history: UndoHistory): CellEdits {
   const { language } = useFormat();
   const wording = useTargetWording();
-  const [edits, setEdits] = useState<ReadonlyMap<string, CellEdit>>(new Map());
-  const queue = useRef(Promise.resolve());
-  const saved = useRef(new Set<CellEdit>());
-  const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
+  const save = useWrite(setTargets, { quiet: true });
+  const [edits, setEdits] = useState<CellEdit[]>([]);
+  /** Resolves to whether its last piece of work went through. */
+  const queue = useRef(Promise.resolve(true));
   const gone = useRef(false);
-  const { month, today } = plan;
+  const saving = edits.filter(({ problem }) => !problem);
 
   useLayoutEffect(() => {
     gone.current = false;
@@ -52,75 +59,49 @@ export function useCellEdits(plan: Plan, onSaved: (batch: Batch) => void): CellE
     };
   }, []);
 
-  const put = (id: string, edit: CellEdit): void => setEdits((all) => new Map(all).set(id, edit));
-  const drop = (isDone: (id: string, edit: CellEdit) => boolean): void =>
-    setEdits((all) => new Map([...all].filter(([id, edit]) => !isDone(id, edit))));
+  const discard: CellEdits['discard'] = (cell) =>
+    setEdits((all) => all.filter((edit) => !edit.problem || (cell && !isOf(edit, cell))));
 
-  // If the read after a save fails, any later one that shows the value ends the edit.
-  const arrived = plan.creators.filter(({ id, target }) => {
-    const edit = edits.get(id);
-    return edit && 'target' in edit && edit.target === target;
-  });
-  if (arrived.length > 0) drop((id) => arrived.some((row) => row.id === id));
-
-  /** A cell can be refused after the table has been left, when only a toast can still say so. */
-  function refuse(row: TargetRow, text: string, message: string): void {
-    if (!gone.current) return put(row.id, { text, message });
-    toast(`${t('targets.targetOf', { name: isolate(nameOf(row)) })}: ${message}`, { tone: 'red' });
+  /** A cell can be refused after the screen has been left, when only a toast can still say so. */
+  function refuse(typing: Typing, problem: string): void {
+    if (!gone.current)
+      return setEdits((all) => [
+        ...all.filter((edit) => !edit.problem || !isOf(edit, typing)),
+        { ...typing, problem },
+      ]);
+    toast(`${wording.cellOf(typing.measure, isolate(nameOf(typing.row)))}: ${problem}`, { tone: 'red' });
   }
 
-  async function reread(): Promise<void> {
-    const input = planInput(month, today);
-    const [roster, baselines] = await Promise.all([
-      callApi('listCreators', input),
-      callApi('getTargetBaselines', input),
-    ]);
-    if (!roster.ok || !baselines.ok) return;
-    const settled = saved.current;
-    saved.current = new Set();
-    putCached('listCreators', input, roster.data);
-    putCached('getTargetBaselines', input, baselines.data);
-    drop((_, edit) => settled.has(edit));
+  async function send(edit: CellEdit): Promise<boolean> {
+    const { month, row, measure, target } = edit;
+    const outcome = await save.run({
+      body: { month, targets: [editOf(row.id, { [measure]: target }, row.stored)] },
+    });
+    setEdits((all) => all.filter((each) => each !== edit));
+    if (outcome.ok) history.add(month, outcome.data);
+    else refuse(edit, wording.failure(outcome.error, measure));
+    return outcome.ok;
   }
 
-  async function send(row: TargetRow, text: string, edit: { target: number | null }): Promise<void> {
-    const targets = [{ creatorId: row.id, diamondsTarget: edit.target, expected: row.storedTarget }];
-    const outcome = await callApi(
-      'setTargets',
-      { body: { month, targets } },
-      { refetch: false, idempotencyKey: newUuid() },
-    );
-    if (outcome.ok) onSaved(outcome.data);
-    if (outcome.ok || currentTargetIn(outcome.error) === edit.target) {
-      saved.current.add(edit);
-    } else {
-      refuse(row, text, wording.failure(outcome.error));
-      void refetchCalls('listCreators');
-    }
-    clearTimeout(timer.current);
-    timer.current = setTimeout(() => (queue.current = queue.current.then(reread)), REREAD_AFTER_MS);
+  function commit(typing: Typing): void {
+    const { row, measure, text } = typing;
+    discard(typing);
+    const typed = readTarget(text, language, LARGEST_TARGET[measure], wording.typed(targetsOf(row)[measure]));
+    if ('problem' in typed) return refuse(typing, wording.problem(typed.problem, measure));
+    if (proposalsFor(row, { [measure]: typed.target }).length === 0) return;
+    const edit = { ...typing, ...typed };
+    setEdits((all) => [...all, edit]);
+    queue.current = queue.current.then(() => send(edit));
   }
 
-  function commit(row: TargetRow, text: string): void {
-    const typed = readTarget(text, language);
-    if ('problem' in typed) return refuse(row, text, wording.problem(typed.problem));
-    if (typed.target === row.target) return drop((id, edit) => id === row.id && 'message' in edit);
-    put(row.id, typed);
-    queue.current = queue.current.then(() => send(row, text, typed));
+  function step(month: Month, direction: Direction): void {
+    const waited = saving.length > 0;
+    queue.current = queue.current.then(async (saved) => {
+      if (waited && !saved) discard();
+      else await history.step(month, direction);
+      return true;
+    });
   }
 
-  const rows = useMemo(
-    () =>
-      plan.creators.map((row) => {
-        const edit = edits.get(row.id);
-        return edit && 'target' in edit ? withTarget(row, edit.target, plan) : row;
-      }),
-    [plan, edits],
-  );
-  return {
-    rows,
-    unsaved: new Map([...edits].filter((entry): entry is [string, Unsaved] => 'message' in entry[1])),
-    commit,
-    discard: (...ids) => drop((id, edit) => ids.includes(id) && 'message' in edit),
-  };
+  return { saving, refused: edits.filter(({ problem }) => problem), commit, discard, step };
 }

@@ -4,7 +4,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MonthPicker } from '@/components/pace/MonthPicker';
 import { ReportButton } from '@/components/reports/ReportButton';
-import { IconButton, Row, type Screen } from '@/components/ui';
+import { Button, IconButton, Row, type Screen } from '@/components/ui';
 import { useAgency } from '@/hooks/use-agency';
 import { useLayout } from '@/hooks/use-layout';
 
@@ -27,6 +27,12 @@ export function useHeading(month: Month, onMonthChange: (month: Month) => void):
   const actions = (
     <>
       {twoColumns && monthTools}
+      <Button
+        compact
+        variant="text"
+        label={t('goals.title')}
+        onPress={() => router.push({ pathname: '/goals', params: { month } })}
+      />
       <IconButton
         icon="settings-outline"
         label={t('targets.settings')}

@@ -9,8 +9,6 @@ export interface ShownRows {
   shown: TargetRow[];
   /** The same rows, in a list that a sort leaves alone, so that they are not added up again. */
   unordered: TargetRow[];
-  /** Those that the filter matches now. */
-  matching: TargetRow[];
   /** Keeps rows in place until the filter or sort changes, so that an edited row does not jump away. */
   hold: () => void;
   release: () => void;
@@ -36,7 +34,6 @@ export function useShownRows(rows: TargetRow[], { filter, sort }: RosterQuery, p
   const matching = useMemo(() => sortRoster(filtered, { key, descending }), [filtered, key, descending]);
   const inPlace = useMemo(() => held && inHeldOrder(held.ids, rows, matching), [held, rows, matching]);
   return {
-    matching,
     shown: inPlace ?? matching,
     unordered: inPlace ?? filtered,
     hold: () => setHeld(held ?? { asked, ids: new Set(matching.map(({ id }) => id)) }),

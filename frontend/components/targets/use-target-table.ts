@@ -1,39 +1,53 @@
+import { addMonths, monthOf, type Month } from '@agency/core/calendar/dates';
 import type { Roster } from '@agency/core/roster/api';
-import { monthOf, type Day, type Month } from '@agency/core/calendar/dates';
-import { planOf, type TargetRow } from '@agency/core/targets/table';
-import { useMemo } from 'react';
+import { baselinesOf } from '@agency/core/targets/baseline';
+import { tableRows, type TargetRow } from '@agency/core/targets/table';
+import { useEffect, useMemo } from 'react';
+import { useRoster } from '@/components/creators/use-roster';
 import { useAgency } from '@/hooks/use-agency';
-import { useCall, type Query } from '@/hooks/use-call';
+import { useRead, type Reading } from '@/hooks/use-read';
+import { invalidate } from '@/store/endpoints';
+import { getTargetBaselines, getTargetSettings, listClearedTargets } from './endpoints';
 
-export interface Plan extends Roster {
+export interface MonthTable extends Roster {
   creators: TargetRow[];
 }
 
-/** This month goes unnamed, so that the roster is shared with the other screens. */
-export function planInput(month: Month, today: Day): { query: { month: Month | undefined } } {
-  return { query: { month: month === monthOf(today) ? undefined : month } };
-}
-
 /** A month's roster, with what each creator had the month before. */
-export function useTargetTable(month: Month): Query<Plan> {
-  const input = planInput(month, useAgency().agency.today);
-  const rosterQuery = useCall('listCreators', input);
-  const baselinesQuery = useCall('getTargetBaselines', input);
-  const roster = rosterQuery.data;
-  const baselines = baselinesQuery.data?.baselines;
-  const data = useMemo(
-    () => roster && baselines && { ...roster, creators: planOf(roster.creators, baselines, roster) },
-    [roster, baselines],
-  );
-  const error = rosterQuery.error ?? baselinesQuery.error;
+export function useTargetTable(month: Month): Reading<MonthTable> {
+  const { today, tierFloors, carryTargets: carries } = useAgency().agency;
+  const ahead = month > monthOf(today);
+  const own = useRoster(month);
+  // The month before one that lies ahead is still open. Its roster follows each change without being read whole.
+  const before = useRoster(ahead ? addMonths(month, -1) : month);
+  const closed = useRead(getTargetBaselines, { query: { month } }, { skip: ahead });
+  const removed = useRead(listClearedTargets, { query: { month } }, { skip: !ahead });
+  const settings = useRead(getTargetSettings, undefined, { skip: !ahead });
+
+  const [roster, lastRoster, baselines] = [own.data, before.data, closed.data?.baselines];
+  const [cleared, standingRule] = [removed.data?.cleared, settings.data?.standingRule];
+  const data = useMemo(() => {
+    const results = ahead ? lastRoster && baselinesOf(lastRoster.creators, lastRoster.month) : baselines;
+    const opening = cleared && standingRule && { month, cleared, standingRule, carries, tierFloors };
+    if (roster?.month !== month || !results || (ahead && !opening)) return undefined;
+    const creators = tableRows(roster.creators, results, roster, opening);
+    // "Last month" sorts by the result that the table shows, which may be a projection.
+    for (const row of creators) row.lastMonthDiamonds = row.lastResult;
+    return { ...roster, creators };
+  }, [month, ahead, roster, lastRoster, baselines, cleared, standingRule, carries, tierFloors]);
+
+  const monthHasTurned = roster !== undefined && monthOf(roster.today) !== monthOf(today);
+  useEffect(() => {
+    if (monthHasTurned) void invalidate('agency', 'roster');
+  }, [monthHasTurned]);
+
+  const readings = [own, before, closed, removed, settings];
+  const error = readings.find((reading) => reading.error)?.error;
   return {
     data,
     error,
     loading: !data && !error,
-    fetching: rosterQuery.fetching || baselinesQuery.fetching,
-    refetch: () => {
-      rosterQuery.refetch();
-      baselinesQuery.refetch();
-    },
+    fetching: readings.some((reading) => reading.fetching),
+    refetch: () => void invalidate('roster', 'targets'),
   };
 }

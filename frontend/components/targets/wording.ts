@@ -1,25 +1,42 @@
-import { staleTargets } from '@agency/core/targets/api';
 import { addMonths, type Month } from '@agency/core/calendar/dates';
-import { LIMITS } from '@agency/core/contract/limits';
+import { staleTargets } from '@agency/core/targets/api';
+import { targetsIn } from '@agency/core/targets/edits';
+import type { Level } from '@agency/core/targets/levels';
+import {
+  LARGEST_TARGET,
+  type NumberProblem,
+  type TargetMeasure,
+  type Targets,
+} from '@agency/core/targets/measures';
 import type { TargetRow } from '@agency/core/targets/table';
 import { useTranslation } from 'react-i18next';
 import { nameOf } from '@/components/pace/pace-look';
 import { useFormat } from '@/hooks/use-format';
 import { failureText, type Failure } from '@/services/failure';
-import { leftToRight } from '@/utils/bidi';
+import { isolate, leftToRight } from '@/utils/bidi';
 
 const EXAMPLE = 30_000;
 
-/** The target that the server holds, if that is why it refused an edit of one creator. */
-export function currentTargetIn({ details }: Failure): number | null | undefined {
-  return staleTargets.safeParse(details).data?.current[0]?.diamondsTarget;
+/** The targets that the server holds, if that is why it refused an edit of one creator. */
+export function currentTargetsIn({ details }: Failure): Partial<Targets> | undefined {
+  const current = staleTargets.safeParse(details).data?.current[0];
+  return current && targetsIn(current);
 }
 
 interface Wording {
   target: (target: number | null) => string;
-  problem: (problem: 'unreadable' | 'too_large') => string;
-  failure: (failure: Failure) => string;
+  /** As a field shows it. */
+  typed: (target: number | null | undefined) => string;
+  /** With its unit, unless it is diamonds. */
+  amount: (measure: TargetMeasure, value: number) => string;
+  /** Names one creator's target. */
+  cellOf: (measure: TargetMeasure, name: string) => string;
+  level: (level: Level) => string;
+  problem: (problem: NumberProblem, measure?: TargetMeasure) => string;
+  failure: (failure: Failure, measure: TargetMeasure) => string;
   growth: (fraction: number | null) => string;
+  /** Says that a target is not stored yet, and what it follows. */
+  coming: (row: TargetRow, measure: TargetMeasure) => string | undefined;
   /** The line under a creator's name. */
   note: (row: TargetRow) => string;
   /** Names the result of the month before `month`. */
@@ -29,14 +46,28 @@ interface Wording {
 export function useTargetWording(): Wording {
   const { t } = useTranslation();
   const format = useFormat();
-  const target = (value: number | null): string =>
-    value === null ? t('pace.no_target') : format.number(value);
+  const target: Wording['target'] = (value) => (value === null ? t('pace.no_target') : format.number(value));
+  const coming: Wording['coming'] = ({ undecided }, measure) => {
+    const cause = undecided[measure];
+    return cause && cause !== 'nothing' ? t(`targets.coming.${cause}`) : undefined;
+  };
   return {
     target,
-    problem: (problem) =>
-      t(`targets.${problem}`, { example: format.number(EXAMPLE), limit: format.number(LIMITS.target) }),
-    failure: (failure) => {
-      const current = currentTargetIn(failure);
+    coming,
+    typed: (value) => (value === null || value === undefined ? '' : format.number(value)),
+    amount: (measure, count) =>
+      measure === 'diamonds' ? format.number(count) : t(`targets.amount.${measure}`, { count }),
+    cellOf: (measure, name) => t(`targets.of.${measure}`, { name }),
+    level: ({ name }) => (/^\d+$/.test(name) ? t('targets.levels.named', { name }) : isolate(name)),
+    problem: (problem, measure = 'diamonds') =>
+      measure === 'diamonds'
+        ? t(`targets.${problem}`, {
+            example: format.number(EXAMPLE),
+            limit: format.number(LARGEST_TARGET.diamonds),
+          })
+        : t('form.wholeBetween', { least: 1, most: LARGEST_TARGET[measure] }),
+    failure: (failure, measure) => {
+      const current = currentTargetsIn(failure)?.[measure];
       return current === undefined ? failureText(t, failure) : t('targets.stale', { value: target(current) });
     },
     growth: (fraction) => {
@@ -51,7 +82,7 @@ export function useTargetWording(): Wording {
         nameOf(row) !== row.handle && leftToRight(`@${row.handle}`),
         row.status === 'left' && t('pace.left'),
         row.carriedOver && t('pace.carriedOver'),
-        row.willCarry && t('targets.willCarry'),
+        row.target !== null && coming(row, 'diamonds'),
       ]
         .filter(Boolean)
         .join(' · '),

@@ -1,18 +1,27 @@
 import type { TargetChange } from '@agency/core/targets/api';
 import type { Month } from '@agency/core/calendar/dates';
+import type { TargetMeasure, Targets } from '@agency/core/targets/measures';
 import type { Generated } from 'kysely';
 import type { Flag } from '../flag';
 import type { CreatorMonth } from './figures';
+
+/**
+ * Where a target came from. `set` is by a person, who may also have cleared it. `provisional` and `rule` are
+ * by the standing rule, before and after last month became final. Only `unset` is open to carry-over.
+ */
+export type TargetState = 'unset' | 'set' | 'carried' | 'provisional' | 'rule';
+
+export type StoredTargets = Targets & Record<`${TargetMeasure}State`, TargetState>;
 
 export interface TargetChangesTable {
   id: Generated<number>;
   agencyId: string;
   creatorId: string;
   month: Month;
+  measure: TargetMeasure;
   was: number | null;
-  /** An undo has to tell a target that was never set from a cleared one, which stops carry-over. */
-  wasState: 'unset' | 'set' | 'carried';
-  diamonds: number | null;
+  wasState: TargetState;
+  value: number | null;
   cause: TargetChange['cause'];
   /** Shared by the edits of one call, which are undone together. */
   batchId: string | null;
@@ -22,12 +31,10 @@ export interface TargetChangesTable {
 }
 
 export interface TargetsTables {
-  /** A row with no diamonds is a cleared target, which stops carry-over. */
-  targets: CreatorMonth & {
-    diamonds: number | null;
-    days: number | null;
-    hours: number | null;
-    carried: Flag;
-  };
+  targets: CreatorMonth & StoredTargets & { carried: Flag };
   targetChanges: TargetChangesTable;
+  /** All but the id are JSON. An agency that has changed none of them has no row. */
+  targetSettings: { agencyId: string; levels: string; standingRule: string; openingRule: string };
+  /** The agency's own goal has no agent. */
+  goals: { agencyId: string; month: Month; agentId: string | null; diamonds: number };
 }
