@@ -25,7 +25,10 @@ function columnsOf(report: MonthReport, t: Translate): ColumnOf<Group>[] {
   const name = ({ agentId }: Group): Value =>
     agentId === undefined ? t('reports.total') : agentNameIn(report, agentId, t);
   const goalPace = (pace: GoalPace): Value => t(`pace.${shownPace(pace, report.roster)}`);
-  const basis = ({ bonus }: Group): Value => bonus && t(bonus.final ? 'bonus.final' : 'bonus.projection');
+  const basis = ({ bonus }: Group): Value => {
+    if (bonus?.asOf) return t('bonus.statement', { day: bonus.asOf });
+    return bonus && t(bonus.final ? 'bonus.final' : 'bonus.projection');
+  };
   return [
     { title: t('reports.agent'), kind: 'text', width: 28, of: name },
     { title: t('reports.creators'), kind: 'whole', of: ({ totals }) => totals.creators },

@@ -1,7 +1,6 @@
 import type { BonusSummary } from '@agency/core/bonus/api';
 import { sumAmounts } from '@agency/core/bonus/projection';
 import type { Month } from '@agency/core/calendar/dates';
-import { isFinal } from '@agency/core/pace/pace';
 import type { MonthResult } from '@agency/core/reports/api';
 import { tallyOf } from '@agency/core/reports/tally';
 import type { Creator, Roster } from '@agency/core/roster/api';
@@ -9,13 +8,12 @@ import { groupedByAgent } from '@agency/core/roster/groups';
 import { summaryOf } from '@agency/core/roster/summary';
 import type { Scope } from '../access/scope';
 import { listMembers } from '../agencies/members';
-import { summariseBonus } from '../bonus/projection';
-import { bonusTermsIn } from '../bonus/rules';
+import { bonusesIn } from '../bonus/projection';
 import { creditedCreators, rosterOf } from '../creators/roster';
 import { goalOf, goalsIn } from '../goals/store';
 import { withComingTargets } from '../targets/baselines';
 
-type Bonus = Pick<BonusSummary, 'currency' | 'minorDigits'> & { amount: string; final: boolean };
+type Bonus = Pick<BonusSummary, 'currency' | 'minorDigits' | 'final' | 'asOf'> & { amount: string };
 
 /** An agent's creators, the unassigned, or with no `agentId` everyone. */
 export interface Group extends MonthResult {
@@ -56,24 +54,30 @@ function totalBonus(groups: readonly Group[]): Bonus | null {
     ...first,
     amount: sumAmounts(amounts, first.minorDigits),
     final: bonuses.every(({ final }) => final),
+    asOf: null,
   };
 }
 
-async function groupsOf(scope: Scope, month: Month, credited: Creator[]): Promise<Group[]> {
+async function groupsOf(
+  scope: Scope,
+  month: Month,
+  credited: Creator[],
+  memberIds: string[],
+): Promise<Group[]> {
   const goals = await goalsIn(scope, month);
-  const termsOf = await bonusTermsIn(scope, month);
-  const groupOf = (agentId: string | null, creators: Creator[]): Group => {
+  const bonusOf = await bonusesIn(scope, month, credited);
+  const rosters = groupedByAgent(credited);
+  const groupOf = (agentId: string | null): Group => {
+    const creators = rosters.get(agentId) ?? [];
     if (agentId === null) return { ...resultOf(scope, month, creators, null), agentId, bonus: null };
-    const result = resultOf(scope, month, creators, goals.get(agentId) ?? null);
-    const { amount, currency, minorDigits } = summariseBonus(termsOf(agentId), creators, month);
-    const final = isFinal(result, month);
-    return { ...result, agentId, bonus: amount === null ? null : { amount, currency, minorDigits, final } };
+    const { amount, currency, minorDigits, final, asOf } = bonusOf(agentId).bonus;
+    const bonus = amount === null ? null : { amount, currency, minorDigits, final, asOf };
+    return { ...resultOf(scope, month, creators, goals.get(agentId) ?? null), agentId, bonus };
   };
-  if (scope.agentId !== null) return [groupOf(scope.agentId, credited)];
+  if (scope.agentId !== null) return [groupOf(scope.agentId)];
 
-  const byAgent = groupedByAgent(credited);
-  const agentIds = new Set([...byAgent.keys(), ...[...goals.keys()].filter((id) => id !== null)]);
-  const groups = [...agentIds].map((agentId) => groupOf(agentId, byAgent.get(agentId) ?? []));
+  const withoutCreators = memberIds.filter((id) => goals.has(id) || bonusOf(id).statements.length > 0);
+  const groups = [...new Set([...rosters.keys(), ...withoutCreators])].map(groupOf);
   groups.sort((a, b) => (b.totals.diamonds ?? 0) - (a.totals.diamonds ?? 0));
   return [
     ...groups,
@@ -91,5 +95,5 @@ export async function monthReport(scope: Scope, month: Month): Promise<MonthRepo
     ? await creditedCreators(scope, month)
     : roster.creators.filter((creator) => agentId === null || creator.agentId === agentId);
   const names = new Map((await listMembers(scope)).map(({ id, displayName }) => [id, displayName]));
-  return { roster, groups: await groupsOf(scope, month, credited), agentId, names };
+  return { roster, groups: await groupsOf(scope, month, credited, [...names.keys()]), agentId, names };
 }

@@ -45,6 +45,7 @@ export async function withComingTargets(
   return tableRows(creators, await baselinesFor(scope, month), { month, today: scope.today }, opening);
 }
 
+/** In a fixed order, so that an unchanged list is known as such. */
 export async function listBaselines(scope: Scope, month: Month): Promise<TargetBaseline[]> {
   const coming =
     month > scope.month ? await withComingTargets(scope, month, await listCreators(scope, month)) : [];
@@ -52,5 +53,6 @@ export async function listBaselines(scope: Scope, month: Month): Promise<TargetB
     coming.flatMap(({ id, undecided }) => (undecided.diamonds === 'carry_over' ? [id] : [])),
   );
   const baselines = await baselinesFor(scope, month);
+  baselines.sort((one, other) => (one.creatorId < other.creatorId ? -1 : 1));
   return baselines.map((baseline) => ({ ...baseline, willCarry: carried.has(baseline.creatorId) }));
 }

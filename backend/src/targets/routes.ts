@@ -9,6 +9,7 @@ import { flag } from '../db/flag';
 import { acceptedEdits } from '../edits';
 import { tablesIn } from '../files/read-tables';
 import { uploadedFiles } from '../files/uploads';
+import { RawReply } from '../http/raw-reply';
 import { pushChange } from '../live/push';
 import { clearedTargets, listBaselines } from './baselines';
 import { setTargets, undoTargets } from './edits';
@@ -24,9 +25,13 @@ export const targetsRoutes: Route[] = [
 
   route('undoTargets', OWNER_EDITS, ({ params, write }) => write((scope) => undoTargets(scope, params.id))),
 
-  route('getTargetBaselines', OWNER_READS, async ({ scope, query }) => ({
-    baselines: await listBaselines(scope, query.month ?? scope.month),
-  })),
+  // The app asks again after each change to the roster, though few of them reach last month.
+  route('getTargetBaselines', OWNER_READS, async ({ scope, query, request, services }) => {
+    const json = JSON.stringify({ baselines: await listBaselines(scope, query.month ?? scope.month) });
+    const tag = `"${services.secrets.fingerprint(json)}"`;
+    if (request.headers['if-none-match']?.includes(tag)) return new RawReply(304, { etag: `W/${tag}` });
+    return new RawReply(200, { 'content-type': 'application/json; charset=utf-8', etag: `W/${tag}` }, json);
+  }),
 
   route('listClearedTargets', OWNER_READS, async ({ scope, query }) => ({
     cleared: await clearedTargets(scope, query.month ?? scope.month),

@@ -123,3 +123,5 @@ export async function changeTargets(
   await putTargets(scope, month, [...rows.values()]);
   await putRows(scope.db, 'targetChanges', history);
 }
+
+export { startTargets as carryTargets } from './month-start';

@@ -152,7 +152,8 @@ export const targetsApi = {
   getTargetBaselines: {
     method: 'GET',
     path: '/targets/baselines',
-    summary: "Each creator's targets and results in the month before, which rules start from",
+    summary:
+      "Each creator's targets and results in the month before, which rules start from. Honours If-None-Match",
     query: monthQuery,
     reply: z.object({ baselines: z.array(targetBaseline) }),
   },

@@ -10,12 +10,13 @@ import { listTargetChanges } from './endpoints';
 
 const SHOWN_AT_FIRST = 5;
 
-type Props = { creatorId: string };
+type Props = { creatorId?: string; changes?: TargetChange[] };
 
-export function TargetHistory({ creatorId }: Props): ReactElement {
+export function TargetHistory({ creatorId = '', changes: given }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const history = useRead(listTargetChanges, { params: { id: creatorId } });
+  const read = useRead(listTargetChanges, { params: { id: creatorId } }, { skip: !!given });
+  const history = given ? { ...read, data: { changes: given } } : read;
   const [shown, setShown] = useState(SHOWN_AT_FIRST);
   const origin = ({ measure, cause, by, at }: TargetChange): string =>
     [

@@ -12,7 +12,7 @@ export const listClearedTargets = injectQuery(targetsApi, 'listClearedTargets', 
 export const listTargetChanges = injectQuery(targetsApi, 'listTargetChanges', { providesTags: ['roster'] });
 export const getTargetSettings = injectQuery(targetsApi, 'getTargetSettings', { providesTags: ['targets'] });
 
-/** Keeps saved targets on screen until the roster has been read again. */
+/** Keeps targets on screen until the roster has caught up. Only saved ones: catching up would not mend a lost write. */
 function showSaved(month: Month, edits: readonly TargetEdit[]): void {
   const saved = new Map(edits.map((edit) => [edit.creatorId, targetsIn(edit)]));
   patchCached(listCreators, 'all', (draft) => {
