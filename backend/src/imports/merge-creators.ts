@@ -9,7 +9,7 @@ import { loadStoredMonth } from '../figures/read-ledger';
 import { refreshStandings } from '../figures/standings';
 import { revisedRow, writeRevisions, type Revision } from '../figures/write-ledger';
 import { refuse } from '../refusal';
-import { moveCreators } from '../team/assignments';
+import { moveCreators } from '../team/moves';
 import { afterFigures } from './after-figures';
 import { rewriteFacts } from './creator-facts';
 import { requireNoImportUnderWay, undoRecordOf, updateImport } from './history';
@@ -72,6 +72,8 @@ export const MERGES: Partial<Record<keyof Tables, Merge | null>> = {
   targets: filling('targets', 'month'),
   targetChanges: moving('targetChanges'),
   assignmentChanges: moving('assignmentChanges'),
+  scheduledMoves: filling('scheduledMoves', 'month'),
+  declinedMoves: filling('declinedMoves', 'agencyId'),
   actionMarks: filling('actionMarks', 'membershipId', 'date'),
   notes: mergeNotes,
   threads: mergeThreads,

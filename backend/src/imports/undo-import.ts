@@ -8,7 +8,7 @@ import type { ImportRow } from '../db/tables/imports';
 import { refreshStandings } from '../figures/standings';
 import { revisionWithout, writeRevisions, type Revision } from '../figures/write-ledger';
 import { notFound, refuse } from '../refusal';
-import { undoMoves } from '../team/assignments';
+import { undoMoves } from '../team/moves';
 import { afterFigures } from './after-figures';
 import { loadFacts, rewriteFacts } from './creator-facts';
 import {
