@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { PASSWORD, seedAgency } from '../backend/tests/support/seed';
+import { PASSWORD, seedAgency, seedAgent } from '../backend/tests/support/seed';
 import { browserApp, expectPage } from './support/app';
 
 const app = browserApp();
@@ -53,7 +53,7 @@ test("the owner changes the agency's name, time zone and currency", async () => 
   });
 });
 
-test("the agency's form shows what the server has, not what this device last saw", async () => {
+test("the agency's form shows what the server has, and sends only what was edited", async () => {
   const owner = await seedAgency(app.server, { name: 'Before' });
   const page = await app.open('/settings/agency', { as: owner });
   await expectPage(page.getByLabel('Agency name')).toHaveValue('Before');
@@ -62,6 +62,33 @@ test("the agency's form shows what the server has, not what this device last saw
   await page.reload();
   await expectPage(page.getByLabel('Agency name')).toHaveValue('After');
   await expectPage(page.getByRole('button', { name: 'Save' })).toBeDisabled();
+
+  await page.getByLabel('Agency name').fill('Typed here');
+  const elsewhere = { timeZone: 'Asia/Tokyo', currency: 'JPY' };
+  await owner.call('updateAgency', { body: elsewhere });
+  const request = page.waitForRequest((sent) => sent.method() === 'PATCH' && sent.url().endsWith('/agency'));
+  await save(page);
+  expect((await request).postDataJSON()).toEqual({ name: 'Typed here', was: { name: 'After' } });
+  await expectPage.poll(() => owner.call('getAgency')).toMatchObject({ name: 'Typed here', ...elsewhere });
+});
+
+test('an agent finds the privacy policy, and deleting their account takes their unsent text along', async () => {
+  app.server.services.config.billing.privacyUrl = `${app.server.url}/privacy`;
+  const owner = await seedAgency(app.server);
+  const page = await app.device({ as: await seedAgent(app.server, owner) });
+  const stored = () => page.evaluate(() => JSON.stringify({ ...localStorage }));
+  await page.routeWebSocket(/socket/, (socket) => socket.close());
+  await page.goto(`/chat/${owner.agencyId}`);
+  await page.getByRole('textbox').fill('Never sent');
+  await page.getByRole('button', { name: 'Send', exact: true }).click();
+  await expectPage.poll(stored).toContain('Never sent');
+
+  await page.goto('/settings');
+  await expectPage(page.getByRole('button', { name: 'Privacy policy' })).toBeVisible();
+  await page.getByRole('button', { name: 'Delete account' }).click();
+  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await expectPage(page.getByText('Your account was deleted.')).toBeVisible();
+  await expectPage.poll(stored).not.toContain('Never sent');
 });
 
 test('the reminder turns on over plain HTTP, where browsers have no randomUUID', async () => {

@@ -1,4 +1,4 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { PASSWORD, seedAgency, seedAgent, seedUser, setPlan } from '../backend/tests/support/seed';
 import { browserApp, expectPage } from './support/app';
 
@@ -81,7 +81,7 @@ describe('signing in', () => {
     await expectPage(page.getByText('The link works once')).toBeVisible();
     const link = await lastLink(email);
     await page.goto(link);
-    await button(page, 'Choose a new password').click();
+    await expectPage(page.getByRole('heading', { name: 'Choose a new password' })).toBeVisible();
     await field(page, 'Password').fill('ж'.repeat(37));
     await expectPage(page.getByText('at most 72 bytes')).toBeVisible();
     await field(page, 'Password').fill('a brand new password');
@@ -92,15 +92,66 @@ describe('signing in', () => {
     ).toBe('200');
 
     await page.goto(link);
-    await button(page, 'Continue').click();
     await expectPage(page.getByText('expired or was already used')).toBeVisible();
   });
 
   test('an account made by a magic link is asked for a password first', async () => {
     await app.server.anonymous.call('sendMagicLink', { body: { email: 'new@example.com' } });
     const page = await app.open(await lastLink('new@example.com'));
-    await button(page, 'Continue').click();
+    await expectPage(page.getByText('This address has no account yet.')).toBeVisible();
+    await button(page, 'Create account').click();
     await expectPage(page).toHaveURL('/password');
+  });
+
+  test("another person's links say whose they are, and switching ends the earlier session", async () => {
+    const owner = await seedAgency(app.server, { owner: { confirmedAt: app.server.clock().toISOString() } });
+    const body = { email: 'nia@example.com', password: PASSWORD, displayName: 'Nia' };
+    await app.server.anonymous.call('register', { body });
+    const page = await app.open(await lastLink(body.email), { as: owner });
+    const whose = page.getByText(/This link is for .?nia@example\.com/);
+    await expectPage(whose).toBeVisible();
+    await expectPage(page.getByText('Your address is confirmed.')).toBeHidden();
+
+    await app.server.anonymous.call('sendMagicLink', { body });
+    await page.goto(await lastLink(body.email));
+    await expectPage(whose).toBeVisible();
+    expect(await owner.outcome('getAccount')).toBe('200');
+    await button(page, 'Sign out and switch').click();
+    await expectPage.poll(() => owner.outcome('getAccount')).toBe('401 unauthorized');
+
+    // Nia never confirmed her address.
+    await expectPage(page.getByText('You can set the same one again.')).toBeVisible();
+    await field(page, 'Password').fill(PASSWORD);
+    await button(page, 'Save').click();
+    await expectPage(page).toHaveURL('/role');
+    expect(await app.server.anonymous.outcome('login', { body })).toBe('200');
+  });
+
+  test('a confirmation that could not be sent is told of, sent again, and waits for its own account', async () => {
+    vi.spyOn(app.server.services, 'sendMail').mockRejectedValueOnce(new Error('down'));
+    const page = await app.open('/');
+    await register(page, 'nia@example.com');
+    const told = page.getByText('we could not send the e-mail');
+    await expectPage(told).toBeVisible();
+    await button(page, 'Send the link again').click();
+    await expectPage(told).toBeHidden();
+    expect(await app.server.mailTo('nia@example.com')).toHaveLength(1);
+
+    const body = { email: 'omar@example.com', password: PASSWORD, displayName: 'Omar' };
+    await app.server.anonymous.call('register', { body });
+    await page.goto(await lastLink(body.email));
+    await button(page, 'Sign out and switch').click();
+    await signInAs(page, body.email);
+    await button(page, 'Confirm').click();
+    await expectPage(page.getByText('Your address is confirmed.')).toBeVisible();
+  });
+
+  test('the demo does not follow a waiting invitation', async () => {
+    const owner = await seedAgency(app.server);
+    const page = await app.open(`/join?code=${owner.inviteCode}`);
+    await button(page, 'Demo as agent').click();
+    await expectPage(page).toHaveURL('/today');
+    expect((await owner.call('getAgency')).seatsUsed).toBe(0);
   });
 
   test('works by keyboard alone', async () => {
@@ -124,13 +175,17 @@ describe('signing in', () => {
 describe('the session', () => {
   const stored = (page) => page.evaluate(() => JSON.stringify({ ...localStorage }));
 
-  test('signing out revokes it and leaves nothing of the agency on the device', async () => {
+  test('signing out, even offline, revokes it and leaves nothing of the agency on the device', async () => {
     const owner = await seedAgency(app.server);
     const page = await app.open('/today', { as: owner });
     await expectPage.poll(() => stored(page)).toContain(owner.inviteCode);
     await button(page, 'Profile').click();
+    await expectPage(button(page, 'Sign out')).toBeVisible();
+    await page.context().setOffline(true);
     await button(page, 'Sign out').click();
     await expectPage(page).toHaveURL('/welcome');
+    expect(await owner.outcome('getAccount')).toBe('200');
+    await page.context().setOffline(false);
     await expectPage.poll(() => owner.outcome('getAccount')).toBe('401 unauthorized');
     await expectPage.poll(() => stored(page)).not.toMatch(/Test Agency|Test Owner|session-token/);
   });

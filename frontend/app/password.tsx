@@ -1,38 +1,40 @@
-import { api } from '@agency/core/api';
-import { router } from 'expo-router';
+import { authApi } from '@agency/core/accounts/api';
+import { Redirect, router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { setPassword } from '@/components/auth/endpoints';
 import { EntryCard } from '@/components/auth/EntryCard';
 import { NewPasswordField } from '@/components/auth/fields';
-import { Button, FailureNotice, Notice, toast } from '@/components/ui';
-import { useAction } from '@/hooks/use-action';
-import { useForm } from '@/hooks/use-form';
+import { Button, Notice, SaveButton, toast } from '@/components/ui';
+import { useSavingForm } from '@/hooks/use-saving-form';
 import { useSession } from '@/hooks/use-session';
-import { signOut, storeAccount } from '@/services/session';
+import { useWrite } from '@/hooks/use-write';
+import { signOut } from '@/store/account';
 import { leftToRight } from '@/utils/bidi';
 
-/** Follows a magic link, which stands in for the current password. */
+/** Follows a magic link that left the account without a password. */
 export default function PasswordScreen(): ReactElement {
   const { t } = useTranslation();
   const { user } = useSession();
-  const save = useAction('setPassword', { quiet: true, refetch: false });
-  const form = useForm(api.setPassword.body, { password: '' });
-  const submit = form.submit(async (body) => {
-    const outcome = await save.run({ body });
-    if (!outcome.ok) return;
-    storeAccount(outcome.data);
-    toast(t('common.saved'));
-    router.replace('/');
+  const change = useWrite(setPassword, { quiet: true });
+  const form = useSavingForm({
+    schema: authApi.setPassword.body,
+    values: { password: '' },
+    save: ({ body }) => change.run({ body }),
+    onSaved() {
+      toast(t('common.saved'));
+      router.replace('/');
+    },
   });
+  // Without a link's session, the current password is needed.
+  if (form.failure?.code === 'wrong_password') return <Redirect href="/settings/password" />;
   return (
     <EntryCard title={t('auth.choosePassword')} subtitle={leftToRight(user?.email ?? '')}>
-      <NewPasswordField {...form.text('password')} returnKeyType="go" onSubmitEditing={submit} />
-      {save.error?.code === 'wrong_password' ? (
-        <Notice tone="red" message={t('errors.invalid_link')} />
-      ) : (
-        <FailureNotice error={save.error} />
+      {user?.passwordDropped && (
+        <Notice icon="shield-checkmark-outline" message={t('auth.passwordDropped')} />
       )}
-      <Button label={t('common.save')} loading={save.pending} onPress={submit} />
+      <NewPasswordField {...form.text('password')} returnKeyType="go" onSubmitEditing={form.submit} />
+      <SaveButton form={form} guard={false} />
       <Button variant="text" label={t('common.signOut')} onPress={signOut} />
     </EntryCard>
   );

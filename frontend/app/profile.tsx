@@ -2,13 +2,13 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { ResendButton } from '@/components/auth/ResendButton';
+import { UnconfirmedNotice } from '@/components/auth/ResendButton';
 import { RoleChoices } from '@/components/auth/RoleChoices';
-import { Avatar, Button, Card, Column, Row, ListRow, Notice, Screen, Tag, Text } from '@/components/ui';
+import { Avatar, Button, Card, Column, Row, ListRow, Screen, Tag, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useOptionalAgency } from '@/hooks/use-agency';
 import { useSession } from '@/hooks/use-session';
-import { signOut, switchMembership } from '@/services/session';
+import { signOut, switchMembership } from '@/store/account';
 import { leftToRight } from '@/utils/bidi';
 import { startOver } from '@/utils/start-over';
 
@@ -32,12 +32,7 @@ export default function ProfileScreen(): ReactElement {
               <Text muted>{leftToRight(user.email)}</Text>
             </Column>
           </Row>
-          {!user.emailConfirmed && (
-            <>
-              <Notice tone="amber" message={t('auth.unconfirmed')} />
-              <ResendButton />
-            </>
-          )}
+          {!user.emailConfirmed && <UnconfirmedNotice />}
         </Card>
       )}
       <Column>

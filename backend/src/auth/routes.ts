@@ -1,6 +1,7 @@
 import { route, type Route } from '../access/route';
 import { takeTry } from '../access/throttle';
 import type { UserRow } from '../db/tables/auth';
+import { acceptedEdits } from '../edits';
 import { pushEnded } from '../live/push';
 import { refuse } from '../refusal';
 import { accountOf, createUser, findUser } from './accounts';
@@ -114,8 +115,11 @@ export const authRoutes: Route[] = [
 
   route('updateProfile', { who: 'user' }, ({ body, session: { user }, write }) =>
     write(async ({ db }) => {
-      if (Object.keys(body).length > 0)
-        await db.updateTable('users').set(body).where('id', '=', user.id).execute();
+      const row = db.updateTable('users').where('id', '=', user.id);
+      // An update that changes nothing locks the row, and gives it as it stands.
+      const stored = await row.set({ createdAt: user.createdAt }).returningAll().executeTakeFirstOrThrow();
+      const changes = acceptedEdits(body, stored);
+      if (Object.keys(changes).length > 0) await row.set(changes).execute();
       return accountOf(db, user.id);
     }),
   ),

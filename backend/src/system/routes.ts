@@ -8,4 +8,10 @@ export const systemRoutes: Route[] = [
       refuse('storage_full', "The server's disk is full. Reading works, but nothing can be saved");
     return { status: 'ok' as const, mode: config.mode, privacyUrl: config.billing.privacyUrl };
   }),
+
+  route('listTimeZones', { who: 'user' }, async ({ query }) => {
+    // Its tables are large and rarely needed.
+    const { timeZonesIn } = await import('../agencies/time-zones');
+    return { timeZones: timeZonesIn(query.locale) };
+  }),
 ];

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../contract/limits';
+import { was } from '../contract/edits';
 import type { Endpoints, Refusals } from '../contract/endpoint';
 import { done, id, instant, language, name, timeZone } from '../contract/fields';
 
@@ -22,6 +23,9 @@ const briefingTime = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'Expected HH:
 const linkPurpose = z.enum(['magic', 'reset', 'confirm']);
 export type LinkPurpose = z.infer<typeof linkPurpose>;
 
+const mailedLink = z.object({ email: z.string(), purpose: linkPurpose, hasAccount: z.boolean() });
+export type MailedLink = z.infer<typeof mailedLink>;
+
 export const role = z.enum(['owner', 'agent']);
 export type Role = z.infer<typeof role>;
 
@@ -36,9 +40,9 @@ const user = z.object({
   /** False after a magic link made the account or dropped its password: the app asks for a new one. */
   hasPassword: z.boolean(),
   /** A link proved the address before it was confirmed, so the password set at registration was dropped. */
-  passwordDropped: z.boolean(),
+  passwordDropped: z.boolean().default(false),
   /** The confirmation link could not be sent. */
-  mailFailed: z.boolean(),
+  mailFailed: z.boolean().default(false),
 });
 export type User = z.infer<typeof user>;
 
@@ -88,7 +92,7 @@ export const authApi = {
     path: '/auth/links/preview',
     summary: 'Whose an e-mailed link is and what it does, without using it',
     body: z.object({ token: linkToken }),
-    reply: z.object({ email: z.string(), purpose: linkPurpose, hasAccount: z.boolean() }),
+    reply: mailedLink,
   },
   exchangeMagicLink: {
     method: 'POST',
@@ -117,7 +121,7 @@ export const authApi = {
     method: 'PATCH',
     path: '/me',
     summary: 'Change name, language, time zone or briefing time',
-    body: z.object({ displayName: name, locale: language, timeZone, briefingTime }).partial(),
+    body: z.object({ displayName: name, locale: language, timeZone, briefingTime }).partial().extend({ was }),
     reply: account,
   },
   setPassword: {

@@ -1,6 +1,20 @@
 import { z } from 'zod';
 import { role, signedIn } from '../accounts/api';
 import type { Endpoints, Refusals } from '../contract/endpoint';
+import { language } from '../contract/fields';
+
+const timeZone = z.object({
+  id: z.string(),
+  /** The name that some devices still report, such as Asia/Calcutta. */
+  formerId: z.string().nullable(),
+  /** Its own country, and then any whose clocks always agree with it. */
+  countries: z.array(z.string()),
+  /** Its city and country, in the language asked for. */
+  name: z.string(),
+  /** Its large cities and its country, in English. */
+  keywords: z.array(z.string()),
+});
+export type TimeZone = z.infer<typeof timeZone>;
 
 export const systemApi = {
   getHealth: {
@@ -12,6 +26,13 @@ export const systemApi = {
       mode: z.enum(['local', 'production']),
       privacyUrl: z.string().nullable(),
     }),
+  },
+  listTimeZones: {
+    method: 'GET',
+    path: '/time-zones',
+    summary: 'Time zones, named in a language, with the cities and countries to find them by',
+    query: z.object({ locale: language.default('en') }),
+    reply: z.object({ timeZones: z.array(timeZone) }),
   },
   openDemo: {
     method: 'POST',

@@ -1,14 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, toast } from '@/components/ui';
-import { useAction } from '@/hooks/use-action';
+import { Button, Notice, toast } from '@/components/ui';
+import { useSession } from '@/hooks/use-session';
+import { useWrite } from '@/hooks/use-write';
+import { refreshAccount } from '@/store/account';
+import { resendConfirmation } from './endpoints';
 
 export function ResendButton(): ReactElement {
   const { t } = useTranslation();
-  const resend = useAction('resendConfirmation', { refetch: false });
+  const resend = useWrite(resendConfirmation);
 
   async function send(): Promise<void> {
     if ((await resend.run()).ok) toast(t('auth.resent'));
+    await refreshAccount();
   }
 
   return (
@@ -19,5 +23,16 @@ export function ResendButton(): ReactElement {
       loading={resend.pending}
       onPress={send}
     />
+  );
+}
+
+export function UnconfirmedNotice(): ReactElement {
+  const { t } = useTranslation();
+  const { user } = useSession();
+  return (
+    <>
+      <Notice tone="amber" message={t(user?.mailFailed ? 'auth.mailFailed' : 'auth.unconfirmed')} />
+      <ResendButton />
+    </>
   );
 }

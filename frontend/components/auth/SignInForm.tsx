@@ -1,60 +1,72 @@
-import { api } from '@agency/core/api';
+import { authApi } from '@agency/core/accounts/api';
 import { router } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
-import { Button, Row, FailureNotice, Notice, Text } from '@/components/ui';
+import { Button, Row, Notice, SaveButton, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
-import { useAction } from '@/hooks/use-action';
-import { useForm } from '@/hooks/use-form';
+import { useWrite } from '@/hooks/use-write';
+import { useSavingForm } from '@/hooks/use-saving-form';
 import { useFormat } from '@/hooks/use-format';
-import { signIn } from '@/services/session';
+import { signIn } from '@/store/account';
 import { leftToRight } from '@/utils/bidi';
+import { login, sendMagicLink } from './endpoints';
 import { OrRule } from './EntryCard';
 import { EmailField, PasswordField } from './fields';
 
-export function SignInForm(): ReactElement {
+type Purpose = 'magic' | 'reset';
+
+type LinkFormProps = { purpose: Purpose; email: string; onBack: (email: string) => void };
+
+function LinkForm({ purpose, email, onBack }: LinkFormProps): ReactElement {
   const { t } = useTranslation();
   const { language } = useFormat();
-  const login = useAction('login', { quiet: true, refetch: false });
-  const magic = useAction('sendMagicLink', { quiet: true, refetch: false });
-  const [mode, setMode] = useState<'password' | 'link' | 'forgot'>('password');
+  const send = useWrite(sendMagicLink, { quiet: true });
   const [sentTo, setSentTo] = useState<string>();
-  const password = useRef<TextInput>(null);
-  const form = useForm(mode === 'password' ? api.login.body : api.sendMagicLink.body, {
-    email: '',
-    password: '',
-  });
-
-  const submit = form.submit(async (body) => {
-    if ('password' in body) {
-      const outcome = await login.run({ body });
-      if (outcome.ok) await signIn(outcome.data);
-    } else {
-      const outcome = await magic.run({ body: { email: body.email, locale: language } });
+  const form = useSavingForm({
+    schema: authApi.sendMagicLink.body,
+    values: { email },
+    async save({ body }) {
+      const outcome = await send.run({ body: { ...body, locale: language, purpose } });
       setSentTo(outcome.ok ? body.email : undefined);
-    }
+      return outcome;
+    },
+  });
+  return (
+    <>
+      <Text>{t(purpose === 'reset' ? 'auth.forgotHelp' : 'auth.linkHelp')}</Text>
+      <EmailField autoFocus {...form.text('email')} returnKeyType="send" onSubmitEditing={form.submit} />
+      {sentTo && (
+        <Notice
+          tone="green"
+          icon="mail-outline"
+          message={t('auth.linkSent', { email: leftToRight(sentTo) })}
+        />
+      )}
+      <SaveButton form={form} label={t('auth.sendLink')} guard={false} />
+      <Button variant="text" label={t('auth.usePassword')} onPress={() => onBack(form.values.email)} />
+    </>
+  );
+}
+
+export function SignInForm(): ReactElement {
+  const { t } = useTranslation();
+  const send = useWrite(login, { quiet: true });
+  const [purpose, setPurpose] = useState<Purpose>();
+  const password = useRef<TextInput>(null);
+  const form = useSavingForm({
+    schema: authApi.login.body,
+    values: { email: '', password: '' },
+    save: ({ body }) => send.run({ body }),
+    onSaved: signIn,
   });
 
-  if (mode !== 'password') {
-    return (
-      <>
-        <Text>{t(mode === 'forgot' ? 'auth.forgotHelp' : 'auth.linkHelp')}</Text>
-        <EmailField autoFocus {...form.text('email')} returnKeyType="send" onSubmitEditing={submit} />
-        <FailureNotice error={magic.error} />
-        {sentTo && (
-          <Notice
-            tone="green"
-            icon="mail-outline"
-            message={t('auth.linkSent', { email: leftToRight(sentTo) })}
-          />
-        )}
-        <Button label={t('auth.sendLink')} loading={magic.pending} onPress={submit} />
-        <Button variant="text" label={t('auth.usePassword')} onPress={() => setMode('password')} />
-      </>
-    );
+  function backToPassword(email: string): void {
+    form.set('email', email);
+    setPurpose(undefined);
   }
 
+  if (purpose) return <LinkForm purpose={purpose} email={form.values.email} onBack={backToPassword} />;
   return (
     <>
       <EmailField
@@ -62,12 +74,16 @@ export function SignInForm(): ReactElement {
         returnKeyType="next"
         onSubmitEditing={() => password.current?.focus()}
       />
-      <PasswordField ref={password} {...form.text('password')} returnKeyType="go" onSubmitEditing={submit} />
-      <FailureNotice error={login.error} />
-      <Button label={t('auth.signIn')} loading={login.pending} onPress={submit} />
+      <PasswordField
+        {...form.text('password')}
+        ref={(input) => form.text('password').ref((password.current = input))}
+        returnKeyType="go"
+        onSubmitEditing={form.submit}
+      />
+      <SaveButton form={form} label={t('auth.signIn')} guard={false} />
       <Row wrap gap={0} style={styles.links}>
-        <Button variant="text" label={t('auth.useLink')} onPress={() => setMode('link')} />
-        <Button variant="text" label={t('auth.forgot')} onPress={() => setMode('forgot')} />
+        <Button variant="text" label={t('auth.useLink')} onPress={() => setPurpose('magic')} />
+        <Button variant="text" label={t('auth.forgot')} onPress={() => setPurpose('reset')} />
       </Row>
       <OrRule />
       <Button variant="outlined" label={t('auth.register')} onPress={() => router.push('/register')} />

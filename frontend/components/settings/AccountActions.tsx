@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { LeaveAgencyButton } from '@/components/team/LeaveAgencyButton';
 import { Button, Card } from '@/components/ui';
 import { useOptionalAgency } from '@/hooks/use-agency';
-import { signOut } from '@/services/session';
+import { signOut } from '@/store/account';
 import { DeleteAccountButton } from './DeleteAccountButton';
 import { DeleteAgencyDialog } from './DeleteAgencyDialog';
 

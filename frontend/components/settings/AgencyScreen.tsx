@@ -1,52 +1,43 @@
-import { api } from '@agency/core/api';
+import { agencyApi } from '@agency/core/agency/api';
 import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { zoneOptions } from './place';
-import { Loaded, Select, Text, TextField, toast } from '@/components/ui';
-import { useAction } from '@/hooks/use-action';
+import { Select, TextField, toast } from '@/components/ui';
 import { useAgency } from '@/hooks/use-agency';
-import { useCall } from '@/hooks/use-call';
-import { useEditForm } from '@/hooks/use-edit-form';
-import { useFormat } from '@/hooks/use-format';
-import { refreshAccount } from '@/services/session';
+import { useSavingForm } from '@/hooks/use-saving-form';
+import { useWrite } from '@/hooks/use-write';
+import { refreshAccount } from '@/store/account';
+import { updateAgency } from './endpoints';
+import { zoneOptions } from './place';
+import { Places } from './Places';
 import { SettingsForm } from './SettingsForm';
 
 export default function AgencyScreen(): ReactElement {
   const { t } = useTranslation();
   const { agency, isOwner, canEdit } = useAgency();
-  const regions = useCall('listRegions', { query: { locale: useFormat().language } });
-  const form = useEditForm(api.updateAgency.body, {
-    name: agency.name,
-    timeZone: agency.timeZone,
-    currency: agency.currency,
-  });
-  const update = useAction('updateAgency', { quiet: true });
-  const save = form.submit(async (body) => {
-    const saved = await update.run({ body });
-    if (!saved.ok) return;
-    const { name, timeZone, currency } = saved.data;
-    form.reset({ name, timeZone, currency });
-    toast(t('common.saved'));
-    await refreshAccount();
+  const update = useWrite(updateAgency, { quiet: true });
+  const form = useSavingForm({
+    schema: agencyApi.updateAgency.body,
+    values: { name: agency.name, timeZone: agency.timeZone, currency: agency.currency },
+    save: ({ edits }) => update.run({ body: edits }),
+    onSaved() {
+      toast(t('common.saved'));
+      // The list of agencies in Profile has the name too.
+      return refreshAccount();
+    },
   });
   if (!isOwner) return <Redirect href="/settings" />;
 
   return (
-    <SettingsForm
-      title={t('settings.agencyDetails')}
-      dirty={form.dirty}
-      pending={update.pending}
-      error={update.error}
-      onSave={save}
-    >
+    <SettingsForm title={t('settings.agencyDetails')} form={form}>
       <TextField label={t('setup.agency.name')} editable={canEdit} {...form.text('name')} />
-      <Loaded query={regions}>
-        {({ countries, currencies }) => (
+      <Places>
+        {({ timeZones, currencies }) => (
           <>
             <Select
               label={t('setup.agency.timeZone')}
-              options={zoneOptions(countries, [agency.timeZone])}
+              help={t('settings.zoneHelp')}
+              options={zoneOptions(timeZones, agency.country, form.values.timeZone)}
               disabled={!canEdit}
               {...form.field('timeZone')}
             />
@@ -56,10 +47,9 @@ export default function AgencyScreen(): ReactElement {
               disabled={!canEdit}
               {...form.field('currency')}
             />
-            <Text variant="caption">{t('settings.agencyHelp')}</Text>
           </>
         )}
-      </Loaded>
+      </Places>
     </SettingsForm>
   );
 }

@@ -1,20 +1,23 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ConfirmDialog, FailureNotice, Notice, Sheet, Text, toast } from '@/components/ui';
-import { useAction } from '@/hooks/use-action';
+import { useWrite } from '@/hooks/use-write';
 import { useSession } from '@/hooks/use-session';
-import { signOut } from '@/services/session';
+import { forgetUser, signOut } from '@/store/account';
+import { deleteAccount } from './endpoints';
 
 export function DeleteAccountButton(): ReactElement {
   const { t } = useTranslation();
   const [asking, setAsking] = useState(false);
-  const ownsAgency = useSession().memberships.some(({ role }) => role === 'owner');
-  const deletion = useAction('deleteAccount', { quiet: true, refetch: false });
+  const { user, memberships } = useSession();
+  const ownsAgency = memberships.some(({ role }) => role === 'owner');
+  const deletion = useWrite(deleteAccount, { quiet: true });
   const close = (): void => setAsking(false);
 
   async function remove(): Promise<void> {
-    if (!(await deletion.run()).ok) return;
+    if (!user || !(await deletion.run()).ok) return;
     close();
+    await forgetUser(user.id);
     await signOut();
     toast(t('deletion.accountDone'));
   }

@@ -2,13 +2,15 @@ import { confirmsName } from '@agency/core/deletion/confirmation';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getSubscription } from '@/components/billing/endpoints';
 import { LinkButton } from '@/components/billing/LinkButton';
-import { ConfirmDialog, FailureNotice, Notice, TextField, toast } from '@/components/ui';
-import { useAction } from '@/hooks/use-action';
-import { useCall } from '@/hooks/use-call';
+import { ConfirmDialog, FailureNotice, Notice, TextField } from '@/components/ui';
+import { useRead } from '@/hooks/use-read';
+import { useWrite } from '@/hooks/use-write';
 import { STORE_PAGES } from '@/components/billing/open-billing';
-import { refreshAccount } from '@/services/session';
+import { refreshAccount } from '@/store/account';
 import { isolate } from '@/utils/bidi';
+import { deleteAgency } from './endpoints';
 
 type DeleteAgencyDialogProps = { name: string; onClose: () => void };
 
@@ -16,9 +18,9 @@ export function DeleteAgencyDialog({ name, onClose }: DeleteAgencyDialogProps): 
   const { t } = useTranslation();
   const [typed, setTyped] = useState('');
   const [tried, setTried] = useState(false);
-  const source = useCall('getSubscription').data?.source;
+  const source = useRead(getSubscription).data?.source;
   const seller = source && STORE_PAGES[source];
-  const deletion = useAction('deleteAgency', { quiet: true, refetch: false });
+  const deletion = useWrite(deleteAgency, { quiet: true });
   const confirmed = confirmsName(typed, name);
 
   async function remove(): Promise<void> {
@@ -26,7 +28,6 @@ export function DeleteAgencyDialog({ name, onClose }: DeleteAgencyDialogProps): 
     if (!confirmed || !(await deletion.run({ body: { name } })).ok) return;
     onClose();
     await refreshAccount();
-    toast(t('deletion.agencyDone'));
     router.replace('/');
   }
 

@@ -1,37 +1,30 @@
-import { api } from '@agency/core/api';
+import { authApi } from '@agency/core/accounts/api';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { updateProfile } from '@/components/auth/endpoints';
 import { TextField, toast } from '@/components/ui';
-import { useAction } from '@/hooks/use-action';
-import { useEditForm } from '@/hooks/use-edit-form';
+import { useSavingForm } from '@/hooks/use-saving-form';
 import { useSession } from '@/hooks/use-session';
-import { storeAccount } from '@/services/session';
+import { useWrite } from '@/hooks/use-write';
 import { SettingsForm } from './SettingsForm';
 
 export default function NameScreen(): ReactElement {
   const { t } = useTranslation();
-  const form = useEditForm(api.updateProfile.body, { displayName: useSession().user?.displayName ?? '' });
-  const update = useAction('updateProfile', { quiet: true });
-  const save = form.submit(async (body) => {
-    const saved = await update.run({ body });
-    if (!saved.ok) return;
-    storeAccount(saved.data);
-    form.reset({ displayName: saved.data.user.displayName });
-    toast(t('common.saved'));
+  const { user } = useSession();
+  const update = useWrite(updateProfile, { quiet: true });
+  const form = useSavingForm({
+    schema: authApi.updateProfile.body,
+    values: { displayName: user?.displayName ?? '' },
+    save: ({ edits }) => update.run({ body: edits }),
+    onSaved: () => toast(t('common.saved')),
   });
 
   return (
-    <SettingsForm
-      title={t('nav.profile')}
-      dirty={form.dirty}
-      pending={update.pending}
-      error={update.error}
-      onSave={save}
-    >
+    <SettingsForm title={t('nav.profile')} form={form}>
       <TextField
         label={t('auth.name')}
         autoComplete="name"
-        onSubmitEditing={save}
+        onSubmitEditing={form.submit}
         {...form.text('displayName')}
       />
     </SettingsForm>

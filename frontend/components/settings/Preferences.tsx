@@ -1,11 +1,11 @@
 import type { User } from '@agency/core/accounts/api';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { updateProfile } from '@/components/auth/endpoints';
 import { LanguageSelect } from '@/components/auth/LanguageSelect';
 import { Card, Select, toast } from '@/components/ui';
-import { useAction } from '@/hooks/use-action';
+import { useWrite } from '@/hooks/use-write';
 import { useFormat } from '@/hooks/use-format';
-import { storeAccount } from '@/services/session';
 
 type PreferencesProps = { user: User };
 
@@ -17,14 +17,11 @@ const HALF_HOURS = Array.from(
 export function Preferences({ user }: PreferencesProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const update = useAction('updateProfile');
+  const update = useWrite(updateProfile);
   const times = [...new Set([...HALF_HOURS, user.briefingTime])].sort();
 
   async function chooseTime(briefingTime: string): Promise<void> {
-    const saved = await update.run({ body: { briefingTime } });
-    if (!saved.ok) return;
-    storeAccount(saved.data);
-    toast(t('common.saved'));
+    if ((await update.run({ body: { briefingTime } })).ok) toast(t('common.saved'));
   }
 
   return (

@@ -1,9 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getHealth } from '@/components/auth/endpoints';
+import { LinkButton } from '@/components/billing/LinkButton';
 import { ReminderCard } from '@/components/reminder/ReminderCard';
 import { Card, ListRow, Screen } from '@/components/ui';
 import { useOptionalAgency } from '@/hooks/use-agency';
+import { useRead } from '@/hooks/use-read';
 import { useSession } from '@/hooks/use-session';
 import { leftToRight } from '@/utils/bidi';
 import { AccountActions } from './AccountActions';
@@ -21,6 +24,7 @@ export default function SettingsScreen(): ReactElement | null {
   const { t } = useTranslation();
   const { user } = useSession();
   const place = useOptionalAgency();
+  const privacyUrl = useRead(getHealth).data?.privacyUrl;
   if (!user) return null;
 
   return (
@@ -49,6 +53,7 @@ export default function SettingsScreen(): ReactElement | null {
         </Card>
       )}
       <AccountActions />
+      {privacyUrl && <LinkButton label={t('plan.privacy')} url={privacyUrl} />}
     </Screen>
   );
 }

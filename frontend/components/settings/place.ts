@@ -1,28 +1,38 @@
-import type { Api } from '@agency/core/api';
-import type { ReplyOf } from '@agency/core/contract/endpoint';
-import { getTimezone } from 'countries-and-timezones';
+import type { TimeZone } from '@agency/core/system/api';
 
-export type Country = ReplyOf<Api['listRegions']>['countries'][number];
+interface ZoneOption {
+  value: string;
+  label: string;
+  help?: string;
+  keywords?: string[];
+}
 
-/**
- * The time zone says more about where someone works than their language does. Countries share zones, so the
- * language's region chooses among them, and otherwise it is the country of the zone's own city.
- */
-export function countryOfDevice(countries: Country[], timeZone: string, region?: string | null): string {
-  const inZone: string[] = getTimezone(timeZone)?.countries ?? [];
-  const likely = inZone.find((code) => code === region) ?? inZone[0] ?? region;
-  return countries.find(({ code }) => code === likely)?.code ?? '';
+/** Devices still report some zones by their former names. */
+export function findZone(zones: TimeZone[], name: string): TimeZone | undefined {
+  return zones.find(({ id, formerId }) => id === name || formerId === name);
 }
 
 /** The zone to show once a country is chosen. Among several that do not fit the device, the owner picks. */
-export function zoneIn({ timeZones }: Country, present: string): string {
-  if (timeZones.includes(present)) return present;
-  const [only = '', ...others] = timeZones;
+export function zoneIn(zones: TimeZone[], country: string, present: string): string {
+  const inCountry = zones.filter((zone) => zone.countries[0] === country).map(({ id }) => id);
+  if (inCountry.includes(present)) return present;
+  const [only = '', ...others] = inCountry;
   return others.length === 0 ? only : '';
 }
 
-/** Every zone, after the likeliest ones. */
-export function zoneOptions(countries: Country[], first: string[]): { value: string; label: string }[] {
-  const zones = new Set([...first, ...countries.flatMap(({ timeZones }) => timeZones).sort()]);
-  return [...zones].filter(Boolean).map((value) => ({ value, label: value.replaceAll('_', ' ') }));
+/** Every zone, after the chosen one and the country's own. */
+export function zoneOptions(zones: TimeZone[], country: string, chosen: string): ZoneOption[] {
+  const listed = findZone(zones, chosen);
+  const ordered = new Set([
+    ...(listed ? [listed] : []),
+    ...zones.filter((zone) => zone.countries[0] === country),
+    ...zones,
+  ]);
+  const options = [...ordered].map((zone) => ({
+    value: zone === listed ? chosen : zone.id,
+    label: zone.name,
+    help: zone.id === zone.name ? undefined : zone.id.replaceAll('_', ' '),
+    keywords: [...zone.keywords, zone.id, zone.formerId ?? ''],
+  }));
+  return listed || chosen === '' ? options : [{ value: chosen, label: chosen }, ...options];
 }

@@ -1,61 +1,69 @@
-import { api } from '@agency/core/api';
+import { agencyApi } from '@agency/core/agency/api';
 import { getCalendars, getLocales } from 'expo-localization';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, FailureNotice, Select, TextField } from '@/components/ui';
-import { useAction } from '@/hooks/use-action';
-import { useForm } from '@/hooks/use-form';
-import { refreshAccount } from '@/services/session';
-import { countryOfDevice, zoneIn, zoneOptions, type Country } from '@/components/settings/place';
+import { findZone, zoneIn, zoneOptions } from '@/components/settings/place';
+import type { PlaceLists } from '@/components/settings/Places';
+import { Card, SaveButton, Select, TextField } from '@/components/ui';
+import { useSavingForm } from '@/hooks/use-saving-form';
+import { useWrite } from '@/hooks/use-write';
+import { refreshAccount } from '@/store/account';
+import { createAgency } from './endpoints';
 
-type Props = { countries: Country[] };
+/**
+ * The time zone says more about where someone works than their language does. Countries share zones, so the
+ * language's region chooses among them.
+ */
+function placeOfDevice({ countries, timeZones }: PlaceLists): { country: string; timeZone: string } {
+  const reported = getCalendars()[0]?.timeZone ?? 'UTC';
+  const region = getLocales()[0]?.regionCode;
+  const { id = reported, countries: inZone = [] } = findZone(timeZones, reported) ?? {};
+  const likely = inZone.find((code) => code === region) ?? inZone[0] ?? region;
+  return { country: countries.find(({ code }) => code === likely)?.code ?? '', timeZone: id };
+}
 
-export function AgencyForm({ countries }: Props): ReactElement {
+export function AgencyForm({ places }: { places: PlaceLists }): ReactElement {
   const { t } = useTranslation();
-  const create = useAction('createAgency', { quiet: true });
-  // Stays busy until the next step shows, so that a second press cannot create a second agency.
+  const create = useWrite(createAgency, { quiet: true });
+  // Until the next step shows, a second press must not create a second agency.
   const [created, setCreated] = useState(false);
-  const deviceZone = getCalendars()[0]?.timeZone ?? 'UTC';
-  const form = useForm(api.createAgency.body, {
-    name: '',
-    country: countryOfDevice(countries, deviceZone, getLocales()[0]?.regionCode),
-    timeZone: deviceZone,
+  const form = useSavingForm({
+    schema: agencyApi.createAgency.body,
+    values: { name: '', ...placeOfDevice(places) },
+    save: ({ body }) => create.run({ body }),
+    async onSaved({ membershipId }) {
+      setCreated(true);
+      await refreshAccount(membershipId);
+      router.setParams({ new: undefined });
+    },
   });
-  const countryOf = (wanted: string): Country | undefined => countries.find(({ code }) => code === wanted);
-  const likelyZones = [...(countryOf(form.values.country)?.timeZones ?? []), deviceZone];
+  const { country, timeZone } = form.values;
 
   function chooseCountry(code: string): void {
-    const country = countryOf(code);
     form.set('country', code);
-    if (country) form.set('timeZone', zoneIn(country, form.values.timeZone));
+    form.set('timeZone', zoneIn(places.timeZones, code, timeZone));
   }
-
-  const save = form.submit(async (body) => {
-    if (created) return;
-    const outcome = await create.run({ body });
-    if (!outcome.ok) return;
-    setCreated(true);
-    await refreshAccount(outcome.data.membershipId);
-    router.setParams({ new: undefined });
-  });
 
   return (
     <Card>
-      <TextField label={t('setup.agency.name')} onSubmitEditing={save} {...form.text('name')} />
+      <TextField
+        label={t('setup.agency.name')}
+        onSubmitEditing={created ? undefined : form.submit}
+        {...form.text('name')}
+      />
       <Select
         label={t('setup.agency.country')}
-        options={countries.map(({ code, name }) => ({ value: code, label: name }))}
+        options={places.countries.map(({ code, name }) => ({ value: code, label: name }))}
         {...form.field('country')}
         onChange={chooseCountry}
       />
       <Select
         label={t('setup.agency.timeZone')}
-        options={zoneOptions(countries, likelyZones)}
+        options={zoneOptions(places.timeZones, country, timeZone)}
         {...form.field('timeZone')}
       />
-      <FailureNotice error={create.error} />
-      <Button label={t('setup.agency.create')} loading={create.pending || created} onPress={save} />
+      <SaveButton form={form} label={t('setup.agency.create')} disabled={created} guard={false} />
     </Card>
   );
 }

@@ -8,7 +8,8 @@ import { ConnectPortalPanel } from '@/components/portal/ConnectPortalPanel';
 import { InviteCard } from '@/components/team/InviteCard';
 import { ReminderCard } from '@/components/reminder/ReminderCard';
 import { Button, Card, Row, Screen } from '@/components/ui';
-import { useAction } from '@/hooks/use-action';
+import { useWrite } from '@/hooks/use-write';
+import { finishSetup } from './endpoints';
 import { StepProgress } from './StepProgress';
 
 function openToday(): void {
@@ -20,7 +21,7 @@ type Props = { unfinished: SetupStep[] };
 /** Starts at the first unfinished step. A step stays on show once done, until the owner moves on. */
 export function OwnerSteps({ unfinished }: Props): ReactElement {
   const { t } = useTranslation();
-  const finish = useAction('finishSetup');
+  const finish = useWrite(finishSetup);
   const [step, setStep] = useState<SetupStep | 'reminder' | undefined>(unfinished[0]);
 
   if (!step) return <Redirect href="/today" />;
@@ -65,14 +66,14 @@ export function OwnerSteps({ unfinished }: Props): ReactElement {
       <StepProgress step={step} />
       {step === 'figures' && (
         <>
-          <Card>
-            <ConnectPortalPanel />
-          </Card>
           {!isDone && (
             <Card title={t('nav.import')} icon="cloud-upload-outline">
               <ImportPanel onApplied={moveOn} />
             </Card>
           )}
+          <Card>
+            <ConnectPortalPanel />
+          </Card>
         </>
       )}
       {step === 'plan' && (

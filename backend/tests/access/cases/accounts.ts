@@ -14,6 +14,7 @@ function withLink(purpose) {
 
 export const cases = {
   getHealth: { who: 'public' },
+  listTimeZones: { who: 'user' },
   openDemo: { who: 'public', input: () => ({ body: { role: 'agent' } }) },
   register: {
     who: 'public',
