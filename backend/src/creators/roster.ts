@@ -5,15 +5,13 @@ import type { Creator, Leavers, Roster } from '@agency/core/roster/api';
 import { creatorOf } from '@agency/core/roster/creator';
 import { ownCreators, visibleCreators, type CreatorsQuery } from '../access/creators';
 import { wholeAgency, type Scope } from '../access/scope';
-import { inBatches } from '../db/batches';
+import { inBatches, mapInBatches } from '../db/batches';
 import { earlierStandings } from '../figures/read-standings';
 import { notFound } from '../refusal';
 import { asMonthEnded } from './closed-months';
 import { storedRows, type StoredRow } from './stored-rows';
 import { tierLadders } from './tiers';
 import { unlistedAmong } from './unlisted';
-
-export { groupedByAgent } from '@agency/core/roster/groups';
 
 function hasSomething({ status, hasStanding, target, daysTarget, hoursTarget }: StoredRow): boolean {
   return status === 'active' || !!hasStanding || (target ?? daysTarget ?? hoursTarget) !== null;
@@ -49,7 +47,7 @@ async function present(
   const unlisted = await unlistedAmong(scope, month, rows);
   const floors = (await tierLadders(scope))(month);
   const period = { month, today: scope.today };
-  return rows.map((row) => {
+  return mapInBatches(rows, (row) => {
     const profile = {
       id: row.id,
       portalCreatorId: row.portalCreatorId,
@@ -65,7 +63,7 @@ async function present(
       target: row.target,
       daysTarget: row.daysTarget,
       hoursTarget: row.hoursTarget,
-      carriedOver: row.carried === 1,
+      carriedOver: row.diamondsState === 'carried',
     };
     return creatorOf(profile, row, period, floors);
   });

@@ -3,8 +3,8 @@ import type { Standing } from '@agency/core/pace/standing';
 import type { Targets } from '@agency/core/roster/creator';
 import type { SqlBool } from 'kysely';
 import type { CreatorsQuery } from '../access/creators';
-import type { Tables } from '../db/tables/all';
 import type { CreatorRow } from '../db/tables/figures';
+import type { TargetState } from '../db/tables/targets';
 
 const CREATOR_COLUMNS = [
   'id',
@@ -25,7 +25,7 @@ export interface StoredRow extends Pick<CreatorRow, (typeof CREATOR_COLUMNS)[num
   listedThrough: Day | null;
   /** Who has them now. For a closed month, `agentId` becomes who had them then. */
   presentAgentId: string | null;
-  carried: Tables['targets']['carried'] | null;
+  diamondsState: TargetState | null;
 }
 
 export function storedRows(creators: CreatorsQuery, month: Month): Promise<StoredRow[]> {
@@ -49,6 +49,6 @@ export function storedRows(creators: CreatorsQuery, month: Month): Promise<Store
       'openDays',
     ])
     .select(['quietDays', 'quietThrough', 'recentDaily', 'lastMonthDiamonds', 'statedTier', 'tierMove'])
-    .select(['targets.diamonds as target', 'days as daysTarget', 'hours as hoursTarget', 'carried'])
+    .select(['targets.diamonds as target', 'days as daysTarget', 'hours as hoursTarget', 'diamondsState'])
     .execute();
 }

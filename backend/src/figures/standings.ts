@@ -8,47 +8,20 @@ import { touchRoster } from '../agencies/agencies';
 import { inBatches } from '../db/batches';
 import type { CreatorRow } from '../db/tables/figures';
 import { areFew, deleteMonthlyRows, putMonthlyRows } from './monthly-rows';
-import { loadMonth, type ReadingsByCreator } from './read-ledger';
+import { loadMonth } from './read-ledger';
 import { earlierStandings } from './read-standings';
 
 /** How many creators one step of a rebuild takes, with all their months. */
 const REBUILD_STEP = 50;
 
 type Joiner = Pick<CreatorRow, 'id' | 'joinedOn'>;
-export type LedgerCreator = Pick<CreatorRow, 'id' | 'status' | 'joinedOn' | 'wentLive'>;
 
-export function idsOf(creators: readonly { id: string }[]): string[] {
+function idsOf(creators: readonly { id: string }[]): string[] {
   return creators.map(({ id }) => id);
 }
 
-export function monthsAffected(months: readonly Month[]): Month[] {
-  return [...new Set(months)].sort();
-}
-
-export async function loadCreators(scope: WriteScope, ids: readonly string[]): Promise<LedgerCreator[]> {
-  if (ids.length === 0) return [];
-  const wanted = new Set(ids);
-  const creators = await visibleCreators(scope)
-    .select(['id', 'status', 'joinedOn', 'wentLive'])
-    .$if(areFew(ids), (query) => query.where('id', 'in', ids))
-    .execute();
-  return creators.filter(({ id }) => wanted.has(id)).sort((one, other) => (one.id < other.id ? -1 : 1));
-}
-
-export async function writeStandings(
-  scope: WriteScope,
-  creators: readonly LedgerCreator[],
-  months: readonly Month[],
-  revise: (month: Month, readings: ReadingsByCreator) => Promise<ReadonlySet<string>>,
-): Promise<void> {
-  for (const month of creators.length > 0 ? months : []) {
-    const changed = await revise(month, await loadMonth(scope, idsOf(creators), month));
-    await refreshStandings(scope, [...changed], [month]);
-  }
-}
-
 /** Every month in which the agency has figures, or had them when its standings were last written. Oldest first. */
-export async function recordedMonths(scope: WriteScope): Promise<Month[]> {
+async function recordedMonths(scope: WriteScope): Promise<Month[]> {
   const monthsOf = (table: 'figures' | 'standings'): Promise<{ month: Month }[]> =>
     scope.db.selectFrom(table).select('month').distinct().where('agencyId', '=', scope.agency.id).execute();
   const rows = [...(await monthsOf('figures')), ...(await monthsOf('standings'))];
@@ -136,10 +109,10 @@ async function writeBatch(
 export async function refreshStandings(
   scope: WriteScope,
   creatorIds: readonly string[],
-  months?: Month | readonly Month[],
+  months?: readonly Month[],
 ): Promise<void> {
   if (creatorIds.length === 0) return;
-  const changed = months ? [months].flat() : await recordedMonths(scope);
+  const changed = months ?? (await recordedMonths(scope));
   // In the order of their keys, so that each batch of writes touches few pages of an index.
   await inBatches([...new Set(creatorIds)].sort(), (ids) => writeBatch(wholeAgency(scope), ids, changed));
   await touchRoster(scope);

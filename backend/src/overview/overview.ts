@@ -12,6 +12,7 @@ import { wholeAgency, type Scope } from '../access/scope';
 import { creditedCreators, rosterOf } from '../creators/roster';
 import { inBatches } from '../db/batches';
 import { withMonth } from '../figures/monthly-rows';
+import { goalOf } from '../goals/store';
 import { memberNames } from '../agencies/members';
 import { openFollowUps } from './cues';
 
@@ -57,7 +58,7 @@ export async function overviewOf(scope: Scope, month: Month): Promise<Overview> 
   const isOwner = scope.agentId === null;
   const credited = isOwner ? creators : await creditedCreators(scope, month);
   const targeted = credited.filter((creator) => creator.target !== null);
-  const goal = null;
+  const goal = await goalOf(scope, month, scope.agentId);
   const charted = goal === null && targeted.length > 0 ? targeted : credited;
   const own = creators.filter(({ covered }) => !covered);
   const followUps = new Set((await openFollowUps(scope)).map(({ creatorId }) => creatorId));

@@ -3,7 +3,7 @@ import type { WriteScope } from '../access/scope';
 import { touchRoster, updateAgency } from '../agencies/agencies';
 import { closeRoster, reopenRoster } from '../creators/closed-months';
 import { stepRebuild } from '../figures/standings';
-import { carryTargets } from '../targets/store';
+import { dropAutomaticTargets, startTargets } from '../targets/month-start';
 import { closeTeam, reopenTeam } from '../team/months';
 
 /** Is given the month that ends or reopens. In its scope, that month is still open or still closed. */
@@ -12,10 +12,14 @@ type MonthStep = (scope: WriteScope, month: Month) => Promise<unknown>;
 const CLOSING: MonthStep[] = [
   closeRoster,
   closeTeam,
-  async (scope, ended) => scope.agency.carryTargets && carryTargets(scope, addMonths(ended, 1)),
+  (scope, ended) => startTargets(scope, addMonths(ended, 1)),
 ];
 
-const REOPENING: MonthStep[] = [reopenTeam, reopenRoster];
+const REOPENING: MonthStep[] = [
+  reopenTeam,
+  (scope, reopened) => dropAutomaticTargets(scope, addMonths(reopened, 1)),
+  reopenRoster,
+];
 
 async function runSteps(
   steps: readonly MonthStep[],

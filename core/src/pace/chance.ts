@@ -9,14 +9,14 @@ const FEW_DIAMONDS = 30;
 
 /** A logistic model. `npm run odds` fits these numbers, and docs/odds.md says on what. */
 export const CHANCE_WEIGHTS = {
-  constant: 0.094,
-  stretch: -0.023,
-  stretchBySize: -0.398,
-  size: -0.294,
-  sizeSquared: 0,
-  daysLeft: 0.169,
-  quiet: -0.153,
-  trend: 0.225,
+  constant: 0.964,
+  stretch: -0.119,
+  stretchBySize: -0.358,
+  size: -0.908,
+  sizeSquared: 0.091,
+  daysLeft: 0.2,
+  quiet: -0.173,
+  trend: 0.241,
 };
 export type ChanceTerms = typeof CHANCE_WEIGHTS;
 export const CHANCE_TERMS = Object.keys(CHANCE_WEIGHTS) as (keyof ChanceTerms)[];

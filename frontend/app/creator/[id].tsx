@@ -3,6 +3,7 @@ import { CreatorThread } from '@/components/chat/CreatorThread';
 import { NotesTab } from '@/components/coaching/NotesTab';
 import type { CreatorParts, PageCardsProps } from '@/components/creators/CreatorDetail';
 import { CreatorScreen } from '@/components/creators/CreatorScreen';
+import { RecordActions } from '@/components/imports/RecordActions';
 import { MilestonesCard } from '@/components/milestones/MilestonesCard';
 import { TargetHistory } from '@/components/targets/TargetHistory';
 import { TargetSheet } from '@/components/targets/TargetSheet';
@@ -17,7 +18,8 @@ function SideCards({ creator, page, isCurrent }: PageCardsProps): ReactElement {
       {isOwner && isCurrent && <AssignmentCard creator={creator} />}
       <MilestonesCard milestones={page.milestones} today={page.today} />
       <TierHistoryCard months={page.tierHistory} />
-      <TargetHistory creatorId={creator.id} />
+      <TargetHistory changes={page.targetChanges} />
+      <RecordActions creator={creator} />
     </>
   );
 }

@@ -49,7 +49,11 @@ function ChartCards({ creator, page, isCurrent }: PageCardsProps): ReactElement 
         <Card title={t('charts.daily')} icon="bar-chart-outline">
           <DailyChart days={page.days} creator={creator} />
           {page.dayEndsAt && (
-            <Notice tone="blue" icon="time-outline" message={format.timeOfDay(page.dayEndsAt)} />
+            <Notice
+              tone="blue"
+              icon="time-outline"
+              message={t('imports.dayEnds', { time: format.timeOfDay(page.dayEndsAt) })}
+            />
           )}
         </Card>
       )}

@@ -6,6 +6,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CumulativeChart } from '@/components/charts/CumulativeChart';
+import { GoalHeadline } from '@/components/goals/GoalHeadline';
 import { MonthPicker } from '@/components/pace/MonthPicker';
 import { RosterEmpty } from '@/components/creators/RosterEmpty';
 import { ReportButton } from '@/components/reports/ReportButton';
@@ -34,7 +35,11 @@ function OverviewCards({ overview, onOpen }: Props): ReactElement {
       main={
         <Column gap={space.lg}>
           <Card>
-            <GroupHeadline summary={overview} period={overview} />
+            {goal === null ? (
+              <GroupHeadline summary={overview} period={overview} />
+            ) : (
+              <GoalHeadline goal={goal} summary={overview} period={overview} />
+            )}
             <GroupTiles summary={overview} period={overview} />
             {movedAway && <MovedAwayRow totals={movedAway} />}
           </Card>

@@ -1,9 +1,13 @@
+const oneCreator = {
+  who: 'member',
+  plan: 'read',
+  foreign: 'agent',
+  input: (side) => ({ params: { id: side.creatorId } }),
+};
+
 export const cases = {
   getOverview: { who: 'member', plan: 'read' },
-  getCreatorCurves: {
-    who: 'member',
-    plan: 'read',
-    foreign: 'agent',
-    input: (side) => ({ params: { id: side.creatorId } }),
-  },
+  getRosterCues: { who: 'member', plan: 'read' },
+  getCreatorCurves: oneCreator,
+  getCreatorPage: oneCreator,
 };
