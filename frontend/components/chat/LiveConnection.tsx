@@ -1,3 +1,0 @@
-export function LiveConnection(): null {
-  return null;
-}
