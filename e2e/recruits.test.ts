@@ -22,7 +22,7 @@ test('acceptance 11', async () => {
   await page.getByRole('button', { name: 'Save' }).click();
   await page.getByRole('button', { name: 'Check eligibility' }).click();
 
-  await expectPage(resultOf(page, 'Followers: at least 1,000')).toContainText('Fail');
+  await expectPage(resultOf(page, 'At least 1,000 followers')).toContainText('Fail');
   await expectPage(page.getByText('Fail', { exact: true })).toHaveCount(1);
   await expectPage(page.getByText('Pass', { exact: true })).toHaveCount(2);
 });
@@ -62,7 +62,7 @@ test('the edit form shows what has changed since it was cached, and saves only w
   const { id } = await agent.call('createRecruit', { body: { name: 'Mia', handle: 'mia', followers: 600 } });
   const edit = (body) => owner.call('updateRecruit', { params: { id }, body });
   const page = await app.open(`/recruit/${id}/edit`, { as: agent });
-  await page.waitForFunction(() => Object.values(localStorage).join('').includes('getRecruit'));
+  await page.waitForFunction(() => Object.values(localStorage).join('').includes('listRecruits'));
   await edit({ followers: 700 });
   await page.reload();
   await expectPage(page.getByLabel('Followers')).toHaveValue('700');
@@ -75,4 +75,40 @@ test('the edit form shows what has changed since it was cached, and saves only w
     followers: 700,
     notes: 'Call after six',
   });
+});
+
+test("a phone keeps its stage through another's edit, warns of a handle added twice, and reads offline", async () => {
+  const owner = await seedAgency(app.server);
+  const agent = await seedAgent(app.server, owner);
+  const add = (name, rest) =>
+    agent.call('createRecruit', { body: { name, handle: name, followers: 600, ...rest } });
+  const { id } = await add('Mia', {});
+  await add('Noor', { stage: 'offer', notes: 'Sings on Fridays' });
+  const page = await app.open('/pipeline', { as: agent });
+  const press = (name) => page.getByRole('button', { name, exact: true }).click();
+  await press('Offer (1)');
+  app.server.clock.advance({ minutes: 1 });
+  await owner.call('updateRecruit', { params: { id }, body: { stage: 'signed' } });
+  await expectPage(page.getByText('Signed (1)')).toBeVisible();
+  await expectPage(page.getByRole('link', { name: /Noor/ })).toBeVisible();
+
+  await press('Add recruit');
+  await page.getByLabel('Name', { exact: true }).fill('Mia again');
+  await page.getByLabel('Handle').fill('https://www.tiktok.com/@mia?lang=en');
+  await page.getByLabel('Followers').fill('-1');
+  await expectPage(page.getByLabel('Handle')).toHaveValue('mia');
+  await expectPage(page.getByText('already in the pipeline: Mia (Signed)')).toBeVisible();
+  await press('Save');
+  await press('Save anyway');
+  await expectPage(page.getByText('Enter a whole number from 0 to 1,000,000,000.')).toBeVisible();
+  await page.getByLabel('Followers').fill('1');
+  await press('Save');
+  await press('Save anyway');
+  await expectPage(page.getByRole('heading', { name: 'Mia again' })).toBeVisible();
+
+  await press('Back');
+  await page.context().setOffline(true);
+  await press('Offer (1)');
+  await page.getByRole('link', { name: /Noor/ }).click();
+  await expectPage(page.getByText('Sings on Fridays')).toBeVisible();
 });

@@ -421,7 +421,7 @@ test("tier history follows each month before's diamonds, by that month's own tie
     { month: '2027-03', tier: '3', tierMove: 'ranked_up' },
     { month: '2027-02', tier: '1', tierMove: null },
   ]);
-  await owner.call('updateAgency', { body: { tierFloors: [0, 10_000, 20_000, 30_000] } });
+  await owner.call('updateTargetSettings', { body: { tierFloors: [0, 10_000, 20_000, 30_000] } });
   const { months } = await owner.call('getTierHistory', { params: { id } });
   expect(months.map(({ tier }) => tier)).toEqual(['4', '3', '1']);
 });

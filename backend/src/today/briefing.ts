@@ -6,7 +6,7 @@ import { addMonths, type Month } from '@agency/core/calendar/dates';
 import type { Curve } from '@agency/core/figures/curves';
 import type { Milestone } from '@agency/core/milestones/milestones';
 import { hasStopped } from '@agency/core/pace/pace';
-import { quietnessOf } from '@agency/core/pace/quiet';
+import { countRisk } from '@agency/core/pace/quiet';
 import { totalsOf } from '@agency/core/pace/totals';
 import { summaryOf } from '@agency/core/roster/summary';
 import { nearTierAim } from '@agency/core/roster/tier-aim';
@@ -68,7 +68,7 @@ export async function briefingOf(
     targetedProjectedAtClose:
       targeted.projectedAtClose === targeted.projected ? null : targeted.projectedAtClose,
     atRisk: active.filter(({ atRisk }) => atRisk).length,
-    dormant: active.filter((creator) => creator.atRisk && quietnessOf(creator) === 'dormant').length,
+    dormant: countRisk(active).dormant,
     nearTier: active.filter((creator) => nearTierAim(creator, scope) !== null).length,
     withoutTarget: active.filter(({ target }) => target === null).length,
     unassigned: active.filter(({ agentId }) => agentId === null).length,

@@ -1,5 +1,6 @@
 import { MEMBER_EDITS, MEMBER_READS } from '../access/door';
 import { route, type Route } from '../access/route';
+import { goalOf } from '../goals/store';
 import { itemsOf } from './items';
 import { keepShown, listFor } from './lists';
 import { markAction } from './marks';
@@ -9,7 +10,7 @@ export const todayRoutes: Route[] = [
     const list = await listFor(scope);
     const { built } = list;
     const actions = await itemsOf(scope, built.actions, list);
-    const goal = null;
+    const goal = await goalOf(scope, scope.month, scope.agentId);
     if (!scope.viewingAs) keepShown(services, scope, list);
     return { ...built, briefing: { ...built.briefing, goal }, actions };
   }),

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { Fragment, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { nameOf } from '@/components/pace/pace-look';
+import { useProgressText } from '@/components/pace/use-progress-text';
 import { Button, Card, Column, EmptyState, Row, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { ActionRow } from './ActionRow';
@@ -20,7 +20,7 @@ type Props = {
 
 export function ActionList({ morning: { date, actions, more }, aside }: Props): ReactElement {
   const { t } = useTranslation();
-  const progressText = nameOf;
+  const progressText = useProgressText().textFor;
   const [moving, setMoving] = useState(false);
   useEffect(() => {
     const timer = moving ? setTimeout(() => setMoving(false), DOUBLE_TAP_MS) : undefined;

@@ -5,7 +5,9 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { GoalHeadline } from '@/components/goals/GoalHeadline';
 import { GroupHeadline } from '@/components/pace/GroupHeadline';
+import { GroupProjection } from '@/components/pace/GroupProjection';
 import { Row, Text, Touchable } from '@/components/ui';
 import { colors, radii, space, TOUCH_TARGET, type Tone } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
@@ -26,11 +28,12 @@ export function BriefingCard({ briefing, date }: Props): ReactElement {
   return (
     <View style={[styles.card, twoColumns && styles.across]}>
       <Touchable role="link" style={half} onPress={() => router.navigate('/overview')}>
-        {goal === null ? <GroupHeadline {...headline} /> : null}
+        {goal === null ? <GroupHeadline {...headline} /> : <GoalHeadline {...headline} goal={goal} />}
       </Touchable>
       <View style={half}>
         {lastClose && lastClose.diamonds !== null && <CloseLine close={lastClose} />}
         <View style={styles.counts}>
+          <GroupProjection {...headline} />
           <Count
             label={t('pace.at_risk')}
             count={briefing.atRisk - dormant}
@@ -43,9 +46,6 @@ export function BriefingCard({ briefing, date }: Props): ReactElement {
             count={milestonesDue}
             onPress={milestonesDue > 0 ? () => showMilestones(true) : showView('new')}
           />
-          {dormant > 0 && (
-            <Count label={t('pace.silent')} count={dormant} tone="grey" onPress={showView('dormant')} />
-          )}
         </View>
       </View>
       {showingMilestones && <MilestonesDueSheet briefing={briefing} onClose={() => showMilestones(false)} />}

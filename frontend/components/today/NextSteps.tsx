@@ -4,11 +4,12 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { getSetup } from '@/components/setup/endpoints';
 import { ListRow } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useAgency } from '@/hooks/use-agency';
-import { useCall } from '@/hooks/use-call';
 import { useLayout } from '@/hooks/use-layout';
+import { useRead } from '@/hooks/use-read';
 
 type Props = { briefing: Briefing };
 
@@ -17,7 +18,7 @@ export function NextSteps({ briefing }: Props): ReactElement | null {
   const { t } = useTranslation();
   const { agency, canEdit } = useAgency();
   const { twoColumns } = useLayout();
-  const setup = useCall('getSetup');
+  const setup = useRead(getSetup);
   const [step] = setup.data ? unfinishedSteps(agency, setup.data.finished) : [];
   const { withoutTarget } = briefing;
   const unassigned = agency.seatsUsed > 0 ? briefing.unassigned : 0;

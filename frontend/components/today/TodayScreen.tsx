@@ -3,6 +3,8 @@ import type { Morning } from '@agency/core/today/api';
 import { router } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { UploadPrompt } from '@/components/imports/UploadPrompt';
+import { LastMonthCard } from '@/components/reports/LastMonthCard';
 import { Card, Column, EmptyState, Loaded, Screen } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useAgency } from '@/hooks/use-agency';
@@ -43,22 +45,22 @@ function MorningView({ morning }: Props): ReactElement {
   const { twoColumns } = useLayout();
   const { briefing, actions } = morning;
   const hasCreators = briefing.totals.creators > 0;
-  const nextSteps = isOwner && <NextSteps briefing={briefing} />;
-  if (!hasCreators && actions.length === 0) {
-    return (
-      <>
-        <NoCreators />
-        {nextSteps}
-      </>
-    );
-  }
-  const aside = <>{nextSteps}</>;
+  const aside = (
+    <>
+      <LastMonthCard />
+      {isOwner && <NextSteps briefing={briefing} />}
+    </>
+  );
   const asideFirst = twoColumns || actions.length === 0;
+  // An agent with no creators may still be covering another's.
+  const isEmpty = !hasCreators && actions.length === 0;
   return (
-    <Column gap={space.md}>
+    <Column gap={twoColumns ? space.md : space.sm}>
+      <UploadPrompt finishedThrough={briefing.lastClose?.through} />
       {hasCreators && <BriefingCard briefing={briefing} date={morning.date} />}
+      {isEmpty && <NoCreators />}
       {asideFirst && aside}
-      <ActionList morning={morning} aside={!asideFirst && aside} />
+      {!isEmpty && <ActionList morning={morning} aside={!asideFirst && aside} />}
     </Column>
   );
 }
