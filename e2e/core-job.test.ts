@@ -34,6 +34,7 @@ test("a new owner goes from the portal's workbook to a creator's diamonds, proje
 
   await chooseFiles(page, { name: 'Creator data 2027_04_10 09_15 UTC+0.xlsx', bytes });
   await shown('10,684');
+  await expectPage(page.getByRole('button', { name: 'Apply import' })).toBeInViewport({ ratio: 1 });
   await press('Apply import');
   await shown('Step 3 of 4');
   await press('Finish later');

@@ -26,7 +26,7 @@ test('any text and numbers come back as they were put, the later row replacing t
     fc.asyncProperty(rows, rows, async (first, second) => {
       await admin.deleteFrom('things').execute();
       await putRows(admin, 'things', first);
-      await putRows(admin, 'things', second.values(), ['id']);
+      await putRows(admin, 'things', second, ['id']);
       expect(await stored()).toEqual([...second, ...first.slice(second.length)]);
     }),
     { numRuns: 40 },

@@ -4,7 +4,8 @@ import { setImmediate } from 'node:timers/promises';
 export const BATCH_SIZE = 250;
 
 /** Successive slices, never an empty one. */
-export function slicesOf<T>(items: readonly T[], size = BATCH_SIZE): T[][] {
+export function slicesOf<T>(iterable: Iterable<T>, size = BATCH_SIZE): T[][] {
+  const items = [...iterable];
   const length = Math.ceil(items.length / size);
   return Array.from({ length }, (_, index) => items.slice(index * size, (index + 1) * size));
 }

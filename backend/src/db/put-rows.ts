@@ -23,10 +23,10 @@ function replacing(insert: Insert, table: string, key: string[], columns: string
 export async function putRows<Tables, Table extends keyof Tables & string>(
   db: Kysely<Tables>,
   table: Table,
-  rows: Iterable<Insertable<Tables[Table]>>,
+  rows: readonly Insertable<Tables[Table]>[],
   key?: (keyof Tables[Table] & string)[],
 ): Promise<void> {
-  await inBatches([...rows] as Record<string, unknown>[], (batch) => {
+  await inBatches(rows as readonly Record<string, unknown>[], (batch) => {
     const insert = (db as unknown as Kysely<AnyTables>).insertInto<string>(table).values(batch);
     return (key ? replacing(insert, table, key, Object.keys(batch[0] ?? {})) : insert).execute();
   });

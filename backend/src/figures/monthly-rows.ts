@@ -51,7 +51,7 @@ export async function putMonthlyRows<T extends MonthlyTable>(
   { db, agency }: WriteScope,
   table: T,
   month: Month,
-  rows: Iterable<Tables[T]>,
+  rows: readonly Tables[T][],
 ): Promise<void> {
   // A month's first rows have nothing to replace, and a plain insert is a quarter faster.
   const stored = await db

@@ -1,8 +1,9 @@
 import { reloaded } from '../access/enter';
 import type { WriteScope } from '../access/scope';
+import { followFigures } from '../targets/month-start';
 
 /** What other features do in the same transaction, once figures and standings have changed. */
-const STEPS: ((scope: WriteScope) => Promise<void>)[] = [];
+const STEPS: ((scope: WriteScope) => Promise<void>)[] = [followFigures];
 
 export async function afterFigures(scope: WriteScope): Promise<void> {
   const current = await reloaded(scope);

@@ -9,6 +9,7 @@ import { loadStoredMonth } from '../figures/read-ledger';
 import { refreshStandings } from '../figures/standings';
 import { revisedRow, writeRevisions, type Revision } from '../figures/write-ledger';
 import { refuse } from '../refusal';
+import { mergeTargets } from '../targets/records';
 import { moveCreators } from '../team/moves';
 import { afterFigures } from './after-figures';
 import { rewriteFacts } from './creator-facts';
@@ -63,14 +64,15 @@ async function mergeFigures(scope: WriteScope, goneId: string, keptId: string): 
   await writeRevisions(scope, revisions);
 }
 
-/** What a merge does with each table that refers to a creator. With `null`, the rows just go. A test holds it complete. */
+/** What a merge does with each table that refers to a creator. With `null`, nothing. A test holds it complete. */
 export const MERGES: Partial<Record<keyof Tables, Merge | null>> = {
   closedRosters: filling('closedRosters', 'month'),
   closedAssignments: filling('closedAssignments', 'month'),
   figures: mergeFigures,
   standings: null,
-  targets: filling('targets', 'month'),
-  targetChanges: moving('targetChanges'),
+  targets: mergeTargets,
+  // They move with the targets.
+  targetChanges: null,
   assignmentChanges: moving('assignmentChanges'),
   scheduledMoves: filling('scheduledMoves', 'month'),
   declinedMoves: filling('declinedMoves', 'agencyId'),

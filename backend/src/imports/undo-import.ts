@@ -8,6 +8,8 @@ import type { ImportRow } from '../db/tables/imports';
 import { refreshStandings } from '../figures/standings';
 import { revisionWithout, writeRevisions, type Revision } from '../figures/write-ledger';
 import { notFound, refuse } from '../refusal';
+import { retargetAfterUndo } from '../targets/month-start';
+import { withOwnTargets } from '../targets/records';
 import { undoMoves } from '../team/moves';
 import { afterFigures } from './after-figures';
 import { loadFacts, rewriteFacts } from './creator-facts';
@@ -43,7 +45,7 @@ async function writtenAbout({ db, agency }: Scope): Promise<Set<string | null>> 
 async function dropAdded(scope: WriteScope, added: ReadonlySet<string>): Promise<void> {
   const withoutFigures = await visibleCreators(scope).select('id').where('wentLive', 'is', null).execute();
   const ids = withoutFigures.map(({ id }) => id).filter((id) => added.has(id));
-  const workedOn = new Set([...(await writtenAbout(scope))]);
+  const workedOn = new Set([...(await writtenAbout(scope)), ...(await withOwnTargets(scope, ids))]);
   await inBatches(
     ids.filter((id) => workedOn.has(id)),
     (batch) => updateCreators(scope).set({ listedAt: null }).where('id', 'in', batch).execute(),
@@ -67,6 +69,8 @@ async function restoreCreators(scope: WriteScope, row: ImportRow): Promise<void>
   await refreshStandings(scope, await rewriteFacts(scope, restored));
   await undoMoves(scope, row.id);
   await dropAdded(scope, added);
+  const newStatus = restored.flatMap(({ before, after }) => (before.status === after.status ? [] : after.id));
+  await retargetAfterUndo(scope, newStatus, row.appliedAt);
   await afterFigures(scope);
 }
 

@@ -1,15 +1,12 @@
 import { expect, test } from 'vitest';
-import { seedAgent } from '../support/seed';
+import { seedDeputy } from '../support/seed';
 import { diamondsOf, exportOf, leaver, rosterOf, row } from './exports';
 import { setUp } from './set-up';
 
 async function withDeputy() {
   const world = await setUp();
   const { server, owner, load } = world;
-  const deputy = await seedAgent(server, owner, { displayName: 'Dee Deputy' });
-  await server.write(owner.agencyId, ({ db }) =>
-    db.updateTable('memberships').set({ deputy: 1 }).where('id', '=', deputy.membershipId).execute(),
-  );
+  const deputy = await seedDeputy(server, owner, { displayName: 'Dee Deputy' });
   await load('2027-04-04', [row(1, 'mine', 100), row(2, 'secret_a', 777_000), row(3, 'secret_b', 777_000)]);
   const roster = await rosterOf(owner);
   await owner.call('assignCreators', {

@@ -82,6 +82,15 @@ export async function seedAgent(server, owner, profile = {}) {
   return asMember(server, user, owner.agencyId, id);
 }
 
+/** An agent who may upload the daily file. */
+export async function seedDeputy(server, owner, profile = {}) {
+  const deputy = await seedAgent(server, owner, profile);
+  await server.write(owner.agencyId, ({ db }) =>
+    db.updateTable('memberships').set({ deputy: 1 }).where('id', '=', deputy.membershipId).execute(),
+  );
+  return deputy;
+}
+
 /** The month's totals through a day. Taken at the clock's present unless `takenAt` says otherwise. */
 export function reading(through, diamonds, { takenAt, ...rest } = {}) {
   const stated = {

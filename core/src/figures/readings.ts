@@ -42,10 +42,10 @@ export function daysEndedIn(month: Month): (reading: Reading) => number {
   return ({ takenAt }) => Math.floor((takenAt - monthStart) / DAY_MS);
 }
 
-/** Gives, for a reading of `month`, whether its last day was over when it was taken. */
+/** Gives, for a reading of `month`, whether it states diamonds, and was taken once its last day was over. */
 export function finishedIn(month: Month): (reading: Reading) => boolean {
   const daysEnded = daysEndedIn(month);
-  return (reading) => daysEnded(reading) >= reading.day;
+  return (reading) => reading.diamonds !== null && daysEnded(reading) >= reading.day;
 }
 
 /**

@@ -10,7 +10,6 @@ export function onlyRepeats(added: readonly Reading[], known: readonly Reading[]
     const isFinal = (some: Reading): boolean => some.from === 1 && isFinished(some);
     return (
       isFinal(reading) &&
-      reading.diamonds !== null &&
       FIELDS.every((field) => {
         if (reading[field] === null) return true;
         const rival = prevailing(rivals, field).at(-1);
