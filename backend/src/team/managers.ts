@@ -1,4 +1,4 @@
-import { portalKey, suggestAgent } from '@agency/core/team/assignment';
+import { portalKey, suggestAgent } from '@agency/core/team/portal-matches';
 import type { PortalName, PortalNames } from '@agency/core/team/assignments-api';
 import { visibleCreators } from '../access/creators';
 import type { Scope, WriteScope } from '../access/scope';

@@ -1,4 +1,5 @@
 import type { Month } from '@agency/core/calendar/dates';
+import { countRisk } from '@agency/core/pace/quiet';
 import { totalsOf } from '@agency/core/pace/totals';
 import type { Creator } from '@agency/core/roster/api';
 import { groupedByAgent } from '@agency/core/roster/groups';
@@ -15,9 +16,11 @@ import { listDifferences } from './differences';
 import { releasedCreators } from './moves';
 
 function groupOf(creators: readonly Creator[], month: Month): Team['unassigned'] {
+  const { atRisk, dormant } = countRisk(creators);
   return {
     creatorCount: workloadOf(creators).creators,
-    atRiskCount: creators.filter(({ atRisk }) => atRisk).length,
+    atRiskCount: atRisk + dormant,
+    dormantCount: dormant,
     totals: totalsOf(creators, month),
   };
 }

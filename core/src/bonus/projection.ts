@@ -76,6 +76,14 @@ export function projectBonus(
   return { projected, counted, amount: Big(rule.value).times(counted).div(100).toFixed(minorDigits) };
 }
 
+/** What these creators would come to under a rule, for a preview. */
+export function amountUnder(
+  { rule, currency }: { rule: BonusRule | null; currency: string },
+  earners: readonly Earner[],
+): Decimal | null {
+  return rule && projectBonus(rule, earners, minorDigitsOf(currency)).amount;
+}
+
 /**
  * Each creator's part of the bonus, in the order given. Smallest units that do not divide go to the
  * largest remainders, so the parts add up to the total exactly.

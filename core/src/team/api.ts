@@ -10,7 +10,13 @@ import { assignmentsApi, handout, person } from './assignments-api';
 const typedCode = z.object({ code: text(64).min(1) });
 
 /** `creatorCount` counts active creators; `totals` also holds the diamonds of those who left. */
-const group = z.object({ creatorCount: count, atRiskCount: count, totals });
+const group = z.object({
+  creatorCount: count,
+  atRiskCount: count,
+  /** Those of the creators at risk who are dormant. */
+  dormantCount: count,
+  totals,
+});
 
 const teamMember = group.extend({
   id,

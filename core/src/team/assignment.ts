@@ -28,7 +28,13 @@ export interface RosterChange<C> {
 }
 
 /** `equal` gives each agent the same share of the chosen creators; `level` evens out their whole rosters. */
-export type SpreadMode = 'equal' | 'level';
+type SpreadMode = 'equal' | 'level';
+
+/** Who is to get some creators: several agents by a `spread`, or else at most one, with `null` for nobody. */
+export interface Receivers {
+  agentIds: (string | null)[];
+  spread: SpreadMode | null;
+}
 
 export function workloadOf(creators: readonly Assignable[] = []): Workload {
   const active = creators.filter(({ status }) => status === 'active');
@@ -141,19 +147,13 @@ export function spreadEvenly(
   return handoutsOf(moves);
 }
 
-/** The portal spells one manager or group in several ways, differing in case and spacing. */
-export function portalKey(name: string): string {
-  return name.normalize('NFKC').trim().replace(/\s+/g, ' ').toLowerCase();
-}
-
-/** The one member whose address, or else whose name, is this manager or group. The owner still confirms it. */
-export function suggestAgent(
-  name: string,
-  members: readonly { id: string; email: string; displayName: string }[],
-): string | null {
-  const key = portalKey(name);
-  const byAddress = members.filter(({ email }) => portalKey(email) === key);
-  const [only, another] =
-    byAddress.length > 0 ? byAddress : members.filter(({ displayName }) => portalKey(displayName) === key);
-  return only && !another ? only.id : null;
+/** Where the chosen creators go. With no receiver, nobody moves. */
+export function handOut(
+  roster: readonly Assignable[],
+  creatorIds: string[],
+  { agentIds, spread }: Receivers,
+): Handout[] {
+  if (spread === null) return agentIds.map((agentId) => ({ agentId, creatorIds }));
+  const [first, ...rest] = agentIds.filter((id) => id !== null);
+  return first === undefined ? [] : spreadEvenly(roster, creatorIds, [first, ...rest], spread);
 }

@@ -3,10 +3,11 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, QueryState } from '@/components/ui';
 import { useAgency } from '@/hooks/use-agency';
-import { useCall } from '@/hooks/use-call';
+import { useRead } from '@/hooks/use-read';
 import { BonusBreakdown } from './BonusBreakdown';
 import { BonusCard } from './BonusCard';
 import { BonusRuleSheet } from './BonusRuleSheet';
+import { getAgentBonus } from './endpoints';
 
 type Props = {
   agentId: string;
@@ -20,7 +21,7 @@ type Props = {
 export function AgentBonus({ agentId, query, editable, children }: Props): ReactElement {
   const { t } = useTranslation();
   const { canEdit } = useAgency();
-  const call = useCall('getAgentBonus', { params: { id: agentId }, query });
+  const call = useRead(getAgentBonus, { params: { id: agentId }, query });
   const [editing, setEditing] = useState(false);
   const bonus = call.data;
 

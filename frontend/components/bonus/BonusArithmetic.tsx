@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Properties, PropertyRow } from '@/components/ui';
 import { useFormat } from '@/hooks/use-format';
-import { percentText } from './bonus-text';
+import { percentText, rateText } from './bonus-text';
 
 type Props = { rule: BonusRule; result: Pick<BonusSummary, 'projected' | 'counted' | 'amount' | 'currency'> };
 
@@ -24,7 +24,11 @@ export function BonusArithmetic({
       {hasThreshold && <PropertyRow label={t('bonus.threshold')} value={format.number(rule.threshold)} />}
       {hasThreshold && <PropertyRow label={t('bonus.above')} value={format.number(counted)} />}
       {!isPercent && <PropertyRow label={t('bonus.onTarget')} value={format.number(counted)} />}
-      <PropertyRow label={t(`bonus.value.${rule.type}`)} value={value} />
+      <PropertyRow
+        label={t(`bonus.value.${rule.type}`)}
+        help={isPercent ? rateText(t, format, rule, currency) : undefined}
+        value={value}
+      />
       <PropertyRow
         total
         label={t('bonus.projected')}

@@ -19,7 +19,7 @@ export function BonusBreakdown({ bonus, collapsible }: Props): ReactElement | nu
   function basisOf(projected: number | null, target?: number | null): string {
     if (projected === null) return t('pace.no_figures');
     if (rule?.type === 'percent_of_diamonds' || target === undefined)
-      return t('bonus.rowProjected', { projected });
+      return t('bonus.rowProjected', { count: projected });
     return target === null ? t('pace.no_target') : t('bonus.rowTarget', { projected, target });
   }
 
@@ -39,7 +39,7 @@ export function BonusBreakdown({ bonus, collapsible }: Props): ReactElement | nu
         )}
         {movedAway && (
           <PropertyRow
-            label={t('figures.movedAway', { number: movedAway.creators })}
+            label={t('bonus.movedAway', { count: movedAway.creators })}
             help={basisOf(movedAway.projected)}
             value={format.currency(movedAway.amount, currency)}
           />

@@ -1,4 +1,5 @@
 import type { Bonus } from '@agency/core/bonus/api';
+import { isPast } from '@agency/core/pace/display';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -24,7 +25,12 @@ export function BonusCard({ bonus, action }: Props): ReactElement {
           {rule && <Tag tone="blue" label={t('bonus.projection')} />}
         </Row>
         {amountAtClose !== null && (
-          <Text muted>{t('pace.atClose', { value: format.currency(amountAtClose, currency) })}</Text>
+          <Text muted>{t('bonus.atClose', { value: format.currency(amountAtClose, currency) })}</Text>
+        )}
+        {rule && isPast(bonus) && bonus.projected !== null && (
+          <Text tone={bonus.final ? 'green' : 'amber'}>
+            {t(bonus.final ? 'bonus.final' : 'bonus.awaiting')}
+          </Text>
         )}
       </Column>
       {rule && <BonusArithmetic rule={rule} result={bonus} />}

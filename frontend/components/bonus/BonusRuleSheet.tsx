@@ -3,65 +3,135 @@ import {
   BONUS_TYPES,
   decimalsAllowed,
   fitsDecimals,
+  minorDigitsOf,
+  percentOf,
+  perThousandOf,
   projectBonus,
   type BonusRule,
+  type BonusType,
+  type Decimal,
 } from '@agency/core/bonus/projection';
+import type { Language } from '@agency/core/text/languages';
 import { asTyped, readDecimal, readWhole } from '@agency/core/text/typed-numbers';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, FailureNotice, NumberField, Row, Segmented, Sheet, Text, toast } from '@/components/ui';
-import { useAction } from '@/hooks/use-action';
+import { z } from 'zod';
+import {
+  Button,
+  FailureNotice,
+  NumberField,
+  Row,
+  SaveButton,
+  Segmented,
+  Sheet,
+  Switch,
+  Text,
+  toast,
+} from '@/components/ui';
+import { useAgency } from '@/hooks/use-agency';
 import { useFormat } from '@/hooks/use-format';
+import { useSavingForm } from '@/hooks/use-saving-form';
+import { useWrite } from '@/hooks/use-write';
 import { BonusArithmetic } from './BonusArithmetic';
+import { setAllBonusRules, setBonusRule } from './endpoints';
+import { RulePreview } from './RulePreview';
 
 type Props = { agentId: string; bonus: Bonus; onClose: () => void };
 
+/** `perThousand` is the percent rule's `value` in other words: typing either fills the other. */
+type Typed = { value: string; perThousand: string; threshold: string; type: BonusType; forAll: boolean };
+
 /** Without figures, the rule is tried on one creator on target with this many diamonds over the threshold. */
 const EXAMPLE_DIAMONDS = 1_000_000;
+
+function typedOf(rule: BonusRule | null, language: Language): Typed {
+  return {
+    value: rule ? asTyped(rule.value, language) : '',
+    perThousand: rule?.type === 'percent_of_diamonds' ? asTyped(perThousandOf(rule.value), language) : '',
+    threshold: rule && rule.threshold !== null ? asTyped(rule.threshold, language) : '',
+    type: rule?.type ?? BONUS_TYPES[0],
+    forAll: false,
+  };
+}
+
+function ruleOf({ type, value, threshold }: Typed, language: Language): object | null {
+  if (value.trim() === '') return null;
+  const hasThreshold = type === 'percent_of_diamonds' && threshold.trim() !== '';
+  return {
+    type,
+    value: readDecimal(value, language),
+    threshold: hasThreshold ? (readWhole(threshold, language) ?? NaN) : null,
+  };
+}
 
 export function BonusRuleSheet({ agentId, bonus, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { language } = format;
-  const save = useAction('setBonusRule', { quiet: true });
-  const { currency, minorDigits, rule: stored } = bonus;
-  const [initial] = useState({
-    type: stored?.type ?? BONUS_TYPES[0],
-    value: stored ? asTyped(stored.value, language) : '',
-    threshold: stored?.threshold ? asTyped(stored.threshold, language) : '',
+  const { currency, seatsUsed } = useAgency().agency;
+  const saveOne = useWrite(setBonusRule, { quiet: true });
+  const saveAll = useWrite(setAllBonusRules, { quiet: true });
+  const clear = useWrite(setBonusRule, { quiet: true });
+  const params = { id: agentId };
+  const minorDigits = minorDigitsOf(currency);
+  // A rule that is still in an earlier currency is typed afresh.
+  const sameCurrency = bonus.currency === currency;
+  const schema = z.object({
+    rule: bonusRule.pipe(
+      z
+        .custom<BonusRule>()
+        .refine((rule) => fitsDecimals(rule.value, decimalsAllowed(rule.type, minorDigits))),
+    ),
   });
-  const [typed, setTyped] = useState(initial);
-  const [tried, setTried] = useState(false);
 
-  const { type } = typed;
-  const isPercent = type === 'percent_of_diamonds';
-  const decimals = decimalsAllowed(type, minorDigits);
-  const value = bonusRule.shape.value.safeParse(readDecimal(typed.value, language)).data;
-  const valueFits = value !== undefined && fitsDecimals(value, decimals);
-  const hasThreshold = isPercent && typed.threshold.trim() !== '';
-  const threshold = hasThreshold ? readWhole(typed.threshold, language) : null;
-  const thresholdFits = !hasThreshold || (threshold !== null && threshold <= BONUS_LIMITS.threshold);
-  const rule = valueFits && thresholdFits ? { type, value, threshold } : null;
-
-  const isExample = bonus.projected === null;
-  const earners = isExample ? [{ projected: (threshold ?? 0) + EXAMPLE_DIAMONDS, target: 1 }] : bonus.rows;
-  const result = rule && projectBonus(rule, earners, minorDigits);
-
-  async function store(next: BonusRule | null): Promise<void> {
-    if (!(await save.run({ params: { id: agentId }, body: { rule: next } })).ok) return;
+  function finish(): void {
     toast(t('common.saved'));
     onClose();
   }
 
-  function submit(): void {
-    setTried(true);
-    if (rule) void store(rule);
+  const form = useSavingForm({
+    schema: schema.extend({ forAll: z.boolean() }),
+    values: typedOf(sameCurrency ? bonus.rule : null, language),
+    toInput: (typed) => ({ rule: ruleOf(typed, language), forAll: typed.forAll }),
+    save: ({ body: { rule, forAll }, edits }) =>
+      forAll
+        ? saveAll.run({ body: { rule } })
+        : saveOne.run({ params, body: { rule, was: sameCurrency ? edits.was : undefined } }),
+    onSaved: finish,
+  });
+  const { type, forAll } = form.values;
+  const isPercent = type === 'percent_of_diamonds';
+  const rule = schema.safeParse({ rule: ruleOf(form.values, language) }).data?.rule;
+  const isExample = bonus.projected === null;
+  const earners = isExample
+    ? [{ projected: (rule?.threshold ?? 0) + EXAMPLE_DIAMONDS, target: 1 }]
+    : bonus.rows;
+  const result = rule && projectBonus(rule, earners, minorDigits);
+
+  function converted(text: string, convert: (value: Decimal) => Decimal): string {
+    const value = readDecimal(text, language);
+    return value === null ? '' : asTyped(convert(value), language);
+  }
+
+  function setRate(value: string, perThousand: string): void {
+    form.set('value', value);
+    form.set('perThousand', perThousand);
+  }
+
+  function changeType(next: BonusType): void {
+    if (next === type) return;
+    form.set('type', next);
+    setRate('', '');
+  }
+
+  async function removeRule(): Promise<void> {
+    if ((await clear.run({ params, body: { rule: null } })).ok) finish();
   }
 
   return (
     <Sheet
       title={t('bonus.rule')}
-      dirty={JSON.stringify(typed) !== JSON.stringify(initial)}
+      dirty={form.dirty}
       onClose={onClose}
       footer={
         <>
@@ -72,7 +142,8 @@ export function BonusRuleSheet({ agentId, bonus, onClose }: Props): ReactElement
               <Text variant="strong">{format.currency(result.amount, currency)}</Text>
             </Row>
           )}
-          <Button label={t('common.save')} loading={save.pending} onPress={submit} />
+          <FailureNotice error={clear.error} />
+          <SaveButton form={form} />
         </>
       }
     >
@@ -80,41 +151,61 @@ export function BonusRuleSheet({ agentId, bonus, onClose }: Props): ReactElement
         label={t('bonus.rule')}
         value={type}
         options={BONUS_TYPES.map((each) => ({ value: each, label: t(`bonus.type.${each}`) }))}
-        onChange={(next) => setTyped({ ...typed, type: next })}
+        onChange={changeType}
       />
+      {isPercent && (
+        <NumberField
+          decimal
+          label={t('bonus.perThousand', { currency, thousand: 1000 })}
+          {...form.text('perThousand')}
+          onChangeText={(text) => setRate(converted(text, percentOf), text)}
+          onSubmitEditing={form.submit}
+        />
+      )}
       <NumberField
         decimal
         label={t(`bonus.value.${type}`)}
         help={t(`bonus.help.${type}`, { currency })}
-        error={tried && !valueFits ? t('bonus.badValue', { most: BONUS_LIMITS.value, decimals }) : undefined}
-        value={typed.value}
-        onChangeText={(text) => setTyped({ ...typed, value: text })}
-        onSubmitEditing={submit}
+        {...form.text('value')}
+        error={
+          form.errors.value &&
+          t('bonus.badValue', { most: BONUS_LIMITS.value, decimals: decimalsAllowed(type, minorDigits) })
+        }
+        onChangeText={(text) => setRate(text, isPercent ? converted(text, perThousandOf) : '')}
+        onSubmitEditing={form.submit}
       />
       {isPercent && (
         <NumberField
           label={t('bonus.threshold')}
           help={t('bonus.thresholdHelp')}
-          error={
-            tried && !thresholdFits ? t('bonus.badThreshold', { most: BONUS_LIMITS.threshold }) : undefined
-          }
-          value={typed.threshold}
-          onChangeText={(text) => setTyped({ ...typed, threshold: text })}
-          onSubmitEditing={submit}
+          {...form.text('threshold')}
+          onSubmitEditing={form.submit}
         />
       )}
+      {seatsUsed > 1 && <Switch label={t('bonus.forAll')} {...form.field('forAll')} />}
       {rule && result && (
         <>
-          <Text variant="eyebrow">{isExample ? t('bonus.example') : format.month(bonus.month)}</Text>
-          <BonusArithmetic rule={rule} result={{ ...result, currency }} />
+          <Text variant="eyebrow">
+            {isExample && !forAll ? t('bonus.example') : format.month(bonus.month)}
+          </Text>
+          {forAll ? (
+            <RulePreview rule={rule} currency={currency} />
+          ) : (
+            <BonusArithmetic rule={rule} result={{ ...result, currency }} />
+          )}
         </>
       )}
       <Text variant="caption" muted>
         {t('bonus.applies', { month: format.month(bonus.month) })}
       </Text>
-      <FailureNotice error={save.error} />
-      {stored && (
-        <Button variant="text" label={t('bonus.clear')} disabled={save.pending} onPress={() => store(null)} />
+      {bonus.rule && (
+        <Button
+          variant="text"
+          label={t('bonus.clear')}
+          disabled={form.saving}
+          loading={clear.pending}
+          onPress={removeRule}
+        />
       )}
     </Sheet>
   );

@@ -2,15 +2,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MonthPicker } from '@/components/pace/MonthPicker';
 import { Loaded, Screen } from '@/components/ui';
-import { useCall } from '@/hooks/use-call';
 import { useMonth } from '@/hooks/use-month';
+import { useRead } from '@/hooks/use-read';
 import { BonusBreakdown } from './BonusBreakdown';
 import { BonusCard } from './BonusCard';
+import { getMyBonus } from './endpoints';
 
 export default function MyBonusScreen(): ReactElement {
   const { t } = useTranslation();
   const { picker, query } = useMonth();
-  const bonus = useCall('getMyBonus', { query });
+  const bonus = useRead(getMyBonus, { query });
   return (
     <Screen narrow title={t('nav.bonus')} actions={<MonthPicker {...picker} />}>
       <Loaded query={bonus}>

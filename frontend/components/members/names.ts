@@ -1,28 +1,34 @@
-import type { Person, Team, TeamMember } from '@agency/core/team/api';
+import type { Member } from '@agency/core/team/api';
+import { foldText } from '@agency/core/text/search';
 import type { TFunction } from 'i18next';
 
-/** Someone in a history, or nobody. */
-export function personName(t: TFunction, person: Pick<Person, 'displayName'> | null): string {
-  return person ? (person.displayName ?? t('creators.formerAgent')) : t('figures.unassigned');
+export type Namer = (memberId: string | null) => string;
+
+/** Names anyone who is or was in the agency. Those who share a name go by their e-mail addresses. */
+export function memberNamer(t: TFunction, members: readonly Member[]): Namer {
+  const folded = members.map(({ displayName }) => foldText(displayName ?? ''));
+  const names = new Map(
+    members.map(({ id, displayName, email }, index) => {
+      const hasNamesake = folded.some((name, other) => other !== index && name === folded[index]);
+      return [id, hasNamesake ? email : displayName];
+    }),
+  );
+  return (id) => (id === null ? t('figures.unassigned') : (names.get(id) ?? t('creators.formerAgent')));
 }
 
-/** Everyone who can be given creators, labelled so that namesakes can be told apart. */
-export function assigneesOf(t: TFunction, { agents, owner }: Team): (TeamMember & { label: string })[] {
-  const labelled = agents.map((agent) => {
-    const hasNamesake = agents.some(
-      ({ id, displayName }) => id !== agent.id && displayName === agent.displayName,
+/** Names a creator's agent for the owner, who is "You". */
+export function agentNamer(t: TFunction, members: readonly Member[]): Namer {
+  const nameOf = memberNamer(t, members);
+  const ownerId = members.find(({ role }) => role === 'owner')?.id;
+  return (id) => (id === ownerId ? t('team.you') : nameOf(id));
+}
+
+/** Everyone who can be given creators: the agents by name, then the owner. */
+export function assigneesOf(t: TFunction, members: readonly Member[]): (Member & { label: string })[] {
+  const nameOf = agentNamer(t, members);
+  return members
+    .flatMap((member) => (member.active ? { ...member, label: nameOf(member.id) } : []))
+    .sort(
+      (a, b) => Number(a.role === 'owner') - Number(b.role === 'owner') || a.label.localeCompare(b.label),
     );
-    return { ...agent, label: hasNamesake ? agent.email : agent.displayName };
-  });
-  return [...labelled.sort((a, b) => a.label.localeCompare(b.label)), { ...owner, label: t('team.you') }];
-}
-
-/** Names a creator's agent, present or former. */
-export function agentNamer(t: TFunction, team: Team): (agentId: string | null) => string {
-  const names = new Map([
-    ...team.former.map((agent) => [agent.id, personName(t, agent)] as const),
-    ...assigneesOf(t, team).map(({ id, label }) => [id, label] as const),
-  ]);
-  return (agentId) =>
-    agentId === null ? t('figures.unassigned') : (names.get(agentId) ?? t('creators.formerAgent'));
 }

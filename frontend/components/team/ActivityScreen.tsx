@@ -1,47 +1,13 @@
-import type { ActivityKind } from '@agency/core/agency/activity';
-import { ACTIVITY_TOPICS, type ActivityEntry, type ActivityTopic } from '@agency/core/team/api';
-import { router } from 'expo-router';
+import { ACTIVITY_TOPICS, type ActivityTopic } from '@agency/core/team/api';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  Chip,
-  ChipRow,
-  Column,
-  EmptyState,
-  ListRow,
-  QueryState,
-  Screen,
-  type IconName,
-} from '@/components/ui';
+import { listMembers } from '@/components/members/endpoints';
+import { memberNamer } from '@/components/members/names';
+import { Button, Chip, ChipRow, Column, EmptyState, QueryState, Screen } from '@/components/ui';
 import { space } from '@/constants/theme';
-import { useCall } from '@/hooks/use-call';
-import { useFormat } from '@/hooks/use-format';
-import { isolate, leftToRight } from '@/utils/bidi';
-import { personName } from '@/components/members/names';
-
-const ICONS: Record<ActivityKind, IconName> = {
-  joined: 'person-add-outline',
-  left: 'exit-outline',
-  removed: 'person-remove-outline',
-  allowed_back: 'lock-open-outline',
-  code_changed: 'key-outline',
-  cover_set: 'umbrella-outline',
-  cover_ended: 'umbrella-outline',
-  deputy_named: 'cloud-upload-outline',
-  deputy_ended: 'cloud-upload-outline',
-  assigned: 'swap-horizontal-outline',
-  move_scheduled: 'calendar-outline',
-  move_cancelled: 'calendar-outline',
-  move_undone: 'arrow-undo-outline',
-  bonus_rule_changed: 'cash-outline',
-  goal_changed: 'flag-outline',
-  standing_rule_changed: 'repeat-outline',
-  targets_changed: 'flag-outline',
-  targets_undone: 'arrow-undo-outline',
-  imported: 'cloud-upload-outline',
-  import_undone: 'arrow-undo-outline',
-};
+import { useRead } from '@/hooks/use-read';
+import { ActivityLine } from './ActivityLine';
+import { listActivity } from './endpoints';
 
 export default function ActivityScreen(): ReactElement {
   const { t } = useTranslation();
@@ -68,9 +34,11 @@ export default function ActivityScreen(): ReactElement {
 /** Each page draws the next one, so a refreshed first page leaves no gap before the second. */
 function Page({ topic, before }: { topic?: ActivityTopic; before?: number }): ReactElement {
   const { t } = useTranslation();
-  const page = useCall('listActivity', { query: { topic, before } });
+  const page = useRead(listActivity, { query: { topic, before } });
+  const members = useRead(listMembers);
   const [continued, setContinued] = useState(false);
-  if (!page.data) return <QueryState query={page} />;
+  if (!page.data || !members.data) return <QueryState query={page.data ? members : page} />;
+  const nameOf = memberNamer(t, members.data.members);
   const { entries, next } = page.data;
   if (entries.length === 0) {
     return <EmptyState icon="time-outline" title={t('activity.emptyTitle')} help={t('activity.emptyHelp')} />;
@@ -78,41 +46,12 @@ function Page({ topic, before }: { topic?: ActivityTopic; before?: number }): Re
   return (
     <>
       {entries.map((entry) => (
-        <Entry key={entry.id} entry={entry} />
+        <ActivityLine key={entry.id} entry={entry} nameOf={nameOf} />
       ))}
       {next !== null && continued && <Page topic={topic} before={next} />}
       {next !== null && !continued && (
         <Button variant="text" label={t('common.showMore')} onPress={() => setContinued(true)} />
       )}
     </>
-  );
-}
-
-function Entry({
-  entry: { kind, at, actor, member, details, handle },
-}: {
-  entry: ActivityEntry;
-}): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const { count, month, fileName, creatorId } = details;
-  const isOwnMove = kind === 'joined' || kind === 'left';
-  const name = isolate(personName(t, member ?? actor));
-  const facts = [
-    handle === null
-      ? count && t('overview.creatorCount', { number: format.number(count) })
-      : leftToRight(`@${handle}`),
-    month && format.month(month),
-    fileName && isolate(fileName),
-    !isOwnMove && (actor ? isolate(personName(t, actor)) : t('activity.automatic')),
-    format.instant(at),
-  ];
-  return (
-    <ListRow
-      icon={ICONS[kind]}
-      title={t(`activity.kind.${kind === 'assigned' && !member ? 'unassigned' : kind}`, { name })}
-      subtitle={facts.filter(Boolean).join(' · ')}
-      onPress={creatorId && handle !== null ? () => router.push(`/creator/${creatorId}`) : undefined}
-    />
   );
 }

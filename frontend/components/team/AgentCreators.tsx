@@ -1,7 +1,7 @@
 import type { Roster } from '@agency/core/roster/api';
-import { filterRoster } from '@agency/core/roster/filter';
 import { sortOfView, sortRoster } from '@agency/core/roster/sort';
 import { summaryOf } from '@agency/core/roster/summary';
+import { workloadOf } from '@agency/core/team/assignment';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +9,6 @@ import { CreatorRow } from '@/components/creators/CreatorRow';
 import { GroupHeadline } from '@/components/pace/GroupHeadline';
 import { GroupTiles } from '@/components/pace/GroupTiles';
 import { Button, Card, Column, Text } from '@/components/ui';
-import { useFormat } from '@/hooks/use-format';
 import { useMonth } from '@/hooks/use-month';
 
 const SHOWN = 4;
@@ -19,9 +18,8 @@ type Props = { agentId: string; roster: Roster };
 /** An agent's totals, and those of their creators who most need attention. */
 export function AgentCreators({ agentId, roster }: Props): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
   const { query } = useMonth();
-  const theirs = filterRoster(roster.creators, { agent: agentId }, roster);
+  const theirs = roster.creators.filter((creator) => creator.agentId === agentId);
   const heading = { title: t('nav.creators'), icon: 'people-outline' } as const;
 
   if (theirs.length === 0) {
@@ -48,7 +46,7 @@ export function AgentCreators({ agentId, roster }: Props): ReactElement {
         ))}
         <Button
           variant="outlined"
-          label={t('creators.showResults', { number: format.number(theirs.length) })}
+          label={t('team.showCreators', { count: workloadOf(theirs).creators })}
           onPress={() => router.navigate({ pathname: '/creators', params: { agent: agentId, ...query } })}
         />
       </Column>

@@ -19,13 +19,15 @@ type Props = {
   /** A shortcut, below the row. */
   action?: ReactNode;
   onPress: () => void;
+  /** Lines below the tags. */
+  children?: ReactNode;
 };
 
-export function AgentRow({ name, email, group, tags, action, onPress }: Props): ReactElement {
+export function AgentRow({ name, email, group, tags, action, onPress, children }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { wide } = useLayout();
-  const { creatorCount, atRiskCount, totals, bonus } = group;
+  const { creatorCount, atRiskCount, dormantCount, totals, bonus } = group;
 
   const attainment = (
     <Column gap={0} style={wide && styles.lead}>
@@ -43,6 +45,11 @@ export function AgentRow({ name, email, group, tags, action, onPress }: Props): 
       <Text variant="caption" muted align="end">
         {t('bonus.projected')}
       </Text>
+      {bonus.final && bonus.rule && (
+        <Text variant="caption" tone="green" align="end">
+          {t('bonus.finalFigures')}
+        </Text>
+      )}
     </Column>
   );
 
@@ -68,12 +75,14 @@ export function AgentRow({ name, email, group, tags, action, onPress }: Props): 
             )}
           </Column>
           <Row wrap gap={space.xs}>
-            <Tag tone="violet" label={t('overview.creatorCount', { number: format.number(creatorCount) })} />
-            {atRiskCount > 0 && (
-              <Tag tone="red" label={t('overview.atRiskCount', { number: format.number(atRiskCount) })} />
+            <Tag tone="violet" label={t('team.creators', { count: creatorCount })} />
+            {atRiskCount > dormantCount && (
+              <Tag tone="red" label={t('team.atRisk', { count: atRiskCount - dormantCount })} />
             )}
+            {dormantCount > 0 && <Tag tone="grey" label={t('team.dormant', { count: dormantCount })} />}
             {tags}
           </Row>
+          {children}
         </Column>
         {wide && amount}
         <Icon name="chevron-forward" color={colors.primary} />

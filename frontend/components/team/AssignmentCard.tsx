@@ -1,31 +1,31 @@
 import type { Creator } from '@agency/core/roster/api';
-import type { AssignmentChange } from '@agency/core/team/assignments-api';
+import type { Member } from '@agency/core/team/api';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { listMembers } from '@/components/members/endpoints';
+import { agentNamer, memberNamer } from '@/components/members/names';
 import { Avatar, Button, Card, Column, Loaded, Row, Text } from '@/components/ui';
 import { colors, space } from '@/constants/theme';
 import { useAgency } from '@/hooks/use-agency';
-import { useCall } from '@/hooks/use-call';
 import { useFormat } from '@/hooks/use-format';
+import { useRead } from '@/hooks/use-read';
 import { isolate } from '@/utils/bidi';
 import { AssignSheet } from './AssignSheet';
-import { agentNamer, personName } from '@/components/members/names';
+import { listAssignmentChanges } from './endpoints';
+import { ScheduledMoves } from './ScheduledMoves';
 
 type Props = { creator: Creator };
 
-const AT_FIRST = 3;
-
-/** The creator's agent this month and those before, for the owner. */
+/** The creator's agent this month, for the owner. Those before are read when asked for. */
 export function AssignmentCard({ creator }: Props): ReactElement {
   const { t } = useTranslation();
   const { canEdit } = useAgency();
   const { id, agentId } = creator;
-  const team = useCall('listAgents');
-  const history = useCall('listAssignmentChanges', { params: { id } });
+  const members = useRead(listMembers).data?.members;
   const [assigning, setAssigning] = useState(false);
-  const [showAll, setShowAll] = useState(false);
-  const name = team.data ? agentNamer(t, team.data)(agentId) : null;
+  const [showsHistory, setShowsHistory] = useState(false);
+  const name = members ? agentNamer(t, members)(agentId) : '';
 
   return (
     <Card
@@ -35,53 +35,62 @@ export function AssignmentCard({ creator }: Props): ReactElement {
         <Button
           compact
           variant="text"
-          label={agentId ? t('assign.reassign') : t('creators.assign')}
+          label={agentId ? t('assign.reassign') : t('assign.confirm')}
           disabled={!canEdit}
           onPress={() => setAssigning(true)}
         />
       }
     >
-      {name !== null && (
-        <Row>
-          {agentId && <Avatar name={name} size={36} />}
-          <Text variant="rowTitle" muted={!agentId} style={styles.name}>
-            {name}
-          </Text>
-        </Row>
-      )}
-      <Loaded query={history}>
-        {({ changes }) => (
-          <>
-            {changes.slice(0, showAll ? undefined : AT_FIRST).map((change, index) => (
-              <Change key={changes.length - index} change={change} />
-            ))}
-            {!showAll && changes.length > AT_FIRST && (
-              <Button compact variant="text" label={t('common.showMore')} onPress={() => setShowAll(true)} />
-            )}
-          </>
+      <Row wrap>
+        {agentId && members && <Avatar name={name} size={36} />}
+        <Text variant="rowTitle" muted={!agentId} style={styles.name}>
+          {name}
+        </Text>
+        {!showsHistory && (
+          <Button
+            compact
+            variant="text"
+            label={t('assign.showHistory')}
+            onPress={() => setShowsHistory(true)}
+          />
         )}
-      </Loaded>
+      </Row>
+      <ScheduledMoves creatorId={id} />
+      {showsHistory && members && <History creatorId={id} members={members} />}
       {assigning && <AssignSheet creators={[creator]} onClose={() => setAssigning(false)} />}
     </Card>
   );
 }
 
-function Change({ change: { at, from, to, cause } }: { change: AssignmentChange }): ReactElement {
+function History({ creatorId, members }: { creatorId: string; members: Member[] }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const byOwner = from && to ? 'moved' : to ? 'assigned' : 'unassigned';
-  const names = { from: isolate(personName(t, from)), to: isolate(personName(t, to)) };
+  const history = useRead(listAssignmentChanges, { params: { id: creatorId } });
+  const nameOf = memberNamer(t, members);
+  if (history.data?.changes.length === 0) return <Text muted>{t('activity.emptyTitle')}</Text>;
   return (
-    <Column gap={0} style={styles.change}>
-      <Text>{t(`assign.history.${cause === 'owner' ? byOwner : cause}`, names)}</Text>
-      <Text variant="caption" muted>
-        {format.instant(at)}
-      </Text>
-    </Column>
+    <Loaded query={history}>
+      {({ changes }) =>
+        changes.map(({ at, from, to, cause }, index) => {
+          const byOwner = from && to ? 'moved' : to ? 'assigned' : 'unassigned';
+          const names = { from: isolate(nameOf(from?.id ?? null)), to: isolate(nameOf(to?.id ?? null)) };
+          return (
+            <Column key={changes.length - index} gap={0} style={styles.change}>
+              <Text>
+                {t(`assign.history.${cause === 'owner' || cause === 'scheduled' ? byOwner : cause}`, names)}
+              </Text>
+              <Text variant="caption" muted>
+                {format.instant(at)}
+              </Text>
+            </Column>
+          );
+        })
+      }
+    </Loaded>
   );
 }
 
 const styles = StyleSheet.create({
-  name: { flexShrink: 1 },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 80 },
   change: { paddingTop: space.md, borderTopWidth: 1, borderTopColor: colors.rule },
 });

@@ -1,10 +1,11 @@
 import { router, usePathname } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { listAgents } from '@/components/members/endpoints';
+import { useAgentNames } from '@/components/members/use-agent-names';
 import { Button, Card, Checkbox, Loaded, Notice, Row } from '@/components/ui';
 import { useAgency } from '@/hooks/use-agency';
-import { useCall } from '@/hooks/use-call';
-import { useFormat } from '@/hooks/use-format';
+import { useRead } from '@/hooks/use-read';
 import { RemoveAgentsDialog } from './RemoveAgentsDialog';
 
 /** Shown to the owner while the plan has fewer seats than there are agents. */
@@ -15,25 +16,25 @@ export function ChooseAgents(): ReactElement | null {
 
 function Choice(): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
+  const nameOf = useAgentNames();
   const { seatsPaid, seatsUsed } = useAgency().agency;
-  const team = useCall('listAgents');
+  const team = useRead(listAgents, { query: {} });
   const [ticked, setTicked] = useState<string[]>([]);
   const [asking, setAsking] = useState(false);
-  const going = team.data?.agents.filter(({ id }) => ticked.includes(id)) ?? [];
+  const going = team.data?.agents.flatMap(({ id }) => (ticked.includes(id) ? id : [])) ?? [];
   const onPlan = usePathname() === '/plan';
   const excess = seatsUsed - seatsPaid;
 
   return (
     <Card title={t('team.chooseTitle')} icon="alert-circle-outline">
-      <Notice tone="amber" message={t('team.chooseHelp', { used: seatsUsed, paid: seatsPaid, excess })} />
+      <Notice tone="amber" message={t('team.chooseHelp', { count: excess })} />
       <Loaded query={team}>
         {({ agents }) =>
           agents.map(({ id, displayName, creatorCount }) => (
             <Checkbox
               key={id}
-              label={displayName}
-              help={t('overview.creatorCount', { number: format.number(creatorCount) })}
+              label={nameOf(id) ?? displayName}
+              help={t('team.creators', { count: creatorCount })}
               value={ticked.includes(id)}
               onChange={(on) => setTicked(on ? [...ticked, id] : ticked.filter((other) => other !== id))}
             />
@@ -43,7 +44,7 @@ function Choice(): ReactElement {
       <Row wrap>
         <Button
           variant="danger"
-          label={t('team.chooseConfirm', { number: going.length })}
+          label={t('team.chooseConfirm', { count: going.length })}
           disabled={going.length < excess}
           onPress={() => setAsking(true)}
         />
@@ -53,7 +54,7 @@ function Choice(): ReactElement {
       </Row>
       {asking && (
         <RemoveAgentsDialog
-          agents={going}
+          agentIds={going}
           onRemoved={() => router.navigate('/team')}
           onClose={() => setAsking(false)}
         />

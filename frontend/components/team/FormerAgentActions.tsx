@@ -2,15 +2,16 @@ import type { FormerAgent } from '@agency/core/team/api';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Row, Tag, toast } from '@/components/ui';
-import { useAction } from '@/hooks/use-action';
 import { useAgency } from '@/hooks/use-agency';
+import { useWrite } from '@/hooks/use-write';
+import { allowAgentBack } from './endpoints';
 
 type Props = { agent: FormerAgent };
 
 export function FormerAgentActions({ agent }: Props): ReactElement | null {
   const { t } = useTranslation();
   const { canEdit } = useAgency();
-  const allow = useAction('allowAgentBack');
+  const allow = useWrite(allowAgentBack);
   // A deleted account cannot come back.
   if (agent.email === null) return null;
 

@@ -6,11 +6,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, Card, ConfirmDialog, Notice, ProgressBar, Row, Text, toast } from '@/components/ui';
 import { colors, radii, space } from '@/constants/theme';
-import { useAction } from '@/hooks/use-action';
 import { useAgency } from '@/hooks/use-agency';
+import { useWrite } from '@/hooks/use-write';
 import { SERVER_URL } from '@/services/server';
 import { copyText, shareText } from '@/services/sharing';
 import { isolate } from '@/utils/bidi';
+import { regenerateInvite } from './endpoints';
 import { QrCode } from './QrCode';
 
 type Props = { collapsible?: boolean };
@@ -18,18 +19,18 @@ type Props = { collapsible?: boolean };
 export function InviteCard({ collapsible }: Props): ReactElement | null {
   const { t } = useTranslation();
   const { agency, canEdit } = useAgency();
-  const regenerate = useAction('regenerateInvite');
+  const regenerate = useWrite(regenerateInvite);
   const [asking, setAsking] = useState(false);
   const { inviteCode, seatsUsed, seatsPaid } = agency;
   if (inviteCode === undefined) return null;
 
   const code = spacedInviteCode(inviteCode);
   const link = `${SERVER_URL}/join?code=${inviteCode}`;
-  const seats = t('invite.seats', { used: seatsUsed, paid: seatsPaid });
+  const seats = t('invite.seats', { used: seatsUsed, count: seatsPaid });
   const paid = planAllows(agency.subscriptionState, 'paid');
 
   async function replaceCode(): Promise<void> {
-    if (!(await regenerate.run({})).ok) return;
+    if (!(await regenerate.run()).ok) return;
     setAsking(false);
     toast(t('invite.replaced'));
   }

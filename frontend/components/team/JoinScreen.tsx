@@ -1,3 +1,4 @@
+import type { Membership } from '@agency/core/accounts/api';
 import { INVITE_CODE_LENGTH, normaliseInviteCode } from '@agency/core/agency/invite-code';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type ReactElement } from 'react';
@@ -5,16 +6,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Avatar, Button, Card, Column, Notice, Screen, Text, TextField } from '@/components/ui';
 import { space } from '@/constants/theme';
-import { useAction } from '@/hooks/use-action';
-import { callApi } from '@/services/api';
+import { useWrite } from '@/hooks/use-write';
 import { failureText, type Failure } from '@/services/failure';
-import { refreshAccount } from '@/services/session';
+import { refreshAccount } from '@/store/account';
+import { write } from '@/store/endpoints';
+import { joinAgency, previewInvite } from './endpoints';
 
-type Invitation = { code: string; agencyName: string };
-
-function previewOf(code: string): ReturnType<typeof callApi<'previewInvite'>> {
-  return callApi('previewInvite', { body: { code } }, { refetch: false });
-}
+type Invitation = { code: string; agencyName: string; membership?: Membership };
 
 export default function JoinScreen(): ReactElement {
   const { t } = useTranslation();
@@ -36,7 +34,7 @@ function JoinSteps({ linked }: { linked: string }): ReactElement {
 
   useEffect(() => {
     if (!checking) return;
-    void previewOf(code).then((outcome) => {
+    void write(previewInvite, { body: { code } }).then((outcome) => {
       setChecking(false);
       if (outcome.ok) setInvitation({ code, ...outcome.data });
       else setProblem(outcome.error);
@@ -81,13 +79,17 @@ function JoinSteps({ linked }: { linked: string }): ReactElement {
 
 function Confirmation({ invitation, onBack }: { invitation: Invitation; onBack: () => void }): ReactElement {
   const { t } = useTranslation();
-  const { run, pending, error } = useAction('joinAgency', { quiet: true, refetch: false });
+  const { run, pending, error } = useWrite(joinAgency, { quiet: true });
+  const { membership } = invitation;
+
+  async function enter({ id }: Membership): Promise<void> {
+    await refreshAccount(id);
+    router.replace('/today');
+  }
 
   async function join(): Promise<void> {
     const outcome = await run({ body: { code: invitation.code } });
-    if (!outcome.ok) return;
-    await refreshAccount(outcome.data.membership.id);
-    router.replace('/today');
+    if (outcome.ok) await enter(outcome.data.membership);
   }
 
   return (
@@ -98,7 +100,7 @@ function Confirmation({ invitation, onBack }: { invitation: Invitation; onBack: 
           {invitation.agencyName}
         </Text>
         <Text muted align="center">
-          {t('join.terms')}
+          {membership ? t(`join.already.${membership.role}`) : t('join.terms')}
         </Text>
       </Column>
       {error?.code === 'agency_full' ? (
@@ -108,7 +110,11 @@ function Confirmation({ invitation, onBack }: { invitation: Invitation; onBack: 
       ) : (
         error && <Notice tone="red" message={failureText(t, error)} />
       )}
-      <Button label={t('join.confirm')} loading={pending} onPress={join} />
+      {membership ? (
+        <Button label={t('join.open')} onPress={() => enter(membership)} />
+      ) : (
+        <Button label={t('join.confirm')} loading={pending} onPress={join} />
+      )}
       <Button variant="text" label={t('join.other')} onPress={onBack} />
     </Card>
   );

@@ -2,21 +2,22 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, ConfirmDialog } from '@/components/ui';
-import { useAction } from '@/hooks/use-action';
 import { useOptionalAgency } from '@/hooks/use-agency';
-import { refreshAccount } from '@/services/session';
+import { useWrite } from '@/hooks/use-write';
+import { refreshAccount } from '@/store/account';
 import { isolate } from '@/utils/bidi';
+import { leaveAgency } from './endpoints';
 
 /** For an agent. Anyone else gets nothing. */
 export function LeaveAgencyButton(): ReactElement | null {
   const { t } = useTranslation();
   const place = useOptionalAgency();
-  const leave = useAction('leaveAgency', { refetch: false });
+  const leave = useWrite(leaveAgency);
   const [asking, setAsking] = useState(false);
   if (!place || place.isOwner || place.viewingAs) return null;
 
   async function confirm(): Promise<void> {
-    if (!(await leave.run({})).ok) return;
+    if (!(await leave.run()).ok) return;
     setAsking(false);
     await refreshAccount();
     router.replace('/');

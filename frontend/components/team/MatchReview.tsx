@@ -1,32 +1,29 @@
-import type { Team } from '@agency/core/team/api';
-import type { PortalName } from '@agency/core/team/assignments-api';
-import { previewHandouts } from '@agency/core/team/assignment';
+import { groupedByAgent } from '@agency/core/roster/groups';
+import { handoutsOfDrafts, pendingMatches, type Drafts } from '@agency/core/team/portal-matches';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, FailureNotice, Loaded, Properties, PropertyRow, Sheet, toast } from '@/components/ui';
-import { useAction } from '@/hooks/use-action';
-import { useCall } from '@/hooks/use-call';
-import { agentNamer } from '@/components/members/names';
-import { WorkloadPreview } from './WorkloadPreview';
+import { useAgentNames } from '@/components/members/use-agent-names';
+import { Button, FailureNotice, Properties, PropertyRow, Sheet, toast } from '@/components/ui';
+import { useWrite } from '@/hooks/use-write';
+import { isolate } from '@/utils/bidi';
+import { matchManagers } from './endpoints';
+import { MovePreview } from './MovePreview';
 
-/** A manager with the agent that the screen shows for them, confirmed or not. */
-export type Draft = PortalName & { chosenId: string | null };
-
-type Props = { team: Team; drafts: Draft[]; onClose: () => void };
+type Props = { drafts: Drafts; onConfirmed: () => void; onClose: () => void };
 
 /** What confirming the matches would do, and the button that does it. */
-export function MatchReview({ team, drafts, onClose }: Props): ReactElement {
+export function MatchReview({ drafts, onConfirmed, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  const roster = useCall('listCreators');
-  const match = useAction('matchManagers', { quiet: true });
-  const nameOf = agentNamer(t, team);
-  const handouts = drafts.map(({ chosenId, waitingIds }) => ({ agentId: chosenId, creatorIds: waitingIds }));
+  const nameOf = useAgentNames();
+  const match = useWrite(matchManagers, { quiet: true });
+  const body = { groups: pendingMatches(drafts.groups), matches: pendingMatches(drafts.managers) };
+  const handouts = handoutsOfDrafts(drafts);
 
   async function confirm(): Promise<void> {
-    const matches = drafts.map(({ name, chosenId }) => ({ name, agentId: chosenId }));
-    const outcome = await match.run({ body: { matches } });
+    const outcome = await match.run({ body });
     if (!outcome.ok) return;
-    toast(outcome.data.moved > 0 ? t('assign.moved', outcome.data) : t('common.saved'));
+    toast(outcome.data.moved > 0 ? t('assign.moved', { count: outcome.data.moved }) : t('common.saved'));
+    onConfirmed();
     onClose();
   }
 
@@ -34,17 +31,23 @@ export function MatchReview({ team, drafts, onClose }: Props): ReactElement {
     <Sheet
       title={t('managers.title')}
       onClose={onClose}
-      footer={<Button label={t('common.confirm')} loading={match.pending} onPress={confirm} />}
+      footer={
+        <>
+          <FailureNotice error={match.error} />
+          <Button label={t('common.confirm')} loading={match.pending} onPress={confirm} />
+        </>
+      }
     >
-      <FailureNotice error={match.error} />
       <Properties>
-        {drafts.map(({ name, chosenId }) => (
-          <PropertyRow key={name} label={name} value={chosenId ? nameOf(chosenId) : t('managers.noMatch')} />
+        {[...groupedByAgent([...body.groups, ...body.matches])].map(([agentId, matches]) => (
+          <PropertyRow
+            key={agentId ?? ''}
+            label={matches.map(({ name }) => isolate(name)).join(', ')}
+            value={agentId ? nameOf(agentId) : t('managers.noMatch')}
+          />
         ))}
       </Properties>
-      <Loaded query={roster}>
-        {({ creators }) => <WorkloadPreview team={team} changes={previewHandouts(creators, handouts)} />}
-      </Loaded>
+      {handouts.length > 0 && <MovePreview handouts={handouts} />}
     </Sheet>
   );
 }

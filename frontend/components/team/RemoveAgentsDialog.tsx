@@ -1,41 +1,55 @@
-import type { TeamMember } from '@agency/core/team/api';
+import { planAllows } from '@agency/core/agency/subscription';
+import { handOut, type Receivers } from '@agency/core/team/assignment';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Checkbox, ConfirmDialog, FailureNotice } from '@/components/ui';
-import { useAction } from '@/hooks/use-action';
+import { useRoster } from '@/components/creators/use-roster';
+import { useAgentNames } from '@/components/members/use-agent-names';
+import { Checkbox, ConfirmDialog, FailureNotice, Text } from '@/components/ui';
+import { useAgency } from '@/hooks/use-agency';
+import { useWrite } from '@/hooks/use-write';
 import { isolate } from '@/utils/bidi';
+import { assignHandouts, removeAgent } from './endpoints';
+import { MovePreview } from './MovePreview';
+import { ReceiverPicker } from './ReceiverPicker';
 
-type Props = {
-  agents: readonly Pick<TeamMember, 'id' | 'displayName'>[];
-  onRemoved: (releasedIds: string[]) => void;
-  onClose: () => void;
-};
+type Props = { agentIds: readonly string[]; onRemoved?: () => void; onClose: () => void };
 
-export function RemoveAgentsDialog({ agents, onRemoved, onClose }: Props): ReactElement {
+/** Removes agents and hands their creators over in one step, after showing what that does to each bonus. */
+export function RemoveAgentsDialog({ agentIds, onRemoved, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  const remove = useAction('removeAgent', { quiet: true });
+  const nameOf = useAgentNames();
+  const mayHandOver = planAllows(useAgency().agency.subscriptionState, 'edit');
+  const roster = useRoster().data?.creators ?? [];
+  const remove = useWrite(removeAgent, { quiet: true });
+  // If this fails, a toast says so and Team goes on offering the hand-over.
+  const handOver = useWrite(assignHandouts);
   const [newCode, setNewCode] = useState(true);
+  const [receivers, setReceivers] = useState<Receivers>({ agentIds: [null], spread: null });
+  const theirs = roster.flatMap(({ id, agentId }) =>
+    agentId !== null && agentIds.includes(agentId) ? id : [],
+  );
 
   async function confirm(): Promise<void> {
     const released: string[] = [];
-    for (const [index, { id }] of agents.entries()) {
+    for (const [index, id] of agentIds.entries()) {
       const query = { newCode: newCode && index === 0 ? 'true' : 'false' } as const;
       const outcome = await remove.run({ params: { id }, query });
       if (!outcome.ok) return;
       released.push(...outcome.data.releasedIds);
     }
-    onRemoved(released);
+    const handouts = handOut(roster, released, receivers).filter(({ agentId }) => agentId !== null);
+    if (handouts.length > 0) await handOver.run({ body: { handouts } });
+    onRemoved?.();
     onClose();
   }
 
-  const name = agents.map(({ displayName }) => isolate(displayName)).join(', ');
   return (
     <ConfirmDialog
       danger
-      title={t('team.removeTitle', { name })}
+      title={t('team.removeTitle', { name: agentIds.map((id) => isolate(nameOf(id) ?? '')).join(', ') })}
       message={t('team.removeHelp')}
       confirmLabel={t('common.remove')}
-      loading={remove.pending}
+      loading={remove.pending || handOver.pending}
       onConfirm={confirm}
       onClose={onClose}
     >
@@ -45,6 +59,19 @@ export function RemoveAgentsDialog({ agents, onRemoved, onClose }: Props): React
         value={newCode}
         onChange={setNewCode}
       />
+      {theirs.length > 0 && mayHandOver && (
+        <>
+          <Text variant="eyebrow">{t('team.handOverTitle')}</Text>
+          <ReceiverPicker
+            offersNobody
+            value={receivers}
+            onChange={setReceivers}
+            count={theirs.length}
+            exceptIds={agentIds}
+          />
+        </>
+      )}
+      {theirs.length > 0 && <MovePreview handouts={handOut(roster, theirs, receivers)} />}
       <FailureNotice error={remove.error} />
     </ConfirmDialog>
   );

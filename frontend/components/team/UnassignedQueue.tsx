@@ -4,38 +4,22 @@ import { searchFor } from '@agency/core/text/search';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { nameOf } from '@/components/pace/pace-look';
 import { RosterEmpty } from '@/components/creators/RosterEmpty';
-import { rowFrame } from '@/components/pace/row-frame';
+import { useRoster } from '@/components/creators/use-roster';
 import { useSelection } from '@/components/creators/use-selection';
-import {
-  Button,
-  Checkbox,
-  Column,
-  EmptyState,
-  Handle,
-  Icon,
-  QueryState,
-  Row,
-  SearchField,
-  Text,
-  Touchable,
-} from '@/components/ui';
-import { colors, space } from '@/constants/theme';
+import { Button, Checkbox, Column, EmptyState, QueryState, Row, SearchField, Text } from '@/components/ui';
 import { useAgency } from '@/hooks/use-agency';
-import { useCall } from '@/hooks/use-call';
 import { useFormat } from '@/hooks/use-format';
 import { AssignList } from './AssignList';
 import { AssignSheet } from './AssignSheet';
+import { TickRow } from './TickRow';
 
 type Props = { to?: string };
 
 export function UnassignedQueue({ to }: Props): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
   const { canEdit } = useAgency();
-  const roster = useCall('listCreators');
+  const roster = useRoster();
   const [search, setSearch] = useState('');
   const selection = useSelection();
   const [assigning, setAssigning] = useState<Creator[] | null>(null);
@@ -72,11 +56,11 @@ export function UnassignedQueue({ to }: Props): ReactElement {
               <SearchField label={t('creators.search')} value={search} onChangeText={setSearch} />
               <Row spread>
                 <Checkbox
-                  label={t('creators.selectAll')}
+                  label={t('assign.selectAll')}
                   value={selection.hasAll(shown)}
                   onChange={(on) => selection.setAll(shown, on)}
                 />
-                <Text muted>{t('overview.creatorCount', { number: format.number(shown.length) })}</Text>
+                <Text muted>{t('team.creators', { count: shown.length })}</Text>
               </Row>
             </>
           )
@@ -94,7 +78,9 @@ export function UnassignedQueue({ to }: Props): ReactElement {
         footer={
           queue.length > 0 && (
             <Button
-              label={t('assign.selected', { number: selected.length })}
+              label={
+                selected.length > 0 ? t('assign.selected', { count: selected.length }) : t('assign.confirm')
+              }
               disabled={!canEdit || selected.length === 0}
               onPress={() => setAssigning(selected)}
             />
@@ -118,41 +104,15 @@ type RowProps = { creator: Creator; ticked: boolean; onToggle: () => void };
 function QueueRow({ creator, ticked, onToggle }: RowProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  return (
-    <Touchable
-      role="checkbox"
-      aria-checked={ticked}
-      onPress={onToggle}
-      style={[rowFrame.plain, styles.row, ticked && rowFrame.selected]}
-    >
-      <Row gap={space.md}>
-        <Icon
-          name={ticked ? 'checkbox' : 'square-outline'}
-          size={24}
-          color={ticked ? colors.primary : colors.outline}
-        />
-        <Column gap={0} style={styles.name}>
-          <Text variant="rowTitle" numberOfLines={1}>
-            {nameOf(creator)}
-          </Text>
-          {nameOf(creator) !== creator.handle && (
-            <Handle handle={creator.handle} variant="caption" muted numberOfLines={1} />
-          )}
-        </Column>
-        <Column gap={0}>
-          <Text variant="strong" align="end">
-            {format.number(creator.diamonds)}
-          </Text>
-          <Text variant="caption" muted align="end">
-            {creator.target === null ? t('pace.no_target') : t('assign.target', { target: creator.target })}
-          </Text>
-        </Column>
-      </Row>
-    </Touchable>
+  const figures = (
+    <Column gap={0}>
+      <Text variant="strong" align="end">
+        {format.number(creator.diamonds)}
+      </Text>
+      <Text variant="caption" muted align="end">
+        {creator.target === null ? t('pace.no_target') : t('assign.target', { target: creator.target })}
+      </Text>
+    </Column>
   );
+  return <TickRow creator={creator} ticked={ticked} onToggle={onToggle} trailing={figures} />;
 }
-
-const styles = StyleSheet.create({
-  row: { padding: space.md, marginBottom: space.sm },
-  name: { flex: 1 },
-});

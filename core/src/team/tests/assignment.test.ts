@@ -1,13 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import {
-  destinationsOf,
-  previewHandouts,
-  spreadEvenly,
-  suggestAgent,
-  workloadOf,
-  type Assignable,
-} from '../assignment';
+import { destinationsOf, previewHandouts, spreadEvenly, workloadOf, type Assignable } from '../assignment';
+import { suggestAgent } from '../portal-matches';
 
 const creator = (id: string, agentId: string | null, target: number | null = null): Assignable => ({
   id,
