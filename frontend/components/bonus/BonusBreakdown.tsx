@@ -39,7 +39,7 @@ export function BonusBreakdown({ bonus, collapsible }: Props): ReactElement | nu
         )}
         {movedAway && (
           <PropertyRow
-            label={t('bonus.movedAway', { count: movedAway.creators })}
+            label={t('figures.movedAway', { count: movedAway.creators })}
             help={basisOf(movedAway.projected)}
             value={format.currency(movedAway.amount, currency)}
           />

@@ -64,7 +64,7 @@ export function ActivityLine({
           to: format.number(details.to ?? null),
         };
   const facts = [
-    handle ? leftToRight(`@${handle}`) : count && t('team.creators', { count }),
+    handle ? leftToRight(`@${handle}`) : count && t('overview.creatorCount', { count }),
     month && format.month(month),
     cover && `${format.day(cover.from)} – ${format.day(cover.through)}`,
     fileName && isolate(fileName),

@@ -42,11 +42,11 @@ export function AgentCreators({ agentId, roster }: Props): ReactElement {
       </Card>
       <Column gap={0}>
         {neediest.map((creator) => (
-          <CreatorRow key={creator.id} stacked creator={creator} period={roster} linkMonth={query.month} />
+          <CreatorRow key={creator.id} creator={creator} period={roster} linkMonth={query.month} />
         ))}
         <Button
           variant="outlined"
-          label={t('team.showCreators', { count: workloadOf(theirs).creators })}
+          label={t('creators.showResults', { count: workloadOf(theirs).creators })}
           onPress={() => router.navigate({ pathname: '/creators', params: { agent: agentId, ...query } })}
         />
       </Column>

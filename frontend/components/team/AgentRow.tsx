@@ -75,9 +75,9 @@ export function AgentRow({ name, email, group, tags, action, onPress, children }
             )}
           </Column>
           <Row wrap gap={space.xs}>
-            <Tag tone="violet" label={t('team.creators', { count: creatorCount })} />
+            <Tag tone="violet" label={t('overview.creatorCount', { count: creatorCount })} />
             {atRiskCount > dormantCount && (
-              <Tag tone="red" label={t('team.atRisk', { count: atRiskCount - dormantCount })} />
+              <Tag tone="red" label={t('overview.atRiskCount', { count: atRiskCount - dormantCount })} />
             )}
             {dormantCount > 0 && <Tag tone="grey" label={t('team.dormant', { count: dormantCount })} />}
             {tags}

@@ -23,7 +23,7 @@ export function AssignSheet({ creators, onClose, onAssigned, title, to }: Props)
   const chosen = roster?.filter(({ id }) => ids.has(id)) ?? [];
   const active = roster ? chosen.filter(({ status }) => status === 'active').length : ids.size;
   const counts = [
-    active > 0 && t('team.creators', { count: active }),
+    active > 0 && t('overview.creatorCount', { count: active }),
     active < ids.size && t('assign.leavers', { count: ids.size - active }),
   ];
 

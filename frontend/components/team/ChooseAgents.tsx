@@ -34,7 +34,7 @@ function Choice(): ReactElement {
             <Checkbox
               key={id}
               label={nameOf(id) ?? displayName}
-              help={t('team.creators', { count: creatorCount })}
+              help={t('overview.creatorCount', { count: creatorCount })}
               value={ticked.includes(id)}
               onChange={(on) => setTicked(on ? [...ticked, id] : ticked.filter((other) => other !== id))}
             />

@@ -61,7 +61,7 @@ export function Differences(): ReactElement {
                   value={ticked.length === rows.length}
                   onChange={(on) => unticked.setAll(rows, !on)}
                 />
-                <Text muted>{t('team.creators', { count: ticked.length })}</Text>
+                <Text muted>{t('overview.creatorCount', { count: ticked.length })}</Text>
               </Row>
             </Column>
           )
@@ -115,7 +115,7 @@ export function Differences(): ReactElement {
       {moving && (
         <MoveSheet title={t('differences.title')} handouts={moving} onClose={() => setMoving(null)}>
           <Text muted>
-            {t('team.creators', { count: moving.flatMap(({ creatorIds }) => creatorIds).length })}
+            {t('overview.creatorCount', { count: moving.flatMap(({ creatorIds }) => creatorIds).length })}
           </Text>
         </MoveSheet>
       )}

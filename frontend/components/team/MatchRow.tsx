@@ -23,7 +23,7 @@ export function MatchRow({ draft, assignees, onChange }: Props): ReactElement {
   const { name, groups, creatorCount, waitingIds, chosenId, agentId, suggestedAgentId } = draft;
   const question = t('managers.agentFor', { manager: isolate(name) });
   const facts = [
-    t('team.creators', { count: creatorCount }),
+    t('overview.creatorCount', { count: creatorCount }),
     waitingIds.length > 0 &&
       waitingIds.length < creatorCount &&
       t('managers.waiting', { count: waitingIds.length }),

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { GoalCard } from '@/components/goals/GoalCard';
 import { listAgents } from '@/components/members/endpoints';
 import { MonthPicker } from '@/components/pace/MonthPicker';
 import { Button, Column, Columns, ListRow, Loaded, Row, Screen } from '@/components/ui';
@@ -20,12 +21,13 @@ import { ScheduledMoves } from './ScheduledMoves';
 export default function TeamScreen(): ReactElement {
   const { t } = useTranslation();
   const { isOwner } = useAgency();
-  const { picker, query, otherMonth } = useMonth();
+  const { month, picker, query, otherMonth } = useMonth();
   const team = useRead(listAgents, { query });
   const { twoColumns } = useLayout();
   return (
     <Screen title={t('nav.team')} actions={<MonthPicker {...picker} />}>
       <ChooseAgents />
+      {isOwner && <GoalCard month={month} />}
       {/* In one column the tools come first, so that a long team does not bury them. */}
       {isOwner && !twoColumns && <Tools />}
       <Columns

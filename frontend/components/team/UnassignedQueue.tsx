@@ -60,7 +60,7 @@ export function UnassignedQueue({ to }: Props): ReactElement {
                   value={selection.hasAll(shown)}
                   onChange={(on) => selection.setAll(shown, on)}
                 />
-                <Text muted>{t('team.creators', { count: shown.length })}</Text>
+                <Text muted>{t('overview.creatorCount', { count: shown.length })}</Text>
               </Row>
             </>
           )
