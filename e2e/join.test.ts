@@ -59,14 +59,13 @@ test('the shared link survives registering, and the owner then sees who came in'
   await button(page, 'Join agency').click();
   await expectPage(page.getByText('No creators assigned yet')).toBeVisible();
 
-  await team.reload();
   await expectPage(team.getByTestId('agent-row')).toHaveText(
     /Ana Lima.*ana@example.com.*Just joined.*not confirmed/,
   );
   await expectPage(team.getByText('1 of 5 seats used')).toBeVisible();
 });
 
-test('the owner replaces the code', async () => {
+test('the owner replaces the code, and is told that the new link is their own', async () => {
   const owner = await seedAgency(app.server);
   const page = await app.open('/team', { as: owner });
   await button(page, 'New code').click();
@@ -76,4 +75,8 @@ test('the owner replaces the code', async () => {
   const { inviteCode } = await owner.call('getAgency');
   expect(inviteCode).not.toBe(owner.inviteCode);
   await expectPage(page.getByTestId('invite-code')).toHaveText(inviteCode.replace(/^..../, '$&-'));
+
+  await page.goto(`/join?code=${inviteCode}`);
+  await expectPage(page.getByText('This is your agency')).toBeVisible();
+  await expectPage(button(page, 'Join agency')).toHaveCount(0);
 });

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { PASSWORD, reading, seedAgency, seedAgent, seedCreators } from '../backend/tests/support/seed';
+import { coverOf } from '../backend/tests/team/two-agents';
 import { browserApp, expectPage } from './support/app';
 
 const app = browserApp();
@@ -11,12 +12,6 @@ const creatorsOn = async (page) =>
 const stored = (page) => page.evaluate(() => JSON.stringify([{ ...localStorage }, { ...sessionStorage }]));
 const expectStored = (page) => expect.poll(() => stored(page), { timeout: 20_000 });
 const expectCreators = (page) => expect.poll(() => creatorsOn(page), { timeout: 20_000 });
-
-/** What happens when the person comes back to the app. */
-const returnTo = (page) =>
-  page.evaluate(
-    () => window.dispatchEvent(new Event('focus')) && document.dispatchEvent(new Event('visibilitychange')),
-  );
 
 async function twoEach() {
   const owner = await seedAgency(app.server);
@@ -54,26 +49,28 @@ test("acceptance 3: an agent's list has only their own creators, and another's i
   expect(await stored(page)).not.toContain('ben_');
 });
 
-test("a moved creator leaves the old agent's screen and stored cache", async () => {
+test('a move, cover and a removal reach an open screen and its stored copy, with no action from the agent', async () => {
   const { owner, ana, ben, anaOne } = await twoEach();
   const page = await anaHasLookedAround(ana, anaOne);
 
   await owner.call('assignCreators', { body: { creatorIds: [anaOne], agentId: ben.membershipId } });
-  await returnTo(page);
 
   await expectCreators(page).toEqual(['ana_two']);
   await expectStored(page).not.toContain('ana_one');
-  expect(await stored(page)).toContain('ana_two');
-});
+  await expectStored(page).toContain('ana_two');
 
-test("a removed agent's screen and stored cache are emptied, without signing them out", async () => {
-  const { owner, ana, anaOne } = await twoEach();
-  const page = await anaHasLookedAround(ana, anaOne);
+  await owner.call('setCover', coverOf(ben, ana, '2027-04-10', '2027-04-10'));
+  await expectCreators(page).toEqual(['ana_one', 'ana_two', 'ben_one', 'ben_two']);
+  await expectPage(shown(page, 'Covering for Ben')).toHaveCount(3);
+  await expectStored(page).toContain('ben_one');
+  app.server.clock.set('2027-04-11T00:00:00Z');
+  await expectCreators(page).toEqual(['ana_two']);
+  await expectStored(page).not.toContain('ben_');
 
   await owner.call('removeAgent', { params: { id: ana.membershipId } });
-  await returnTo(page);
 
   await expectPage(page.getByRole('button', { name: /Join with code/ })).toBeVisible();
+  await expectPage(shown(page, /removed/)).toBeVisible();
   expect(await page.content()).not.toContain('ana_');
   await expectStored(page).not.toContain('ana_');
 });

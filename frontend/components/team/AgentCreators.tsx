@@ -1,3 +1,4 @@
+import { needsHelp } from '@agency/core/pace/quiet';
 import type { Roster } from '@agency/core/roster/api';
 import { sortOfView, sortRoster } from '@agency/core/roster/sort';
 import { summaryOf } from '@agency/core/roster/summary';
@@ -32,7 +33,7 @@ export function AgentCreators({ agentId, roster }: Props): ReactElement {
   const summary = summaryOf({ ...roster, creators: theirs }, null);
   const neediest = sortRoster(theirs, sortOfView('at_risk'))
     .filter(({ status }) => status === 'active')
-    .sort((a, b) => Number(b.atRisk) - Number(a.atRisk))
+    .sort((a, b) => Number(needsHelp(b)) - Number(needsHelp(a)))
     .slice(0, SHOWN);
   return (
     <Column>

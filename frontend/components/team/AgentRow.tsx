@@ -15,6 +15,8 @@ type Props = {
   name: string;
   email?: string | null;
   group: Team['unassigned'] & { bonus?: BonusSummary };
+  /** Leads the row's figures. */
+  goal?: ReactNode;
   tags?: ReactNode;
   /** A shortcut, below the row. */
   action?: ReactNode;
@@ -23,7 +25,7 @@ type Props = {
   children?: ReactNode;
 };
 
-export function AgentRow({ name, email, group, tags, action, onPress, children }: Props): ReactElement {
+export function AgentRow({ name, email, group, goal, tags, action, onPress, children }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { wide } = useLayout();
@@ -58,12 +60,6 @@ export function AgentRow({ name, email, group, tags, action, onPress, children }
       <Touchable onPress={onPress} style={styles.row} testID="agent-row">
         {wide && attainment}
         <Column gap={space.sm} style={styles.body}>
-          {!wide && (totals.creators > 0 || bonus?.rule) && (
-            <Row spread>
-              {attainment}
-              {amount}
-            </Row>
-          )}
           <Column gap={0}>
             <Text variant="rowTitle" numberOfLines={2}>
               {name}
@@ -74,6 +70,13 @@ export function AgentRow({ name, email, group, tags, action, onPress, children }
               </Text>
             )}
           </Column>
+          {goal}
+          {!wide && (totals.creators > 0 || bonus?.rule) && (
+            <Row spread>
+              {attainment}
+              {amount}
+            </Row>
+          )}
           <Row wrap gap={space.xs}>
             <Tag tone="violet" label={t('overview.creatorCount', { count: creatorCount })} />
             {atRiskCount > dormantCount && (

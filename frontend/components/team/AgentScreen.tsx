@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AgentBonus } from '@/components/bonus/AgentBonus';
 import { Statements } from '@/components/bonus/Statements';
 import { useRoster } from '@/components/creators/use-roster';
+import { GoalCard } from '@/components/goals/GoalCard';
 import { listAgents, listMembers } from '@/components/members/endpoints';
 import { MonthPicker } from '@/components/pace/MonthPicker';
 import { Columns, EmptyState, Loaded, QueryState, Screen } from '@/components/ui';
@@ -50,6 +51,7 @@ export default function AgentScreen(): ReactElement {
         <Columns
           main={
             <>
+              <GoalCard month={month} agentId={id} />
               <Loaded query={roster}>{(data) => <AgentCreators agentId={id} roster={data} />}</Loaded>
               <ReviewCard agentId={id} />
               {statements}

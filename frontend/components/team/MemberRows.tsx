@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { bonusAmountText } from '@/components/bonus/bonus-text';
+import { GoalLine } from '@/components/goals/GoalLine';
 import { useAgentNames } from '@/components/members/use-agent-names';
 import { Button, Card, EmptyState, ListRow, Text } from '@/components/ui';
 import { useAgency } from '@/hooks/use-agency';
@@ -19,7 +20,7 @@ export function MemberRows({ team: { agents, owner, unassigned, former } }: { te
   const format = useFormat();
   const { canEdit } = useAgency();
   const nameOf = useAgentNames();
-  const { query, otherMonth } = useMonth();
+  const { month, query, otherMonth } = useMonth();
   const openAgent = (id: string): void => router.push({ pathname: '/agent/[id]', params: { id, ...query } });
   const openCreators = (agent: string): void =>
     router.navigate({ pathname: '/creators', params: { agent, ...query } });
@@ -56,6 +57,7 @@ export function MemberRows({ team: { agents, owner, unassigned, former } }: { te
           name={agent.displayName}
           email={agent.email}
           group={agent}
+          goal={<GoalLine month={month} agentId={agent.id} />}
           tags={!otherMonth && <AgentTags agent={agent} />}
           action={agent.creatorCount === 0 && assignButton(agent.id)}
           onPress={() => openAgent(agent.id)}
@@ -71,6 +73,7 @@ export function MemberRows({ team: { agents, owner, unassigned, former } }: { te
             name={agent.displayName ?? t('creators.formerAgent')}
             email={agent.email}
             group={agent}
+            goal={<GoalLine month={month} agentId={agent.id} />}
             onPress={() => openAgent(agent.id)}
           >
             <ReviewLines agentId={agent.id} />

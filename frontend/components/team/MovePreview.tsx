@@ -78,7 +78,7 @@ function Change({ name, before, after, later, bonus }: ChangeProps): ReactElemen
       />
       {from.target + to.target > 0 && (
         <Shift
-          label={t('assign.totalTarget')}
+          label={t('overview.totalTarget')}
           before={format.number(from.target)}
           after={format.number(to.target)}
         />
