@@ -1,39 +1,25 @@
 import { defineConfig } from 'vitest/config';
 
-const slow = { testTimeout: 120_000, hookTimeout: 120_000 };
+// Each test has a server and a database of its own, so files share a process and load the source once.
+const project = (name, include, more) => ({
+  resolve: { alias: { '@': `${import.meta.dirname}/frontend` } },
+  test: { name, include: [include], isolate: false, testTimeout: 180_000, hookTimeout: 180_000, ...more },
+});
+const seeded = { setupFiles: 'core/tests/seed.ts' };
+const cluster = { globalSetup: 'backend/tests/support/cluster-setup.ts' };
 
 export default defineConfig({
   test: {
     projects: [
-      {
-        test: {
-          name: 'core',
-          include: ['core/src/**/*.test.ts'],
-          setupFiles: 'core/tests/seed.ts',
-          ...slow,
-        },
-      },
-      {
-        resolve: { alias: { '@': `${import.meta.dirname}/frontend` } },
-        test: {
-          name: 'backend',
-          include: ['backend/tests/**/*.test.ts'],
-          exclude: ['backend/tests/postgres/**'],
-          globalSetup: 'backend/tests/support/cluster-setup.ts',
-          setupFiles: 'core/tests/seed.ts',
-          ...slow,
-        },
-      },
-      {
-        test: {
-          name: 'postgres',
-          include: ['backend/tests/postgres/*.test.ts'],
-          globalSetup: 'backend/tests/support/cluster-setup.ts',
-          ...slow,
-        },
-      },
-      { test: { name: 'package', include: ['scripts/tests/*.test.ts'], testTimeout: 1_800_000 } },
-      { test: { name: 'e2e', include: ['e2e/**/*.test.ts'], ...slow } },
+      project('core', 'core/src/**/*.test.ts', seeded),
+      project('backend', 'backend/tests/**/*.test.ts', {
+        ...seeded,
+        ...cluster,
+        exclude: ['backend/tests/postgres/**'],
+      }),
+      project('postgres', 'backend/tests/postgres/*.test.ts', cluster),
+      project('e2e', 'e2e/**/*.test.ts'),
+      project('builds', 'scripts/tests/*.test.ts', { testTimeout: 1_800_000 }),
     ],
   },
 });

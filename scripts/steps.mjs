@@ -7,17 +7,18 @@ import { fileURLToPath } from 'node:url';
 
 export const ROOT = fileURLToPath(new URL('..', import.meta.url));
 export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
-const NOT_SOURCE = /^(node_modules|dist|tests|ios|android|expo-env\.d\.ts|\..*|.*\.(md|tsbuildinfo))$/;
+const NOT_SOURCE =
+  /^(node_modules|dist|generated|tests|ios|android|expo-env\.d\.ts|\..*|.*\.(md|tsbuildinfo))$/;
 
-/** Runs a command line in the project's root, and ends the script if it fails. */
-export function run(command, env = {}) {
+/** For a command line that runs in the project's root, with its packages' programs at hand. */
+export function shellOptions(env) {
   const PATH = [path.join(ROOT, 'node_modules', '.bin'), process.env.PATH].join(path.delimiter);
-  const { status } = spawnSync(command, {
-    cwd: ROOT,
-    shell: true,
-    stdio: 'inherit',
-    env: { ...process.env, PATH, ...env },
-  });
+  return { cwd: ROOT, shell: true, env: { ...process.env, PATH, ...env } };
+}
+
+/** Runs a command line, and ends the script if it fails. */
+export function run(command, env = {}) {
+  const { status } = spawnSync(command, { ...shellOptions(env), stdio: 'inherit' });
   if (status === 0) return;
   console.error(`\nThis failed: ${command}`);
   process.exit(status ?? 1);
@@ -53,9 +54,9 @@ export function installStamp() {
 }
 
 export function ensureInstalled() {
-  const [major, minor] = process.versions.node.split('.').map(Number);
-  if (major < 20 || (major === 20 && minor < 19)) {
-    console.error(`Node.js 20.19 or later is needed; this is ${process.version}.`);
+  const [major, minor, patch] = process.versions.node.split('.').map(Number);
+  if ((major - 20 || minor - 19 || patch - 4) < 0) {
+    console.error(`Node.js 20.19.4 or later is needed; this is ${process.version}.`);
     process.exit(1);
   }
   if (installStamp().fresh) return;

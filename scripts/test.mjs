@@ -1,54 +1,49 @@
-// npm test [-- stage …] runs every stage, or those named.
-import { rmSync } from 'node:fs';
-import path from 'node:path';
-import { ensureServerBuilt, ensureWebBuilt } from './builds.mjs';
-import { ensureInstalled, EXPO_ENV, ROOT, run } from './steps.mjs';
+// npm test [-- stage …] runs every stage, or those named. Stages overlap, and each prints when it has ended.
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { availableParallelism, constants, setPriority } from 'node:os';
+import { ensureServerBuilt } from './builds.mjs';
+import { ensureInstalled, EXPO_ENV, shellOptions } from './steps.mjs';
 
-const notes = [];
-
+// The longest come first. A `patient` stage has no time-outs, and yields the processor to those that do.
 const STAGES = {
-  lint() {
-    run('prettier --check --log-level warn .');
-    run('eslint --max-warnings 0 .');
-    run('depcruise core/src backend/src frontend');
+  browser: { command: 'vitest run --project e2e', needsWeb: true },
+  postgres: {
+    command: 'vitest run --project backend --project postgres',
+    env: { TEST_DATABASE: 'postgres' },
   },
-  types() {
-    run('tsc');
-    run('npm run --silent typecheck --workspace frontend', EXPO_ENV);
+  lint: {
+    command:
+      'prettier --check --log-level warn . && depcruise core/src backend/src frontend && eslint --max-warnings 0 .',
+    patient: true,
   },
-  async unit() {
-    await ensureServerBuilt();
-    run('vitest run --project core --project backend');
-  },
-  async postgres() {
-    const { tsImport } = await import('tsx/esm/api');
-    const { findPostgres } = await tsImport('../backend/tests/support/postgres.ts', import.meta.url);
-    await ensureServerBuilt();
-    if (findPostgres()) run('vitest run --project backend --project postgres', { TEST_DATABASE: 'postgres' });
-    else
-      notes.push(
-        'PostgreSQL is not installed, so the backend was tested on SQLite ONLY. Install it, or set POSTGRES_BIN.',
-      );
-  },
-  screens() {
-    run('npm test --silent --workspace frontend', EXPO_ENV);
-  },
-  phones() {
-    const output = 'dist-phones';
-    run(
-      `expo export frontend --platform ios --platform android --no-bytecode --output-dir .cache/${output}`,
-      EXPO_ENV,
-    );
-    rmSync(path.join(ROOT, 'frontend/.cache', output), { recursive: true });
-  },
-  browser() {
-    ensureWebBuilt();
-    run('vitest run --project e2e');
-  },
-  package() {
-    run('vitest run --project package');
-  },
+  package: { command: 'vitest run --project builds package', needsWeb: true },
+  screens: { command: 'npm test --silent --workspace frontend' },
+  unit: { command: 'vitest run --project core --project backend' },
+  phones: { command: 'vitest run --project builds phones hermes', patient: true },
+  types: { command: 'tsc && npm run --silent typecheck --workspace frontend', patient: true },
 };
+const WEB_BUILD = { command: 'node scripts/build.mjs' };
+
+const failed = [];
+
+async function runStage(name, { command, env, patient }) {
+  const began = Date.now();
+  const child = spawn(command, {
+    ...shellOptions({ ...EXPO_ENV, ...env }),
+    stdio: ['ignore', 'pipe', 'pipe'],
+  });
+  if (patient) setPriority(child.pid, constants.priority.PRIORITY_BELOW_NORMAL);
+  const output = [];
+  for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk) => output.push(chunk));
+  const [status] = await once(child, 'close');
+  const seconds = Math.round((Date.now() - began) / 1000);
+  console.log(
+    `\n── ${name} ${status === 0 ? 'passed' : 'FAILED'} in ${seconds} s ──\n${Buffer.concat(output)}`,
+  );
+  if (status !== 0) failed.push(name);
+  return status === 0;
+}
 
 const named = process.argv.slice(2);
 const unknown = named.find((name) => !(name in STAGES));
@@ -56,10 +51,27 @@ if (unknown) {
   console.error(`There is no stage "${unknown}". The stages are: ${Object.keys(STAGES).join(', ')}`);
   process.exit(2);
 }
-const stages = named.length > 0 ? named : Object.keys(STAGES);
 ensureInstalled();
-for (const name of stages) {
-  console.log(`\n── ${name} ──`);
-  await STAGES[name]();
+await ensureServerBuilt();
+const { tsImport } = await import('tsx/esm/api');
+const { findPostgres } = await tsImport('../backend/tests/support/postgres.ts', import.meta.url);
+
+const wanted = named.length > 0 ? named : Object.keys(STAGES);
+const stages = wanted.filter((name) => name !== 'postgres' || findPostgres());
+console.log(`Running: ${stages.join(', ')}`);
+const waiting = stages.values();
+let webBuilt;
+async function lane() {
+  for (const name of waiting) {
+    const ready = !STAGES[name].needsWeb || (await (webBuilt ??= runStage('web build', WEB_BUILD)));
+    if (ready) await runStage(name, STAGES[name]);
+  }
 }
-console.log(['', `Passed: ${stages.join(', ')}`, ...notes].join('\n'));
+await Promise.all(Array.from({ length: Math.max(2, availableParallelism() - 1) }, lane));
+
+if (stages.length < wanted.length)
+  console.log(
+    'PostgreSQL is not installed, so the backend was tested on SQLite ONLY. Install it, or set POSTGRES_BIN.',
+  );
+console.log(failed.length > 0 ? `Failed: ${failed.join(', ')}` : `Passed: ${stages.join(', ')}`);
+process.exitCode = failed.length > 0 ? 1 : 0;

@@ -1,9 +1,16 @@
-import { startCluster } from './postgres';
+import { migrate } from '../../src/db/migrate';
+import { openPostgres } from '../../src/db/postgres';
+import { createDatabase, startCluster } from './postgres';
 
-/** With TEST_DATABASE=postgres, every test server gets a database of its own on one throw-away cluster. */
+/** With TEST_DATABASE=postgres, every test server gets its own copy of one migrated database, on a throw-away cluster. */
 export default async function setup() {
-  if (process.env.TEST_DATABASE !== 'postgres') return undefined;
+  if (process.env.TEST_DATABASE !== 'postgres' || process.env.TEST_CLUSTER_URL) return undefined;
   const cluster = await startCluster();
+  const url = await createDatabase(cluster.url);
+  const template = openPostgres(url, console);
+  await migrate(template, async () => {});
+  await template.close();
   process.env.TEST_CLUSTER_URL = cluster.url;
+  process.env.TEST_TEMPLATE = new URL(url).pathname.slice(1);
   return () => cluster.remove();
 }

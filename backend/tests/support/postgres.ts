@@ -46,7 +46,7 @@ export async function startCluster({ durable = false } = {}) {
     execFileSync(command, rest, { cwd: folder, stdio: 'pipe' });
   };
   const port = await freePort();
-  const options = `-p ${port} -h 127.0.0.1 -k ${folder} -N 400 ${durable ? '' : '-F'}`;
+  const options = `-p ${port} -h 127.0.0.1 -k ${folder} -N 400 ${durable ? '' : '-F -c synchronous_commit=off -c full_page_writes=off -c wal_level=minimal -c max_wal_senders=0'}`;
   const start = () => run('pg_ctl', '-D', data, '-o', options, '-l', path.join(folder, 'log'), '-w', 'start');
   const halt = () => run('pg_ctl', '-D', data, '-m', 'immediate', '-w', 'stop');
   run('initdb', '-D', data, '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync');
@@ -62,12 +62,12 @@ export async function startCluster({ durable = false } = {}) {
   };
 }
 
-/** A new, empty database on a cluster. Returns its address. */
-export async function createDatabase(clusterUrl) {
+/** A new database on a cluster: empty, or a copy of `template`. Returns its address. */
+export async function createDatabase(clusterUrl, template = 'template0') {
   const name = `test_${randomUUID().replaceAll('-', '')}`;
   const client = new pg.Client(clusterUrl);
   await client.connect();
-  await client.query(`create database ${name} template template0`);
+  await client.query(`create database ${name} template ${template}`);
   await client.end();
   return new URL(name, clusterUrl).href;
 }

@@ -40,7 +40,7 @@ export async function startTestServer(options: Options = {}) {
     PORT: '0',
     LOG_LEVEL: process.env.LOG_LEVEL ?? 'silent',
     DATA_DIR: ownFolder,
-    ...(cluster && { DATABASE_URL: await createDatabase(cluster) }),
+    ...(cluster && { DATABASE_URL: await createDatabase(cluster, process.env.TEST_TEMPLATE) }),
     ...options.env,
   };
   const boot = () => startServer(loadConfig(env), { clock, webDir, logTo, inMemory: !onDisk });
