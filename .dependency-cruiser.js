@@ -21,7 +21,7 @@ export default {
   ],
   options: {
     includeOnly: ours,
-    exclude: '/(node_modules|dist|tests|\\.\\w+)/',
+    exclude: '/(node_modules|dist|generated|tests|\\.\\w+)/',
     tsPreCompilationDeps: true,
     webpackConfig: { fileName: 'scripts/import-aliases.cjs' },
     enhancedResolveOptions: { exportsFields: ['exports'], conditionNames: ['import', 'default'] },

@@ -9,7 +9,7 @@ const untyped = ['**/tests/**', 'e2e/**', 'bench/**', '**/*.{js,mjs,cjs}'];
 const spokenProps = '(label|title|subtitle|placeholder|message|help|hint|Label|Hint|Title|aria-label)$';
 
 export default defineConfig(
-  globalIgnores(['**/dist/', '**/.expo/', '**/.cache/', 'data/', '**/expo-env.d.ts']),
+  globalIgnores(['**/dist/', '**/.expo/', '**/.cache/', 'frontend/generated/', '**/expo-env.d.ts']),
   js.configs.recommended,
   tseslint.configs.recommended,
   {

@@ -29,6 +29,4 @@ module.exports = {
   globalTeardown: '<rootDir>/tests/support/stop-backend.js',
   testTimeout: 120_000,
   maxWorkers: 2,
-  // RTK Query keeps a timer for every reply that is no longer shown.
-  forceExit: true,
 };

@@ -3,4 +3,4 @@ import { ensureInstalled } from './steps.mjs';
 
 ensureInstalled();
 await ensureServerBuilt();
-ensureWebBuilt();
+await ensureWebBuilt();

@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
+import { promisify } from 'node:util';
+import { brotliCompress, gzip } from 'node:zlib';
 import { EXPO_ENV, ROOT, run, sourceFiles, stampOf } from './steps.mjs';
 
 const manifest = JSON.parse(readFileSync(path.join(ROOT, 'package.json'), 'utf8'));
@@ -33,13 +34,13 @@ export async function ensureServerBuilt() {
   stamp.save();
 }
 
-function precompress(file) {
+async function precompress(file) {
   const bytes = readFileSync(file);
-  writeFileSync(`${file}.gz`, gzipSync(bytes, { level: 9 }));
-  writeFileSync(`${file}.br`, brotliCompressSync(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }));
+  writeFileSync(`${file}.gz`, await promisify(gzip)(bytes, { level: 9 }));
+  writeFileSync(`${file}.br`, await promisify(brotliCompress)(bytes));
 }
 
-export function ensureWebBuilt() {
+export async function ensureWebBuilt() {
   const stamp = stampOf('frontend/dist/.stamp', [
     'frontend',
     'core',
@@ -50,7 +51,7 @@ export function ensureWebBuilt() {
   console.log('Building the web app. This takes about a minute …');
   run('npm run --silent build:web --workspace frontend', { ...EXPO_ENV, EXPO_PUBLIC_SERVER_URL: '' });
   const files = readdirSync(path.join(ROOT, 'frontend/dist'), { recursive: true, withFileTypes: true });
-  for (const { parentPath, name } of files)
-    if (/\.(js|css|ttf)$/.test(name)) precompress(path.join(parentPath, name));
+  const texts = files.filter(({ name }) => /\.(js|css|ttf)$/.test(name));
+  await Promise.all(texts.map(({ parentPath, name }) => precompress(path.join(parentPath, name))));
   stamp.save();
 }

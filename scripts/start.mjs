@@ -7,5 +7,5 @@ const servesWeb = args.every((argument) => ['serve', '--lan'].includes(argument)
 
 ensureInstalled();
 await ensureServerBuilt();
-if (servesWeb) ensureWebBuilt();
+if (servesWeb) await ensureWebBuilt();
 await import(`../${SERVER_BUNDLE}`);

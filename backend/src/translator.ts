@@ -1,8 +1,11 @@
 import type { Language } from '@agency/core/text/languages';
 import { createInstance } from 'i18next';
 
-export type KeyOf<T> = { [K in keyof T & string]: T[K] extends string ? K : `${K}.${KeyOf<T[K]>}` }[keyof T &
-  string];
+type Stem<Key> = Key extends `${infer Before}_${'one' | 'other'}` ? Before : Key;
+
+export type KeyOf<T> = {
+  [K in keyof T & string]: T[K] extends string ? Stem<K> : `${K}.${KeyOf<T[K]>}`;
+}[keyof T & string];
 
 /** The result is plain text, not HTML. */
 export type Translator<Labels> = (key: KeyOf<Labels>, values?: Record<string, unknown>) => string;

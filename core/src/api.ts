@@ -21,6 +21,7 @@ import { milestonesApi } from './milestones/api';
 import { tierHistoryApi } from './tiers/api';
 import { setupApi } from './setup/api';
 import { devicesApi } from './devices/api';
+import { goalsApi } from './goals/api';
 
 /** The whole contract between server and app, by call name. */
 export const api = {
@@ -40,6 +41,7 @@ export const api = {
   ...tierHistoryApi,
   ...setupApi,
   ...devicesApi,
+  ...goalsApi,
   ...recruitsApi,
   ...chatApi,
   ...coachingApi,

@@ -12,6 +12,10 @@ const PICTURES = {
   'splash.png': { size: 512 },
   'notification.png': { size: 96, filter: 'brightness(0) invert(1)' },
   'favicon.png': { size: 64, ground: VIOLET, radius: '25%' },
+  // For the web app on a home screen.
+  ...Object.fromEntries(
+    [180, 192, 512].map((size) => [`../public/icons/${size}.png`, { size, ground: VIOLET }]),
+  ),
 };
 
 const diamond = readFileSync(path.join(ASSETS, 'diamond.svg'), 'utf8');

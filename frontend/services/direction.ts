@@ -3,7 +3,10 @@ import { reloadAppAsync } from 'expo';
 import { I18nManager } from 'react-native';
 import { readsRightToLeft } from '@/constants/languages';
 
-/** Tells the platform the language. The direction follows at the next start. */
+/**
+ * Tells the platform the language. The direction follows at the next start. expo-localization's `supportsRTL`
+ * must stay out of app.json: with it, every start overwrites these two with the device's own direction.
+ */
 export function announceLanguage(language: Language): void {
   I18nManager.allowRTL(readsRightToLeft(language));
   I18nManager.forceRTL(readsRightToLeft(language));

@@ -4,7 +4,6 @@ import { createInstance, type TFunction } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { LANGUAGE_KEY, languageOrDevice, readsRightToLeft } from '@/constants/languages';
 import * as en from '@/locales/en';
-import { persistor } from '@/store';
 import { isRtl } from '@/utils/bidi';
 import { announceLanguage, restart } from './direction';
 import { LABELS } from './labels';
@@ -53,12 +52,7 @@ export async function changeLanguage(language: Language): Promise<void> {
   await loadTranslator(language);
   await AsyncStorage.setItem(LANGUAGE_KEY, language);
   announceLanguage(language);
-  if (readsRightToLeft(language) === isRtl) {
-    await i18n.changeLanguage(language);
-  } else {
-    await persistor.flush();
-    await restart();
-  }
+  await (readsRightToLeft(language) === isRtl ? i18n.changeLanguage(language) : restart());
 }
 
 export async function restoreLanguage(): Promise<void> {

@@ -3,8 +3,8 @@ let started = false;
 async function handOverFiles(): Promise<void> {
   await navigator.serviceWorker.register('/service-worker.js');
   const { active } = await navigator.serviceWorker.ready;
-  const entry = document.querySelector('script[src*="/entry-"], script[src*="/index-"]')?.getAttribute('src');
-  // Fonts and languages load after the page does.
+  const entry = document.querySelector('body > script[src*="/index-"]')?.getAttribute('src');
+  // Fonts, languages and most screens load after the page does.
   new PerformanceObserver((loaded) => {
     const files = loaded
       .getEntries()

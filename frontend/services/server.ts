@@ -1,6 +1,8 @@
 import { Platform } from 'react-native';
 
-/** The web app is served by its backend. A phone has to be told where that is. */
+/** The built web app is served by its backend. A release bundle for a phone is refused without an address. */
 export const SERVER_URL = (
-  process.env.EXPO_PUBLIC_SERVER_URL || (Platform.OS === 'web' ? location.origin : 'http://localhost:4400')
+  Platform.OS === 'web' && !__DEV__
+    ? location.origin
+    : process.env.EXPO_PUBLIC_SERVER_URL || 'http://localhost:4400'
 ).replace(/\/$/, '');

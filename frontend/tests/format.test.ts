@@ -1,5 +1,32 @@
 import { formatFor } from '@/utils/format';
 
+function formatIn(regionCode, language) {
+  let format;
+  jest.isolateModules(() => {
+    jest.spyOn(require('expo-localization'), 'getLocales').mockReturnValueOnce([{ regionCode }]);
+    format = require('@/utils/format').formatFor(language);
+  });
+  return format;
+}
+
+test("dates and numbers follow the device's region", () => {
+  expect(formatIn('GB', 'en').day('2027-01-09')).toBe('9 Jan');
+  expect(formatIn('US', 'en').day('2027-01-09')).toBe('Jan 9');
+  expect(formatIn('MX', 'es').number(30_000)).toBe('30,000');
+  expect(formatIn('ES', 'es').number(30_000)).toBe('30.000');
+  expect(formatIn('US@posix', 'de').number(30_000)).toBe('30.000');
+});
+
+test("decimals and rounding are our own, not the engine's", () => {
+  const { number, percent, currency } = formatFor('en');
+  expect([number(2.5), number(0.25, 1), percent(0.125), percent(0.145)]).toEqual(['3', '0.3', '13%', '15%']);
+  expect([currency('3000', 'IDR'), currency(0.125, 'GBP'), currency(1, 'KWD')]).toEqual([
+    'IDR\u00a03,000',
+    '£0.13',
+    'KWD\u00a01.000',
+  ]);
+});
+
 test("numbers follow the language's grouping, and what is unknown is a dash", () => {
   expect(['en', 'de', 'fr'].map((language) => formatFor(language).number(30_000))).toEqual([
     '30,000',

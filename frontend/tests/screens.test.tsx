@@ -1,12 +1,13 @@
 import '@/services/prepare';
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
+import { authApi } from '@agency/core/accounts/api';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { renderRouter, screen, waitFor } from 'expo-router/testing-library';
 import { LANGUAGE_KEY } from '@/constants/languages';
 import { send } from '@/services/http';
 import { i18n } from '@/services/i18n';
-import { signIn } from '@/services/session';
+import { signIn } from '@/store/account';
 import { keepToken } from '@/services/token';
 import { store } from '@/store';
 import { membershipChosen } from '@/store/session';
@@ -18,7 +19,7 @@ const visits = JSON.parse(process.env.SCREEN_VISITS);
 async function open({ url, token, membershipId }) {
   await keepToken(null);
   if (token) {
-    const account = await send('getAccount', {}, { token, membershipId: null });
+    const account = await send(authApi.getAccount, {}, { token, membershipId: null });
     await signIn({ token, ...account.data.data });
     if (membershipId) store.dispatch(membershipChosen(membershipId));
   }
@@ -29,7 +30,7 @@ async function open({ url, token, membershipId }) {
     if (!screen.queryByText(i18n.t('states.crashed')))
       expect(screen.queryAllByRole('heading').length).toBeGreaterThan(0);
     expect(
-      Object.values(store.getState().reads.queries).filter(({ status }) => status === 'pending'),
+      Object.values(store.getState().server.queries).filter(({ status }) => status === 'pending'),
     ).toHaveLength(0);
   }, PATIENCE);
   return app;
@@ -47,15 +48,11 @@ beforeEach(() => {
     .mockImplementation(() => {});
 });
 
-/** The router's test library mocks Reanimated, which makes Swipeable complain about its own worklets. */
-const complaints = () =>
-  console.error.mock.calls.filter(([first]) => !String(first).includes('are worklets and some are not'));
-
 test.each(visits)('$who sees $url', async (visit) => {
   const app = await open(visit);
   for (const trouble of ['states.crashed', 'states.failed', 'states.offline'])
     expect(screen.queryByText(i18n.t(trouble))).toBeNull();
-  expect(complaints()).toEqual([]);
+  expect(console.error.mock.calls).toEqual([]);
   expect(app.getPathname()).toBe(visit.url.replace(/\?.*/, ''));
 });
 

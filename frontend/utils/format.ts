@@ -1,12 +1,17 @@
 import type { Day, Month } from '@agency/core/calendar/dates';
 import type { Language } from '@agency/core/text/languages';
 import { shownHours } from '@agency/core/milestones/milestones';
+import { minorDigitsOf } from '@agency/core/text/currency';
+import Big from 'big.js';
+import { getLocales } from 'expo-localization';
 import { amountInOrder, leftToRight } from './bidi';
 
 type Maybe<T> = T | null | undefined;
 
 export interface Format {
   language: Language;
+  /** The language with the device's region, such as `en-GB`. Typed numbers are read by it too. */
+  locale: string;
   number(value: Maybe<number>, decimals?: number): string;
   signed(value: Maybe<number>): string;
   /** Hermes on iOS has no compact notation and prints the number in full. */
@@ -37,36 +42,57 @@ function once<Key, Value>(make: (key: Key) => Value): (key: Key) => Value {
   };
 }
 
+function inDeviceRegion(language: Language): string {
+  const region = getLocales()[0]?.regionCode ?? '';
+  return /^([A-Z]{2}|\d{3})$/.test(region) ? `${language}-${region}` : language;
+}
+
+/** Hermes on iOS takes no rounding mode, and would round half to even. */
+function halfUp(value: Maybe<number>, decimals: number): Maybe<number> {
+  return value && value % 1 ? Big(value).round(decimals).toNumber() : value;
+}
+
 export const formatFor = once((language: Language): Format => {
+  const locale = inDeviceRegion(language);
   const numbers = <Key>(
     options: (key: Key) => Intl.NumberFormatOptions,
   ): ((value: Maybe<number>, key: Key) => string) => {
-    const formatter = once((key: Key) => new Intl.NumberFormat(language, options(key)));
+    const formatter = once((key: Key) => new Intl.NumberFormat(locale, options(key)));
     return (value, key) => (typeof value === 'number' ? formatter(key).format(value) : UNKNOWN);
   };
   const dates = (options: Intl.DateTimeFormatOptions): ((text: Maybe<string>) => string) => {
     const formatter = once<void, Intl.DateTimeFormat>(
-      () => new Intl.DateTimeFormat(`${language}-u-ca-gregory`, options),
+      () => new Intl.DateTimeFormat(`${locale}-u-ca-gregory`, options),
     );
     return (text) => (text ? formatter().format(new Date(text)) : UNKNOWN);
   };
   const plain = numbers((digits: number) => ({ maximumFractionDigits: digits }));
   const short = numbers((digits: number) => ({ notation: 'compact', maximumFractionDigits: digits }));
   const share = numbers((digits: number) => ({ style: 'percent', maximumFractionDigits: digits }));
-  const money = numbers((currency: string) => ({ style: 'currency', currency }));
+  const money = numbers((currency: string) => ({
+    style: 'currency',
+    currency,
+    minimumFractionDigits: minorDigitsOf(currency),
+    maximumFractionDigits: minorDigitsOf(currency),
+  }));
   const dayAndMonth = { day: 'numeric', month: 'short' } as const;
   const clock = { hour: 'numeric', minute: '2-digit' } as const;
   const utcTime = dates({ ...clock, timeZone: 'UTC' });
 
   return {
     language,
-    number: (value, decimals = 0) => plain(value, decimals),
+    locale,
+    number: (value, decimals = 0) => plain(halfUp(value, decimals), decimals),
     signed: (value) =>
-      value ? leftToRight(`${value > 0 ? '+' : '−'}${plain(Math.abs(value), 0)}`) : plain(value, 0),
+      value
+        ? leftToRight(`${value > 0 ? '+' : '−'}${plain(Math.round(Math.abs(value)), 0)}`)
+        : plain(value, 0),
     compact: (value) => short(value, 1),
-    percent: (fraction, decimals = 0) => share(fraction, decimals),
+    percent: (fraction, decimals = 0) => share(halfUp(fraction, decimals + 2), decimals),
     currency: (amount, code) =>
-      amountInOrder(money(typeof amount === 'string' ? Number(amount) : amount, code)),
+      amountInOrder(
+        money(halfUp(typeof amount === 'string' ? Number(amount) : amount, minorDigitsOf(code)), code),
+      ),
     hours: (minutes) => plain(minutes && shownHours(minutes), 1),
     day: dates({ ...dayAndMonth, timeZone: 'UTC' }),
     fullDay: dates({ ...dayAndMonth, year: 'numeric', timeZone: 'UTC' }),

@@ -23,7 +23,7 @@ function linesOf({ roster, agentId }: MonthReport, t: Translate): Line[] {
   });
   const { movedAway } = roster;
   if (!movedAway) return lines;
-  const displayName = t('figures.movedAway_other', { count: movedAway.creators });
+  const displayName = t('figures.movedAway', { count: movedAway.creators });
   return [...lines, { ...movedAway, displayName, agentId, share: attainmentOf(movedAway) }];
 }
 

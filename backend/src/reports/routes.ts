@@ -2,7 +2,6 @@ import { WORKBOOK_TYPE } from '@agency/core/text/table';
 import { visibleCreators } from '../access/creators';
 import { MEMBER_READS } from '../access/door';
 import { route, type Route } from '../access/route';
-import { goalsRoutes } from '../goals/routes';
 import { download } from '../http/raw-reply';
 import { workerTask } from '../workers/pool';
 import { inTurn } from '../workers/turns';
@@ -31,7 +30,6 @@ function reportRoute(
 }
 
 export const reportsRoutes: Route[] = [
-  ...goalsRoutes,
   route('getMonthResult', MEMBER_READS, ({ scope, query }) => monthResult(scope, query.month ?? scope.month)),
   reportRoute('getCreatorsCsv', 'creators', 'csv'),
   reportRoute('getAgentsCsv', 'agents', 'csv'),

@@ -22,6 +22,7 @@ import { milestonesRoutes } from '../milestones/routes';
 import { tierHistoryRoutes } from '../tier-history/routes';
 import { setupRoutes } from '../setup/routes';
 import { devicesRoutes } from '../devices/routes';
+import { goalsRoutes } from '../goals/routes';
 
 /** The route table. The access test calls every entry as every kind of caller. */
 export const ROUTES: Route[] = [
@@ -41,6 +42,7 @@ export const ROUTES: Route[] = [
   ...tierHistoryRoutes,
   ...setupRoutes,
   ...devicesRoutes,
+  ...goalsRoutes,
   ...recruitsRoutes,
   ...chatRoutes,
   ...coachingRoutes,

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import type { Endpoints } from '../contract/endpoint';
 import { count, day, language, month, monthQuery } from '../contract/fields';
-import { goalsApi } from '../goals/api';
 import { totals } from '../roster/api';
 import { tally } from './tally';
 
@@ -20,7 +19,6 @@ const monthResult = z.object({
 export type MonthResult = z.infer<typeof monthResult>;
 
 export const reportsApi = {
-  ...goalsApi,
   getMonthResult: {
     method: 'GET',
     path: '/month-result',

@@ -18,5 +18,11 @@ delete Map.groupBy;
 
 Intl.NumberFormat = new Proxy(Intl.NumberFormat, {
   construct: (NumberFormat, [locale, options]) =>
-    new NumberFormat(locale, { ...options, notation: undefined, signDisplay: undefined }),
+    new NumberFormat(locale, {
+      ...(options?.currency === 'IDR' && { minimumFractionDigits: 2 }),
+      ...options,
+      notation: undefined,
+      signDisplay: undefined,
+      roundingMode: 'halfEven',
+    }),
 });

@@ -1,10 +1,11 @@
-import { randomInt } from 'node:crypto';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { newInviteCode, normaliseInviteCode, spacedInviteCode } from '../invite-code';
 
 test('codes are eight characters, use the whole alphabet and have no look-alikes', () => {
-  const codes = Array.from({ length: 500 }, () => newInviteCode(randomInt));
+  const codes = Array.from({ length: 500 }, () =>
+    newInviteCode((below) => Math.floor(Math.random() * below)),
+  );
   for (const code of codes) expect(code).toMatch(/^[2-9A-HJKMNP-Z]{8}$/);
   expect(new Set(codes.join('')).size).toBe(31);
 });

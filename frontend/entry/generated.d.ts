@@ -1,0 +1,4 @@
+declare module '@/generated/routes.json' {
+  const files: string[];
+  export default files;
+}

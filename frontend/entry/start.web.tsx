@@ -1,0 +1,23 @@
+import '@expo/metro-runtime';
+import { registerRootComponent } from 'expo';
+import { ExpoRoot } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+import routeFiles from '@/generated/routes.json';
+import { fetchLaterScreensWhenIdle, laterScreen } from './later-screens';
+
+// The first download holds the layouts, Welcome and Today. The router's own `asyncRoutes` would put whatever two
+// screens share into it as well, which is nearly everything.
+const first = require.context('../app', true, /(_layout|^\.\/(index|welcome|\(tabs\)\/today))\.tsx$/);
+
+const routes = Object.assign(
+  (file: string) => (first.keys().includes(file) ? first(file) : { default: laterScreen(file) }),
+  first,
+  { keys: (): string[] => routeFiles },
+);
+
+function WebApp(): ReactElement {
+  useEffect(fetchLaterScreensWhenIdle, []);
+  return <ExpoRoot context={routes} />;
+}
+
+registerRootComponent(WebApp);
