@@ -7,9 +7,9 @@ import { useFormat } from '@/hooks/use-format';
 import { MilestoneTag } from './MilestoneTag';
 import { useMilestoneText } from './use-milestone-text';
 
-type Props = Partial<{ milestones: Milestone[]; today: Day } & { creatorId: string }>;
+type Props = { milestones: Milestone[]; today: Day };
 
-export function MilestonesCard({ milestones = [], today = '' }: Props): ReactElement {
+export function MilestonesCard({ milestones, today }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const milestoneText = useMilestoneText();

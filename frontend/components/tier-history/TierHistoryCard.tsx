@@ -11,9 +11,9 @@ const MOVE_LOOKS = {
   not_maintained: { tone: 'amber', icon: 'arrow-down' },
 } as const;
 
-type Props = Partial<{ months: TierMonth[] } & { creatorId: string }>;
+type Props = { months: TierMonth[] };
 
-export function TierHistoryCard({ months = [] }: Props): ReactElement {
+export function TierHistoryCard({ months }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   return (

@@ -27,6 +27,7 @@ export function ActionSummary({ item }: Props): ReactElement {
   const { creator, milestone } = item;
   const share = reachedShare(creator);
   const percent = format.percent(share);
+  const variant = twoColumns ? 'body' : 'caption';
   const offPace =
     item.reason !== 'no_live_3_days' && (creator.pace === 'at_risk' || creator.pace === 'behind');
 
@@ -63,7 +64,7 @@ export function ActionSummary({ item }: Props): ReactElement {
           </Row>
           <ActionTags item={item} />
           {offPace && (
-            <Text>
+            <Text variant={variant}>
               {t('today.reason.pace', {
                 required: format.number(creator.requiredDaily),
                 average: format.number(item.averageDaily),
@@ -71,7 +72,7 @@ export function ActionSummary({ item }: Props): ReactElement {
             </Text>
           )}
           {milestone && (
-            <Text>
+            <Text variant={variant}>
               {t(
                 milestone.met === false ? 'today.reason.milestoneMissed' : 'today.reason.milestoneOpen',
                 milestoneText(milestone),
@@ -88,9 +89,14 @@ export function ActionSummary({ item }: Props): ReactElement {
 function FollowUp({ item: { followUpOn, followUpNote } }: Props): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
+  const { twoColumns } = useLayout();
   if (!followUpNote) return null;
   return (
-    <Touchable role="link" style={styles.followUp} onPress={() => router.push(`/note/${followUpNote.id}`)}>
+    <Touchable
+      role="link"
+      style={[styles.followUp, twoColumns && styles.wideFollowUp]}
+      onPress={() => router.push(`/note/${followUpNote.id}`)}
+    >
       <View style={styles.body}>
         <Text variant="caption" tone="blue">
           {t('today.reason.followUpOn', { date: format.day(followUpOn) })}
@@ -116,7 +122,7 @@ export function LastContact({ item: { lastContact } }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', gap: 16, paddingTop: space.sm, paddingHorizontal: space.md },
+  summary: { flexDirection: 'row', gap: 16, paddingTop: 6, paddingHorizontal: space.md },
   wideSummary: { paddingTop: space.md, paddingBottom: space.md },
   leading: {
     width: 96,
@@ -129,6 +135,7 @@ const styles = StyleSheet.create({
   body: { flex: 1, justifyContent: 'center' },
   name: { flexShrink: 1 },
   agent: { flexGrow: 1, flexShrink: 1 },
+  wideFollowUp: { marginStart: 124, marginTop: 0, marginBottom: space.md },
   followUp: {
     flexDirection: 'row',
     alignItems: 'center',

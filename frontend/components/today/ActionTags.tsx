@@ -19,7 +19,7 @@ export function ActionTags({ item }: Props): ReactElement {
   const coverLabel = useCoverLabel()(creator.agentId);
   const silence = creator.neverLive
     ? t('pace.neverLive')
-    : t('pace.quietFor', { count: creator.quietDays ?? 0 });
+    : t('pace.quiet', { count: creator.quietDays ?? 0 });
   const looks: Record<ActionReason, ComponentProps<typeof Tag>> = {
     at_risk: { label: t('pace.at_risk'), ...PACE_LOOK.at_risk },
     milestone_due: { label: t('today.reason.milestone'), tone: 'violet', icon: 'flag' },

@@ -40,9 +40,9 @@ export function BriefingCard({ briefing, date }: Props): ReactElement {
             tone="red"
             onPress={showView('at_risk')}
           />
-          <Count label={t('today.counts.nearTier')} count={nearTier} onPress={showView('near_tier')} />
+          <Count label={t('today.counts.nearTier')} count={nearTier} wraps onPress={showView('near_tier')} />
           <Count
-            label={t('today.counts.milestones')}
+            label={t('milestones.title')}
             count={milestonesDue}
             onPress={milestonesDue > 0 ? () => showMilestones(true) : showView('new')}
           />
@@ -76,12 +76,12 @@ function CloseLine({ close }: { close: LastClose }): ReactElement {
   );
 }
 
-type CountProps = { label: string; count: number; tone?: Tone; onPress: () => void };
+type CountProps = { label: string; count: number; tone?: Tone; wraps?: boolean; onPress: () => void };
 
-function Count({ label, count, tone, onPress }: CountProps): ReactElement {
+function Count({ label, count, tone, wraps, onPress }: CountProps): ReactElement {
   const format = useFormat();
   return (
-    <Touchable style={styles.count} onPress={onPress}>
+    <Touchable style={[styles.count, wraps && styles.wraps]} onPress={onPress}>
       <Text variant="rowTitle" tone={count > 0 ? (tone ?? 'violet') : 'grey'}>
         {format.number(count)}
       </Text>
@@ -108,15 +108,16 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingBottom: space.md,
   },
+  wraps: { flexBasis: 56 },
   half: { flex: 1 },
   close: { paddingVertical: space.xs },
   lead: { fontWeight: '600' },
-  counts: { flexDirection: 'row', flexWrap: 'wrap', borderTopWidth: 1, borderColor: colors.rule },
+  counts: { flexDirection: 'row', flexWrap: 'wrap', paddingBottom: space.xs },
   count: {
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: TOUCH_TARGET,
-    padding: space.xs,
+    paddingHorizontal: 2,
   },
 });

@@ -5,10 +5,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getSetup } from '@/components/setup/endpoints';
+import { getSetup } from '@/components/setup/endpoints';
 import { ListRow } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useAgency } from '@/hooks/use-agency';
 import { useLayout } from '@/hooks/use-layout';
+import { useRead } from '@/hooks/use-read';
 import { useRead } from '@/hooks/use-read';
 
 type Props = { briefing: Briefing };
@@ -59,7 +61,7 @@ export function NextSteps({ briefing }: Props): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  steps: { gap: space.md },
+  steps: { gap: space.sm },
   across: { flexDirection: 'row' },
   step: { flex: 1 },
 });

@@ -5,7 +5,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { UploadPrompt } from '@/components/imports/UploadPrompt';
 import { LastMonthCard } from '@/components/reports/LastMonthCard';
-import { Card, Column, EmptyState, Loaded, Screen } from '@/components/ui';
+import { Card, Column, EmptyState, Loaded, Screen, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useAgency } from '@/hooks/use-agency';
 import { useFormat } from '@/hooks/use-format';
@@ -31,8 +31,13 @@ export default function TodayScreen(): ReactElement {
   const { agency } = useAgency();
   const today = useRead(getToday);
   useEffect(() => onSocket('message:new', showContact), []);
+  const { wide } = useLayout();
+  const date = format.fullDay(today.data?.date ?? agency.today);
   return (
-    <Screen title={t('nav.today')} eyebrow={format.fullDay(today.data?.date ?? agency.today)}>
+    <Screen
+      title={t('nav.today')}
+      {...(wide ? { eyebrow: date } : { actions: <Text variant="eyebrow">{date}</Text> })}
+    >
       <Loaded query={today}>{(morning) => <MorningView morning={morning} />}</Loaded>
     </Screen>
   );
