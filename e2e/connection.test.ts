@@ -73,6 +73,29 @@ test('an unchanged roster is not sent again, and a damaged cache is ignored', as
   await expectPage(page.getByText('Luna Sings')).toBeVisible();
 });
 
+test('a start reads nothing twice, first or later, and an idle app asks for nothing', async () => {
+  const owner = await seedAgency(app.server);
+  await seedCreators(app.server, owner, [
+    { handle: 'luna', agent: owner, target: 90_000, readings: [reading('2027-04-10', 10_000)] },
+  ]);
+  const page = await app.device({ as: owner });
+  await page.clock.install();
+  const requests = [];
+  page.on('request', (request) => request.url().includes('/api/') && requests.push(request.url()));
+  for (const start of ['first', 'later']) {
+    const copied = page.waitForResponse('**/api/offline/pages*');
+    await page.goto('/today');
+    await copied;
+    const reads = requests.splice(0);
+    expect(reads, `${start} start`).toEqual([...new Set(reads)]);
+  }
+  // The socket would take a longer silence for a lost connection.
+  await page.clock.runFor(40_000);
+  await page.getByRole('tab', { name: 'Creators' }).click();
+  await expectPage(page.getByRole('heading', { name: 'Creators' })).toBeVisible();
+  expect(requests).toEqual([]);
+});
+
 test('figures more than two days old raise a banner', async () => {
   const owner = await seedAgency(app.server);
   await seedCreators(app.server, owner, [{ handle: 'luna', readings: [reading('2027-04-08', 10_000)] }]);

@@ -1,5 +1,5 @@
-import { test } from 'vitest';
-import { seedAgency, seedAgent } from '../backend/tests/support/seed';
+import { expect, test } from 'vitest';
+import { seedAgency, seedAgent, seedCreators } from '../backend/tests/support/seed';
 import { browserApp, expectPage } from './support/app';
 
 const app = browserApp();
@@ -18,8 +18,30 @@ test('the header leads to each destination from a linked screen, a tab and a pus
   await page.getByRole('button', { name: 'Settings' }).click();
   await goTo(page, 'Chat', '/chat');
   await goTo(page, 'Today', '/today');
-  await page.goBack();
-  await expectPage(page).toHaveURL('/chat');
+  await goTo(page, 'Team', '/team');
+  for (const name of ['Today', 'Chat', 'Pipeline', 'Team']) {
+    await page.goBack();
+    await expectPage(page).toHaveURL(`/${name.toLowerCase()}`);
+    await expectPage(page.getByRole('heading', { level: 1 })).toHaveText(name);
+  }
+});
+
+test("the header's link keeps the filters of Creators, and Tab never slides the header away", async () => {
+  const owner = await seedAgency(app.server);
+  await seedCreators(app.server, owner, [{ handle: 'luna' }, { handle: 'sol' }]);
+  const page = await app.open('/creators?q=luna', { as: owner, size: 'laptop' });
+  await goTo(page, 'Today', '/today');
+  await goTo(page, 'Creators', '/creators?q=luna');
+  await page.getByRole('button', { name: 'Profile' }).click();
+  await goTo(page, 'Creators', '/creators?q=luna');
+  await expectPage(page.getByRole('textbox')).toHaveValue('luna');
+
+  await page.goto('/targets');
+  await page.getByRole('button', { name: 'Set by rule' }).focus();
+  for (let presses = 0; presses < 5; presses++) {
+    await page.keyboard.press('Tab');
+    expect((await page.getByRole('banner').boundingBox()).y).toBe(0);
+  }
 });
 
 test("an agent's tabs end with their bonus, and Back works without history", async () => {

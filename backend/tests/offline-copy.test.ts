@@ -1,9 +1,12 @@
-import { DETAIL_CALLS } from '@agency/core/offline/api';
+import { DETAIL_CALLS, PAGE_CALLS } from '@agency/core/offline/api';
 import { expect, test } from 'vitest';
 import { freshServer } from './support/fresh-server';
 import { dailyReadings, seedAgency, seedAgent, seedCreators } from './support/seed';
 
-test('the copy holds exactly what each live call answers', async () => {
+test.each([
+  ['getOfflinePages', PAGE_CALLS],
+  ['getOfflineCopy', DETAIL_CALLS],
+])('%s holds exactly what each live call answers', async (copy, calls) => {
   const server = await freshServer();
   const owner = await seedAgency(server);
   const agent = await seedAgent(server, owner);
@@ -13,9 +16,9 @@ test('the copy holds exactly what each live call answers', async () => {
     body: { creatorId: id, date: '2027-04-08', topics: ['Gifts'], actions: '' },
   });
   const live = {};
-  for (const name of DETAIL_CALLS) live[name] = await agent.call(name, { params: { id } });
-  expect(await agent.call('getOfflineCopy')).toEqual({ creators: [{ id, replies: live }], hasMore: false });
-  expect(await owner.call('getOfflineCopy')).toEqual({ creators: [], hasMore: false });
+  for (const name of calls) live[name] = await agent.call(name, { params: { id } });
+  expect(await agent.call(copy)).toEqual({ creators: [{ id, replies: live }], hasMore: false });
+  expect(await owner.call(copy)).toEqual({ creators: [], hasMore: false });
 });
 
 test('it stops at 200 creators, and leavers are the ones left out', async () => {
@@ -29,7 +32,7 @@ test('it stops at 200 creators, and leavers are the ones left out', async () => 
   const ids = await seedCreators(server, owner, creators);
   const copied = [];
   for (let page = 1, hasMore = true; hasMore; page++) {
-    const reply = await owner.call('getOfflineCopy', { query: { page } });
+    const reply = await owner.call('getOfflinePages', { query: { page } });
     copied.push(...reply.creators.map(({ id }) => id));
     ({ hasMore } = reply);
   }

@@ -21,8 +21,8 @@ export interface FormStatus {
   /** Why the last save failed. */
   failure: Failure | undefined;
   submit: () => void;
-  /** Drops what was typed, and shows the stored values. */
-  revert: () => void;
+  /** After a conflict, shows the stored value in each field that someone else has changed. */
+  takeTheirs: () => void;
   /** `dirty` as it is at this moment, for code that runs before the next render. */
   isDirtyNow: () => boolean;
 }
@@ -39,6 +39,8 @@ export interface SavingForm<Values> extends FormStatus {
   errors: Partial<Record<keyof Values, string>>;
   set: <Name extends keyof Values>(name: Name, value: Values[Name]) => void;
   setError: (name: keyof Values, text: string) => void;
+  /** Drops what was typed, and shows the stored values. */
+  revert: () => void;
   /** Props for a text field. */
   text: (name: keyof Values) => TextProps;
   /** Props for any other control. */
@@ -121,9 +123,12 @@ export function useSavingForm<Body extends object, Values extends FieldValues, R
     [...inputs.current].find(([name]) => name in found)?.[1]?.focus();
   }
 
+  function isContested(name: keyof Values): boolean {
+    return name in dirtyFields && JSON.stringify(stored[name]) !== JSON.stringify(origins[name]);
+  }
+
   function theirVersionOf(name: keyof Values): string | undefined {
-    const differs = conflict && name in dirtyFields && stored[name] !== origins[name];
-    return differs ? t('form.theirs', { value: stored[name] || '–' }) : undefined;
+    return conflict && isContested(name) ? t('form.theirs', { value: stored[name] || '–' }) : undefined;
   }
 
   const errors = Object.fromEntries(
@@ -141,6 +146,12 @@ export function useSavingForm<Body extends object, Values extends FieldValues, R
     submit: () => void form.handleSubmit(send, focusFirstOf)(),
     revert() {
       form.reset(stored, { keepDirtyValues: false, keepErrors: false });
+      setFailure(undefined);
+    },
+    takeTheirs() {
+      Object.keys(stored)
+        .filter(isContested)
+        .forEach((name) => set(name, stored[name]));
       setFailure(undefined);
     },
     isDirtyNow: () => isDirty && stage.current !== 'saved',

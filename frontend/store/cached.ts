@@ -1,5 +1,10 @@
 import type { Endpoint, ReplyOf } from '@agency/core/contract/endpoint';
-import type { Api, CoreModule, QueryDefinition } from '@reduxjs/toolkit/query';
+import {
+  copyWithStructuralSharing,
+  type Api,
+  type CoreModule,
+  type QueryDefinition,
+} from '@reduxjs/toolkit/query';
 import type { AnyInput, Input } from '@/services/http';
 import { store, type RootState } from '.';
 import { callOf, keyOf, serverApi, type AxiosQuery, type Call, type Tag, type TagType } from './api';
@@ -41,6 +46,22 @@ export function putCached<E extends Endpoint>(
   const arg = callIn(store.getState(), input);
   const entry = { endpointName: endpoint.name, arg, value: Object.freeze({ ...(reply as object) }) };
   store.dispatch(util.upsertQueryEntries([entry], { keepRequestState: true }));
+}
+
+/** Keeps a reply that no screen asked for. One that opens on it while online still reads its own. */
+export function keepForOffline<E extends Endpoint>(
+  query: Query<E>,
+  input: Input<E>,
+  reply: ReplyOf<E>,
+): void {
+  const { name } = query.endpoint;
+  const call = callIn(store.getState(), input);
+  const entry = store.getState().server.queries[keyOf(name, call)];
+  if (entry?.fulfilledTimeStamp || entry?.status === 'pending') return;
+  if (copyWithStructuralSharing(entry?.data, reply) === entry?.data) return;
+  putCached(query, input, reply);
+  // Our reducer keeps the reply, and marks it as out of date.
+  store.dispatch(util.removeQueryData(name, call, { onlyIfUnused: true }));
 }
 
 /** Changes a held reply, or with `'all'` each one of the endpoint. `recipe` edits its draft or returns a new reply. */

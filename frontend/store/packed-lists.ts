@@ -10,14 +10,15 @@ export interface Packed {
 
 const LONG_LIST = 20;
 
+function fieldsOf(row: unknown): string {
+  return typeof row === 'object' && row !== null && !Array.isArray(row) ? Object.keys(row).join() : '';
+}
+
 /** Rows that differ in their fields are left as they are. */
 function isTable(value: unknown): value is Row[] {
-  if (!Array.isArray(value) || value.length < LONG_LIST || value[0]?.constructor?.name !== 'Object')
-    return false;
-  const names = Object.keys(value[0]);
-  return value.every(
-    (row) => row && Object.keys(row).length === names.length && names.every((name) => name in row),
-  );
+  if (!Array.isArray(value) || value.length < LONG_LIST) return false;
+  const fields = fieldsOf(value[0]);
+  return fields !== '' && value.every((row) => fieldsOf(row) === fields);
 }
 
 function columnOf(values: unknown[]): Column {

@@ -1,11 +1,13 @@
 import { useEffect } from 'react';
-import { copyForOffline } from './offline-copy';
 import { useOptionalAgency } from '@/hooks/use-agency';
 import { useOnline } from '@/hooks/use-session';
+import { onSocket } from '@/services/socket';
+import { copyForOffline } from './offline-copy';
 
 /** The open screen loads first, and a burst of changes makes one copy. */
 const SETTLE_MS = 1_500;
-const RENEW_MS = 30 * 60_000;
+/** Other people's notes, messages and targets reach the copy within this time. */
+const GATHER_MS = 15 * 60_000;
 
 /** Renews the offline copy on starting and reconnecting, and when the day, the figures or the creators change. */
 export function useOfflineCopy(): void {
@@ -16,14 +18,33 @@ export function useOfflineCopy(): void {
 
   useEffect(() => {
     if (!id || !role) return;
-    let wanted = true;
-    const copy = (): void => void copyForOffline({ id, role }, () => wanted);
-    const first = setTimeout(copy, SETTLE_MS);
-    const later = setInterval(copy, RENEW_MS);
-    return () => {
-      wanted = false;
-      clearTimeout(first);
-      clearInterval(later);
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    let newest = 0;
+
+    const cancel = (): void => {
+      clearTimeout(timer);
+      newest++;
     };
+    const copyIn = (delay: number): void => {
+      timer = setTimeout(() => {
+        timer = undefined;
+        const own = ++newest;
+        void copyForOffline({ id, role }, () => own === newest);
+      }, delay);
+    };
+    const copyLater = (): void => (timer === undefined ? copyIn(GATHER_MS) : undefined);
+    const startAgain = (): void => {
+      cancel();
+      copyIn(SETTLE_MS);
+    };
+
+    startAgain();
+    const stops = [
+      cancel,
+      onSocket('scope:changed', startAgain),
+      onSocket('data:changed', copyLater),
+      onSocket('message:new', copyLater),
+    ];
+    return () => stops.forEach((stop) => stop());
   }, [id, role, membershipId, today, lastSyncAt, figuresThrough, scopeKey]);
 }

@@ -17,7 +17,7 @@ type Props = {
 export function SaveButton({ form, label, disabled, guard = true }: Props): ReactElement {
   const { t } = useTranslation();
   const { dialog } = useLeaveGuard(guard && form.dirty, form.isDirtyNow);
-  const takeTheirs = { label: t('form.useTheirs'), onPress: form.revert };
+  const takeTheirs = { label: t('form.useTheirs'), onPress: form.takeTheirs };
   return (
     <>
       <FailureNotice

@@ -1,1 +1,4 @@
-export const cases = { getOfflineCopy: { who: 'member', plan: 'read' } };
+export const cases = {
+  getOfflinePages: { who: 'member', plan: 'read' },
+  getOfflineCopy: { who: 'member', plan: 'read' },
+};
