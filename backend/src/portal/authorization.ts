@@ -1,31 +1,20 @@
-import { AUTHORIZATION_MINUTES, PORTAL_RETURN_ROUTE } from '@agency/core/portal/api';
+import { AUTHORIZATION_MINUTES, AFTER_CONSENT_ROUTE } from '@agency/core/portal/api';
 import type { WriteScope } from '../access/scope';
 import { outsiderProblem } from '../access/local-guard';
 import { after, MINUTE_MS } from '../clock';
 import { refuse } from '../refusal';
 import { hashToken } from '../secrets';
 import type { Services } from '../access/services';
-import { portalAddress, type PortalAddress } from './address';
-import { PortalFailure } from './failure';
-import { consentPage, exchangeCode, type Tokens } from './oauth';
+import { requireConnectable } from './address';
+import { consentPage } from './oauth';
 
 /** The phone app's own address scheme. */
 const APP_SCHEME = 'liveagency';
 
-function requirePortal(services: Services): PortalAddress {
-  return (
-    portalAddress(services) ?? refuse('portal_not_configured', 'This server has no portal to connect to')
-  );
-}
-
-export function refuseAuthorization(): never {
-  refuse('portal_refused', 'This authorisation is no longer valid. Connect again');
-}
-
 /** The portal's answer is only ever passed on to the app. Local mode also has Expo's development addresses. */
 function isAppAddress({ config, publicUrl }: Services, address: string): boolean {
-  if ([`${publicUrl}/`, `${APP_SCHEME}://`].some((base) => address === base + PORTAL_RETURN_ROUTE))
-    return true;
+  const withoutRoute = address.replace(/[a-z-]+$/, '');
+  if ([`${publicUrl}/`, `${APP_SCHEME}://`].includes(withoutRoute)) return true;
   if (config.mode !== 'local') return false;
   const { protocol, host } = new URL(address);
   return ['http:', 'exp:'].includes(protocol) && outsiderProblem(config, { headers: { host } }) === null;
@@ -34,10 +23,11 @@ function isAppAddress({ config, publicUrl }: Services, address: string): boolean
 /** Gives the consent page's address. The verifier never leaves the server. */
 export async function beginAuthorization(
   services: Services,
-  { db, agency, now }: WriteScope,
+  scope: WriteScope,
   returnUrl: string,
 ): Promise<string> {
-  const portal = requirePortal(services);
+  const { db, agency, now } = scope;
+  const portal = await requireConnectable(services, scope);
   if (!isAppAddress(services, returnUrl)) refuse('invalid_request', "returnUrl: not this app's address");
   const { url, state, verifier } = await consentPage(services, portal);
   await db
@@ -68,35 +58,7 @@ export async function returnAddress(
     .select('returnUrl')
     .where('state', '=', hashToken(answer.state ?? ''))
     .executeTakeFirst();
-  const url = new URL(begun?.returnUrl ?? `${services.publicUrl}/${PORTAL_RETURN_ROUTE}`);
+  const url = new URL(begun?.returnUrl ?? `${services.publicUrl}/${AFTER_CONSENT_ROUTE}`);
   url.search = new URLSearchParams(answer).toString();
   return url.href;
-}
-
-/** Uses the state up, and gives its verifier. It must be this agency's, and recent. */
-export async function claimAuthorization({ db, agency, now }: WriteScope, state: string): Promise<string> {
-  const claimed = await db
-    .deleteFrom('portalAuthorizations')
-    .where('state', '=', hashToken(state))
-    .where('agencyId', '=', agency.id)
-    .where('expiresAt', '>', now.toISOString())
-    .returning('verifier')
-    .executeTakeFirst();
-  return claimed?.verifier ?? refuseAuthorization();
-}
-
-export async function redeemCode(services: Services, code: string, sealedVerifier: string): Promise<Tokens> {
-  try {
-    return await exchangeCode(
-      services,
-      requirePortal(services),
-      code,
-      await services.secrets.unseal(sealedVerifier),
-    );
-  } catch (error) {
-    if (!(error instanceof PortalFailure)) throw error;
-    if (error.problem === 'expired') refuseAuthorization();
-    services.log.warn(`The portal did not exchange a code: ${error.message}`);
-    refuse('portal_unreachable', 'The portal did not answer. Connect again later');
-  }
 }

@@ -1,31 +1,35 @@
 import { randomUUID } from 'node:crypto';
-import type { FigureSources } from '@agency/core/portal/api';
+import { needsReconnecting, type FigureSources } from '@agency/core/portal/api';
 import { reloaded } from '../access/enter';
 import type { Scope, WriteScope } from '../access/scope';
 import { updateAgency } from '../agencies/agencies';
 import { after, MINUTE_MS } from '../clock';
 import { mayLoadFigures, requireMayLoadFigures } from '../imports/apply-figures';
+import { removeCreators } from '../imports/remove-creators';
 import { jobId, scheduleJob } from '../jobs/job';
 import { claimAndRun } from '../jobs/runner';
 import { refuse } from '../refusal';
+import { creatorOrigins, inventedCreatorIds } from '../sample/sample-creators';
 import type { Services } from '../access/services';
-import { portalAddress } from './address';
+import { portalAddress, requireConnectable, wouldMixFigures } from './address';
 import { pullJob } from './jobs';
 import type { Tokens } from './oauth';
-import { REFRESH_MINUTES } from './schedule';
-import { connectionOf, updateConnection } from './sync';
+import { REFRESH_MINUTES, refreshAllowedAt } from './schedule';
+import { connectionOf, forgetConnection, updateConnection } from './sync';
 import { uploadKeyState } from '../imports/upload-key';
 
 export async function figureSourcesOf(services: Services, scope: Scope): Promise<FigureSources> {
   const { agency, now } = scope;
-  const { problem = null, refreshAt = null } = (await connectionOf(scope)) ?? {};
+  const connection = await connectionOf(scope);
+  const portal = portalAddress(services);
   return {
-    portal: portalAddress(services)?.kind ?? 'none',
+    portal: !portal || (await wouldMixFigures(portal, scope)) ? 'none' : portal.kind,
     status: agency.portalStatus,
     lastSyncAt: agency.lastSyncAt,
-    problem,
+    problem: connection?.problem ?? null,
     paused: !mayLoadFigures(scope),
-    refreshAt: refreshAt !== null && refreshAt > now.toISOString() ? refreshAt : null,
+    refreshAt: connection ? refreshAllowedAt(connection, now) : null,
+    sampleCreators: (await creatorOrigins(scope)).invented,
     ...(await uploadKeyState(scope)),
   };
 }
@@ -39,12 +43,19 @@ async function pullNow(services: Services, scope: WriteScope): Promise<FigureSou
 }
 
 export async function disconnect(services: Services, scope: WriteScope): Promise<FigureSources> {
-  await scope.db.deleteFrom('portalConnections').where('agencyId', '=', scope.agency.id).execute();
-  await updateAgency(scope, { portalStatus: 'not_connected' });
+  await forgetConnection(scope);
   return figureSourcesOf(services, await reloaded(scope));
 }
 
+export async function removeSample(services: Services, scope: WriteScope): Promise<FigureSources> {
+  await removeCreators(scope, await inventedCreatorIds(scope));
+  if (portalAddress(services)?.kind === 'configured') return figureSourcesOf(services, await reloaded(scope));
+  await updateAgency(scope, { lastSyncAt: null });
+  return disconnect(services, scope);
+}
+
 export async function connect(services: Services, scope: WriteScope, tokens: Tokens): Promise<FigureSources> {
+  await requireConnectable(services, scope);
   const sealed = await services.secrets.seal(JSON.stringify(tokens));
   const fresh = { id: randomUUID(), tokens: sealed, problem: null, failures: 0 };
   await scope.db
@@ -58,11 +69,11 @@ export async function connect(services: Services, scope: WriteScope, tokens: Tok
 export async function refresh(services: Services, scope: WriteScope): Promise<FigureSources> {
   requireMayLoadFigures(scope);
   const connection = await connectionOf(scope);
-  if (!connection || connection.problem === 'expired')
+  if (!connection || needsReconnecting(connection.problem))
     refuse('portal_not_connected', 'Connect the portal first');
-  const waitMs = connection.refreshAt === null ? 0 : Date.parse(connection.refreshAt) - scope.now.getTime();
-  if (waitMs > 0) {
-    const minutes = Math.ceil(waitMs / MINUTE_MS);
+  const allowedAt = refreshAllowedAt(connection, scope.now);
+  if (allowedAt !== null) {
+    const minutes = Math.ceil((Date.parse(allowedAt) - scope.now.getTime()) / MINUTE_MS);
     refuse('too_many_attempts', `Refresh is allowed again in ${minutes} minutes`, { minutes });
   }
   const refreshAt = after(scope.now, REFRESH_MINUTES * MINUTE_MS).toISOString();

@@ -5,7 +5,7 @@ export function consentPageHtml(allow: URL, deny: URL): string {
 <html lang="en">
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
-<title>Stand-in portal</title>
+<title>Test portal</title>
 <style>
   body { margin: 0; min-height: 100vh; display: grid; place-items: center; background: #f3f4f6; color: #111827; font: 16px/1.5 system-ui, sans-serif }
   main { margin: 20px; padding: 28px; max-width: 380px; background: #fff; border: 1px solid #d1d5db; border-radius: 16px }
@@ -14,9 +14,9 @@ export function consentPageHtml(allow: URL, deny: URL): string {
   a:first-of-type { background: #111827; color: #fff }
 </style>
 <main>
-  <h1>Stand-in portal</h1>
+  <h1>Test portal</h1>
   <p>The app asks to read your creators and their daily figures.</p>
-  <p>This is not a real portal. It adds invented creators to your agency, so use it with a trial agency only.</p>
+  <p>This is not a real portal. It adds invented creators to your agency, which you can remove in the app.</p>
   <a href="${href(allow)}">Allow</a>
   <a href="${href(deny)}">Deny</a>
 </main>

@@ -5,7 +5,7 @@ export class PortalFailure extends Error {
   constructor(
     readonly problem: SyncProblem,
     message: string,
-    /** The portal's own word on when to come back. */
+    /** When the portal asked to be tried again. */
     readonly retryAt?: Date,
   ) {
     super(message);

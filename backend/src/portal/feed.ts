@@ -9,6 +9,8 @@ import { PortalFailure, unavailable } from './failure';
 /** Pages are asked to hold about this many daily rows, so that reading one is a short turn of the loop. */
 const ROWS_PER_PAGE = 3000;
 const MOST_PAGES = 2000;
+/** Leavers included, which do not count towards an agency's limit. */
+const MOST_LISTED = 3 * LIMITS.creators;
 
 export interface Access {
   token(): Promise<string>;
@@ -27,6 +29,14 @@ async function boundedText(response: Response): Promise<string> {
   return Buffer.concat(chunks).toString();
 }
 
+/** RFC 6750 puts the code in a header, and many servers put it in the body. */
+async function lacksScope(response: Response): Promise<boolean> {
+  if (response.status !== 403) return false;
+  return `${response.headers.get('www-authenticate')} ${await boundedText(response)}`.includes(
+    'insufficient_scope',
+  );
+}
+
 /** `null` when the token is turned down. */
 async function fetchPage(
   { config, stopping, clock }: Services,
@@ -42,6 +52,8 @@ async function fetchPage(
     const headers = { authorization: `Bearer ${token}`, accept: 'application/json' };
     const response = await fetch(url, { headers, redirect: 'manual', signal: ended.signal });
     if (response.status === 401) return null;
+    if (await lacksScope(response))
+      throw new PortalFailure('insufficient_scope', 'The grant does not cover the feed');
     if (response.status !== 200) throw unavailable(response, clock());
     return await boundedText(response);
   } catch (error) {
@@ -58,10 +70,10 @@ async function fetchPage(
   }
 }
 
-function readPage(text: string, from: Day, now: Date): { report: SourceFigures; next: string | null } {
+function readPage(text: string, from: Day, now: Date): { figures: SourceFigures; next: string | null } {
   try {
     const page = feedPage.parse(JSON.parse(text));
-    return { report: figuresOfPage(page, from, now.getTime()), next: page.next };
+    return { figures: figuresOfPage(page, from, now.getTime()), next: page.next };
   } catch (error) {
     throw new PortalFailure('bad_feed', (error as Error).message.slice(0, 500));
   }
@@ -78,21 +90,23 @@ export async function pullFeed(
   const url = new URL(portal.feedUrl);
   url.searchParams.set('from', from);
   url.searchParams.set('limit', String(Math.min(500, Math.ceil(ROWS_PER_PAGE / days))));
-  const reports: SourceFigures[] = [];
+  const pages: SourceFigures[] = [];
   const cursors = new Set<string>();
   let listed = 0;
+  let active = 0;
 
   for (;;) {
     const text =
       (await fetchPage(services, url, await access.token())) ??
       (await fetchPage(services, url, await access.renewedToken()));
     if (text === null) throw new PortalFailure('expired', 'The feed turned a fresh token down');
-    const { report, next } = readPage(text, from, services.clock());
-    listed += report.listings.length;
-    if (listed > LIMITS.creators)
+    const { figures, next } = readPage(text, from, services.clock());
+    listed += figures.listings.length;
+    active += figures.listings.filter(({ left }) => !left).length;
+    if (active > LIMITS.creators || listed > MOST_LISTED)
       throw new PortalFailure('too_many_creators', 'The feed lists too many creators');
-    if (report.listings.length > 0) reports.push(report);
-    if (next === null) return reports;
+    if (figures.listings.length > 0) pages.push(figures);
+    if (next === null) return pages;
     if (cursors.has(next) || cursors.size === MOST_PAGES)
       throw new PortalFailure('bad_feed', 'The pages never end');
     cursors.add(next);

@@ -2,14 +2,9 @@ import { api } from '@agency/core/api';
 import { OWNER_EDITS, OWNER_READS } from '../access/door';
 import { route, type Route } from '../access/route';
 import { RawReply } from '../http/raw-reply';
-import {
-  beginAuthorization,
-  claimAuthorization,
-  redeemCode,
-  refuseAuthorization,
-  returnAddress,
-} from './authorization';
-import { connect, disconnect, figureSourcesOf, refresh } from './connection';
+import { beginAuthorization, returnAddress } from './authorization';
+import { disconnect, figureSourcesOf, refresh, removeSample } from './connection';
+import { finishConnection } from './finish';
 import { clearRefusedUpload, createUploadKey, revokeUploadKey } from '../imports/upload-key';
 
 export const portalRoutes: Route[] = [
@@ -25,19 +20,19 @@ export const portalRoutes: Route[] = [
     async ({ services, query }) => new RawReply(303, { location: await returnAddress(services, query) }),
   ),
 
-  route('finishPortalConnection', OWNER_EDITS, async ({ services, body, write }) => {
-    // A repeated request claims nothing, and so redeems nothing: a portal may revoke a code that is used twice.
-    let verifier: string | undefined;
-    await write(async (scope) => void (verifier = await claimAuthorization(scope, body.state)));
-    const tokens = verifier === undefined ? null : await redeemCode(services, body.code, verifier);
-    return write((scope) => connect(services, scope, tokens ?? refuseAuthorization()));
-  }),
+  route('finishPortalConnection', OWNER_EDITS, ({ services, body, write }) =>
+    finishConnection(services, write, body),
+  ),
 
   route('refreshPortal', OWNER_EDITS, ({ services, write }) => write((scope) => refresh(services, scope))),
 
   // Access can be withdrawn even while the agency is read-only.
   route('disconnectPortal', OWNER_READS, ({ services, write }) =>
     write((scope) => disconnect(services, scope)),
+  ),
+
+  route('removeSampleCreators', OWNER_EDITS, ({ services, write }) =>
+    write((scope) => removeSample(services, scope)),
   ),
 
   route('createUploadKey', OWNER_EDITS, async ({ services, write }) => ({

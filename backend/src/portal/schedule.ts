@@ -1,5 +1,6 @@
 import { addMonths, DAY_MS, firstDayOf, monthOf, utcDay, type Day } from '@agency/core/calendar/dates';
 import { after, MINUTE_MS, nextHourInZone } from '../clock';
+import type { ConnectionRow } from '../db/tables/portal';
 
 export const REFRESH_MINUTES = 15;
 
@@ -23,10 +24,12 @@ export function pullRange(
   timeZone: string,
 ): { from: Day; full: boolean } {
   const monthAt = (instant: number): string => monthOf(utcDay(instant));
-  if (fullPullAt !== null && nextHourInZone(new Date(fullPullAt), NIGHTLY_HOUR, timeZone) > now) {
+  // One that lies ahead was noted under a wrong clock.
+  const lastFull = fullPullAt !== null && fullPullAt <= now.toISOString() ? new Date(fullPullAt) : null;
+  if (lastFull && nextHourInZone(lastFull, NIGHTLY_HOUR, timeZone) > now) {
     return { from: firstDayOf(monthAt(now.getTime() - DAY_MS)), full: false };
   }
-  const wanted = addMonths(monthAt(Math.min(Date.parse(fullPullAt ?? now.toISOString()), now.getTime())), -1);
+  const wanted = addMonths(monthAt((lastFull ?? now).getTime()), -1);
   const earliest = addMonths(monthAt(now.getTime()), -MOST_MONTHS_BACK);
   return { from: firstDayOf(wanted > earliest ? wanted : earliest), full: true };
 }
@@ -37,4 +40,10 @@ export function retryTime(now: Date, timeZone: string, failures: number, asked: 
   return new Date(
     Math.min(now.getTime() + FIRST_RETRY_MS * 2 ** failures, nextPull(now, timeZone).getTime()),
   );
+}
+
+/** When Refresh is next allowed; `null` for now. A longer wait than is ever set comes from a wrong clock. */
+export function refreshAllowedAt({ refreshAt, problem }: ConnectionRow, now: Date): string | null {
+  const waitMs = refreshAt === null ? 0 : Date.parse(refreshAt) - now.getTime();
+  return waitMs > 0 && waitMs <= (problem === null ? REFRESH_MINUTES * MINUTE_MS : DAY_MS) ? refreshAt : null;
 }

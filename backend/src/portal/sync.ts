@@ -1,4 +1,5 @@
 import type { SourceFigures } from '@agency/core/imports/source-figures';
+import { needsReconnecting } from '@agency/core/portal/api';
 import type { Updateable } from 'kysely';
 import { readAgency, writeAgency } from '../access/enter';
 import type { Scope, WriteScope } from '../access/scope';
@@ -7,7 +8,7 @@ import { after, MINUTE_MS } from '../clock';
 import { applyFigures, mayLoadFigures } from '../imports/apply-figures';
 import { Refusal } from '../refusal';
 import type { Services } from '../access/services';
-import { portalAddress, type PortalAddress } from './address';
+import { portalAddress, wouldMixFigures, type PortalAddress } from './address';
 import { PortalFailure } from './failure';
 import { pullFeed, type Access } from './feed';
 import { renewTokens, type Tokens } from './oauth';
@@ -19,6 +20,11 @@ const AWAITING_PLAN_MS = 5 * MINUTE_MS;
 
 export function connectionOf({ db, agency }: Scope): Promise<ConnectionRow | undefined> {
   return db.selectFrom('portalConnections').selectAll().where('agencyId', '=', agency.id).executeTakeFirst();
+}
+
+export async function forgetConnection(scope: WriteScope): Promise<void> {
+  await scope.db.deleteFrom('portalConnections').where('agencyId', '=', scope.agency.id).execute();
+  await updateAgency(scope, { portalStatus: 'not_connected' });
 }
 
 /** False when the owner has meanwhile disconnected or connected anew. */
@@ -57,21 +63,21 @@ async function accessFor(
 async function storePull(
   scope: WriteScope,
   connection: ConnectionRow,
-  reports: SourceFigures[],
+  pages: SourceFigures[],
   full: boolean,
 ): Promise<void> {
-  if (reports.length === 0 && scope.agency.figuresThrough !== null) {
+  if (pages.length === 0 && scope.agency.figuresThrough !== null) {
     throw new PortalFailure('bad_feed', 'The feed lists no creators');
   }
   const now = scope.now.toISOString();
   const allowed = mayLoadFigures(scope);
   const success = { problem: null, failures: 0, ...(full && allowed && { fullPullAt: now }) };
   if (!(await updateConnection(scope, connection, success))) return;
-  if (allowed) await applyFigures(scope, reports);
+  if (allowed) await applyFigures(scope, pages);
   await updateAgency(scope, { portalStatus: 'ok', ...(allowed && { lastSyncAt: now }) });
 }
 
-/** Only an expired authorisation is an error that the owner sees in a banner. The rest is tried again. */
+/** Only a need to reconnect is an error that the owner sees in a banner. The rest is tried again. */
 async function storeFailure(
   scope: WriteScope,
   connection: ConnectionRow,
@@ -88,7 +94,7 @@ async function storeFailure(
   };
   if (!(await updateConnection(scope, connection, change))) return;
   const usual = agency.lastSyncAt === null ? 'syncing' : 'ok';
-  await updateAgency(scope, { portalStatus: problem === 'expired' ? 'error' : usual });
+  await updateAgency(scope, { portalStatus: needsReconnecting(problem) ? 'error' : usual });
   return next;
 }
 
@@ -103,13 +109,14 @@ export async function syncAgency(services: Services, agencyId: string): Promise<
   const scope = await readAgency(services, agencyId);
   const connection = await connectionOf(scope);
   const portal = portalAddress(services);
-  if (!connection || !portal || connection.problem === 'expired') return;
+  if (!connection || !portal || needsReconnecting(connection.problem)) return;
+  if (await wouldMixFigures(portal, scope)) return writeAgency(services, agencyId, forgetConnection);
   if (!mayLoadFigures(scope)) return after(scope.now, AWAITING_PLAN_MS);
 
   const { from, full } = pullRange(connection.fullPullAt, scope.now, scope.agency.timeZone);
   try {
-    const reports = await pullFeed(services, portal, await accessFor(services, portal, connection), from);
-    await writeAgency(services, agencyId, (locked) => storePull(locked, connection, reports, full));
+    const pages = await pullFeed(services, portal, await accessFor(services, portal, connection), from);
+    await writeAgency(services, agencyId, (locked) => storePull(locked, connection, pages, full));
   } catch (error) {
     // The server is stopping, which is no fault of the portal's.
     if (services.stopping.aborted) return scope.now;

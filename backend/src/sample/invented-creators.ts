@@ -1,7 +1,10 @@
-import { addDays, dayOfMonth, type Day } from '@agency/core/calendar/dates';
+import { addDays, dayOfMonth, firstDayOf, monthOf, utcDay, type Day } from '@agency/core/calendar/dates';
 import { noiseAt } from '../seeded-random';
 
 // Made-up rosters with the shape of a real one, for the demo, the sample export, the stand-in portal and tests.
+
+export const INVENTED_ID_PREFIX = '7300000000000';
+export const SAMPLE_SIZE = 40;
 
 const MOODS = 'amber cosmic velvet sunny misty neon lucky coral maple silver wild indigo golden'.split(' ');
 const THINGS = 'fox beats kitchen pixel waves studio tales garden dance arcade voice'.split(' ');
@@ -48,7 +51,7 @@ export function inventedRoster({ size, asOf, seed = 0 }: RosterOptions): Invente
     // These steps spread evenly, so that a small roster has the shape too.
     const rank = (0.77 + (seed / 7 + index) * GOLDEN_RATIO) % 1;
     return {
-      id: String(7_300_000_000_000_000_001n + BigInt(index) * 10n),
+      id: `${INVENTED_ID_PREFIX}${String(index).padStart(5, '0')}1`,
       handle: `${words.join('.')}${round || ''}`,
       displayName: words.map((word) => word.charAt(0).toUpperCase() + word.slice(1)).join(' '),
       manager: `coach${manager + 1}@example.com`,
@@ -66,4 +69,9 @@ export function inventedRoster({ size, asOf, seed = 0 }: RosterOptions): Invente
 
 export function handleOn({ handle, renamedOn }: InventedCreator, day: Day): string {
   return day < (renamedOn ?? '') ? `the.${handle}` : handle;
+}
+
+/** The creators of the sample export and of the stand-in portal, so that the two agree. */
+export function sampleRoster(now: Date, size = SAMPLE_SIZE): InventedCreator[] {
+  return inventedRoster({ size, asOf: firstDayOf(monthOf(utcDay(now.getTime()))) });
 }

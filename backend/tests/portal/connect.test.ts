@@ -78,9 +78,9 @@ test('a denial reaches the app, and a portal that is down connects nothing', asy
 test("the portal's answer is passed on to the app alone", async () => {
   const { owner } = await setUp();
   const begin = (returnUrl) => owner.outcome('beginPortalConnection', { body: { returnUrl } });
-  expect(await begin('liveagency://portal-return')).toBe('200');
-  expect(await begin('https://example.com/portal-return')).toBe('400 invalid_request');
-  expect(await begin('otherapp://portal-return')).toBe('400 invalid_request');
+  expect(await begin('liveagency://after-consent')).toBe('200');
+  expect(await begin('https://example.com/after-consent')).toBe('400 invalid_request');
+  expect(await begin('otherapp://after-consent')).toBe('400 invalid_request');
 });
 
 test('portal settings come all together, and over https in production', () => {

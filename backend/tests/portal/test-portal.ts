@@ -5,7 +5,7 @@ import { startTestServer, testClock } from '../support/server';
 
 /** What the browser does between the app's two calls: `choice` is the consent page's Allow or Deny. */
 export async function consent(server, owner, choice = 'Allow') {
-  const returnUrl = `${server.url}/portal-return`;
+  const returnUrl = `${server.url}/after-consent`;
   const { url } = await owner.call('beginPortalConnection', { body: { returnUrl } });
   const page = await (await fetch(url)).text();
   const link = page.match(new RegExp(`href="([^"]+)">${choice}`))[1].replaceAll('&amp;', '&');

@@ -4,12 +4,24 @@ import type { Endpoints, Refusals } from '../contract/endpoint';
 import { done, instant } from '../contract/fields';
 
 /** The app's route that the browser comes back to. */
-export const PORTAL_RETURN_ROUTE = 'portal-return';
+export const AFTER_CONSENT_ROUTE = 'after-consent';
 /** How long the address of `beginPortalConnection` can be used. */
 export const AUTHORIZATION_MINUTES = 10;
 
-const SYNC_PROBLEMS = ['expired', 'unreachable', 'bad_feed', 'too_many_creators'] as const;
+const SYNC_PROBLEMS = [
+  'expired',
+  'insufficient_scope',
+  'misconfigured',
+  'unreachable',
+  'bad_feed',
+  'too_many_creators',
+] as const;
 export type SyncProblem = (typeof SYNC_PROBLEMS)[number];
+
+/** The owner must authorise again. After any other problem, the pull is tried again by itself. */
+export function needsReconnecting(problem: SyncProblem | null): boolean {
+  return problem === 'expired' || problem === 'insufficient_scope';
+}
 
 const refusedUpload = z.object({
   at: instant,
@@ -20,11 +32,11 @@ const refusedUpload = z.object({
 export type RefusedUpload = z.infer<typeof refusedUpload>;
 
 const figureSources = z.object({
-  /** What this server can connect to. */
+  /** What the agency can connect to. One with real figures is not offered the stand-in. */
   portal: z.enum(['none', 'stand_in', 'configured']),
   status: portalStatus,
   lastSyncAt: instant.nullable(),
-  /** Why the last pull brought nothing. Only `expired` needs the owner. */
+  /** Why the last pull brought nothing. */
   problem: z.enum(SYNC_PROBLEMS).nullable(),
   /** The plan allows no further figures. */
   paused: z.boolean(),
@@ -32,6 +44,8 @@ const figureSources = z.object({
   refreshAt: instant.nullable(),
   uploadKey: z.object({ createdAt: instant, lastUsedAt: instant.nullable() }).nullable(),
   refusedUpload: refusedUpload.nullable(),
+  /** How many of the agency's creators are invented, from the stand-in or the sample export. */
+  sampleCreators: z.int(),
 });
 export type FigureSources = z.infer<typeof figureSources>;
 
@@ -77,6 +91,12 @@ export const portalApi = {
     summary: 'Pull now, at most once per 15 minutes',
     reply: figureSources,
   },
+  removeSampleCreators: {
+    method: 'DELETE',
+    path: '/portal/sample',
+    summary: 'Delete the invented creators with all their records, and disconnect the stand-in',
+    reply: figureSources,
+  },
   createUploadKey: {
     method: 'POST',
     path: '/upload-key',
@@ -98,4 +118,8 @@ export const portalRefusals = {
   /** The authorisation is unknown, used, too old or turned down by the portal. */
   portal_refused: 400,
   portal_unreachable: 502,
+  /** The portal turned down this server's client or its request. */
+  portal_misconfigured: 502,
+  /** The stand-in would mix invented creators with real ones. */
+  real_figures: 409,
 } as const satisfies Refusals;

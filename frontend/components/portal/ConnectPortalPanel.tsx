@@ -1,21 +1,12 @@
-import type { FigureSources } from '@agency/core/portal/api';
-import type { ReactElement } from 'react';
+import { needsReconnecting, type FigureSources } from '@agency/core/portal/api';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  Column,
-  FailureNotice,
-  Loaded,
-  Notice,
-  Properties,
-  PropertyRow,
-  Tag,
-  Text,
-} from '@/components/ui';
+import { Button, Column, Loaded, Notice, Properties, PropertyRow, Tag, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useAgency } from '@/hooks/use-agency';
 import { useFormat } from '@/hooks/use-format';
-import { useFigureSources } from './use-figure-sources';
+import { useRead } from '@/hooks/use-read';
+import { getFigureSources } from './endpoints';
 import { usePortalConnection } from './use-portal-connection';
 
 const STATUS_LOOKS = {
@@ -26,7 +17,7 @@ const STATUS_LOOKS = {
 
 /** Connects the portal, and then shows how its sync stands. */
 export function ConnectPortalPanel(): ReactElement {
-  const sources = useFigureSources();
+  const sources = useRead(getFigureSources);
   return <Loaded query={sources}>{(data) => <PortalState sources={data} />}</Loaded>;
 }
 
@@ -35,8 +26,9 @@ function PortalState({ sources }: { sources: FigureSources }): ReactElement {
   const format = useFormat();
   const { canEdit } = useAgency();
   const { portal, status, lastSyncAt, problem, paused } = sources;
-  const needsConsent = portal !== 'none' && (status === 'not_connected' || status === 'error');
-  const { connect, connecting, failure } = usePortalConnection(needsConsent && canEdit);
+  const needsConsent = status === 'not_connected' || status === 'error';
+  const { connect, connecting } = usePortalConnection();
+  const [failure, setFailure] = useState<string | null>(null);
 
   if (portal === 'none') return <Text muted>{t('errors.portal_not_configured')}</Text>;
   return (
@@ -55,23 +47,22 @@ function PortalState({ sources }: { sources: FigureSources }): ReactElement {
           />
         </Properties>
       )}
-      {portal === 'stand_in' && <Notice tone="blue" icon="flask-outline" message={t('portal.standIn')} />}
+      {portal === 'stand_in' && <Notice tone="blue" icon="flask-outline" message={t('portal.test')} />}
       {problem && (
-        <Notice tone={problem === 'expired' ? 'red' : 'amber'} message={t(`portal.problem.${problem}`)} />
+        <Notice
+          tone={needsReconnecting(problem) ? 'red' : 'amber'}
+          message={t(`portal.problem.${problem}`)}
+        />
       )}
       {paused && status !== 'not_connected' && <Text muted>{t('portal.paused')}</Text>}
-      {failure === 'blocked' ? (
-        <Notice tone="red" message={t('portal.blocked')} />
-      ) : (
-        <FailureNotice error={failure} />
-      )}
+      {failure && needsConsent && !connecting && <Notice tone="red" message={failure} />}
       {needsConsent && (
         <Button
           label={t(status === 'error' ? 'portal.reconnect' : 'portal.connect')}
           icon="link-outline"
           loading={connecting}
           disabled={!canEdit}
-          onPress={connect}
+          onPress={() => connect().then(setFailure)}
         />
       )}
     </Column>

@@ -1,14 +1,15 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { problemText, refusedFileName } from '@/components/imports/problem-text';
-import { Banner } from '@/components/ui';
-import { useAction } from '@/hooks/use-action';
+import { Banner, toast } from '@/components/ui';
+import { useWrite } from '@/hooks/use-write';
 import { useOptionalAgency } from '@/hooks/use-agency';
-import { useCall } from '@/hooks/use-call';
+import { useRead } from '@/hooks/use-read';
 import { useFormat } from '@/hooks/use-format';
 import type { Failure } from '@/services/failure';
 import { isolate } from '@/utils/bidi';
+import { dismissRefusedUpload, getFigureSources } from './endpoints';
+import { usePortalConnection } from './use-portal-connection';
 
 /** Tells the owner when figures have stopped arriving for a reason that only they can mend. */
 export function FiguresBanner(): ReactElement | null {
@@ -16,23 +17,27 @@ export function FiguresBanner(): ReactElement | null {
   const format = useFormat();
   const context = useOptionalAgency();
   const concerned = context !== null && context.isOwner && context.canEdit;
-  const { data } = useCall('getFigureSources', undefined, { skip: !concerned });
-  const dismiss = useAction('dismissRefusedUpload');
+  const { data } = useRead(getFigureSources, undefined, { skip: !concerned });
+  const dismiss = useWrite(dismissRefusedUpload);
+  const { connect, connecting } = usePortalConnection();
   if (!concerned || !data) return null;
 
-  const { status, lastSyncAt, refusedUpload } = data;
+  async function reconnect(): Promise<void> {
+    if (connecting) return;
+    const failure = await connect();
+    if (failure) toast(failure, { tone: 'red' });
+  }
+
+  const { status, problem, lastSyncAt, refusedUpload } = data;
   const refusal = refusedUpload && ({ code: refusedUpload.error, details: refusedUpload.details } as Failure);
+  const since = lastSyncAt ? [t('portal.updatedAt', { time: format.instant(lastSyncAt) })] : [];
   return (
     <>
-      {status === 'error' && (
+      {status === 'error' && problem && (
         <Banner
           tone="red"
-          message={
-            lastSyncAt
-              ? t('portal.expiredSince', { time: format.instant(lastSyncAt) })
-              : t('portal.problem.expired')
-          }
-          action={{ label: t('portal.reconnect'), onPress: () => router.navigate('/settings/figures') }}
+          message={[t(`portal.problem.${problem}`), ...since].join(' ')}
+          action={{ label: t('portal.reconnect'), onPress: reconnect }}
         />
       )}
       {refusedUpload && refusal && (
@@ -42,7 +47,7 @@ export function FiguresBanner(): ReactElement | null {
             file: isolate(refusedFileName(refusal) ?? format.instant(refusedUpload.at)),
           })}
           message={problemText(t, format, refusal, 1)}
-          action={{ label: t('common.close'), onPress: () => dismiss.run({}) }}
+          action={{ label: t('common.close'), onPress: () => dismiss.run() }}
         />
       )}
     </>

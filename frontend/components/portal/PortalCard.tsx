@@ -3,24 +3,25 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, ConfirmButton, Row, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
-import { useAction } from '@/hooks/use-action';
+import { useWrite } from '@/hooks/use-write';
 import { useAgency } from '@/hooks/use-agency';
 import { useFormat } from '@/hooks/use-format';
 import { ConnectPortalPanel } from './ConnectPortalPanel';
+import { disconnectPortal, refreshPortal } from './endpoints';
 
 type Props = { sources: FigureSources };
 
-export function PortalCard({ sources: { status, problem, paused, refreshAt } }: Props): ReactElement {
+export function PortalCard({ sources: { portal, status, problem, paused, refreshAt } }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { canEdit } = useAgency();
-  const refresh = useAction('refreshPortal');
-  const disconnect = useAction('disconnectPortal');
+  const refresh = useWrite(refreshPortal);
+  const disconnect = useWrite(disconnectPortal);
 
   return (
     <Card title={t('portal.card')} icon="sync-outline">
       <ConnectPortalPanel />
-      {status !== 'not_connected' && (
+      {portal !== 'none' && status !== 'not_connected' && (
         <Row wrap gap={space.sm}>
           {status !== 'error' && (
             <Button
@@ -29,19 +30,19 @@ export function PortalCard({ sources: { status, problem, paused, refreshAt } }: 
               variant="outlined"
               loading={refresh.pending || (status === 'syncing' && !problem && !paused)}
               disabled={!canEdit || paused || refreshAt !== null}
-              onPress={() => refresh.run({})}
+              onPress={() => refresh.run()}
             />
           )}
           <ConfirmButton
             label={t('portal.disconnect')}
             variant="text"
             message={t('portal.disconnectHelp')}
-            onConfirm={() => disconnect.run({})}
+            onConfirm={() => disconnect.run()}
           />
         </Row>
       )}
       {refreshAt !== null && status !== 'error' && (
-        <Text variant="caption">{t('portal.refreshAt', { time: format.time(refreshAt) })}</Text>
+        <Text variant="caption">{t('portal.refreshAt', { time: format.instant(refreshAt) })}</Text>
       )}
     </Card>
   );

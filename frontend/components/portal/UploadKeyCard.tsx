@@ -4,11 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import { Button, Card, ConfirmButton, Notice, Properties, PropertyRow, Text } from '@/components/ui';
 import { colors, radii, space } from '@/constants/theme';
-import { useAction } from '@/hooks/use-action';
+import { useWrite } from '@/hooks/use-write';
 import { useAgency } from '@/hooks/use-agency';
 import { useFormat } from '@/hooks/use-format';
 import { copyText } from '@/services/sharing';
 import { isRtl } from '@/utils/bidi';
+import { createUploadKey, revokeUploadKey } from './endpoints';
+
+/** The file keeps the portal's name, which says when its figures were taken. */
+const NEWEST_EXPORT = '$(ls -t *UTC*.xlsx | head -n 1)';
 
 type Props = { uploadKey: FigureSources['uploadKey'] };
 
@@ -16,19 +20,19 @@ export function UploadKeyCard({ uploadKey }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { canEdit } = useAgency();
-  const create = useAction('createUploadKey');
-  const revoke = useAction('revokeUploadKey');
+  const create = useWrite(createUploadKey);
+  const revoke = useWrite(revokeUploadKey);
   const [command, setCommand] = useState<string | null>(null);
 
   async function createKey(): Promise<void> {
-    const outcome = await create.run({});
+    const outcome = await create.run();
     if (!outcome.ok) return;
     const { key, url } = outcome.data;
-    setCommand(`curl --fail-with-body -H "Authorization: Bearer ${key}" -F "file=@export.xlsx" ${url}`);
+    setCommand(`curl --fail-with-body -H "Authorization: Bearer ${key}" -F "file=@${NEWEST_EXPORT}" ${url}`);
   }
 
   async function revokeKey(): Promise<void> {
-    if ((await revoke.run({})).ok) setCommand(null);
+    if ((await revoke.run()).ok) setCommand(null);
   }
 
   return (
@@ -40,6 +44,7 @@ export function UploadKeyCard({ uploadKey }: Props): ReactElement {
           <Text selectable align={isRtl ? 'end' : undefined} style={styles.command}>
             {command}
           </Text>
+          <Text variant="caption">{t('portal.key.commandHelp')}</Text>
           <Button label={t('common.copy')} icon="copy-outline" onPress={() => copyText(command)} />
         </>
       )}

@@ -1,5 +1,6 @@
 import type { Failure } from '@/services/failure';
-import { callApi } from '@/services/api';
+import { write } from '@/store/endpoints';
+import { finishPortalConnection } from './endpoints';
 
 /** What the portal put in the return address. */
 type PortalAnswer = { state?: unknown; code?: unknown };
@@ -15,7 +16,7 @@ export function finishConnection({ state, code }: PortalAnswer): Promise<Failure
   if (typeof state !== 'string' || typeof code !== 'string') return Promise.resolve(REFUSED);
   const exchange =
     exchanges.get(state) ??
-    callApi('finishPortalConnection', { body: { state, code } }).then((outcome) =>
+    write(finishPortalConnection, { body: { state, code } }).then((outcome) =>
       outcome.ok ? null : outcome.error,
     );
   exchanges.set(state, exchange);

@@ -1,63 +1,49 @@
-import { AUTHORIZATION_MINUTES, PORTAL_RETURN_ROUTE } from '@agency/core/portal/api';
+import { AFTER_CONSENT_ROUTE } from '@agency/core/portal/api';
 import * as Linking from 'expo-linking';
 import * as WebBrowser from 'expo-web-browser';
-import { useEffect, useRef, useState } from 'react';
-import { callApi } from '@/services/api';
-import type { Failure } from '@/services/failure';
-import { refetchCalls } from '@/store/cache';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { failureText, type Failure } from '@/services/failure';
+import { write } from '@/store/endpoints';
+import { beginPortalConnection } from './endpoints';
 import { finishConnection } from './finish-connection';
 
-/** Leaves at least half of a consent page's life for signing in to the portal. */
-const FRESH_MS = (AUTHORIZATION_MINUTES / 2) * 60_000;
+const WINDOW_NAME = 'portal-consent';
 
 interface PortalConnection {
-  connect(): Promise<void>;
+  /** Resolves to why it failed, in words, or to null. */
+  connect(): Promise<string | null>;
   connecting: boolean;
-  failure: Failure | 'blocked' | null;
 }
 
-async function consentPage(): Promise<string | Failure> {
-  const body = { returnUrl: Linking.createURL(PORTAL_RETURN_ROUTE) };
-  const outcome = await callApi('beginPortalConnection', { body }, { refetch: false });
-  return outcome.ok ? outcome.data.url : outcome.error;
-}
-
-async function authorize(url: string): Promise<PortalConnection['failure']> {
-  const result = await WebBrowser.openAuthSessionAsync(url, Linking.createURL(PORTAL_RETURN_ROUTE)).catch(
-    () => null,
-  );
+async function authorize(): Promise<Failure | 'blocked' | null> {
+  // A browser opens a window only straight after a tap, so it is opened empty and given its address later.
+  const popup = Platform.OS === 'web' ? window.open('', WINDOW_NAME, 'width=500,height=650') : undefined;
+  if (popup === null) return 'blocked';
+  const returnUrl = Linking.createURL(AFTER_CONSENT_ROUTE);
+  const begun = await write(beginPortalConnection, { body: { returnUrl } });
+  const result =
+    begun.ok &&
+    (await WebBrowser.openAuthSessionAsync(begun.data.url, returnUrl, { windowName: WINDOW_NAME }).catch(
+      () => null,
+    ));
+  popup?.close();
+  if (!begun.ok) return begun.error;
   if (!result) return 'blocked';
   return result.type === 'success' ? finishConnection(Linking.parse(result.url).queryParams ?? {}) : null;
 }
 
-/** Browsers only open a window straight after a tap, so while `offered` a consent page is kept at hand. */
-export function usePortalConnection(offered: boolean): PortalConnection {
-  const atHand = useRef<{ url: string; at: number } | null>(null);
+export function usePortalConnection(): PortalConnection {
+  const { t } = useTranslation();
   const [connecting, setConnecting] = useState(false);
-  const [failure, setFailure] = useState<PortalConnection['failure']>(null);
 
-  useEffect(() => {
-    if (!offered || connecting) return;
-    const prepare = async (): Promise<void> => {
-      const url = await consentPage();
-      atHand.current = typeof url === 'string' ? { url, at: Date.now() } : null;
-    };
-    void prepare();
-    const timer = setInterval(prepare, FRESH_MS);
-    return () => clearInterval(timer);
-  }, [offered, connecting]);
-
-  async function connect(): Promise<void> {
-    const prepared = atHand.current;
-    atHand.current = null;
+  async function connect(): Promise<string | null> {
     setConnecting(true);
-    setFailure(null);
-    const page = prepared && Date.now() - prepared.at < FRESH_MS ? prepared.url : await consentPage();
-    setFailure(typeof page === 'string' ? await authorize(page) : page);
+    const failure = await authorize();
     setConnecting(false);
-    // Even after a closed window: the return screen may have finished the connection itself.
-    refetchCalls('getAgency', 'getFigureSources');
+    return failure === 'blocked' ? t('portal.blocked') : failure && failureText(t, failure);
   }
 
-  return { connect, connecting, failure };
+  return { connect, connecting };
 }

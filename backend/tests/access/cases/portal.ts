@@ -14,7 +14,7 @@ export const cases = {
   beginPortalConnection: {
     who: 'owner',
     plan: 'edit',
-    input: (_side, _caller, { server }) => ({ body: { returnUrl: `${server.url}/portal-return` } }),
+    input: (_side, _caller, { server }) => ({ body: { returnUrl: `${server.url}/after-consent` } }),
   },
   // The redirect is followed, to a web app that this server does not have.
   returnFromPortal: { who: 'public', allowed: ['404 not_found'] },

@@ -12,7 +12,7 @@ function leave(): void {
 }
 
 /** Where the browser comes back to. In a pop-up it hands the answer to its opener, which closes it. */
-export default function PortalReturnScreen(): ReactElement {
+export default function AfterConsentScreen(): ReactElement {
   const { t } = useTranslation();
   const { state, code } = useLocalSearchParams();
   const [failure, setFailure] = useState<Failure | null>(null);

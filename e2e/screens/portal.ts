@@ -1,0 +1,3 @@
+import { screens } from '../support/screens';
+
+export default screens(async () => ({ owner: ['/settings/figures', '/after-consent'] }));
