@@ -24,11 +24,11 @@ async function recheck(services: Services, agencyId: string): Promise<void> {
 
   const client = storeClients(services.config.billing)[held.store];
   if (!client) throw new Error(`A plan was bought in ${held.store}, whose settings are missing`);
-  const report = await client.recheck(held, services.clock());
+  const status = await client.recheck(held, services.clock());
   await writeAgency(services, agencyId, async (scope) => {
     // A purchase that was verified meanwhile is newer than this answer.
     if (!isDeepStrictEqual(await currentPurchase(scope), held)) return;
-    if (!(await servesAnother(scope, report))) return applyPurchaseStatus(scope, report);
+    if (!(await servesAnother(scope, status))) return applyPurchaseStatus(scope, status);
     await savePurchase(scope, endPurchase(held, scope.now));
   });
 }

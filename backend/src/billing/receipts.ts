@@ -19,13 +19,13 @@ export async function applyLocalReceipt(scope: WriteScope, receipt: string): Pro
   await savePurchase(scope, buyLocally(await currentPurchase(scope), order, receipt, scope.now));
 }
 
-export async function applyPurchaseStatus(scope: WriteScope, report: PurchaseStatus): Promise<void> {
-  const { purchase, boughtFor, replaces, acknowledge } = report;
+export async function applyPurchaseStatus(scope: WriteScope, status: PurchaseStatus): Promise<void> {
+  const { purchase, boughtFor, replaces, acknowledge } = status;
   const { store, reference } = purchase;
   const current = await currentPurchase(scope);
   if (current?.reference !== reference && !isPaid(purchase, scope.now)) return;
   if (await claimPurchase(scope, { store, reference, boughtFor })) return;
-  if (report.superseded && current?.reference === reference) {
+  if (status.superseded && current?.reference === reference) {
     // Its successor has not been verified yet. What was paid for runs on meanwhile.
     return savePurchase(scope, { ...current, renews: 0 });
   }
@@ -36,6 +36,6 @@ export async function applyPurchaseStatus(scope: WriteScope, report: PurchaseSta
   if (acknowledge) {
     // Google refunds what is not acknowledged within three days, so the outcome is checked soon.
     await scheduleJob(scope, RECHECK_JOB, after(scope.now, STORE_RETRY_MS));
-    scope.afterCommit(acknowledge);
+    scope.afterCommit(() => acknowledge(scope.agency.id));
   }
 }

@@ -51,9 +51,9 @@ export const billingRoutes: Route[] = [
       refuse('store_not_accepted', `This server does not accept ${store} receipts`);
     }
     const client = storeClients(services.config.billing)[store];
-    const report = client && (await askStore(services, scope, client, receipt));
+    const status = client && (await askStore(services, scope, client, receipt));
     return write(async (locked) => {
-      await (report ? applyPurchaseStatus(locked, report) : applyLocalReceipt(locked, receipt));
+      await (status ? applyPurchaseStatus(locked, status) : applyLocalReceipt(locked, receipt));
       return agencyReply(await reloaded(locked));
     });
   }),

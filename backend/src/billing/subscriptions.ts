@@ -3,6 +3,7 @@ import { isPaid, monthsAfter, nextCheck, type Purchase } from '@agency/core/bill
 import type { Scope, WriteScope } from '../access/scope';
 import type { Reader } from '../db/database';
 import { scheduleJob, wakeSkippedJobs } from '../jobs/job';
+import { pushChange } from '../live/push';
 
 export const RECHECK_JOB = 'subscription-check';
 
@@ -28,6 +29,7 @@ export async function savePurchase(scope: WriteScope, purchase: Purchase): Promi
     .values({ ...purchase, agencyId: scope.agency.id })
     .onConflict((conflict) => conflict.column('agencyId').doUpdateSet(purchase))
     .execute();
+  pushChange(scope, ['agency']);
   const due = nextCheck(purchase, scope.now);
   if (due) await scheduleJob(scope, RECHECK_JOB, new Date(due));
   if (isPaid(purchase, scope.now)) await wakeSkippedJobs(scope);

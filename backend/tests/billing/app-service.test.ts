@@ -1,7 +1,7 @@
 import { seatsOfProduct } from '@agency/core/billing/purchases';
 import { expect, test, vi } from 'vitest';
 import { createBillingService } from '../../../frontend/components/billing/billing-service';
-import { seedAgency } from '../support/seed';
+import { seedAgency, signInAgain } from '../support/seed';
 import { withStores } from './stores/with-stores';
 
 // The app's BillingService against the real server, with a fake of the native module in front of a local store.
@@ -13,7 +13,10 @@ async function onPhone(name) {
   const held = () => ({
     id: bought.receipt,
     receipt: bought.receipt,
-    accountId,
+    accountId:
+      name === 'app_store'
+        ? accountId
+        : (bought.held().externalAccountIdentifiers?.obfuscatedExternalAccountId ?? ''),
     finished:
       name === 'app_store'
         ? finished.has(bought.receipt)
@@ -22,17 +25,19 @@ async function onPhone(name) {
   const phone = {
     answer: 'paid',
     orders: [],
+    onHold: false,
+    bought: () => bought,
     announce: () => listener(),
     prices: async (ids) =>
       ids.map((productId) => ({ productId, price: `€${seatsOfProduct(productId)}9.99` })),
-    owned: async () => (bought ? [held()] : []),
+    owned: async () => (bought && !phone.onHold ? [held()] : []),
     async purchase(order) {
       phone.orders.push(order);
       if (phone.answer !== 'paid') return { status: phone.answer };
       const seats = seatsOfProduct(order.productId);
       // StoreKit prints a UUID in capitals.
       accountId = name === 'app_store' ? order.accountId.toUpperCase() : order.accountId;
-      if (bought) await bought[order.deferred ? 'downgrade' : 'upgrade'](seats);
+      if (bought) await bought[order.change === 'reduce' ? 'downgrade' : 'upgrade'](seats);
       else bought = await world.store.buy(order.accountId, seats);
       return { status: 'paid', purchase: held() };
     },
@@ -71,7 +76,7 @@ inEachStore('%s: subscribing, adding agents and reducing', async (name) => {
     productId: 'agents_5_monthly',
     accountId: owner.agencyId,
     replaces: first.receipt,
-    deferred: false,
+    change: 'add',
   });
   await billing.purchase(3);
   expect(await billing.getState()).toMatchObject({ seatsPaid: 5, seatsPending: 3 });
@@ -148,3 +153,47 @@ inEachStore('%s: restoring finds a purchase, or says that there is none', async 
   expect(await billing.restore()).toEqual({ status: 'applied' });
   expect((await billing.getState()).seatsPaid).toBe(3);
 });
+
+test('cancelling a reduction on Google Play is not ordered as another deferred change', async () => {
+  const { billing, phone } = await onPhone('google_play');
+  for (const seats of [5, 3, 5]) await billing.purchase(seats);
+  expect(phone.orders.map(({ change }) => change)).toEqual(['add', 'reduce', 'keep']);
+  expect(await billing.getState()).toMatchObject({ seatsPaid: 5, seatsPending: null });
+});
+
+test('a plan bought again inside the Play Store returns to its agency, and is acknowledged', async () => {
+  const { billing, billingFor, phone, server, owner, agencyAt } = await onPhone('google_play');
+  await billing.purchase(4);
+  phone.bought().refund();
+  expect((await agencyAt('2027-04-12T00:00:00Z')).subscriptionState).toBe('lapsed_readonly');
+  phone.bought().resubscribeInStore();
+
+  const another = billingFor(await seedAgency(server, { plan: 'none' }));
+  await another.resend();
+  expect((await another.getState()).subscriptionState).toBe('none');
+  await billing.resend();
+  expect(await billing.getState()).toMatchObject({ subscriptionState: 'active', seatsPaid: 4 });
+  expect(await phone.owned()).toMatchObject([{ finished: true, accountId: owner.agencyId }]);
+});
+
+inEachStore(
+  '%s: on account hold the owner is sent to mend the payment, which then counts at once',
+  async (name) => {
+    const { billing, billingFor, phone, server, owner, agencyAt } = await onPhone(name);
+    await billing.purchase(2);
+    phone.bought().keepRetrying();
+    phone.onHold = true;
+    await agencyAt('2027-05-11T12:00:00Z');
+    const later = billingFor(await signInAgain(server, owner));
+    expect([await later.purchase(3), await later.restore()]).toEqual([
+      { status: 'payment_due' },
+      { status: 'payment_due' },
+    ]);
+    expect(phone.orders).toHaveLength(1);
+
+    await phone.bought().renew();
+    phone.onHold = false;
+    await later.resend();
+    expect((await later.getState()).subscriptionState).toBe('active');
+  },
+);

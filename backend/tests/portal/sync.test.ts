@@ -100,6 +100,7 @@ describe('a failed pull changes nothing, raises no alarm, and is tried again', (
   test.each([
     ['a time-out', 'unreachable', { fault: onFeed((_, reply) => void reply.hijack()), seconds: 1 }],
     ['429', 'unreachable', { fault: onFeed((_, reply) => reply.code(429).send()) }],
+    ['a bare 403', 'unreachable', { fault: onFeed((_, reply) => reply.code(403).send('Blocked')) }],
     ['500', 'unreachable', { fault: onFeed((_, reply) => reply.code(500).send()) }],
     [
       '503 from the token endpoint',
@@ -108,7 +109,7 @@ describe('a failed pull changes nothing, raises no alarm, and is tried again', (
     ],
     [
       'a wrong client secret',
-      'unreachable',
+      'misconfigured',
       { fault: onToken((_, reply) => reply.code(401).send({ error: 'invalid_client' })) },
     ],
     ['502 half way', 'unreachable', { fault: secondPage((_, reply) => reply.code(502).send()) }],
@@ -205,6 +206,28 @@ test('expired authorisation is an error that keeps the last figures, until the o
     problem: null,
     lastSyncAt: '2027-04-11T12:00:00.000Z',
   });
+});
+
+test.each([
+  ['header', (reply) => reply.header('www-authenticate', 'Bearer error="insufficient_scope"').send()],
+  ['body', (reply) => reply.send({ error: 'insufficient_scope' })],
+])('insufficient_scope in a 403’s %s asks the owner to reconnect', async (_, send) => {
+  const { portal, at, sources, pulls } = await connected();
+  portal.fault = onFeed((_request, reply) => send(reply.code(403)));
+  await at('2027-04-10T17:00:00Z');
+  await at('2027-04-11T17:00:00Z');
+  expect(await sources()).toMatchObject({ status: 'error', problem: 'insufficient_scope' });
+  expect(pulls()).toHaveLength(2);
+});
+
+test('times noted under a clock that ran ahead hold back neither Refresh nor the full pull', async () => {
+  const { server, owner, at, pulls } = await connected({ now: '2027-04-20T12:00:00Z' });
+  await owner.call('refreshPortal');
+  await server.runJobs();
+  await at('2027-04-10T12:00:00Z');
+  await (await signInAgain(server, owner)).call('refreshPortal');
+  await server.runJobs();
+  expect(pulls().slice(1, 3)).toEqual(['2027-04-01', '2027-03-01']);
 });
 
 test('a new refresh token replaces the old one, which is kept when none arrives', async () => {

@@ -23,14 +23,19 @@ export async function connectPortal(server, owner) {
  * A server configured for a portal of its own, which is the stand-in with these handles:
  * - `portal.fault(request, reply)` runs before each request, and may answer in its place
  * - `portal.edit(body, request)` may change a reply's JSON
- * - `portal.requests` lists `{ path, query, body }`
+ * - `portal.requests` lists `{ path, query, body, headers }`
  */
 export async function startWithPortal({ creators = 3, now, ...options } = {}) {
   const clock = testClock(now);
   const app = Fastify({ forceCloseConnections: true });
   const portal = { fault: undefined, edit: undefined, requests: [] };
   app.addHook('preHandler', async (request, reply) => {
-    portal.requests.push({ path: request.routeOptions.url, query: request.query, body: request.body });
+    portal.requests.push({
+      path: request.routeOptions.url,
+      query: request.query,
+      body: request.body,
+      headers: request.headers,
+    });
     await portal.fault?.(request, reply);
   });
   app.addHook('preSerialization', async (request, _reply, body) => portal.edit?.(body, request) ?? body);

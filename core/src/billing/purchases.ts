@@ -49,15 +49,17 @@ export function endPurchase(purchase: Purchase, now: Date): Purchase {
   return { ...purchase, status: 'ended', seatsPending: null, renews: 0, periodEnd };
 }
 
-/** The agency's plan once a store has reported on a purchase, or null if the report changes nothing. */
-export function settle(current: Purchase | null, report: Purchase, now: Date): Purchase | null {
-  if (current?.store === report.store && current.reference === report.reference) {
-    return isPaid(report, now) ? report : endPurchase(current, now);
+/** The agency's plan once a store has answered about a purchase, or null if the answer changes nothing. */
+export function settle(current: Purchase | null, answer: Purchase, now: Date): Purchase | null {
+  if (current?.store === answer.store && current.reference === answer.reference) {
+    return isPaid(answer, now) ? answer : endPurchase(current, now);
   }
-  if (!isPaid(report, now)) return null;
-  if (!current || !isPaid(current, now)) return report;
-  const displacesRealPlan = report.sandbox === 1 && current.sandbox === 0;
-  return report.boughtAt >= current.boughtAt && !displacesRealPlan ? report : null;
+  if (!isPaid(answer, now)) return null;
+  if (!current || !isPaid(current, now)) return answer;
+  const displacesRealPlan = answer.sandbox === 1 && current.sandbox === 0;
+  // A grant that was dated under a clock that ran ahead must not keep out a real purchase.
+  const misdated = current.store !== answer.store && current.boughtAt > now.toISOString();
+  return (answer.boughtAt >= current.boughtAt || misdated) && !displacesRealPlan ? answer : null;
 }
 
 /** When to ask about the purchase next: daily and when its period ends, until the agency is locked. */

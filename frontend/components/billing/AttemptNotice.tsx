@@ -11,6 +11,7 @@ const TONES = {
   cancelled: 'grey',
   nothing_found: 'grey',
   pending: 'amber',
+  payment_due: 'amber',
   other_account: 'amber',
   unverified: 'amber',
   refused: 'red',

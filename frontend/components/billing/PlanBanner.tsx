@@ -15,7 +15,7 @@ export function PlanBanner(): ReactElement | null {
     isOwner && !onPlan ? { label: t('plan.open'), onPress: () => router.push('/plan') } : undefined;
 
   if (agency.readOnlyDaysLeft !== null) {
-    const message = t('plan.banner.readOnly', { left: agency.readOnlyDaysLeft, days: READ_ONLY_DAYS });
+    const message = t('plan.banner.readOnly', { count: agency.readOnlyDaysLeft, days: READ_ONLY_DAYS });
     return <Banner tone="amber" icon="lock-closed-outline" message={message} action={action} />;
   }
   if (!action) return null;

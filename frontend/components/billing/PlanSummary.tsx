@@ -3,8 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Properties, PropertyRow, Tag, Text } from '@/components/ui';
 import { useAgency } from '@/hooks/use-agency';
-import { useCall } from '@/hooks/use-call';
+import { useRead } from '@/hooks/use-read';
 import { useFormat } from '@/hooks/use-format';
+import { getSubscription } from './endpoints';
 import { STORE_PAGES } from './open-billing';
 import { LinkButton } from './LinkButton';
 
@@ -20,7 +21,7 @@ export function PlanSummary(): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { agency, isOwner } = useAgency();
-  const details = useCall('getSubscription', undefined, { skip: !isOwner }).data;
+  const details = useRead(getSubscription, undefined, { skip: !isOwner }).data;
   const {
     subscriptionState: state,
     seatsPaid,

@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
+import { AppState } from 'react-native';
 import { useOptionalAgency } from '@/hooks/use-agency';
 import { useOnline } from '@/hooks/use-session';
-import { callApi } from '@/services/api';
-import { openBilling, storeAmong } from './open-billing';
+import { DEVICE_STORES, openBilling } from './open-billing';
 
-/** Sends an owner's paid but unverified purchase at each start, and on coming back online. */
+/** Sends an owner's paid but unverified purchase at each start, on coming online, and on coming back from the store. */
 export function PurchaseRecovery(): null {
   const place = useOptionalAgency();
   const online = useOnline();
@@ -12,11 +12,15 @@ export function PurchaseRecovery(): null {
 
   useEffect(() => {
     if (!online || !id || !currency || !membershipId) return;
-    const recovering = callApi('getSubscription', undefined, { membershipId }).then((details) => {
-      const store = details.ok && storeAmong(details.data.stores);
-      return store ? openBilling(store, { id, currency, membershipId }).recover() : undefined;
+    const services = DEVICE_STORES.map((store) => openBilling(store, { id, currency, membershipId }));
+    const stops = services.map((service) => service.recover());
+    const returning = AppState.addEventListener('change', (state) => {
+      if (state === 'active') services.forEach((service) => void service.resend());
     });
-    return () => void recovering.then((stop) => stop?.());
+    return () => {
+      returning.remove();
+      stops.forEach((stop) => stop());
+    };
   }, [online, id, currency, membershipId]);
 
   return null;

@@ -4,7 +4,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, Loaded, Notice, Row } from '@/components/ui';
 import { useAgency } from '@/hooks/use-agency';
-import { useCall } from '@/hooks/use-call';
+import { useRead } from '@/hooks/use-read';
+import { getSubscription } from './endpoints';
 import { STORE_PAGES, storeAmong } from './open-billing';
 import { LinkButton } from './LinkButton';
 import { Offer } from './Offer';
@@ -15,7 +16,7 @@ type SubscribePanelProps = { onSubscribed?: () => void };
 export function SubscribePanel({ onSubscribed }: SubscribePanelProps): ReactElement {
   const { t } = useTranslation();
   const { agency } = useAgency();
-  const subscription = useCall('getSubscription');
+  const subscription = useRead(getSubscription);
 
   function offerFor({ stores, source }: SubscriptionDetails): ReactElement {
     const store = storeAmong(stores);

@@ -2,7 +2,7 @@ import type { Agency } from '@agency/core/agency/api';
 import type { SubscriptionDetails } from '@agency/core/billing/api';
 import { planAllows } from '@agency/core/agency/subscription';
 import { productOf, seatsOfProduct } from '@agency/core/billing/purchases';
-import type { OwnedPurchase, StoreModule } from './store-module';
+import type { OwnedPurchase, StoreModule, StoreOrder } from './store-module';
 
 export interface Price {
   seats: number;
@@ -14,6 +14,8 @@ export type BillingOutcome =
   | { status: 'applied' | 'cancelled' | 'refused' | 'pending' | 'nothing_found' }
   /** Nothing was bought: the running plan renews on a store account other than this device's. */
   | { status: 'other_account' }
+  /** The renewal has failed, and the payment method must be mended in the store. */
+  | { status: 'payment_due' }
   /** Paid, but the server has not accepted the receipt. The store keeps it for another try. */
   | { status: 'unverified'; error: unknown };
 
@@ -21,9 +23,11 @@ export interface BillingService {
   getPrices(seats: number[]): Promise<Price[]>;
   purchase(seats: number): Promise<BillingOutcome>;
   restore(): Promise<BillingOutcome>;
-  /** The plan as the server has it. The app never takes a store's word for it. */
+  /** The plan as the server has it, which alone decides. */
   getState(): Promise<Agency>;
-  /** Sends what was paid but not verified, now and whenever the store has news. Returns how to stop. */
+  /** Sends what was paid but not verified. It never fails: the next start tries again. */
+  resend(): Promise<void>;
+  /** Resends now and whenever the store has news. Returns how to stop. */
   recover(): () => void;
 }
 
@@ -39,6 +43,11 @@ function hasPlan(agency: Agency): boolean {
 
 function isFor(agencyId: string, { accountId }: OwnedPurchase): boolean {
   return accountId.toLowerCase() === agencyId;
+}
+
+function changeTo(seats: number, agency: Agency): StoreOrder['change'] {
+  if (!hasPlan(agency) || seats > agency.seatsPaid) return 'add';
+  return seats < agency.seatsPaid ? 'reduce' : 'keep';
 }
 
 export function createBillingService(
@@ -76,6 +85,8 @@ export function createBillingService(
       return earlier;
     }
     if (hasPlan(agency) && owned.length === 0) {
+      // On account hold, the store lists nothing even for the account that pays.
+      if (agency.subscriptionState === 'grace') return { status: 'payment_due' };
       // A store replaces only its own account's plan, so the other would go on being charged.
       const { renews, sandbox } = await server.getSubscription();
       if (renews && !sandbox) return { status: 'other_account' };
@@ -84,7 +95,7 @@ export function createBillingService(
       productId: productOf(seats),
       accountId: agencyId,
       replaces: owned[0]?.receipt,
-      deferred: hasPlan(agency) && seats <= agency.seatsPaid,
+      change: changeTo(seats, agency),
     });
     return checkout.status === 'paid' ? deliver([checkout.purchase]) : checkout;
   }
@@ -92,31 +103,34 @@ export function createBillingService(
   async function restore(): Promise<BillingOutcome> {
     await store.sync?.();
     const outcome = await deliver(await store.owned());
-    return outcome.status === 'applied' && !hasPlan(await server.getAgency())
-      ? { status: 'nothing_found' }
-      : outcome;
+    if (outcome.status !== 'applied') return outcome;
+    const agency = await server.getAgency();
+    if (agency.subscriptionState === 'grace') return { status: 'payment_due' };
+    return hasPlan(agency) ? outcome : { status: 'nothing_found' };
   }
 
-  async function resend(): Promise<void> {
-    const ours = (await store.owned()).filter((held) => isFor(agencyId, held));
+  async function deliverUnsent(): Promise<void> {
+    // A plan that was taken up again in the store's own settings names no agency. The server can tell whose it is.
+    const ours = (await store.owned()).filter((held) => held.accountId === '' || isFor(agencyId, held));
     if (ours.length === 0) return;
-    // A plan can also be taken up again in the store's own settings.
-    await deliver(hasPlan(await server.getAgency()) ? ours.filter((held) => !held.finished) : ours);
+    const { subscriptionState } = await server.getAgency();
+    await deliver(subscriptionState === 'active' ? ours.filter((held) => !held.finished) : ours);
   }
+
+  const resend = (): Promise<void> => deliverUnsent().catch(() => undefined);
 
   return {
     purchase,
     restore,
+    resend,
     getState: server.getAgency,
     async getPrices(seats) {
       const listed = await store.prices(seats.map(productOf));
       return listed.map(({ productId, price }) => ({ seats: seatsOfProduct(productId) ?? 0, price }));
     },
     recover() {
-      // Nobody is waiting for this, and the next start tries again.
-      const attempt = (): void => void resend().catch(() => undefined);
-      const listening = store.addListener?.('onUpdate', attempt);
-      attempt();
+      const listening = store.addListener?.('onUpdate', resend);
+      void resend();
       return () => listening?.remove();
     },
   };

@@ -2,14 +2,18 @@ import type { Agency } from '@agency/core/agency/api';
 import type { PlanSource, Store } from '@agency/core/billing/purchases';
 import { requireOptionalNativeModule } from 'expo';
 import { Platform } from 'react-native';
-import { callApi } from '@/services/api';
 import type { Failure, Outcome } from '@/services/failure';
+import { write } from '@/store/endpoints';
 import { createBillingService, type BillingService } from './billing-service';
+import { checkAgency, checkSubscription, verifySubscription } from './endpoints';
 import { localStore, type LocalAnswer } from './local-store';
 import type { StoreModule } from './store-module';
 
 const nativeStore = requireOptionalNativeModule<StoreModule>('StoreBilling');
 const NATIVE_STORE_NAME = Platform.OS === 'ios' ? 'app_store' : 'google_play';
+
+/** The stores that this build can buy from, the real one first. */
+export const DEVICE_STORES: Store[] = nativeStore ? [NATIVE_STORE_NAME, 'local'] : ['local'];
 
 export const STORE_PAGES: Partial<Record<PlanSource, { name: string; manageUrl: string }>> = {
   app_store: { name: 'App Store', manageUrl: 'https://apps.apple.com/account/subscriptions' },
@@ -31,8 +35,7 @@ async function dataOf<T>(call: Promise<Outcome<T>>): Promise<T> {
 
 /** The store that this build can buy from and the server accepts, if there is one. */
 export function storeAmong(accepted: Store[]): Store | null {
-  if (nativeStore && accepted.includes(NATIVE_STORE_NAME)) return NATIVE_STORE_NAME;
-  return accepted.includes('local') ? 'local' : null;
+  return DEVICE_STORES.find((store) => accepted.includes(store)) ?? null;
 }
 
 export function openBilling(
@@ -45,10 +48,9 @@ export function openBilling(
   return createBillingService(
     (store !== 'local' && nativeStore) || localStore(agency, localCheckout),
     {
-      getAgency: () => dataOf(callApi('getAgency', undefined, { membershipId })),
-      getSubscription: () => dataOf(callApi('getSubscription', undefined, { membershipId })),
-      verify: (receipt) =>
-        dataOf(callApi('verifySubscription', { body: { store, receipt } }, { membershipId })),
+      getAgency: () => dataOf(write(checkAgency, undefined, { membershipId })),
+      getSubscription: () => dataOf(write(checkSubscription, undefined, { membershipId })),
+      verify: (receipt) => dataOf(write(verifySubscription, { body: { store, receipt } }, { membershipId })),
     },
     agency.id,
   );

@@ -7,12 +7,13 @@ export interface OwnedPurchase {
   finished: boolean;
 }
 
-interface StoreOrder {
+export interface StoreOrder {
   productId: string;
   accountId: string;
-  /** Google Play only, as the App Store works both out itself: the receipt to replace, and whether at renewal. */
+  /** Google Play only, as the App Store works both out itself: the receipt to replace, and how. */
   replaces?: string;
-  deferred: boolean;
+  /** `keep` cancels a reduction that is waiting for the renewal. */
+  change: 'add' | 'reduce' | 'keep';
 }
 
 type Checkout = { status: 'paid'; purchase: OwnedPurchase } | { status: 'cancelled' | 'refused' | 'pending' };

@@ -35,6 +35,8 @@ const STATUS: Partial<Record<z.output<typeof state>, Subscription['status']>> = 
 
 const timestamp = z.iso.datetime({ offset: true }).transform((text) => new Date(text).toISOString());
 
+const account = z.object({ obfuscatedExternalAccountId: z.string().optional() }).optional();
+
 const subscription = z.object({
   subscriptionState: state,
   startTime: timestamp.optional(),
@@ -42,7 +44,9 @@ const subscription = z.object({
   linkedPurchaseToken: z.string().optional(),
   canceledStateContext: z.object({ replacementCancellation: z.object({}).optional() }).optional(),
   testPurchase: z.object({}).optional(),
-  externalAccountIdentifiers: z.object({ obfuscatedExternalAccountId: z.string().optional() }).optional(),
+  externalAccountIdentifiers: account,
+  /** On a plan that was bought again in the Play Store, until it is acknowledged. */
+  outOfAppPurchaseContext: z.object({ expiredExternalAccountIdentifiers: account }).optional(),
   lineItems: z.array(
     z.object({
       productId: z.string(),
@@ -84,14 +88,18 @@ export function googlePlayClient(settings: GooglePlaySettings): StoreClient {
     return access.token;
   }
 
-  async function call(method: 'GET' | 'POST', path: string, now: Date): Promise<StoreReply> {
-    const headers = { authorization: `Bearer ${await bearerToken(now)}` };
-    const reply = await callStore(purchases + path, { method, headers });
+  async function call(path: string, now: Date, posted?: object): Promise<StoreReply> {
+    const authorization = `Bearer ${await bearerToken(now)}`;
+    const reply = await callStore(purchases + path, {
+      method: posted ? 'POST' : 'GET',
+      headers: { authorization, ...(posted && { 'content-type': 'application/json' }) },
+      body: posted && JSON.stringify(posted),
+    });
     if (reply.status === 401) access = null;
     return reply;
   }
 
-  function report(token: string, reply: StoreReply, now: Date): PurchaseStatus {
+  function statusOf(token: string, reply: StoreReply, now: Date): PurchaseStatus {
     const found = readReply(reply, subscription);
     if (found.subscriptionState === 'SUBSCRIPTION_STATE_PENDING') {
       throw new StoreError('purchase_pending', 'Google Play is still waiting for the payment');
@@ -109,10 +117,16 @@ export function googlePlayClient(settings: GooglePlaySettings): StoreClient {
       Boolean(item.deferredItemReplacement ?? item.autoRenewingPlan?.autoRenewEnabled);
     const nextSeats = seatsOfProduct(item.deferredItemReplacement?.productId) ?? seats;
     const awaited = status !== 'ended' && found.acknowledgementState === 'ACKNOWLEDGEMENT_STATE_PENDING';
-    const acknowledge = async (): Promise<void> =>
-      expectSuccess(await call('POST', `/subscriptions/${item.productId}/tokens/${token}:acknowledge`, now));
+    const outOfApp = found.outOfAppPurchaseContext;
+    const acknowledge = async (agencyId: string): Promise<void> => {
+      const naming = outOfApp ? { externalAccountIds: { obfuscatedAccountId: agencyId } } : {};
+      expectSuccess(await call(`/subscriptions/${item.productId}/tokens/${token}:acknowledge`, now, naming));
+    };
     return {
-      boughtFor: found.externalAccountIdentifiers?.obfuscatedExternalAccountId ?? null,
+      boughtFor:
+        found.externalAccountIdentifiers?.obfuscatedExternalAccountId ??
+        outOfApp?.expiredExternalAccountIdentifiers?.obfuscatedExternalAccountId ??
+        null,
       replaces: found.linkedPurchaseToken ?? null,
       superseded: found.canceledStateContext?.replacementCancellation !== undefined,
       acknowledge: awaited ? acknowledge : undefined,
@@ -132,16 +146,15 @@ export function googlePlayClient(settings: GooglePlaySettings): StoreClient {
 
   return {
     async verify(token, now) {
-      const reply =
-        PURCHASE_TOKEN.test(token) && (await call('GET', `/subscriptionsv2/tokens/${token}`, now));
+      const reply = PURCHASE_TOKEN.test(token) && (await call(`/subscriptionsv2/tokens/${token}`, now));
       if (!reply || [400, 404, GONE].includes(reply.status)) {
         throw new StoreError('invalid_receipt', 'Google Play does not know this purchase');
       }
-      return report(token, reply, now);
+      return statusOf(token, reply, now);
     },
     async recheck(purchase, now) {
-      const reply = await call('GET', `/subscriptionsv2/tokens/${purchase.reference}`, now);
-      if (reply.status !== GONE) return report(purchase.reference, reply, now);
+      const reply = await call(`/subscriptionsv2/tokens/${purchase.reference}`, now);
+      if (reply.status !== GONE) return statusOf(purchase.reference, reply, now);
       return { purchase: { ...purchase, status: 'ended' }, boughtFor: null, replaces: null };
     },
   };

@@ -13,7 +13,7 @@ export interface PurchaseStatus {
   /** The purchase gave way to another, so its expiry says nothing about the plan. */
   superseded?: boolean;
   /** Present while the store waits to hear that the purchase was delivered. */
-  acknowledge?: () => Promise<void>;
+  acknowledge?: (agencyId: string) => Promise<void>;
 }
 
 export interface StoreClient {

@@ -44,6 +44,10 @@ export async function startGooglePlay(now, folder) {
     const isOwnProduct = held.lineItems.some((item) => path === `${BASE}/subscriptions/${item.productId}`);
     if (request.method !== 'POST' || action !== ':acknowledge' || !isOwnProduct) return failure(404);
     if (server.refusesAcknowledgement) return failure(503);
+    const named = JSON.parse(body).externalAccountIds?.obfuscatedAccountId;
+    if (named && !held.outOfAppPurchaseContext) return failure(400);
+    if (named) held.externalAccountIdentifiers = { obfuscatedExternalAccountId: named };
+    delete held.outOfAppPurchaseContext;
     held.acknowledgementState = 'ACKNOWLEDGEMENT_STATE_ACKNOWLEDGED';
     return [204];
   });
@@ -87,6 +91,14 @@ export async function startGooglePlay(now, folder) {
           deferredItemReplacement: { productId: productOf(count) },
         };
         issue([leaving, item(count)], purchase.receipt);
+      },
+      resubscribeInStore() {
+        const outOfAppPurchaseContext = {
+          expiredPurchaseToken: purchase.receipt,
+          expiredExternalAccountIdentifiers: held().externalAccountIdentifiers,
+        };
+        issue([item(seats, monthsAfter(now().toISOString(), 1))]);
+        Object.assign(held(), { externalAccountIdentifiers: undefined, outOfAppPurchaseContext });
       },
       renew() {
         const ending = inForce();
