@@ -19,6 +19,16 @@ export async function connectPortal(server, owner) {
   await server.runJobs();
 }
 
+export function portalSettingsFor(url) {
+  return {
+    PORTAL_AUTHORIZE_URL: `${url}/authorize`,
+    PORTAL_TOKEN_URL: `${url}/token`,
+    PORTAL_FEED_URL: `${url}/feed`,
+    PORTAL_CLIENT_ID: 'agency-app',
+    PORTAL_CLIENT_SECRET: 'client secret',
+  };
+}
+
 /**
  * A server configured for a portal of its own, which is the stand-in with these handles:
  * - `portal.fault(request, reply)` runs before each request, and may answer in its place
@@ -42,13 +52,7 @@ export async function startWithPortal({ creators = 3, now, ...options } = {}) {
   const redirect = () => `${server.url}/api/portal/callback`;
   await app.register(standInPortal, { clock, secrets: await secretsFrom('test portal'), creators, redirect });
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
-  const env = {
-    PORTAL_AUTHORIZE_URL: `${url}/authorize`,
-    PORTAL_TOKEN_URL: `${url}/token`,
-    PORTAL_FEED_URL: `${url}/feed`,
-    PORTAL_CLIENT_ID: 'agency-app',
-    PORTAL_CLIENT_SECRET: 'client secret',
-  };
+  const env = portalSettingsFor(url);
   const server = await startTestServer({ ...options, clock, env: { ...env, ...options.env } });
   async function close() {
     await server.close();
