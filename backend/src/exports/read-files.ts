@@ -34,18 +34,7 @@ export interface ReadExport extends ExportAnswer {
   name: string;
 }
 
-export interface ReportFile {
-  name: string;
-  reports: SourceFigures[];
-}
-
-export type ReadFile = ReadExport & ReportFile & { json: string };
-
 const readInWorker = fileTask<ExportQuestion, ExportAnswer>('export', import.meta.url);
-
-export function rowsIn(figures: readonly SourceFigures[]): number {
-  return figures.reduce((sum, { listings }) => sum + listings.length, 0);
-}
 
 function checkSize(periods: readonly ReadPeriod[]): void {
   const size = {
@@ -87,13 +76,4 @@ export async function withUploadedExports<Result>(
   const uploads = await uploadedFiles(request, MOST.files);
   const rows = uploads.reduce((sum, { bytes }) => sum + likelyRows(bytes), 0);
   return inTurn(scope.agency.id, rows, async () => work(await readExports(scope, uploads)));
-}
-
-export function readUploadedExports(scope: Scope, request: FastifyRequest): Promise<ReadFile[]> {
-  return withUploadedExports(scope, request, async (files) =>
-    files.map((file) => {
-      const json = `[${file.periods.map((period) => period.json).join()}]`;
-      return { ...file, json, reports: JSON.parse(json) as SourceFigures[] };
-    }),
-  );
 }

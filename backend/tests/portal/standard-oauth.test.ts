@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import Provider from 'oidc-provider';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { sampleRoster } from '../../src/sample/invented-creators';
 import { inventedFeed } from '../../src/sample/invented-feed';
 import { rosterOf } from '../imports/exports';
@@ -12,6 +12,9 @@ import { seedAgency } from '../support/seed';
 
 const ISSUER_PATH = '/realms/agencies';
 const SECRET = 'a secret: 100% + odd-looking';
+
+// It warns of its in-memory store and built-in keys, which suit a test.
+vi.spyOn(console, 'warn').mockImplementation(() => {});
 
 async function withProvider({ method = 'client_secret_basic', scope = 'figures', secret = SECRET } = {}) {
   const http = createServer().listen(0, '127.0.0.1');

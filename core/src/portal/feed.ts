@@ -26,7 +26,7 @@ const feedCreator = z.object({
   ),
 });
 
-/** One page of the portal's feed, as docs/portal.md describes it. */
+/** One page of the portal's feed, as docs/portal-connector.md describes it. */
 export const feedPage = z.object({
   asOf: z.iso.datetime({ offset: true }),
   creators: z.array(feedCreator),

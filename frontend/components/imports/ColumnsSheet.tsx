@@ -1,3 +1,4 @@
+import { importsApi } from '@agency/core/imports/api';
 import { missingFields, type Layout } from '@agency/core/imports/columns';
 import { EXPORT_FIELDS, REQUIRED_FIELDS, type ExportField } from '@agency/core/imports/vocabulary';
 import { columnLetter } from '@agency/core/text/table';
@@ -5,17 +6,19 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Column, FailureNotice, Select, Sheet, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
-import { useAction } from '@/hooks/use-action';
+import { useWrite } from '@/hooks/use-write';
+import { injectMutation } from '@/store/endpoints';
 import { isolate } from '@/utils/bidi';
 
 const NO_COLUMN = '-1';
+const saveColumnChoices = injectMutation(importsApi, 'saveColumnChoices');
 
 type Props = { layout: Layout; onSaved: () => void; onClose: () => void };
 
 /** The owner says which of a file's columns holds each field. */
 export function ColumnsSheet({ layout, onSaved, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  const save = useAction('saveColumnChoices', { quiet: true, refetch: false });
+  const save = useWrite(saveColumnChoices, { quiet: true });
   const [fields, setFields] = useState(layout.fields);
   const { headers, sampleRows } = layout;
   const missing = missingFields(fields);
