@@ -6,13 +6,14 @@ export type ValueRole = TargetMeasure | 'level';
 
 /**
  * `sure` is "Hours target". `bare` is "Hours", which may as well be a result. `loose` has further words that
- * may change its sense, as in "Last month's hours target".
+ * may change its sense, as in "Last month's target" or "Hours left".
  */
 export interface TitleReading {
   role: ValueRole;
   fit: 'sure' | 'bare' | 'loose';
   /** False for a plain "Target", which means diamonds. */
   namesRole: boolean;
+  saysTarget: boolean;
 }
 
 const LONGEST_TITLE = 80;
@@ -73,7 +74,10 @@ export function readTitle(title: string): TitleReading | null {
   const saysTarget = take(TARGET);
   const [role, rival] = ROLE_WORDS.flatMap(([each, words]) => (take(words) ? [each] : []));
   const plain = !rival && rest.split(/\P{L}+/u).every((word) => word === '' || FILLERS.has(word));
-  if (saysTarget) return { role: role ?? 'diamonds', fit: plain ? 'sure' : 'loose', namesRole: !!role };
+  if (saysTarget)
+    return { role: role ?? 'diamonds', fit: plain ? 'sure' : 'loose', namesRole: !!role, saysTarget };
   // Agencies have names of their own for levels, such as "Activeness level".
-  return role && (plain || role === 'level') ? { role, fit: 'bare', namesRole: true } : null;
+  return role
+    ? { role, fit: plain || role === 'level' ? 'bare' : 'loose', namesRole: true, saysTarget }
+    : null;
 }

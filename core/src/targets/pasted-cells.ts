@@ -3,7 +3,10 @@ import { readTitle } from './column-titles';
 /** What a spreadsheet or its author writes where there is no number. */
 const NO_VALUE = /^(#.*|n\/?a|tb[acd]|none|x)$/i;
 
-const isText = (cell: string): boolean => /^\P{N}*\p{L}/u.test(cell) && !NO_VALUE.test(cell);
+const NUMBER_WITH_UNIT = /^[\p{N}\s.,]+(k|m|d|days?|h|hrs?|hours?)$/iu;
+
+const isText = (cell: string): boolean =>
+  /\p{L}/u.test(cell) && !NO_VALUE.test(cell) && !NUMBER_WITH_UNIT.test(cell);
 
 /**
  * Several spreadsheet cells pasted into one target's cell, as rows that begin with a handle. Columns of numbers

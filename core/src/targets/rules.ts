@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import { z } from 'zod';
-import { addMonths, firstDayOf, type Month } from '../calendar/dates';
+import { addMonths, daysInMonth, firstDayOf, type Month } from '../calendar/dates';
 import { count } from '../contract/fields';
 import type { Creator } from '../roster/api';
 import { nextTierFloor, presentTierFloor } from '../tiers/ladder';
@@ -152,6 +152,7 @@ export function outcomeOf(
   if (rule.joiners && isJoiner(subject, month) && ('skipped' in outcome || !subject.lastResult)) {
     return { target: rule.joiners };
   }
-  const tooLarge = 'target' in outcome && (outcome.target ?? 0) > LARGEST_TARGET[measure];
-  return tooLarge ? { skipped: 'too_large' } : outcome;
+  if ('skipped' in outcome || outcome.target === null) return outcome;
+  if (measure === 'days') return { target: Math.min(outcome.target, daysInMonth(month)) };
+  return outcome.target > LARGEST_TARGET[measure] ? { skipped: 'too_large' } : outcome;
 }

@@ -80,11 +80,12 @@ function valueColumns(titled: Titled[], candidates: number[], untitled: TargetMe
   const sure = titled.filter(({ fit }) => fit === 'sure');
   const bare = titled.filter(({ fit }) => fit === 'bare');
   if (sure.length > 0) {
-    const isFound = (role: ValueRole): boolean =>
-      sure.some((found) => found.role === role || (role === 'level' && found.role !== 'diamonds'));
-    // "Diamonds" beside "Target" shows that this sheet's bare titles are results.
-    const listsResults = bare.some(({ role }) => role !== 'level' && isFound(role));
-    const doubtful = titled.some(({ role, fit }) => !isFound(role) && !(fit === 'bare' && listsResults));
+    const found = new Set(sure.map(({ role }) => role));
+    // A level adds nothing to the days or hours that it stands for.
+    if (found.has('days') || found.has('hours')) found.add('level');
+    // "Diamonds" beside "Target" shows that this sheet's other titles are results.
+    const listsResults = bare.some(({ role }) => role !== 'level' && found.has(role));
+    const doubtful = titled.some(({ role, saysTarget }) => !found.has(role) && (saysTarget || !listsResults));
     return guess(sure, doubtful ? 'likely' : 'sure');
   }
   if (bare.length === candidates.length) return guess(bare, 'sure');

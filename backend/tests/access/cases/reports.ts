@@ -1,3 +1,8 @@
-const READ = { who: 'member', plan: 'read' };
+import { MEMBER_READS } from '../../../src/access/door';
 
-export const cases = { getCreatorsCsv: READ, getAgentsCsv: READ, getMonthWorkbook: READ };
+export const cases = {
+  getMonthResult: MEMBER_READS,
+  getCreatorsCsv: MEMBER_READS,
+  getAgentsCsv: MEMBER_READS,
+  getMonthWorkbook: MEMBER_READS,
+};

@@ -2,25 +2,36 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import type { Language } from '../../text/languages';
 import type { Cell } from '../../text/table';
+import { targetsIn } from '../edits';
+import { DEFAULT_LEVELS } from '../levels';
 import { readTargetSheet } from '../sheet';
 
 const roster = [
   { id: 'ana', handle: 'Ana.Live', status: 'active', target: 100 },
-  { id: 'gone', handle: 'ana.live', status: 'left', target: null },
-  { id: 'bo', handle: 'bo', status: 'active', target: null },
-  { id: 'meta', handle: 'meta', status: 'active', target: null },
-] as const;
-const titles = { handle: ['Handle', 'Kullanıcı adı'], target: ['Target', 'Meta', 'Hedef'] };
+  { id: 'gone', handle: 'ana.live', status: 'left' },
+  { id: 'bo', handle: 'bo', status: 'active' },
+  { id: 'meta', handle: 'meta', status: 'active' },
+  { id: 'nameless', handle: '', status: 'active' },
+].map((creator) => ({ target: null, daysTarget: null, hoursTarget: null, ...creator }));
+
+function readAll(rows: Cell[][], context = {}) {
+  const table = rows.map((cells, index) => ({ number: index + 1, cells }));
+  return readTargetSheet(table, {
+    roster,
+    levels: DEFAULT_LEVELS,
+    language: 'en',
+    untitled: 'diamonds',
+    ...context,
+  });
+}
 
 function read(rows: Cell[][], language: Language = 'en') {
-  const table = rows.map((cells, index) => ({ number: index + 1, cells }));
-  const preview = readTargetSheet(table, roster, titles, language);
-  return (
-    preview && {
-      targets: Object.fromEntries(preview.targets.map((edit) => [edit.creatorId, edit.diamondsTarget])),
-      problems: preview.problems.map(({ row, problem }) => `${row} ${problem}`),
-    }
-  );
+  const { targets, problems, certainty } = readAll(rows, { language });
+  if (certainty === 'unknown') return null;
+  return {
+    targets: Object.fromEntries(targets.map((edit) => [edit.creatorId, edit.diamondsTarget])),
+    problems: problems.map(({ row, problem }) => `${row} ${problem}`),
+  };
 }
 const cells = (text: string) => text.split('\n').map((line) => line.split('|'));
 
@@ -44,7 +55,7 @@ test('columns that cannot be told apart are refused', () => {
 });
 
 test('rows that are left out are listed with their number', () => {
-  expect(read(cells('who|what\nana.live|\nbo|1.5\nmeta|2000000000\n|40\nbo|'))).toEqual({
+  expect(read(cells('who|7\nana.live|\nbo|1.5\nmeta|2000000000\n|40\nbo|'))).toEqual({
     targets: {},
     problems: ['1 unmatched', '2 empty', '3 unreadable', '4 too_large', '5 unmatched'],
   });
@@ -91,4 +102,66 @@ test('invisible marks copied along with a handle do not hide its creator', () =>
     targets: { bo: 5, meta: 6 },
     problems: [],
   });
+});
+
+const ALL = { diamonds: 30_000, days: 8, hours: 20 };
+
+test.each([
+  [
+    'Creator username|Group|Manager|Last month diamonds|Last month hours|Last month valid days|Diamond target|Activeness level|Hours target|Valid days target\nbo|A|meta|9|9|9|30000|Level 5|20|8',
+    'sure',
+    ALL,
+  ],
+  [
+    'Targets|April 2027\nCreator|Goal (diamonds)|Target LIVE days|Target hrs\nbo|30,000|8 days|20h',
+    'sure',
+    ALL,
+  ],
+  ['Creator|Diamantenziel|Tagesziel|Stundenziel\nbo|30000|8|20', 'sure', ALL],
+  ['Usuario|Meta de diamantes|Meta de días válidos|Meta horas\nbo|30000|8|20', 'sure', ALL],
+  ['主播|钻石目标|有效天数目标|直播时长目标\nbo|30000|8|20', 'sure', ALL],
+  ['Who|Diamonds|Days|Hours\nbo|30000|8|20', 'sure', ALL],
+  ['Who|Last month target|Target|% of target\nbo|7|500|3', 'sure', { diamonds: 500 }],
+  ['Who|Target|Diamonds|LIVE days\nbo|500|7|3', 'sure', { diamonds: 500 }],
+  ['Who|Target|Days target|Hours target\nbo||0|20', 'sure', { days: null, hours: 20 }],
+  ['Who|Target|Target level\nbo|30000|Level 1', 'sure', ALL],
+  ['Who|Target|Days|Hours\nbo|500|8|20', 'likely', { diamonds: 500 }],
+  ['Who|Target|Activeness level\nbo|500|2', 'likely', { diamonds: 500 }],
+  ['Who|April hours target\nbo|20', 'likely', { hours: 20 }],
+  ['Who|Min. hours\nbo|20', 'likely', { hours: 20 }],
+  ['Who|Target|Days required\nbo|500|8', 'likely', { diamonds: 500 }],
+  ['Who|Group|Diamonds|LIVE days\nbo|A|500|8', 'unknown', undefined],
+  ['Who|March target|April target\nbo|500|600', 'unknown', undefined],
+])('the titles of %j are %s', (text, certainty, targets) => {
+  const reading = readAll(cells(text));
+  expect([reading.certainty, reading.targets.map(targetsIn)[0], reading.problems]).toEqual([
+    certainty,
+    targets,
+    [],
+  ]);
+});
+
+test('columns that nothing explains are offered, and read as chosen', () => {
+  const rows = cells('Who|Bling|Shows|Time\nbo|30000|8|20');
+  expect(readAll(rows)).toMatchObject({ certainty: 'unknown', choice: { handle: 0 } });
+  expect(readAll(rows).offered[2]).toEqual({ column: 2, title: 'Shows', example: '8' });
+  const { targets, problems } = readAll(rows, { choice: { handle: 0, diamonds: 1, days: 2, hours: 3 } });
+  expect([targets.map(targetsIn), problems]).toEqual([[ALL], []]);
+  expect(readAll(cells('bo|8'), { untitled: 'days' }).targets.map(targetsIn)).toEqual([{ days: 8 }]);
+});
+
+test('a row with one unusable value is left out whole, and says which', () => {
+  const titles = ['Handle', 'Target', 'Days target', 'Hours target', 'Target level'];
+  const { targets, problems } = readAll([
+    titles,
+    ['bo', 5, 32],
+    ['meta', 5, 8, 7.5],
+    ['ana.live', 5, '', '', 'Gold'],
+  ]);
+  expect(targets).toEqual([]);
+  expect(problems).toMatchObject([
+    { problem: 'too_large', measure: 'days', value: '32' },
+    { problem: 'unreadable', measure: 'hours', value: '7.5' },
+    { problem: 'unknown_level', value: 'Gold' },
+  ]);
 });
