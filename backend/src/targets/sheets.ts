@@ -38,7 +38,7 @@ export async function previewSheet(
   const context = {
     roster: await listCreators(scope, month),
     levels: (await targetSettingsOf(scope)).levels,
-    language: locale,
+    locale,
     untitled,
     choice: chosen.length > 0 ? choice : undefined,
   };

@@ -4,7 +4,6 @@ import { TARGET_MEASURES, type TargetMeasure } from '@agency/core/targets/measur
 import { visibleCreators } from '../access/creators';
 import type { Scope, WriteScope } from '../access/scope';
 import { touchCreators } from '../creators/changes';
-import { flag } from '../db/flag';
 import { putRows } from '../db/put-rows';
 import type { StoredTargets, TargetState } from '../db/tables/targets';
 import { areFew, deleteMonthlyRows, putMonthlyRows, withMonth } from '../figures/monthly-rows';
@@ -64,7 +63,6 @@ export async function putTargets(
     diamondsState: states.diamondsState ?? (diamonds === null ? 'unset' : 'set'),
     daysState: states.daysState ?? (days === null ? 'unset' : 'set'),
     hoursState: states.hoursState ?? (hours === null ? 'unset' : 'set'),
-    carried: flag(states.diamondsState === 'carried'),
   }));
   const isEmpty = (row: StoredTargets): boolean =>
     TARGET_MEASURES.every((each) => row[`${each}State`] === 'unset');
@@ -123,5 +121,3 @@ export async function changeTargets(
   await putTargets(scope, month, [...rows.values()]);
   await putRows(scope.db, 'targetChanges', history);
 }
-
-export { startTargets as carryTargets } from './month-start';

@@ -151,7 +151,7 @@ test('merging two records keeps the targets and history of both, in closed month
   await owner.call('setTargets', { body: { month: APRIL, targets: [{ creatorId: tiny, daysTarget: 8 }] } });
   await owner.call('setTargets', edits(MAY, [tiny, 50]));
   server.clock.set('2027-05-02T09:00:00Z');
-  await owner.call('mergeCreator', { params: { id: ana }, body: { intoId: tiny } });
+  await owner.call('mergeCreators', { params: { id: tiny }, body: { otherId: ana } });
   const inMonth = (month) => owner.call('getCreator', { params: { id: tiny }, query: { month } });
   expect(await inMonth(APRIL)).toMatchObject({ target: 120_000, daysTarget: 8 });
   expect(await inMonth(MAY)).toMatchObject({ target: 50, daysTarget: 8 });

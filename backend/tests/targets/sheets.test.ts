@@ -18,6 +18,8 @@ test.each([
   ['tr', '@Ana;30.000\nBO;1.200.000'],
   ['fr', 'Objectifs de mai\n\nHandle\tTarget\nana\t30 000\nbo\t1 200 000'],
   ['ar', 'ana\t٣٠٠٠٠\nbo\t١٬٢٠٠٬٠٠٠'],
+  ['es-MX', 'ana\t30,000\nbo\t1,200,000'],
+  ['en-IN', 'ana\t30,000\nbo\t12,00,000'],
   ['en', 'ana 30,000\nbo 1,200,000'],
   ['fr', 'ana 30 000\nbo  1 200 000'],
 ])('pasted in %s: %j', async (locale, text) => {

@@ -2,8 +2,9 @@ import { z } from 'zod';
 import { agency } from '../agency/api';
 import { was } from '../contract/edits';
 import type { Endpoints, Refusals } from '../contract/endpoint';
-import { count, id, idParams, instant, language, month, monthQuery } from '../contract/fields';
+import { count, id, idParams, instant, month, monthQuery } from '../contract/fields';
 import { LIMITS } from '../contract/limits';
+import { LANGUAGES } from '../text/languages';
 import { baseline } from './baseline';
 import { levels } from './levels';
 import { FIELDS, TARGET_MEASURES, targetValue } from './measures';
@@ -117,7 +118,13 @@ export type SheetPreview = z.infer<typeof sheetPreview>;
 /** With `handle`, the columns are read as given and not by their titles. */
 const sheetQuery = monthQuery.extend({
   /** How numbers are written. It defaults to the user's language. */
-  locale: language.optional(),
+  locale: z
+    .string()
+    .regex(
+      new RegExp(`^(${LANGUAGES.join('|')})(-([A-Z]{2}|\\d{3}))?$`),
+      'Expected a language such as es, or es-MX',
+    )
+    .optional(),
   /** What a lone column of numbers holds when no title says. It defaults to diamonds. */
   untitled: measure.optional(),
   sheet: position.optional(),

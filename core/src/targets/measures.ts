@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../contract/limits';
-import type { Language } from '../text/languages';
-import { readWhole } from '../text/typed-numbers';
+import { readWhole, type Locale } from '../text/typed-numbers';
 
 /** Diamonds, valid LIVE days and whole LIVE hours. */
 export const TARGET_MEASURES = ['diamonds', 'days', 'hours'] as const;
@@ -52,8 +51,8 @@ export type NumberProblem = 'unreadable' | 'too_large';
 export type TypedTarget = { target: number | null } | { problem: NumberProblem };
 
 /** A target as typed in a field that started with `shown`. Nothing and 0 both mean no target. */
-export function readTarget(text: string, language: Language, most: number, shown?: string): TypedTarget {
-  const value = text.trim() === '' ? 0 : readWhole(text, language, shown);
+export function readTarget(text: string, locale: Locale, most: number, shown?: string): TypedTarget {
+  const value = text.trim() === '' ? 0 : readWhole(text, locale, shown);
   return value === null ? { problem: 'unreadable' } : asTarget(value, most);
 }
 
@@ -63,7 +62,7 @@ export function asTarget(value: number, most: number): TypedTarget {
 }
 
 /** The same for a form, whose schema does the refusing: what cannot be read is NaN. */
-export function readFormNumber(text: string, language: Language, shown?: string): number | null {
-  const typed = readTarget(text, language, Infinity, shown);
+export function readFormNumber(text: string, locale: Locale, shown?: string): number | null {
+  const typed = readTarget(text, locale, Infinity, shown);
   return 'target' in typed ? typed.target : NaN;
 }

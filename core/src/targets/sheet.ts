@@ -1,7 +1,7 @@
 import { handleKey } from '../imports/source-figures';
 import type { Creator } from '../roster/api';
-import type { Language } from '../text/languages';
 import type { Cell, Table, TableRow } from '../text/table';
+import type { Locale } from '../text/typed-numbers';
 import { withoutInvisibles } from '../text/typed-text';
 import type { ColumnChoice, SheetColumns, SheetProblem, TargetEdit } from './api';
 import type { ValueRole } from './column-titles';
@@ -22,7 +22,7 @@ type Listed = Pick<Creator, 'id' | 'handle' | 'status' | 'target' | 'daysTarget'
 export interface SheetContext extends Omit<LayoutClues, 'namesCreator'> {
   roster: readonly Listed[];
   levels: readonly Level[];
-  language: Language;
+  locale: Locale;
   /** The owner's word on which column is which. */
   choice?: ColumnChoice | undefined;
 }
@@ -65,10 +65,10 @@ function byHandle(roster: readonly Listed[]): Map<string, Listed> {
   return creators;
 }
 
-function targetIn(cell: Cell, measure: TargetMeasure, language: Language): TypedTarget {
+function targetIn(cell: Cell, measure: TargetMeasure, locale: Locale): TypedTarget {
   const most = LARGEST_TARGET[measure];
   if (typeof cell === 'string')
-    return readTarget(cell.trim().replace(UNITS[measure], '') || cell, language, most);
+    return readTarget(cell.trim().replace(UNITS[measure], '') || cell, locale, most);
   // A formula such as =G2*1.1 leaves a fraction of a diamond that the sheet shows rounded. Half an hour is
   // meant, though, and 0.3 is a misplaced share.
   const whole = Math.round(cell);
@@ -92,7 +92,7 @@ function readRow({ cells }: TableRow, { titles, choice }: Layout, context: Sheet
     const next = cells[column + 1];
     const overflows = titles.length > 0 && lastFilled(cells) > lastFilled(titles);
     const isSplit = overflows && typeof next === 'string' && /^\d{3}$/.test(next);
-    const read: TypedTarget = isSplit ? { problem: 'unreadable' } : targetIn(cell, role, context.language);
+    const read: TypedTarget = isSplit ? { problem: 'unreadable' } : targetIn(cell, role, context.locale);
     if ('problem' in read) return { ...read, value: quoted(cell), measure: role };
     values[role] = read.target;
   }

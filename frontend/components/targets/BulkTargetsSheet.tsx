@@ -48,7 +48,7 @@ export function BulkTargetsSheet({ creators, month, standing, onClose, onApplied
     creators?.flatMap(({ id }) => rowOf.get(id) ?? []) ?? sortRoster(everyone, naturalSort('lastMonth'));
   const present = (some: readonly TargetRow[]): number => some.filter((row) => !absenceOf(row)).length;
   const mayRepeat = fields.repeat || present(rows) === present(everyone);
-  const rules = rulesOf(fields, format.language);
+  const rules = rulesOf(fields, format.locale);
   const previewOf = fields.repeat && table && isAhead(table) ? previewStandingRules : previewRules;
   const preview = rules && previewOf(rows, rules, { month, tierFloors });
   const usesResult = Object.values(rules ?? {}).some(

@@ -29,7 +29,7 @@ export function GoalSheet({ title, month, agentId, goal, rows, onClose }: Props)
   const wording = useTargetWording();
   const write = useWrite(setGoal, { quiet: true });
   const stored = wording.typed(goal);
-  const numberIn = (text: string): number | null => readFormNumber(text, format.language, stored);
+  const numberIn = (text: string): number | null => readFormNumber(text, format.locale, stored);
   const form = useSavingForm({
     schema: goalField,
     values: { diamondsGoal: stored },

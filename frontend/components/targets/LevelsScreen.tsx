@@ -45,7 +45,7 @@ function OwnersLevels(): ReactElement {
   const { canEdit } = useAgency();
   const settings = useRead(getTargetSettings);
   const update = useWrite(updateTargetSettings, { quiet: true });
-  const numberIn = (text: string): number | null => readFormNumber(text, format.language);
+  const numberIn = (text: string): number | null => readFormNumber(text, format.locale);
   const stored = (settings.data?.levels ?? []).map(({ name, days, hours }): TypedLevel => {
     return { name, days: wording.typed(days), hours: wording.typed(hours) };
   });

@@ -12,12 +12,12 @@ import { leftToRight } from '@/utils/bidi';
 import { BulkTargetsSheet } from './BulkTargetsSheet';
 import { getTargetSettings, updateTargetSettings } from './endpoints';
 import { BLANK_RULE, fieldsOf, type RuleFields } from './rule-fields';
-import { useTargetWording } from './wording';
 
 function useRuleText(): (measure: TargetMeasure, rule: TargetRule) => string {
   const { t } = useTranslation();
   const format = useFormat();
-  const { amount } = useTargetWording();
+  const amount = (measure: TargetMeasure, count: number): string =>
+    measure === 'diamonds' ? format.number(count) : t(`targets.amount.${measure}`, { count });
 
   function change(percent: string): string {
     const size = format.percent(Math.abs(Number(percent)) / 100, percent.split('.')[1]?.length);
@@ -41,7 +41,7 @@ function useRuleText(): (measure: TargetMeasure, rule: TargetRule) => string {
 /** What a new month starts with: last month's targets, or those of a standing rule. */
 export function NewMonthCard(): ReactElement {
   const { t } = useTranslation();
-  const { language } = useFormat();
+  const { locale } = useFormat();
   const textOf = useRuleText();
   const { agency, canEdit } = useAgency();
   const settings = useRead(getTargetSettings);
@@ -65,7 +65,7 @@ export function NewMonthCard(): ReactElement {
               variant="outlined"
               label={t('common.edit')}
               disabled={disabled}
-              onPress={() => setEditing(fieldsOf(measure, rule, language))}
+              onPress={() => setEditing(fieldsOf(measure, rule, locale))}
             />
             <ConfirmButton
               compact

@@ -47,7 +47,7 @@ export function PasteSheet({ table, pasted = '', untitled, onApplied, onClose }:
   async function read({ files, question: answer }: Stage): Promise<void> {
     const query = {
       month: table.month,
-      locale: format.language,
+      locale: format.locale,
       untitled,
       sheet: answer?.sheet,
       ...answer?.choice,

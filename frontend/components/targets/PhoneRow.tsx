@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { nameOf } from '@/components/pace/pace-look';
 import { rowFrame } from '@/components/pace/row-frame';
+import { daysAndHoursText } from '@/components/pace/wording';
 import { Checkbox, Icon, Row, Text, Touchable } from '@/components/ui';
 import { colors, space } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
@@ -22,13 +23,7 @@ export function PhoneRow({ row, editable, selected, onToggle, onEdit }: Props): 
   const { t } = useTranslation();
   const format = useFormat();
   const wording = useTargetWording();
-  const note = [
-    row.daysTarget && wording.amount('days', row.daysTarget),
-    row.hoursTarget && wording.amount('hours', row.hoursTarget),
-    wording.note(row),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  const note = [daysAndHoursText({ t, format }, row), wording.note(row)].filter(Boolean).join(' · ');
   const content = (
     <View style={styles.words}>
       <Row spread>

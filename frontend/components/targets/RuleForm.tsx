@@ -44,7 +44,7 @@ export function RuleForm({ fields, repeats, onChange }: Props): ReactElement {
     name: NumberName,
     of: TargetMeasure = 'diamonds',
   ): Omit<ComponentProps<typeof NumberField>, 'label'> {
-    const typed = readTarget(fields[name], format.language, LARGEST_TARGET[of]);
+    const typed = readTarget(fields[name], format.locale, LARGEST_TARGET[of]);
     return {
       value: fields[name],
       onChangeText: (text) => set({ [name]: text }),
@@ -99,7 +99,7 @@ export function RuleForm({ fields, repeats, onChange }: Props): ReactElement {
               placeholder={format.number(0)}
               value={fields.percent}
               onChangeText={(percent) => set({ percent })}
-              error={percentOf(fields, format.language) === null ? percentRange : undefined}
+              error={percentOf(fields, format.locale) === null ? percentRange : undefined}
             />
           </FieldRow>
           <FieldRow>

@@ -1,22 +1,18 @@
 import type { TargetChange } from '@agency/core/targets/api';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Loaded, Properties, PropertyRow, Text } from '@/components/ui';
+import { Button, Card, Properties, PropertyRow, Text } from '@/components/ui';
 import { useFormat } from '@/hooks/use-format';
-import { useRead } from '@/hooks/use-read';
 import { isolate } from '@/utils/bidi';
 import { OldAndNew } from '@/components/ui/OldAndNew';
-import { listTargetChanges } from './endpoints';
 
 const SHOWN_AT_FIRST = 5;
 
-type Props = { creatorId?: string; changes?: TargetChange[] };
+type Props = { changes: TargetChange[] };
 
-export function TargetHistory({ creatorId = '', changes: given }: Props): ReactElement {
+export function TargetHistory({ changes }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const read = useRead(listTargetChanges, { params: { id: creatorId } }, { skip: !!given });
-  const history = given ? { ...read, data: { changes: given } } : read;
   const [shown, setShown] = useState(SHOWN_AT_FIRST);
   const origin = ({ measure, cause, by, at }: TargetChange): string =>
     [
@@ -31,26 +27,20 @@ export function TargetHistory({ creatorId = '', changes: given }: Props): ReactE
       .join(' · ');
   return (
     <Card title={t('targets.history.title')} icon="time-outline" collapsible>
-      <Loaded query={history}>
-        {({ changes }) => (
-          <>
-            {changes.length === 0 && <Text muted>{t('targets.history.empty')}</Text>}
-            <Properties>
-              {changes.slice(0, shown).map((change, index) => (
-                <PropertyRow
-                  key={changes.length - index}
-                  label={format.month(change.month)}
-                  help={origin(change)}
-                  value={<OldAndNew from={change.from} to={change.to} />}
-                />
-              ))}
-            </Properties>
-            {changes.length > shown && (
-              <Button variant="text" label={t('common.showMore')} onPress={() => setShown(shown * 4)} />
-            )}
-          </>
-        )}
-      </Loaded>
+      {changes.length === 0 && <Text muted>{t('targets.history.empty')}</Text>}
+      <Properties>
+        {changes.slice(0, shown).map((change, index) => (
+          <PropertyRow
+            key={changes.length - index}
+            label={format.month(change.month)}
+            help={origin(change)}
+            value={<OldAndNew from={change.from} to={change.to} />}
+          />
+        ))}
+      </Properties>
+      {changes.length > shown && (
+        <Button variant="text" label={t('common.showMore')} onPress={() => setShown(shown * 4)} />
+      )}
     </Card>
   );
 }

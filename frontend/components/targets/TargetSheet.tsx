@@ -93,7 +93,7 @@ export function RowSheet({ row, month, onClose, onApplied }: Props & { row: Targ
   const [opened] = useState(byMeasure((measure) => wording.typed(row.stored[measure])));
   const [showsAll, setShowsAll] = useState(false);
   const numbersIn = (typed: typeof opened): Targets =>
-    byMeasure((measure) => readFormNumber(typed[measure], format.language, opened[measure]));
+    byMeasure((measure) => readFormNumber(typed[measure], format.locale, opened[measure]));
 
   async function save({ body }: { body: Targets }): Promise<Outcome<Batch>> {
     const edited = someTargets((measure) =>

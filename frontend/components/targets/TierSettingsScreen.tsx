@@ -42,7 +42,7 @@ export default function TierSettingsScreen(): ReactElement {
   const update = useWrite(updateTargetSettings, { quiet: true });
   const stored = agency.tierFloors.map(wording.typed);
   const read = (texts: string[]): TypedTarget[] =>
-    texts.map((text, index) => readTarget(text, format.language, LARGEST_TARGET.diamonds, stored[index]));
+    texts.map((text, index) => readTarget(text, format.locale, LARGEST_TARGET.diamonds, stored[index]));
   // An unreadable floor counts as 0, which breaks the ladder at its own row.
   const floorsIn = (texts: string[]): number[] =>
     read(texts).map((typed) => ('target' in typed && typed.target) || 0);

@@ -9,7 +9,6 @@ import { injectMutation, injectQuery, patchCached, putCached } from '@/store/end
 
 export const getTargetBaselines = injectQuery(targetsApi, 'getTargetBaselines', { providesTags: ['roster'] });
 export const listClearedTargets = injectQuery(targetsApi, 'listClearedTargets', { providesTags: ['roster'] });
-export const listTargetChanges = injectQuery(targetsApi, 'listTargetChanges', { providesTags: ['roster'] });
 export const getTargetSettings = injectQuery(targetsApi, 'getTargetSettings', { providesTags: ['targets'] });
 
 /** Keeps targets on screen until the roster has caught up. Only saved ones: catching up would not mend a lost write. */

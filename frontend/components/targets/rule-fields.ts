@@ -6,8 +6,7 @@ import {
   type RuleSet,
   type TargetRule,
 } from '@agency/core/targets/rules';
-import type { Language } from '@agency/core/text/languages';
-import { asTyped, readDecimal } from '@agency/core/text/typed-numbers';
+import { asTyped, readDecimal, type Locale } from '@agency/core/text/typed-numbers';
 
 /** A rule as it is typed. A level is a fixed number of `days` and of `hours`. */
 export interface RuleFields {
@@ -40,22 +39,22 @@ export const BLANK_RULE: RuleFields = {
   joiners: '',
 };
 
-export function percentOf({ percent, direction }: RuleFields, language: Language): string | null {
-  const size = readDecimal(percent.replace(/[%٪]/, '').trim() || '0', language);
+export function percentOf({ percent, direction }: RuleFields, locale: Locale): string | null {
+  const size = readDecimal(percent.replace(/[%٪]/, '').trim() || '0', locale);
   if (size === null || Number(size) >= PERCENT_BELOW[direction]) return null;
   return direction === 'lower' ? `-${size}` : size;
 }
 
 /** Nothing while a field that the rule needs is empty or unreadable. */
-export function rulesOf(fields: RuleFields, language: Language): RuleSet | undefined {
+export function rulesOf(fields: RuleFields, locale: Locale): RuleSet | undefined {
   const { subject, kind } = fields;
-  const numberIn = (text: string): number | undefined => readFormNumber(text, language) ?? undefined;
+  const numberIn = (text: string): number | undefined => readFormNumber(text, locale) ?? undefined;
   const above = fields.above.trim() === '' ? undefined : (numberIn(fields.above) ?? 0);
   const fixed = (text: string): object => ({ kind: 'fixed', amount: numberIn(text), above });
   const rule = {
     kind,
     above,
-    percent: percentOf(fields, language),
+    percent: percentOf(fields, locale),
     step: subject === 'diamonds' ? fields.step : 1,
     minimum: numberIn(fields.minimum),
     amount: numberIn(fields.amount),
@@ -67,8 +66,8 @@ export function rulesOf(fields: RuleFields, language: Language): RuleSet | undef
 }
 
 /** A standing rule, to be edited. */
-export function fieldsOf(measure: TargetMeasure, rule: TargetRule, language: Language): RuleFields {
-  const typed = (value: number | string | undefined): string => asTyped(value ?? '', language);
+export function fieldsOf(measure: TargetMeasure, rule: TargetRule, locale: Locale): RuleFields {
+  const typed = (value: number | string | undefined): string => asTyped(value ?? '', locale);
   return {
     ...BLANK_RULE,
     subject: measure,

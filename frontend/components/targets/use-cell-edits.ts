@@ -43,7 +43,7 @@ function isOf(edit: CellEdit, { row, measure }: Pick<Typing, 'row' | 'measure'>)
 
 /** Saves cells one after another. */
 export function useCellEdits(history: UndoHistory): CellEdits {
-  const { language } = useFormat();
+  const { locale } = useFormat();
   const wording = useTargetWording();
   const save = useWrite(setTargets, { quiet: true });
   const [edits, setEdits] = useState<CellEdit[]>([]);
@@ -86,7 +86,7 @@ export function useCellEdits(history: UndoHistory): CellEdits {
   function commit(typing: Typing): void {
     const { row, measure, text } = typing;
     discard(typing);
-    const typed = readTarget(text, language, LARGEST_TARGET[measure], wording.typed(targetsOf(row)[measure]));
+    const typed = readTarget(text, locale, LARGEST_TARGET[measure], wording.typed(targetsOf(row)[measure]));
     if ('problem' in typed) return refuse(typing, wording.problem(typed.problem, measure));
     if (proposalsFor(row, { [measure]: typed.target }).length === 0) return;
     const edit = { ...typing, ...typed };

@@ -27,8 +27,6 @@ interface Wording {
   target: (target: number | null) => string;
   /** As a field shows it. */
   typed: (target: number | null | undefined) => string;
-  /** With its unit, unless it is diamonds. */
-  amount: (measure: TargetMeasure, value: number) => string;
   /** Names one creator's target. */
   cellOf: (measure: TargetMeasure, name: string) => string;
   level: (level: Level) => string;
@@ -55,8 +53,6 @@ export function useTargetWording(): Wording {
     target,
     coming,
     typed: (value) => (value === null || value === undefined ? '' : format.number(value)),
-    amount: (measure, count) =>
-      measure === 'diamonds' ? format.number(count) : t(`targets.amount.${measure}`, { count }),
     cellOf: (measure, name) => t(`targets.of.${measure}`, { name }),
     level: ({ name }) => (/^\d+$/.test(name) ? t('targets.levels.named', { name }) : isolate(name)),
     problem: (problem, measure = 'diamonds') =>

@@ -11,6 +11,7 @@ export const up: Migration = async (db) => {
   await sql`update targets set "diamondsState" = case carried when 1 then 'carried' else 'set' end`.execute(
     db,
   );
+  await targets.dropColumn('carried').execute();
 
   const changes = db.schema.alterTable('targetChanges');
   await changes.renameColumn('diamonds', 'value').execute();

@@ -2,7 +2,6 @@ import type { TargetChange } from '@agency/core/targets/api';
 import type { Month } from '@agency/core/calendar/dates';
 import type { TargetMeasure, Targets } from '@agency/core/targets/measures';
 import type { Generated } from 'kysely';
-import type { Flag } from '../flag';
 import type { CreatorMonth } from './figures';
 
 /**
@@ -31,7 +30,7 @@ export interface TargetChangesTable {
 }
 
 export interface TargetsTables {
-  targets: CreatorMonth & StoredTargets & { carried: Flag };
+  targets: CreatorMonth & StoredTargets;
   targetChanges: TargetChangesTable;
   /** All but the id are JSON. An agency that has changed none of them has no row. */
   targetSettings: { agencyId: string; levels: string; standingRule: string; openingRule: string };

@@ -1,6 +1,5 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import type { Language } from '../../text/languages';
 import type { Cell } from '../../text/table';
 import { targetsIn } from '../edits';
 import { DEFAULT_LEVELS } from '../levels';
@@ -19,14 +18,14 @@ function readAll(rows: Cell[][], context = {}) {
   return readTargetSheet(table, {
     roster,
     levels: DEFAULT_LEVELS,
-    language: 'en',
+    locale: 'en',
     untitled: 'diamonds',
     ...context,
   });
 }
 
-function read(rows: Cell[][], language: Language = 'en') {
-  const { targets, problems, certainty } = readAll(rows, { language });
+function read(rows: Cell[][], locale = 'en') {
+  const { targets, problems, certainty } = readAll(rows, { locale });
   if (certainty === 'unknown') return null;
   return {
     targets: Object.fromEntries(targets.map((edit) => [edit.creatorId, edit.diamondsTarget])),

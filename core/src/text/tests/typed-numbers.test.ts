@@ -68,6 +68,25 @@ describe('whole numbers', () => {
     );
   });
 
+  test('whatever a region prints is read back, and its other mark is refused', () => {
+    const regions = ['MX', 'DE', 'IN', 'CH', 'EG', 'MA', 'ZA', 'PT', 'AT', 'CA', '419'];
+    const regional = fc.tuple(language, fc.constantFrom(...regions)).map((parts) => parts.join('-'));
+    fc.assert(
+      fc.property(fc.nat(), regional, (value, locale) => {
+        expect(readWhole(value.toLocaleString(locale), locale)).toBe(value);
+        for (const text of [(value / 100).toLocaleString(locale), asTyped(value / 100, locale)]) {
+          expect(readDecimal(text, locale)).toBe(String(value / 100));
+        }
+      }),
+      { numRuns: 1000 },
+    );
+    expect([
+      readWhole('30.000', 'es-MX'),
+      readWhole('30,000', 'en-DE'),
+      readWhole('1,00,000', 'en-GB'),
+    ]).toEqual([null, null, null]);
+  });
+
   test("another language's spelling is read rightly or refused", () => {
     fc.assert(
       fc.property(fc.nat(2_000_000), language, language, (value, written, read) => {
