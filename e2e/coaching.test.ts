@@ -48,7 +48,7 @@ test('an agent writes, edits and deletes a note, and its follow-up reaches the a
 test('an offline copy that set out before a note was written does not take it off the screen', async () => {
   const { agent, tab } = await seed();
   const page = await app.device({ as: agent });
-  const handOver = await holdAnswer(page, '/api/offline/creators', () => page.goto(tab));
+  const handOver = await holdAnswer(page, '/api/offline/pages', () => page.goto(tab));
   await press(page, 'New note');
   await page.getByLabel('Topics').fill('Lighting');
   await press(page, 'Save');

@@ -1,5 +1,5 @@
 import { chatApi, type PastedMessengers } from '@agency/core/chat/api';
-import type { PhoneMessenger } from '@agency/core/chat/messenger';
+import { PHONE_MESSENGERS, type PhoneMessenger } from '@agency/core/chat/messenger';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, SaveButton, Segmented, Sheet, Text, TextField, toast } from '@/components/ui';
@@ -8,11 +8,6 @@ import { useSavingForm } from '@/hooks/use-saving-form';
 import { useWrite } from '@/hooks/use-write';
 import { pasteMessengers, setMessengerLink } from './endpoints';
 
-const MESSENGERS: { value: PhoneMessenger; label: string }[] = [
-  { value: 'whatsapp', label: 'WhatsApp' },
-  { value: 'telegram', label: 'Telegram' },
-  { value: 'sms', label: 'SMS' },
-];
 const USUAL: { via: PhoneMessenger } = { via: 'whatsapp' };
 const VERBATIM = { ltr: true, autoFocus: true, autoCapitalize: 'none', autoCorrect: false } as const;
 
@@ -23,7 +18,12 @@ function MessengerChoice({ value, onChange }: ChoiceProps): ReactElement {
   return (
     <Column gap={space.xs}>
       <Text variant="label">{t('chat.link.via')}</Text>
-      <Segmented label={t('chat.link.via')} options={MESSENGERS} value={value} onChange={onChange} />
+      <Segmented
+        label={t('chat.link.via')}
+        options={PHONE_MESSENGERS.map((via) => ({ value: via, label: t(`chat.messengers.${via}`) }))}
+        value={value}
+        onChange={onChange}
+      />
     </Column>
   );
 }
@@ -98,7 +98,6 @@ export function PasteNumbersSheet({ onClose }: { onClose: () => void }): ReactEl
         numberOfLines={8}
         label={t('chat.paste.label')}
         help={t('chat.paste.help')}
-        placeholder="luna.live +44 7700 900123"
       />
       <MessengerChoice {...form.field('via')} />
     </Sheet>

@@ -5,12 +5,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getSetup } from '@/components/setup/endpoints';
-import { getSetup } from '@/components/setup/endpoints';
 import { ListRow } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { useAgency } from '@/hooks/use-agency';
 import { useLayout } from '@/hooks/use-layout';
-import { useRead } from '@/hooks/use-read';
 import { useRead } from '@/hooks/use-read';
 
 type Props = { briefing: Briefing };

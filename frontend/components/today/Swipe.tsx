@@ -1,5 +1,5 @@
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { Animated, PanResponder, Platform, StyleSheet, View } from 'react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { Animated, PanResponder, Platform, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { radii } from '@/constants/theme';
 import { isRtl } from '@/utils/bidi';
 
@@ -22,10 +22,7 @@ type Props = {
 export function Swipe({ enabled, underlay, onSwipe, children }: Props): ReactElement {
   const [offset] = useState(() => new Animated.Value(0));
   const [dragging, setDragging] = useState<Direction | null>(null);
-  const act = useRef(onSwipe);
-  useEffect(() => {
-    act.current = onSwipe;
-  });
+  const [farEnough, setFarEnough] = useState(false);
 
   // A responder holds the distance dragged so far, so one must last through every render of a drag.
   const [responder] = useState(() => {
@@ -37,20 +34,24 @@ export function Swipe({ enabled, underlay, onSwipe, children }: Props): ReactEle
       onMoveShouldSetPanResponderCapture: (_, { dx, dy }) =>
         Math.abs(dx) > STARTS_AFTER && Math.abs(dx) > 2 * Math.abs(dy),
       onPanResponderTerminationRequest: () => false,
+      onPanResponderGrant: () => setFarEnough(false),
       onPanResponderMove(_, { dx }) {
         offset.setValue(Math.max(-UNDERLAY_WIDTH, Math.min(UNDERLAY_WIDTH, dx)));
         setDragging(dx > 0 ? 'right' : 'left');
+        setFarEnough(Math.abs(dx) >= ACTS_AFTER);
       },
-      onPanResponderRelease(_, { dx }) {
-        if (Math.abs(dx) >= ACTS_AFTER) act.current(dx > 0 ? 'right' : 'left');
-        settle();
-      },
+      onPanResponderRelease: settle,
       onPanResponderTerminate: settle,
     });
   });
 
+  function release(event: GestureResponderEvent): void {
+    responder.panHandlers.onResponderRelease?.(event);
+    if (dragging && farEnough) onSwipe(dragging);
+  }
+
   return (
-    <View style={styles.track} {...(enabled && responder.panHandlers)}>
+    <View style={styles.track} {...(enabled && responder.panHandlers)} onResponderRelease={release}>
       {dragging && (
         <View
           aria-hidden
