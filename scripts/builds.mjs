@@ -40,6 +40,12 @@ async function precompress(file) {
   writeFileSync(`${file}.br`, await promisify(brotliCompress)(bytes));
 }
 
+export async function precompressAll(folder) {
+  const files = readdirSync(folder, { recursive: true, withFileTypes: true });
+  const texts = files.filter(({ name }) => /\.(js|css|ttf)$/.test(name));
+  await Promise.all(texts.map(({ parentPath, name }) => precompress(path.join(parentPath, name))));
+}
+
 export async function ensureWebBuilt() {
   const stamp = stampOf('frontend/dist/.stamp', [
     'frontend',
@@ -50,8 +56,6 @@ export async function ensureWebBuilt() {
   if (stamp.fresh) return;
   console.log('Building the web app. This takes about a minute …');
   run('npm run --silent build:web --workspace frontend', { ...EXPO_ENV, EXPO_PUBLIC_SERVER_URL: '' });
-  const files = readdirSync(path.join(ROOT, 'frontend/dist'), { recursive: true, withFileTypes: true });
-  const texts = files.filter(({ name }) => /\.(js|css|ttf)$/.test(name));
-  await Promise.all(texts.map(({ parentPath, name }) => precompress(path.join(parentPath, name))));
+  await precompressAll(path.join(ROOT, 'frontend/dist'));
   stamp.save();
 }

@@ -47,6 +47,7 @@ export default function ProfileScreen(): ReactElement {
           />
         )}
         <ListRow icon="settings-outline" title={t('nav.settings')} onPress={() => router.push('/settings')} />
+        <ListRow icon="help-circle-outline" title={t('help.title')} onPress={() => router.push('/help')} />
       </Column>
       <Card title={t('role.agencies')} icon="business">
         {memberships.map(({ id, agencyName, role }) => (

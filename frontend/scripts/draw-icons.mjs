@@ -11,6 +11,7 @@ const PICTURES = {
   'icon-foreground.png': { size: 1024, margin: 0.15 },
   'splash.png': { size: 512 },
   'notification.png': { size: 96, filter: 'brightness(0) invert(1)' },
+  'logo.png': { size: 168, ground: VIOLET, radius: '25%' },
   'favicon.png': { size: 64, ground: VIOLET, radius: '25%' },
   // For the web app on a home screen.
   ...Object.fromEntries(

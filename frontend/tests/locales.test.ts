@@ -19,7 +19,7 @@ const isPlural = (key) => PLURAL.test(key) && english.has(key.replace(PLURAL, '_
 
 /** A plural form may spell its number out, as Arabic does for one and two. */
 function placeholdersIn(key, text = '') {
-  const all = text.match(/{{.*?}}/g) ?? [];
+  const all = text.match(/{{.*?}}|\$t\(.*?\)/g) ?? [];
   return [...new Set(all.filter((placeholder) => !isPlural(key) || !placeholder.startsWith('{{count')))]
     .sort()
     .join();
@@ -47,6 +47,12 @@ describe.each(LANGUAGES)('%s', (language) => {
       [...labels].filter(([key, text]) => placeholdersIn(key, text) !== placeholdersIn(key, source(key))),
     ).toEqual([]);
   });
+});
+
+test('a label that quotes another names one that exists', () => {
+  const quoted = [...[...english.values()].join().matchAll(/\$t\(([\w.]+)\)/g)].map(([, key]) => key);
+  expect(quoted).toContain('imports.apply');
+  expect(quoted.filter((key) => !english.has(key))).toEqual([]);
 });
 
 test('every label is used', () => {

@@ -13,6 +13,8 @@ const PERSONAL = [
   'profile',
   'password',
   'confirm',
+  'help/index',
+  'help/[topic]',
   'settings/index',
   'settings/profile',
   'settings/password',

@@ -6,6 +6,7 @@ export { default as common } from './common.json';
 export { default as connection } from './connection.json';
 export { default as creators } from './creators.json';
 export { default as files } from './files.json';
+export { default as help } from './help.json';
 export { default as imports } from './imports.json';
 export { default as pace } from './pace.json';
 export { default as portal } from './portal.json';
