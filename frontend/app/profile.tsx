@@ -39,7 +39,7 @@ export default function ProfileScreen(): ReactElement {
         {place?.isOwner && (
           <ListRow icon="card-outline" title={t('nav.plan')} onPress={() => router.push('/plan')} />
         )}
-        {place?.isOwner && place.allows('read') && (
+        {(place?.isOwner || place?.agency.deputy) && place.allows('read') && (
           <ListRow
             icon="cloud-upload-outline"
             title={t('nav.import')}
