@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { MessageChannel, receiveMessageOnPort } from 'node:worker_threads';
 import {
   CompiledQuery,
   Kysely,
@@ -13,7 +14,10 @@ import pLimit from 'p-limit';
 import { startWorker } from '../threads';
 import type { Db } from './database';
 import { connect, type Connection, type Opening } from './sqlite-statements';
-import type { Answer } from './sqlite.worker';
+import type { Answer, Setup } from './sqlite.worker';
+
+/** Most statements take far less. */
+const BRIEF_WAIT_MS = 1;
 
 type AnyConnection = Connection<QueryResult<unknown> | Promise<QueryResult<unknown>>>;
 
@@ -75,20 +79,23 @@ export function handleHere(opening: Opening): Db {
 /** Statements run on a thread of their own, so no request waits for a long one, for a lock or for the disk. */
 export function handleOnThread(opening: Opening): Db {
   return handleOn(() => {
-    const thread = startWorker('sqlite', import.meta.url, { workerData: opening });
+    const { port1: port, port2: theirs } = new MessageChannel();
+    const answers = new Int32Array(new SharedArrayBuffer(Int32Array.BYTES_PER_ELEMENT));
+    const workerData: Setup = { opening, port: theirs, answers };
+    const thread = startWorker('sqlite', import.meta.url, { workerData, transferList: [theirs] });
     const ended = new Promise((resolve) => thread.once('exit', resolve));
-    let crash: Error | undefined;
-    thread.on('error', (error) => (crash = error));
     return {
       async run(statement) {
-        if (crash) throw crash;
-        thread.postMessage(statement);
-        const [answer] = (await once(thread, 'message')) as [Answer];
+        const before = Atomics.load(answers, 0);
+        port.postMessage(statement);
+        // On a busy server, a turn of the event loop for each statement would make a small write take seconds.
+        Atomics.wait(answers, 0, before, BRIEF_WAIT_MS);
+        const answer: Answer = receiveMessageOnPort(port)?.message ?? (await once(port, 'message'))[0];
         if ('message' in answer) throw Object.assign(new Error(answer.message), { code: answer.code });
         return answer;
       },
       close() {
-        thread.postMessage('close');
+        port.close();
         return ended;
       },
     };

@@ -72,7 +72,8 @@ export async function buildApp(services: Services, webDir: string | undefined): 
       exposedHeaders: ['etag', 'content-disposition'],
     });
   }
-  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  // A stream takes 300 kB for each reply in flight. Up to this size, one call takes a few milliseconds.
+  await app.register(compress, { encodings: ['gzip'], globalDecompression: false, syncThreshold: 400_000 });
   // No route reads a form's text fields, and at their default size a thousand would hold a gigabyte.
   await app.register(multipart, { limits: { fileSize: LIMITS.uploadBytes, fieldSize: 1024 } });
 

@@ -1,10 +1,11 @@
-import { agencyApi } from '@agency/core/agency/api';
+import { agencyApi, type Agency } from '@agency/core/agency/api';
 import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useNewBonusAmounts } from '@/components/bonus/use-new-bonus-amounts';
 import { Select, TextField, toast } from '@/components/ui';
 import { useAgency } from '@/hooks/use-agency';
-import { useSavingForm } from '@/hooks/use-saving-form';
+import { useSavingForm, type SavingForm } from '@/hooks/use-saving-form';
 import { useWrite } from '@/hooks/use-write';
 import { refreshAccount } from '@/store/account';
 import { updateAgency } from './endpoints';
@@ -16,20 +17,24 @@ export default function AgencyScreen(): ReactElement {
   const { t } = useTranslation();
   const { agency, isOwner, canEdit } = useAgency();
   const update = useWrite(updateAgency, { quiet: true });
-  const form = useSavingForm({
+  const form: SavingForm<Pick<Agency, 'name' | 'timeZone' | 'currency'>> = useSavingForm({
     schema: agencyApi.updateAgency.body,
     values: { name: agency.name, timeZone: agency.timeZone, currency: agency.currency },
-    save: ({ edits }) => update.run({ body: edits }),
+    save: ({ edits }) => update.run({ body: { ...edits, bonusValues: amounts.bonusValues } }),
     onSaved() {
       toast(t('common.saved'));
       // The list of agencies in Profile has the name too.
       return refreshAccount();
     },
   });
+  const amounts = useNewBonusAmounts(form.values.currency);
   if (!isOwner) return <Redirect href="/settings" />;
 
   return (
-    <SettingsForm title={t('settings.agencyDetails')} form={form}>
+    <SettingsForm
+      title={t('settings.agencyDetails')}
+      form={{ ...form, submit: () => amounts.check() && form.submit() }}
+    >
       <TextField label={t('setup.agency.name')} editable={canEdit} {...form.text('name')} />
       <Places>
         {({ timeZones, currencies }) => (
@@ -50,6 +55,7 @@ export default function AgencyScreen(): ReactElement {
           </>
         )}
       </Places>
+      {amounts.fields}
     </SettingsForm>
   );
 }

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { SubscribePanel } from '@/components/billing/SubscribePanel';
 import { ImportPanel } from '@/components/imports/ImportPanel';
 import { ConnectPortalPanel } from '@/components/portal/ConnectPortalPanel';
+import { SampleNotice } from '@/components/portal/SampleNotice';
 import { InviteCard } from '@/components/team/InviteCard';
 import { ReminderCard } from '@/components/reminder/ReminderCard';
 import { Button, Card, Row, Screen } from '@/components/ui';
@@ -66,6 +67,7 @@ export function OwnerSteps({ unfinished }: Props): ReactElement {
       <StepProgress step={step} />
       {step === 'figures' && (
         <>
+          <SampleNotice />
           {!isDone && (
             <Card title={t('nav.import')} icon="cloud-upload-outline">
               <ImportPanel onApplied={moveOn} />
