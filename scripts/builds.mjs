@@ -2,6 +2,7 @@ import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, gzip } from 'node:zlib';
+import { listBundledPackages } from './bundled-packages.mjs';
 import { EXPO_ENV, ROOT, run, sourceFiles, stampOf } from './steps.mjs';
 
 const manifest = JSON.parse(readFileSync(path.join(ROOT, 'package.json'), 'utf8'));
@@ -16,7 +17,8 @@ export async function ensureServerBuilt() {
   console.log('Building the server …');
   const { build } = await import('esbuild');
   const workers = sourceFiles('backend/src').filter((file) => file.endsWith('.worker.ts'));
-  await build({
+  const { metafile } = await build({
+    metafile: true,
     absWorkingDir: ROOT,
     entryPoints: ['backend/src/bin/cli.ts', ...workers],
     entryNames: '[name]',
@@ -31,6 +33,7 @@ export async function ensureServerBuilt() {
     },
     logLevel: 'warning',
   });
+  listBundledPackages(Object.keys(metafile.inputs));
   stamp.save();
 }
 

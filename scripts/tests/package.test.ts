@@ -69,6 +69,15 @@ test.each(Object.keys(SOURCES))(
     await run(home, 'npm', ['install', await SOURCES[source](scratchFolder())], await compiledSqlite());
     const command = path.join(home, 'node_modules/.bin/live-agency');
     expect(await run(home, command, ['--help'])).toContain('rebuild-standings');
+    const bundled = path.join(home, 'node_modules/live-agency-manager/backend/dist/bundled.cdx.json');
+    const { components } = JSON.parse(readFileSync(bundled, 'utf8'));
+    for (const name of ['fastify', 'axios']) {
+      const { version } = createRequire(import.meta.url)(`${name}/package.json`);
+      expect(components.find((entry) => entry.name === name)).toMatchObject({
+        version,
+        licenses: [{ expression: 'MIT' }],
+      });
+    }
 
     const env = {
       PATH: process.env.PATH,
