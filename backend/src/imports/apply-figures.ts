@@ -10,6 +10,7 @@ import { assignByManager } from '../team/managers';
 import { afterFigures } from './after-figures';
 import { addToDraft, changesOf, openDraft, orRefuse, type FigureChanges } from './compute';
 import { rewriteFacts } from './creator-facts';
+import type { Store } from './write-step';
 
 /** Before subscribing, an agency may load its first figures and no more. */
 export function mayLoadFigures({ plan, agency }: Scope): boolean {
@@ -39,14 +40,24 @@ export async function writeChanges(scope: WriteScope, { creators, revisions }: F
   await refreshStandings(scope, outdated);
 }
 
-/** Applies a pull of the portal's feed, or the demo's figures, inside the caller's transaction. It has no undo. */
+/** The step that applies a pull of the portal's feed. It has no undo. */
+export function figuresStep(sources: readonly SourceFigures[]): (scope: Scope) => Promise<Store> {
+  return async (scope) => {
+    const draft = await openDraft(scope, { id: randomUUID(), number: null });
+    const oldestFirst = sources.toSorted((one, other) => one.through.localeCompare(other.through));
+    await addToDraft(scope, draft, oldestFirst);
+    orRefuse(() => draft.requireRoom());
+    const changes = await changesOf(scope, draft, null);
+    return async (locked) => {
+      await writeChanges(locked, changes);
+      await assignByManager(locked, changes.listed);
+      await afterFigures(locked);
+    };
+  };
+}
+
+/** The same, all inside the caller's transaction. */
 export async function applyFigures(scope: WriteScope, sources: readonly SourceFigures[]): Promise<void> {
-  const draft = await openDraft(scope, { id: randomUUID(), number: null });
-  const oldestFirst = sources.toSorted((one, other) => one.through.localeCompare(other.through));
-  await addToDraft(scope, draft, oldestFirst);
-  orRefuse(() => draft.requireRoom());
-  const changes = await changesOf(scope, draft, null);
-  await writeChanges(scope, changes);
-  await assignByManager(scope, changes.listed);
-  await afterFigures(scope);
+  const store = await figuresStep(sources)(scope);
+  await store(scope);
 }

@@ -2,7 +2,7 @@ import type { ImportChoices } from '@agency/core/imports/api';
 import type { ImportDraft } from '@agency/core/imports/draft';
 import { stepsOf } from '@agency/core/imports/steps';
 import { undoRecordWith } from '@agency/core/imports/undo';
-import type { Scope, WriteScope } from '../access/scope';
+import type { Scope } from '../access/scope';
 import { requireUnpaidRoom } from '../access/unpaid';
 import { logActivity } from '../agencies/activity';
 import { touchRoster } from '../agencies/agencies';
@@ -25,7 +25,7 @@ import {
 } from './history';
 import { clearRefusedUpload } from './upload-key';
 import { dropPeriodsThrough, loadSources, senderOf, waitingPeriods } from './waiting-files';
-import type { Step } from './write-step';
+import type { Store } from './write-step';
 
 export interface NewImport {
   /** The id of its preview. */
@@ -48,12 +48,7 @@ export function requireNoBlindLowering(scope: Scope, draft: ImportDraft): void {
 }
 
 /** Gives the writing of what the draft holds, as the import's next step. */
-async function storing(
-  reading: Scope,
-  row: ImportRow,
-  work: ImportWork,
-  draft: ImportDraft,
-): Promise<(scope: WriteScope) => Promise<void>> {
+async function storing(reading: Scope, row: ImportRow, work: ImportWork, draft: ImportDraft): Promise<Store> {
   const changes = await changesOf(reading, draft, row.number);
   const months = changes.revisions.map(({ month }) => month);
   const undo = undoRecordWith(undoRecordOf(row), months, changes.creators);
@@ -78,7 +73,7 @@ export async function applyStep(
   scope: Scope,
   row: ImportRow,
   work: ImportWork & { doing: 'apply' },
-): ReturnType<Step> {
+): Promise<Store> {
   const [periods = [], ...later] = stepsOf(await waitingPeriods(scope, row.id));
   const draft = await openDraft(scope, row, work.choices.matches);
   await addToDraft(scope, draft, await loadSources(scope, row.id, periods));
@@ -90,7 +85,10 @@ export async function applyStep(
  * Checks a preview whole, as things now stand, and records it as the agency's newest import. One of a single
  * step is applied with that. An import that has begun before is left alone, so that applying twice is harmless.
  */
-export async function beginImport(scope: Scope, { id, appliedBy, choices }: NewImport): ReturnType<Step> {
+export async function beginImport(
+  scope: Scope,
+  { id, appliedBy, choices }: NewImport,
+): Promise<Store | null> {
   const sentBy = senderOf(scope);
   const waiting = await waitingPeriods(scope, id);
   const begun = await findImport(scope, id);

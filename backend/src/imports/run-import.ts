@@ -8,7 +8,7 @@ import { applyStep, beginImport, type NewImport } from './apply-import';
 import { findImport, importUnderWay, updateImport, workOf } from './history';
 import { beginUndo, undoStep, undoWork } from './undo-import';
 import { dropPeriodsThrough, waitingPeriods } from './waiting-files';
-import { takeStep, type Step, type Writer } from './write-step';
+import { takeStep, type Step, type Store, type Writer } from './write-step';
 
 // A backfill is applied, and undone, in short transactions. Its row says how far it has come, so anyone can go on.
 
@@ -17,7 +17,7 @@ export const FINISH_IMPORTS = 'finish-imports';
 /** The agencies whose import this process is working through. */
 const inHand = new Set<string>();
 
-async function nextStep(scope: Scope): ReturnType<Step> {
+async function nextStep(scope: Scope): Promise<Store | null> {
   const row = await importUnderWay(scope);
   const work = row && workOf(row);
   if (!work) return null;
@@ -25,7 +25,7 @@ async function nextStep(scope: Scope): ReturnType<Step> {
 }
 
 /** Turns an import that no longer fits, as after a sync between two of its steps, into its own undo. */
-async function giveUp(scope: Scope): ReturnType<Step> {
+async function giveUp(scope: Scope): Promise<Store | null> {
   const row = await importUnderWay(scope);
   if (!row) return null;
   return async (locked) => {

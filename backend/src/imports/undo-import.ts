@@ -23,7 +23,7 @@ import {
   type ImportWork,
 } from './history';
 import { dropCreators } from './remove-creators';
-import type { Step } from './write-step';
+import type { Store } from './write-step';
 
 /** A daily file speaks of its own month and the last, so it is undone in one step. */
 const MONTHS_PER_STEP = 2;
@@ -80,7 +80,7 @@ export function undoWork(row: ImportRow): ImportWork {
 }
 
 /** The next step of an import that is being undone. The newest months go first. */
-export async function undoStep(scope: Scope, row: ImportRow, work: ImportWork): ReturnType<Step> {
+export async function undoStep(scope: Scope, row: ImportRow, work: ImportWork): Promise<Store> {
   const first = work.done * MONTHS_PER_STEP;
   const months = undoRecordOf(row).months.toSorted().reverse();
   const revisions: Revision[] = [];
@@ -97,7 +97,7 @@ export async function undoStep(scope: Scope, row: ImportRow, work: ImportWork): 
 }
 
 /** Begins to take back the newest import that still stands. Undoing one twice is harmless. */
-export async function beginUndo(scope: Scope, id: string): ReturnType<Step> {
+export async function beginUndo(scope: Scope, id: string): Promise<Store | null> {
   const row = (await findImport(scope, id)) ?? notFound();
   if (row.undoneAt !== null) return null;
   await requireNoImportUnderWay(scope);
@@ -106,6 +106,6 @@ export async function beginUndo(scope: Scope, id: string): ReturnType<Step> {
   const firstStep = await undoStep(scope, row, undoWork(row));
   return async (locked) => {
     await logActivity(locked, 'import_undone', { count: creators, fileName: fileNames[0] });
-    await firstStep?.(locked);
+    await firstStep(locked);
   };
 }

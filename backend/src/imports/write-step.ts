@@ -1,8 +1,10 @@
 import { reloaded } from '../access/enter';
 import { wholeAgency, type Scope, type WriteScope } from '../access/scope';
 
+export type Store = (scope: WriteScope) => Promise<void>;
+
 /** Loads and computes, and gives back the writing that is left; `null` when there is nothing to do. */
-export type Step = (scope: Scope) => Promise<((scope: WriteScope) => Promise<void>) | null>;
+export type Step = (scope: Scope) => Promise<Store | null>;
 
 export interface Writer {
   scope: Scope;

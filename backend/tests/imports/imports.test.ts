@@ -2,7 +2,7 @@ import { addDays } from '@agency/core/calendar/dates';
 import { LIMITS, UNPAID_LIMITS } from '@agency/core/contract/limits';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { readTables } from '../../src/files/read-tables';
+import { sheetsOf } from '../../src/files/sheets';
 import { clientFor } from '../support/client';
 import { freshServer } from '../support/fresh-server';
 import { seedAgency, setPlan } from '../support/seed';
@@ -342,7 +342,7 @@ test.each([
 ])('the sample of %s has 41 columns and imports', async (now, through, creators) => {
   const server = await freshServer({ now });
   const { bytes } = await server.anonymous.send('getSampleExport');
-  expect((await readTables(bytes))[0][0].cells).toHaveLength(41);
+  expect((await sheetsOf(bytes))[0][0].cells).toHaveLength(41);
   expect(await importFiles(await seedAgency(server), { name: 'sample.xlsx', bytes })).toMatchObject({
     through,
     creators,

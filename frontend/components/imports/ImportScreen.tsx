@@ -10,10 +10,13 @@ import { listImports } from './endpoints';
 import { ImportHistory } from './ImportHistory';
 import { ImportPanel } from './ImportPanel';
 
-type Props = { above?: ReactNode };
+type Props = {
+  /** Other features' notices to the owner, shown above the upload. */
+  notices: ReactNode;
+};
 
 /** The owner's upload and history. A deputy gets the upload alone. */
-export default function ImportScreen({ above }: Props): ReactElement {
+export default function ImportScreen({ notices }: Props): ReactElement {
   const { t } = useTranslation();
   const { agency, isOwner } = useAgency();
   const history = useRead(listImports, undefined, { skip: !isOwner });
@@ -37,6 +40,7 @@ export default function ImportScreen({ above }: Props): ReactElement {
           action={{ label: t('imports.seeCreators'), onPress: () => seeCreators(applied) }}
         />
       )}
+      {isOwner && notices}
       {needsPlan ? (
         <Notice tone="violet" message={t('imports.needsPlan')} action={seePlans} />
       ) : (
@@ -53,8 +57,14 @@ export default function ImportScreen({ above }: Props): ReactElement {
         <Columns
           main={
             <>
-              {above}
               {upload}
+              {applied && !isUndone && applied.added === applied.creators && agency.seatsUsed > 0 && (
+                <ListRow
+                  icon="people-outline"
+                  title={t('imports.assign')}
+                  onPress={() => router.push('/assign')}
+                />
+              )}
               <ListRow
                 icon="sync-outline"
                 title={t('portal.title')}

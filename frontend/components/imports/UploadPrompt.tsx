@@ -1,57 +1,20 @@
-import { addDays, type Day } from '@agency/core/calendar/dates';
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Button, Icon, Row, Text, toast } from '@/components/ui';
-import { colors, radii, space } from '@/constants/theme';
+import { lazy, Suspense, type ComponentType, type ReactElement } from 'react';
 import { useAgency } from '@/hooks/use-agency';
-import { ImportSteps } from './ImportSteps';
-import { useImport } from './use-import';
+import type { OfferProps } from './UploadOffer';
 
-type Props = {
-  /** The last day whose figures are whole, if it is known. */
-  finishedThrough?: Day;
-};
+// Most members never upload, so this is no part of the first download. Offline it could not be used anyway.
+const UploadOffer = lazy<ComponentType<OfferProps>>(() =>
+  import('./UploadOffer').catch(() => ({ default: () => null })),
+);
 
 /** Offers the owner or a deputy the upload while yesterday's figures are missing. Otherwise it draws nothing. */
-export function UploadPrompt({ finishedThrough }: Props): ReactElement | null {
+export function UploadPrompt(props: OfferProps): ReactElement | null {
   const { agency, isOwner, allows } = useAgency();
   const mayUpload = (isOwner || agency.deputy) && allows(agency.figuresThrough === null ? 'edit' : 'paid');
   const syncs = agency.portalStatus === 'ok' || agency.portalStatus === 'syncing';
-  return mayUpload && !syncs ? <Offer finishedThrough={finishedThrough} /> : null;
+  return mayUpload && !syncs ? (
+    <Suspense>
+      <UploadOffer {...props} />
+    </Suspense>
+  ) : null;
 }
-
-function Offer({ finishedThrough }: Props): ReactElement {
-  const { t } = useTranslation();
-  const { today, figuresThrough } = useAgency().agency;
-  const flow = useImport({ onApplied: () => toast(t('imports.applied')) });
-  const yesterday = addDays(today, -1);
-  const isMissing = (figuresThrough ?? '') < yesterday;
-
-  return (
-    <>
-      {(isMissing || (finishedThrough ?? yesterday) < yesterday) && (
-        <Row style={[styles.offer, flow.dragging && styles.dragging]}>
-          <Icon name="cloud-upload-outline" color={colors.primary} />
-          <Text style={styles.words}>
-            {t(isMissing ? 'imports.yesterdayMissing' : 'imports.yesterdayPartial')}
-          </Text>
-          <Button label={t('imports.upload')} compact loading={flow.reading} onPress={flow.choose} />
-        </Row>
-      )}
-      <ImportSteps flow={flow} />
-    </>
-  );
-}
-
-const styles = StyleSheet.create({
-  offer: {
-    paddingVertical: space.xs,
-    paddingStart: space.md,
-    paddingEnd: space.xs,
-    borderRadius: radii.row,
-    backgroundColor: colors.tint,
-  },
-  dragging: { backgroundColor: colors.tintMid },
-  words: { flex: 1 },
-});
