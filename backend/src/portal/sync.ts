@@ -5,7 +5,9 @@ import { readAgency, writeAgency } from '../access/enter';
 import type { Scope, WriteScope } from '../access/scope';
 import { updateAgency } from '../agencies/agencies';
 import { after, MINUTE_MS } from '../clock';
-import { applyFigures, mayLoadFigures } from '../imports/apply-figures';
+import { figuresStep, mayLoadFigures } from '../imports/apply-figures';
+import { takeStep, type Step, type Writer } from '../imports/write-step';
+import { inTurn } from '../workers/turns';
 import { Refusal } from '../refusal';
 import type { Services } from '../access/services';
 import { portalAddress, wouldMixFigures, type PortalAddress } from './address';
@@ -60,21 +62,22 @@ async function accessFor(
   return { renewedToken, token: async () => (isSpent() ? renewedToken() : tokens.access) };
 }
 
-async function storePull(
-  scope: WriteScope,
-  connection: ConnectionRow,
-  pages: SourceFigures[],
-  full: boolean,
-): Promise<void> {
-  if (pages.length === 0 && scope.agency.figuresThrough !== null) {
-    throw new PortalFailure('bad_feed', 'The feed lists no creators');
-  }
-  const now = scope.now.toISOString();
-  const allowed = mayLoadFigures(scope);
-  const success = { problem: null, failures: 0, ...(full && allowed && { fullPullAt: now }) };
-  if (!(await updateConnection(scope, connection, success))) return;
-  if (allowed) await applyFigures(scope, pages);
-  await updateAgency(scope, { portalStatus: 'ok', ...(allowed && { lastSyncAt: now }) });
+/** Computes what the pages change, and gives back the writing of it. */
+function pullStep(connection: ConnectionRow, pages: SourceFigures[], full: boolean): Step {
+  return async (scope) => {
+    if (pages.length === 0 && scope.agency.figuresThrough !== null) {
+      throw new PortalFailure('bad_feed', 'The feed lists no creators');
+    }
+    const writeFigures = await figuresStep(pages)(scope);
+    return async (locked) => {
+      const now = locked.now.toISOString();
+      const allowed = mayLoadFigures(locked);
+      const success = { problem: null, failures: 0, ...(full && allowed && { fullPullAt: now }) };
+      if (!(await updateConnection(locked, connection, success))) return;
+      if (allowed) await writeFigures?.(locked);
+      await updateAgency(locked, { portalStatus: 'ok', ...(allowed && { lastSyncAt: now }) });
+    };
+  };
 }
 
 /** Only a need to reconnect is an error that the owner sees in a banner. The rest is tried again. */
@@ -116,7 +119,12 @@ export async function syncAgency(services: Services, agencyId: string): Promise<
   const { from, full } = pullRange(connection.fullPullAt, scope.now, scope.agency.timeZone);
   try {
     const pages = await pullFeed(services, portal, await accessFor(services, portal, connection), from);
-    await writeAgency(services, agencyId, (locked) => storePull(locked, connection, pages, full));
+    const writer: Writer = {
+      scope: await readAgency(services, agencyId),
+      write: (work) => writeAgency(services, agencyId, work),
+    };
+    const rows = pages.reduce((sum, { listings }) => sum + listings.length, 0);
+    await inTurn(agencyId, rows, () => takeStep(writer, pullStep(connection, pages, full)));
   } catch (error) {
     // The server is stopping, which is no fault of the portal's.
     if (services.stopping.aborted) return scope.now;
