@@ -1,15 +1,10 @@
 import type { Bonus, BonusSummary, Statement, StatementSummary } from '@agency/core/bonus/api';
-import {
-  bonusShares,
-  minorDigitsOf,
-  projectBonus,
-  sumAmounts,
-  type Earner,
-} from '@agency/core/bonus/projection';
+import { bonusShares, projectBonus, sumAmounts, type Earner } from '@agency/core/bonus/projection';
+import { minorDigitsOf } from '@agency/core/text/currency';
 import type { Month } from '@agency/core/calendar/dates';
 import { awaitsFinalFigures, isPast } from '@agency/core/pace/display';
 import { hasRunningDay } from '@agency/core/pace/explanation';
-import { projectedAtClose } from '@agency/core/pace/pace';
+import { hasStopped, projectedAtClose } from '@agency/core/pace/pace';
 import type { Creator } from '@agency/core/roster/api';
 import { groupedByAgent } from '@agency/core/roster/groups';
 import { visibleCreators } from '../access/creators';
@@ -41,7 +36,7 @@ function summariseBonus(
   month: Month,
 ): BonusSummary {
   const period = { month, today };
-  const isRunning = creators.some((creator) => creator.status === 'active' && hasRunningDay(creator));
+  const isRunning = creators.some((creator) => !hasStopped(creator) && hasRunningDay(creator));
   const atClose = (creator: Creator): Earner => ({
     target: creator.target,
     projected: projectedAtClose(creator, month),

@@ -1,11 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
-import {
-  decimalsAllowed,
-  fitsDecimals,
-  minorDigitsOf,
-  type BonusRule,
-  type Decimal,
-} from '@agency/core/bonus/projection';
+import { decimalsAllowed, fitsDecimals, type BonusRule, type Decimal } from '@agency/core/bonus/projection';
+import { minorDigitsOf } from '@agency/core/text/currency';
 import type { Month } from '@agency/core/calendar/dates';
 import type { Scope, WriteScope } from '../access/scope';
 import { logActivity } from '../agencies/activity';

@@ -10,8 +10,9 @@ interface SharedAdapter {
 /**
  * Carries events between instances by LISTEN and NOTIFY. The adapter never gives back a listening connection
  * that dropped, or one that was still opening at shutdown, so that connection is kept out of the pool.
+ * What was sent while it was down is lost, which `onReconnect` has to make up for.
  */
-export function postgresAdapter(pool: pg.Pool, log: Logger): SharedAdapter {
+export function postgresAdapter(pool: pg.Pool, log: Logger, onReconnect: () => unknown): SharedAdapter {
   const errorHandler = ({ message }: Error): void =>
     log.warn({ cause: message }, 'The sockets could not reach the other instances');
   let listening: pg.Client | undefined;
@@ -22,6 +23,7 @@ export function postgresAdapter(pool: pg.Pool, log: Logger): SharedAdapter {
     if (closed) return new Promise(() => undefined);
     const client = new pg.Client(pool.options).on('error', errorHandler);
     await client.connect();
+    if (listening) onReconnect();
     listening = client;
     if (closed) await client.end();
     return Object.assign(client, { release: () => undefined });

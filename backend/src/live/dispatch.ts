@@ -13,8 +13,8 @@ export interface Dispatch {
   listeners: { room: string; topics: Topic[] }[];
   /** The socket of the app that made the change. */
   exceptRooms: string[];
-  /** Set when the agency's own details or plan have changed. */
-  editedAgencyId?: string;
+  /** The agencies whose own details or plan have changed. */
+  editedAgencyIds: string[];
 }
 
 /** The members whom a change concerns besides the owner, or `null` for everyone. */
@@ -55,14 +55,19 @@ export async function listenersOf(
   });
 }
 
-/** Resolves a committed write's recipients as they are now. A write changes the data of one agency. */
+/** Resolves a committed write's recipients as they are now. */
 export async function dispatchOf(db: Reader, { data, scopes, socketId }: Changes): Promise<Dispatch> {
-  const scope = data.at(-1)?.scope;
+  const listeners: Dispatch['listeners'] = [];
+  // Deleting an account changes every agency that it belonged to.
+  for (const [agencyId, scope] of new Map(data.map((change) => [change.scope.agency.id, change.scope]))) {
+    const changes = data.filter((change) => change.scope.agency.id === agencyId);
+    listeners.push(...(await listenersOf({ ...wholeAgency(scope), db }, changes)));
+  }
   return {
     scopeRooms: [...scopes].map(scopeRoomOf),
-    listeners: scope ? await listenersOf({ ...wholeAgency(scope), db }, data) : [],
+    listeners,
     exceptRooms: socketId === undefined ? [] : [socketRoomOf(socketId)],
-    ...(scope && data.some(({ topics }) => topics.includes('agency')) && { editedAgencyId: scope.agency.id }),
+    editedAgencyIds: data.flatMap(({ scope, topics }) => (topics.includes('agency') ? scope.agency.id : [])),
   };
 }
 

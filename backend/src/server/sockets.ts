@@ -1,5 +1,5 @@
 import { socketEvents, type AnswerOf, type PayloadOf, type SocketEvent } from '@agency/core/chat/api';
-import { SOCKET_PATH, socketCredentials } from '@agency/core/live/api';
+import { SOCKET_PATH, socketCredentials, TOPICS } from '@agency/core/live/api';
 import type { FastifyInstance } from 'fastify';
 import pLimit from 'p-limit';
 import { Server, type Socket } from 'socket.io';
@@ -73,7 +73,8 @@ function serveSocket(io: SocketServer, services: Services, socket: Socket): void
 /** Called before the server listens. */
 export async function attachSockets(app: FastifyInstance, services: Services): Promise<void> {
   const { config, database, log } = services;
-  const shared = database.pool && postgresAdapter(database.pool, log);
+  const catchUp = (): unknown => io.local.emit('data:changed', { topics: [...TOPICS] });
+  const shared = database.pool && postgresAdapter(database.pool, log, catchUp);
   const io: SocketServer = new Server(app.server, {
     path: SOCKET_PATH,
     serveClient: false,
@@ -89,7 +90,7 @@ export async function attachSockets(app: FastifyInstance, services: Services): P
   const clock = clockWatch(services, (dispatch) => send(io.local, dispatch));
   const dispatchHere = (dispatch: Dispatch): void => {
     send(io.local, dispatch);
-    if (dispatch.editedAgencyId) clock.lookAgain(dispatch.editedAgencyId);
+    dispatch.editedAgencyIds.forEach(clock.lookAgain);
   };
 
   io.use((socket, next) =>

@@ -1,10 +1,12 @@
 import type { Agency } from '@agency/core/agency/api';
+import type { Edits } from '@agency/core/contract/edits';
 import type { Cover } from '@agency/core/team/api';
 import { coversToday } from '../access/covers';
 import type { Scope, WriteScope } from '../access/scope';
 import { logActivity } from '../agencies/activity';
 import { touchRoster } from '../agencies/agencies';
 import { requireAgent } from '../agencies/members';
+import { acceptedEdits } from '../edits';
 import { OWNER_ONLY, pushChange, pushOwnScopeChange } from '../live/push';
 import { refuse } from '../refusal';
 
@@ -51,8 +53,13 @@ async function putCover(scope: WriteScope, agentId: string, cover: Cover | null)
   pushChange(scope, ['team'], OWNER_ONLY);
 }
 
-export async function setCover(scope: WriteScope, agentId: string, cover: Cover): Promise<void> {
+export async function setCover(
+  scope: WriteScope,
+  agentId: string,
+  edited: Cover & Edits<Cover>,
+): Promise<void> {
   await requireAgent(scope, agentId, 'active');
+  const cover = acceptedEdits(edited, (await openCovers(scope)).get(agentId) ?? {});
   await requireAgent(scope, cover.coverId, 'active');
   if (cover.coverId === agentId) refuse('invalid_request', 'An agent cannot cover for themselves');
   await putCover(scope, agentId, cover);

@@ -1,3 +1,4 @@
+import { TOPICS } from '@agency/core/live/api';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { freshServer } from '../support/fresh-server';
@@ -68,12 +69,13 @@ test('a move and a change of data on one instance are pushed on the other', asyn
   expect(byWitness.pushed).not.toContainEqual({ event: 'scope:changed' });
 });
 
-test('instances find each other again after losing their listening connections', async () => {
-  const { first, linked } = await twoInstances();
+test('instances find each other again after losing their listening connections, and have apps read again', async () => {
+  const { first, byWitness, linked } = await twoInstances();
   const { rows } = await sql`
     select pg_terminate_backend(pid) from pg_stat_activity
     where datname = current_database() and query like 'LISTEN%'
   `.execute(first.services.database.admin);
   expect(rows).toHaveLength(2);
   await linked('Again');
+  expect(byWitness.pushed).toContainEqual({ event: 'data:changed', topics: TOPICS });
 });

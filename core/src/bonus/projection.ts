@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import { minorDigitsOf } from '../text/currency';
 
 /** Amounts and percentages are decimal text, so that no step passes through a float. */
 export type Decimal = string;
@@ -27,12 +28,6 @@ interface BonusProjection {
   /** What the rule's value applies to: diamonds above the threshold, or creators on target. */
   counted: number;
   amount: Decimal;
-}
-
-/** How many decimals a currency's smallest unit has: 2 for GBP, 0 for JPY, 3 for KWD. */
-export function minorDigitsOf(currency: string): number {
-  const format = new Intl.NumberFormat('en', { style: 'currency', currency });
-  return format.resolvedOptions().maximumFractionDigits ?? 2;
 }
 
 export function decimalsAllowed(type: BonusType, minorDigits: number): number {

@@ -209,7 +209,7 @@ export const teamApi = {
     summary:
       "Let another agent see and work this agent's creators on these days. It replaces an earlier cover",
     params: idParams,
-    body: cover.refine(({ from, through }) => from <= through, {
+    body: cover.extend({ was }).refine(({ from, through }) => from <= through, {
       path: ['through'],
       error: 'Must not be before `from`',
     }),

@@ -3,7 +3,6 @@ import {
   BONUS_TYPES,
   decimalsAllowed,
   fitsDecimals,
-  minorDigitsOf,
   percentOf,
   perThousandOf,
   projectBonus,
@@ -11,7 +10,7 @@ import {
   type BonusType,
   type Decimal,
 } from '@agency/core/bonus/projection';
-import type { Language } from '@agency/core/text/languages';
+import { minorDigitsOf } from '@agency/core/text/currency';
 import { asTyped, readDecimal, readWhole } from '@agency/core/text/typed-numbers';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -32,6 +31,7 @@ import { useAgency } from '@/hooks/use-agency';
 import { useFormat } from '@/hooks/use-format';
 import { useSavingForm } from '@/hooks/use-saving-form';
 import { useWrite } from '@/hooks/use-write';
+import type { Format } from '@/utils/format';
 import { BonusArithmetic } from './BonusArithmetic';
 import { setAllBonusRules, setBonusRule } from './endpoints';
 import { RulePreview } from './RulePreview';
@@ -44,30 +44,30 @@ type Typed = { value: string; perThousand: string; threshold: string; type: Bonu
 /** Without figures, the rule is tried on one creator on target with this many diamonds over the threshold. */
 const EXAMPLE_DIAMONDS = 1_000_000;
 
-function typedOf(rule: BonusRule | null, language: Language): Typed {
+function typedOf(rule: BonusRule | null, locale: Format['locale']): Typed {
   return {
-    value: rule ? asTyped(rule.value, language) : '',
-    perThousand: rule?.type === 'percent_of_diamonds' ? asTyped(perThousandOf(rule.value), language) : '',
-    threshold: rule && rule.threshold !== null ? asTyped(rule.threshold, language) : '',
+    value: rule ? asTyped(rule.value, locale) : '',
+    perThousand: rule?.type === 'percent_of_diamonds' ? asTyped(perThousandOf(rule.value), locale) : '',
+    threshold: rule && rule.threshold !== null ? asTyped(rule.threshold, locale) : '',
     type: rule?.type ?? BONUS_TYPES[0],
     forAll: false,
   };
 }
 
-function ruleOf({ type, value, threshold }: Typed, language: Language): object | null {
+function ruleOf({ type, value, threshold }: Typed, locale: Format['locale']): object | null {
   if (value.trim() === '') return null;
   const hasThreshold = type === 'percent_of_diamonds' && threshold.trim() !== '';
   return {
     type,
-    value: readDecimal(value, language),
-    threshold: hasThreshold ? (readWhole(threshold, language) ?? NaN) : null,
+    value: readDecimal(value, locale),
+    threshold: hasThreshold ? (readWhole(threshold, locale) ?? NaN) : null,
   };
 }
 
 export function BonusRuleSheet({ agentId, bonus, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { language } = format;
+  const { locale } = format;
   const { currency, seatsUsed } = useAgency().agency;
   const saveOne = useWrite(setBonusRule, { quiet: true });
   const saveAll = useWrite(setAllBonusRules, { quiet: true });
@@ -91,8 +91,8 @@ export function BonusRuleSheet({ agentId, bonus, onClose }: Props): ReactElement
 
   const form = useSavingForm({
     schema: schema.extend({ forAll: z.boolean() }),
-    values: typedOf(sameCurrency ? bonus.rule : null, language),
-    toInput: (typed) => ({ rule: ruleOf(typed, language), forAll: typed.forAll }),
+    values: typedOf(sameCurrency ? bonus.rule : null, locale),
+    toInput: (typed) => ({ rule: ruleOf(typed, locale), forAll: typed.forAll }),
     save: ({ body: { rule, forAll }, edits }) =>
       forAll
         ? saveAll.run({ body: { rule } })
@@ -101,7 +101,7 @@ export function BonusRuleSheet({ agentId, bonus, onClose }: Props): ReactElement
   });
   const { type, forAll } = form.values;
   const isPercent = type === 'percent_of_diamonds';
-  const rule = schema.safeParse({ rule: ruleOf(form.values, language) }).data?.rule;
+  const rule = schema.safeParse({ rule: ruleOf(form.values, locale) }).data?.rule;
   const isExample = bonus.projected === null;
   const earners = isExample
     ? [{ projected: (rule?.threshold ?? 0) + EXAMPLE_DIAMONDS, target: 1 }]
@@ -109,8 +109,8 @@ export function BonusRuleSheet({ agentId, bonus, onClose }: Props): ReactElement
   const result = rule && projectBonus(rule, earners, minorDigits);
 
   function converted(text: string, convert: (value: Decimal) => Decimal): string {
-    const value = readDecimal(text, language);
-    return value === null ? '' : asTyped(convert(value), language);
+    const value = readDecimal(text, locale);
+    return value === null ? '' : asTyped(convert(value), locale);
   }
 
   function setRate(value: string, perThousand: string): void {

@@ -1,11 +1,6 @@
 import type { BonusSummary } from '@agency/core/bonus/api';
-import {
-  fitsDecimals,
-  minorDigitsOf,
-  perThousandOf,
-  type BonusRule,
-  type Decimal,
-} from '@agency/core/bonus/projection';
+import { fitsDecimals, perThousandOf, type BonusRule, type Decimal } from '@agency/core/bonus/projection';
+import { minorDigitsOf } from '@agency/core/text/currency';
 import type { TFunction } from 'i18next';
 import type { Format } from '@/utils/format';
 

@@ -2,11 +2,11 @@ import { BONUS_LIMITS, bonusValue } from '@agency/core/bonus/api';
 import {
   decimalsAllowed,
   fitsDecimals,
-  minorDigitsOf,
   percentOf,
   type BonusRule,
   type Decimal,
 } from '@agency/core/bonus/projection';
+import { minorDigitsOf } from '@agency/core/text/currency';
 import type { Agent } from '@agency/core/team/api';
 import { readDecimal } from '@agency/core/text/typed-numbers';
 import { useState, type ReactNode } from 'react';
@@ -60,7 +60,7 @@ export function useNewBonusAmounts(currency: string): NewBonusAmounts {
   const questions = [...ratesToRestate(team.data.agents, currency)].map(([key, rate]) => {
     const isPercent = rate.rule.type === 'percent_of_diamonds';
     const decimals = decimalsAllowed(rate.rule.type, minorDigitsOf(currency));
-    const amount = readDecimal(typed[key] ?? '', format.language);
+    const amount = readDecimal(typed[key] ?? '', format.locale);
     const value = bonusValue.safeParse(amount && isPercent ? percentOf(amount) : amount).data;
     return {
       ...{ key, ...rate },

@@ -61,7 +61,7 @@ export function ActivityLine({
       ? { from: ruleText(details.oldRule), to: ruleText(details.newRule) }
       : kind === 'goal_changed' && {
           from: format.number(details.from ?? null),
-          to: format.number(details.to ?? null),
+          to: details.to ? format.number(details.to) : t('bonus.notSet'),
         };
   const facts = [
     handle ? leftToRight(`@${handle}`) : count && t('overview.creatorCount', { count }),
@@ -78,7 +78,7 @@ export function ActivityLine({
       subtitle={facts.filter(Boolean).join(' · ')}
       onPress={creatorId && handle !== null ? () => router.push(`/creator/${creatorId}`) : undefined}
     >
-      {change && <Text>{t('activity.change', change)}</Text>}
+      {change && <Text>{(details.oldRule ?? details.from) ? t('activity.change', change) : change.to}</Text>}
     </ListRow>
   );
 }

@@ -7,6 +7,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CreatorRow } from '@/components/creators/CreatorRow';
+import { useGoal } from '@/components/goals/use-goal';
 import { GroupHeadline } from '@/components/pace/GroupHeadline';
 import { GroupTiles } from '@/components/pace/GroupTiles';
 import { Button, Card, Column, Text } from '@/components/ui';
@@ -20,6 +21,8 @@ type Props = { agentId: string; roster: Roster };
 export function AgentCreators({ agentId, roster }: Props): ReactElement {
   const { t } = useTranslation();
   const { query } = useMonth();
+  // A goal's card then heads the page with the same diamonds.
+  const hasGoal = useGoal(roster.month, agentId) !== undefined;
   const theirs = roster.creators.filter((creator) => creator.agentId === agentId);
   const heading = { title: t('nav.creators'), icon: 'people-outline' } as const;
 
@@ -38,7 +41,7 @@ export function AgentCreators({ agentId, roster }: Props): ReactElement {
   return (
     <Column>
       <Card {...heading}>
-        <GroupHeadline summary={summary} period={roster} />
+        {!hasGoal && <GroupHeadline summary={summary} period={roster} />}
         <GroupTiles summary={summary} period={roster} />
       </Card>
       <Column gap={0}>

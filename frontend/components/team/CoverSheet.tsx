@@ -44,7 +44,7 @@ export function CoverSheet({ agent, onClose }: Props): ReactElement {
   const form = useSavingForm({
     schema: teamApi.setCover.body.refine(({ through }) => through >= agency.today, { path: ['through'] }),
     values,
-    save: ({ body }) => save.run({ params, body }),
+    save: ({ body, edits }) => save.run({ params, body: { ...body, was: edits.was } }),
     onSaved: finish,
   });
 

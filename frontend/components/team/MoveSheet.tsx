@@ -69,18 +69,22 @@ export function MoveSheet({ title, handouts, onClose, onMoved, children }: Props
       }
     >
       {children}
-      <Segmented
-        label={t('assign.when')}
-        value={later ? nextMonth : thisMonth}
-        onChange={setChosenMonth}
-        options={[
-          { value: thisMonth, label: t('assign.now') },
-          { value: nextMonth, label: t('assign.nextMonth') },
-        ]}
-      />
-      <Text variant="caption" muted>
-        {later ? t('assign.nextMonthHelp', { date }) : t('assign.nowHelp')}
-      </Text>
+      {agency.seatsUsed > 0 && (
+        <>
+          <Segmented
+            label={t('assign.when')}
+            value={later ? nextMonth : thisMonth}
+            onChange={setChosenMonth}
+            options={[
+              { value: thisMonth, label: t('assign.now') },
+              { value: nextMonth, label: t('assign.nextMonth') },
+            ]}
+          />
+          <Text variant="caption" muted>
+            {later ? t('assign.nextMonthHelp', { date }) : t('assign.nowHelp')}
+          </Text>
+        </>
+      )}
       <MovePreview handouts={handouts} later={later} />
     </Sheet>
   );

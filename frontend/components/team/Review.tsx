@@ -1,7 +1,9 @@
 import type { Review } from '@agency/core/team/api';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Column, Loaded, Properties, PropertyRow, Text } from '@/components/ui';
+import { StyleSheet } from 'react-native';
+import { Card, Column, Loaded, Properties, PropertyRow, Row, Text } from '@/components/ui';
+import { space } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { useMonth } from '@/hooks/use-month';
 import { useRead } from '@/hooks/use-read';
@@ -22,7 +24,11 @@ function Trend({ review: { diamonds, lastMonth } }: { review: Review }): ReactEl
     share: lastMonth.estimated ? t('review.about', { value: share }) : share,
     date: format.day(lastMonth.through),
   };
-  return <Text tone={isUp ? 'green' : 'red'}>{t(isUp ? 'review.more' : 'review.less', values)}</Text>;
+  return (
+    <Text variant="label" tone={isUp ? 'green' : 'red'}>
+      {t(isUp ? 'review.more' : 'review.less', values)}
+    </Text>
+  );
 }
 
 /** An agent's review in two lines, for their row on Team. All rows share one read. */
@@ -34,9 +40,13 @@ export function ReviewLines({ agentId }: Props): ReactElement | null {
   return (
     <Column gap={0}>
       <Trend review={review} />
-      <Text variant="caption" muted>
-        {COUNTS.map((name) => t(`review.count.${name}`, { count: review[name] })).join(' · ')}
-      </Text>
+      <Row wrap style={styles.counts}>
+        {COUNTS.map((name) => (
+          <Text key={name} variant="caption" muted>
+            {t(`review.count.${name}`, { count: review[name] })}
+          </Text>
+        ))}
+      </Row>
     </Column>
   );
 }
@@ -82,3 +92,7 @@ function ReviewRows({ review }: { review: Review }): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  counts: { columnGap: space.md, rowGap: 0 },
+});

@@ -1,13 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import {
-  bonusShares,
-  fitsDecimals,
-  minorDigitsOf,
-  projectBonus,
-  sumAmounts,
-  type BonusRule,
-} from '../projection';
+import { bonusShares, fitsDecimals, projectBonus, sumAmounts, type BonusRule } from '../projection';
+import { minorDigitsOf } from '../../text/currency';
 
 const percent = (value: string, threshold: number | null = null): BonusRule => ({
   type: 'percent_of_diamonds',
