@@ -73,7 +73,7 @@ export async function overviewOf(scope: Scope, month: Month): Promise<Overview> 
     lastMonthCurve: await groupCurve(scope, movedAway ? [] : charted, addMonths(month, -1)),
     paces: countPaces(own, roster),
     views: countViews(own, { month, today, followUps }),
-    ...headcountOf(own),
+    ...headcountOf(credited),
     agents: isOwner ? await agentRows(scope, creators, month) : [],
   };
 }

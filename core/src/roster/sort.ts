@@ -83,7 +83,7 @@ function compare<T extends number | string>(a: T, b: T): number {
   return a < b ? -1 : a > b ? 1 : 0;
 }
 
-/** Unknown values come last in both directions, and ties go by name. */
+/** Unknown values come last in both directions, and ties go by diamonds and then by name. */
 export function sortRoster<Row extends Creator>(
   creators: readonly Row[],
   { key, descending }: RosterSort,
@@ -96,7 +96,8 @@ export function sortRoster<Row extends Creator>(
         a.value === null || b.value === null
           ? Number(a.value === null) - Number(b.value === null)
           : sign * compare(a.value, b.value);
-      return byValue || compare(a.name, b.name) || compare(a.creator.id, b.creator.id);
+      const byDiamonds = (b.creator.diamonds ?? 0) - (a.creator.diamonds ?? 0);
+      return byValue || byDiamonds || compare(a.name, b.name) || compare(a.creator.id, b.creator.id);
     })
     .map(({ creator }) => creator);
 }

@@ -6,7 +6,7 @@ import { nameOf } from '@/components/pace/pace-look';
 import { PaceBadge } from '@/components/pace/PaceBadge';
 import { rowFrame } from '@/components/pace/row-frame';
 import { TargetBar } from '@/components/pace/TargetBar';
-import { useWords } from '@/components/pace/wording';
+import { daysAndHoursText, useWords } from '@/components/pace/wording';
 import { Text } from '@/components/ui';
 import { colors, space } from '@/constants/theme';
 import { isolate } from '@/utils/bidi';
@@ -14,7 +14,7 @@ import { rowTags } from './creator-tags';
 import { RowButton, TagLine, TickBox, type RowProps } from './row-parts';
 import { SORT_LABELS, SORTED_FIGURES } from './sorted-figures';
 
-const HEIGHT = 86;
+const HEIGHT = 90;
 const DETAIL_HEIGHT = 18;
 const GAP = 6;
 /** Badges whose labels are phrases. */
@@ -46,6 +46,7 @@ export const CreatorRow = memo(function CreatorRow(props: RowProps & { stacked?:
   const daily = !!creator.requiredDaily && t('pace.perDay', { daily: format.number(creator.requiredDaily) });
   const sorted = !ALWAYS_SHOWN.includes(sortKey) && SORTED_FIGURES[sortKey](words, creator);
   const aside = sorted ? t(SORT_LABELS[sortKey]) : daily;
+  const activity = daysAndHoursText(words, creator);
   const tags = rowTags(words, creator, period, coverLabel);
   if (agentLabel) tags.push({ label: isolate(agentLabel), tone: 'grey' });
 
@@ -57,7 +58,17 @@ export const CreatorRow = memo(function CreatorRow(props: RowProps & { stacked?:
         linkMonth={props.linkMonth}
         selected={selected}
         onToggle={props.onToggle}
-        spoken={[name, reached, amount, aside, sorted, tier, detail, ...tags.map(({ label }) => label)]}
+        spoken={[
+          name,
+          reached,
+          amount,
+          aside,
+          sorted,
+          tier,
+          activity,
+          detail,
+          ...tags.map(({ label }) => label),
+        ]}
         style={[rowFrame.plain, styles.card, selected && rowFrame.selected]}
       >
         <View style={styles.line}>
@@ -85,7 +96,16 @@ export const CreatorRow = memo(function CreatorRow(props: RowProps & { stacked?:
             </Text>
           )}
         </View>
-        <TargetBar progress={creator} period={period} />
+        <View style={styles.line}>
+          <View style={styles.bar}>
+            <TargetBar progress={creator} period={period} />
+          </View>
+          {activity !== '' && (
+            <Text variant="caption" numberOfLines={1}>
+              {activity}
+            </Text>
+          )}
+        </View>
         {detail !== undefined && (
           <Text variant="caption" color={colors.dark} numberOfLines={1}>
             {detail}
@@ -112,6 +132,7 @@ const styles = StyleSheet.create({
   },
   line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   lead: { flexGrow: 1, flexShrink: 0 },
+  bar: { flex: 1, minWidth: 64 },
   whole: { flexShrink: 0 },
   besideBadge: { minHeight: 23, justifyContent: 'center', marginEnd: '34%' },
   besideWordy: { minHeight: 23, justifyContent: 'center', marginEnd: '60%' },

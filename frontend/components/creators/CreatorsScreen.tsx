@@ -5,7 +5,7 @@ import { filterRoster } from '@agency/core/roster/filter';
 import { sortRoster } from '@agency/core/roster/sort';
 import { useMemo, useState, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useAgentNames } from '@/components/members/use-agent-names';
 import { useCoverLabel } from '@/components/members/use-cover-label';
 import { Column, ListScreen, QueryState } from '@/components/ui';
@@ -31,6 +31,8 @@ const NOBODY: Creator[] = [];
 /** The table's head is the list's first row, so that it can stay in view. The screen's heading is child 0. */
 const HEAD = 'head';
 const STICKY_HEAD = [1];
+/** The least height that the heading, totals and filters take. */
+const ABOVE_THE_ROWS = 280;
 
 /** The parts that other features add. */
 type Props = { ReportButton: ComponentType<{ month: Month }>; sheets: BulkSheets };
@@ -39,6 +41,7 @@ export function CreatorsScreen({ ReportButton, sheets }: Props): ReactElement {
   const { t } = useTranslation();
   const { agency, isOwner, canEdit } = useAgency();
   const { width, wide, gutter } = useLayout();
+  const { height } = useWindowDimensions();
   const monthParam = useMonth();
   const query = useRosterQuery();
   const { filter } = query;
@@ -66,6 +69,9 @@ export function CreatorsScreen({ ReportButton, sheets }: Props): ReactElement {
   // Sorted apart from the filter, so that a keystroke only has to sift.
   const sorted = useMemo(() => sortRoster(creators, { key, descending }), [creators, key, descending]);
   const shown = filterRoster(sorted, filter, { ...period, followUps });
+  const rowHeight = wide ? tableRowHeight : cardHeight;
+  // While keys come in, only a screenful is drawn.
+  const drawn = query.typing ? shown.slice(0, Math.ceil((height - ABOVE_THE_ROWS) / rowHeight)) : shown;
   const hasHead = wide && shown.length > 0;
 
   const canSelect = isOwner && canEdit && !!roster && !isPast(roster);
@@ -100,7 +106,7 @@ export function CreatorsScreen({ ReportButton, sheets }: Props): ReactElement {
   return (
     <ListScreen<Creator | typeof HEAD>
       title={t('nav.creators')}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={wide && styles.content}
       actions={
         !isBlank && (
           <RosterActions
@@ -138,10 +144,11 @@ export function CreatorsScreen({ ReportButton, sheets }: Props): ReactElement {
           />
         )
       }
-      data={hasHead ? [HEAD, ...shown] : shown}
+      data={hasHead ? [HEAD, ...drawn] : drawn}
       stickyHeaderIndices={wide ? STICKY_HEAD : undefined}
-      rowHeight={wide ? tableRowHeight : cardHeight}
+      rowHeight={rowHeight}
       initialNumToRender={wide ? 12 : 6}
+      maxToRenderPerBatch={4}
       windowSize={3}
       // By place, so that a search fills the rows that are there and does not build new ones.
       keyExtractor={(_, index) => String(index)}
@@ -165,6 +172,6 @@ export function CreatorsScreen({ ReportButton, sheets }: Props): ReactElement {
 
 // Tighter than other screens, so that ten creators show on a laptop and five on a phone.
 const styles = StyleSheet.create({
-  content: { paddingTop: space.md },
+  content: { paddingTop: space.sm },
   header: { marginTop: -space.xs, marginBottom: -space.sm },
 });

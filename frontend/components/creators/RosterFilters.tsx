@@ -46,6 +46,13 @@ export function RosterFilters({ roster, query, followUps, onSelect }: Props): Re
     { part: 'pace', label: pace && t(`pace.${pace}`) },
   ];
   const explained = EXPLAINED_VIEWS.find((each) => each === view);
+  // On a phone the chosen chip can lie off the screen.
+  const caption = [
+    !wide && view !== 'all' && t(VIEW_LABELS[view]),
+    explained && t(`creators.viewHelp.${explained}`),
+  ]
+    .filter(Boolean)
+    .join(' · ');
   const controls = (
     <Row gap={0} style={wide && styles.amongChips}>
       <View style={styles.search}>
@@ -81,7 +88,7 @@ export function RosterFilters({ roster, query, followUps, onSelect }: Props): Re
           />
         ))}
       </ChipRow>
-      {explained && <Text variant="caption">{t(`creators.viewHelp.${explained}`)}</Text>}
+      {caption !== '' && <Text variant="caption">{caption}</Text>}
       {sheetOpen && (
         <FilterSheet roster={{ ...roster, followUps }} query={query} onClose={() => setSheetOpen(false)} />
       )}

@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-nat
 import { nameOf } from '@/components/pace/pace-look';
 import { PaceBadge } from '@/components/pace/PaceBadge';
 import { TargetBar } from '@/components/pace/TargetBar';
-import { useWords } from '@/components/pace/wording';
+import { daysAndHoursText, useWords } from '@/components/pace/wording';
 import { Icon, Text, Touchable } from '@/components/ui';
 import { colors, radii, space, TOUCH_TARGET } from '@/constants/theme';
 import { isolate, leftToRight } from '@/utils/bidi';
@@ -76,7 +76,13 @@ export const RosterTableRow = memo(function RosterTableRow(
   const labelled = (key: SortKey, text: string): string => `${words.t(SORT_LABELS[key])}: ${text}`;
   const cells = columns.map((column) => ({ ...column, text: SORTED_FIGURES[column.key](words, creator) }));
   const hasColumn = sortKey === 'name' || columns.some(({ key }) => key === sortKey);
-  const leading = [!hasColumn && labelled(sortKey, SORTED_FIGURES[sortKey](words, creator)), detail];
+  // Both figures have columns. In words they explain the order of those who are short of them.
+  const activity = sortKey === 'spareDays' && daysAndHoursText(words, creator);
+  const leading = [
+    !hasColumn && labelled(sortKey, SORTED_FIGURES[sortKey](words, creator)),
+    activity,
+    detail,
+  ];
   const tags = [
     ...leading.flatMap((label): CreatorTag[] => (label ? [{ label, tone: 'violet' }] : [])),
     ...rowTags(words, creator, period, coverLabel),
@@ -161,6 +167,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'flex-end',
     gap: 2,
+    paddingStart: 6,
   },
   nameTitle: { flex: 1, justifyContent: 'flex-start', paddingStart: space.sm },
   bold: { fontWeight: '700' },

@@ -3,7 +3,7 @@ import { isEarlyEstimate, joinedDuring } from '@agency/core/pace/explanation';
 import { quietnessOf } from '@agency/core/pace/quiet';
 import type { Creator } from '@agency/core/roster/api';
 import { nearTierAim } from '@agency/core/roster/tier-aim';
-import { daysAndHoursText, tierAimText, type Words } from '@/components/pace/wording';
+import { tierAimText, type Words } from '@/components/pace/wording';
 import type { Tone } from '@/constants/theme';
 
 export interface CreatorTag {
@@ -37,14 +37,13 @@ export function pageTags(words: Words, creator: Creator, period: Period, cover: 
   return [...tag(cover, 'violet'), ...absenceTags(words, creator), ...startTags(words, creator, period)];
 }
 
-/** A row also sums up what the page has cards for. */
+/** A row also names a tier that is near. */
 export function rowTags(words: Words, creator: Creator, period: Period, cover?: string | null): CreatorTag[] {
   const aim = nearTierAim(creator, period);
   return [
     ...tag(cover, 'violet'),
     ...absenceTags(words, creator),
     ...tag(aim && tierAimText(words, aim), 'violet'),
-    ...tag(daysAndHoursText(words, creator), creator.daysPace === 'out_of_reach' ? 'red' : 'grey'),
     ...startTags(words, creator, period),
   ];
 }

@@ -16,10 +16,10 @@ const COLUMNS: (TableColumn & { rank: number; needs?: ('target' | 'open month')[
   { key: 'target', width: 92, rank: 6, needs: ['target'] },
   { key: 'reached', width: 92, rank: 1, needs: ['target'] },
   { key: 'projected', width: 96, rank: 5, needs: ['open month'] },
-  { key: 'requiredDaily', width: 88, rank: 7, needs: ['target', 'open month'] },
+  { key: 'requiredDaily', width: 96, rank: 7, needs: ['target', 'open month'] },
   { key: 'chance', width: 92, rank: 8, needs: ['target', 'open month'] },
-  { key: 'liveDays', width: 60, rank: 3 },
-  { key: 'liveHours', width: 76, rank: 4 },
+  { key: 'liveDays', width: 68, rank: 3 },
+  { key: 'liveHours', width: 80, rank: 4 },
 ];
 
 /** The columns that say something about a month and fit `width`. */

@@ -22,11 +22,13 @@ const urlParams = z.object({
 });
 type UrlParams = z.infer<typeof urlParams>;
 
-const TYPING_PAUSE_MS = 300;
+const TYPING_PAUSE_MS = 500;
 
 export interface RosterQuery {
   filter: RosterFilter & { view: View };
   sort: RosterSort;
+  /** The search has changed in the last moment, and will probably change again. */
+  typing: boolean;
   setSearch: (text: string) => void;
   /** A part given as `undefined` is cleared. Choosing a view also brings its own order. */
   setFilter: (change: Omit<RosterFilter, 'search'>) => void;
@@ -52,6 +54,7 @@ export function useRosterQuery(): RosterQuery {
   return {
     filter: { search: draft ?? q, view, pace, tier, agent },
     sort: sort ? { key: sort, descending: order !== 'asc' } : sortOfView(view),
+    typing: draft !== null,
     setSearch: setDraft,
     setFilter: (change) =>
       write('view' in change ? { pace: undefined, sort: undefined, order: undefined, ...change } : change),
