@@ -62,10 +62,12 @@ test('search, views and order are in the URL, and survive going back and a reloa
   await shown(page, '30.7% reached');
 
   await button(page, 'Within reach · 3').click();
-  await expectListed(page, ['José', 'quiet', 'luna']);
+  await expectListed(page, ['luna', 'quiet', 'José']);
   await button(page, 'At risk · 2').click();
   await expectListed(page, ['IŞIK', 'quiet']);
-  await button(page, 'Projected shortfall: Descending').click();
+  await expectPage(row(page, 'IŞIK')).toContainText('Projected shortfall: 15,000');
+  await expectPage(row(page, 'quiet')).toContainText('No LIVE for 3 days');
+  await button(page, /^Projected$/).click();
   await expectListed(page, ['quiet', 'IŞIK']);
   await page.getByLabel('Search name or handle').fill('ışık');
   await expectListed(page, ['IŞIK']);
@@ -82,7 +84,7 @@ test('search, views and order are in the URL, and survive going back and a reloa
 
   await page.getByLabel('Search name or handle').fill('nobody');
   await button(page, 'Clear filters').click();
-  await shown(page, 'Showing 5 of 5');
+  await expectListed(page, ['luna', 'quiet', 'IŞIK', 'José', 'free']);
 });
 
 test('the owner filters by agent, and acts on a selection', async () => {
@@ -90,14 +92,14 @@ test('the owner filters by agent, and acts on a selection', async () => {
   const page = await app.open('/creators', { as: owner });
   await button(page, 'Filter and sort').click();
   await button(page, 'Unassigned').click();
-  await button(page, 'Show creators (3)').click();
+  await button(page, 'Show 3 creators').click();
   await expectListed(page, ['quiet', 'José', 'free']);
   await shown(page, '10,550', true);
 
   await button(page, /^Select$/).click();
   await button(page, 'Select all').click();
   await page.getByRole('checkbox', { name: /^free,/ }).click();
-  await shown(page, 'Selected: 2');
+  await shown(page, '2 selected');
   await button(page, /^Assign$/).click();
   await expectPage(page.getByRole('dialog')).toContainText('Ana');
 
@@ -105,14 +107,17 @@ test('the owner filters by agent, and acts on a selection', async () => {
   await button(page.getByRole('dialog'), 'Ana').click();
   await button(page.getByRole('dialog'), /^Assign$/).click();
   await shown(page, 'Showing 1 of 5');
-  await shown(page, 'Selected: 0');
+  await shown(page, '0 selected');
 });
 
 test("the overview's counts and agents open the list that they count", async () => {
   const { owner } = await seedRoster();
   const page = await app.open('/overview', { as: owner, size: 'laptop' });
   await shown(page, '30.7% reached');
-  await shown(page, "At last night's close: 79,817");
+  await button(page, /^Projected: 76,650/).click();
+  await shown(page, 'Counting only finished days: 79,817');
+  await page.keyboard.press('Escape');
+  await expectPage(page.getByRole('link', { name: /^At risk/ })).toHaveAccessibleName('At risk: 2');
   await page.getByRole('link', { name: 'On pace: 2' }).click();
   await expectListed(page, ['luna', 'quiet']);
   await page.goBack();
@@ -122,9 +127,10 @@ test("the overview's counts and agents open the list that they count", async () 
 
 test('detail says what limits its projection', async () => {
   const { owner, quiet } = await seedRoster();
-  const [morning, stale, joiner] = await seedCreators(app.server, owner, [
+  const [dropped, morning, stale, joiner] = await seedCreators(app.server, owner, [
+    { handle: 'dropped', target: 30_000, readings: [reading('2027-04-03', 9000)] },
     { handle: 'morning', target: 30_000, readings: april(...new Array(9).fill(1000), 0) },
-    { handle: 'stale', target: 30_000, readings: [reading('2027-04-07', 6299)] },
+    { handle: 'stale', portalGroup: 'Weekly', target: 30_000, readings: [reading('2027-04-07', 6299)] },
     {
       handle: 'joiner',
       joinedOn: '2027-04-08',
@@ -134,7 +140,8 @@ test('detail says what limits its projection', async () => {
   ]);
   const page = await app.device({ as: owner });
   const expected = [
-    [morning, "On pace at last night's close; today is still running."],
+    [morning, 'On pace at the end of yesterday; today is not over yet.'],
+    [dropped, /Not in the export since (3 Apr|Apr 3)/, 'Missed'],
     [stale, /As of (7 Apr|Apr 7)/, 'Projected 89%', 'At risk', 'A day appears here once'],
     [joiner, /Joined on (8 Apr|Apr 8)/, 'Early estimate'],
     [quiet, /brought 95% of this month's diamonds/, 'No LIVE for 3 days'],
@@ -144,11 +151,56 @@ test('detail says what limits its projection', async () => {
     await page.goto(`/creator/${id}`);
     for (const text of texts) await shown(page, text);
   }
+});
 
-  const list = await app.open('/creators', { as: owner, size: 'laptop' });
-  await expectPage(row(list, 'morning')).toContainText("At last night's close: Projected 100%");
-  await expectPage(row(list, 'morning')).toContainText('Projected 90%');
-  await expectPage(row(list, 'luna')).not.toContainText('last night');
+test('tiers, days, hours, odds and milestones lead from the list to the page and the message', async () => {
+  const { owner, luna } = await seedRoster();
+  const [star] = await seedCreators(app.server, owner, [
+    { handle: 'star', readings: [reading('2027-04-09', 1_460_000, { liveDays: 7, liveMinutes: 900 })] },
+    { handle: 'fresh', joinedOn: '2027-04-08', readings: dailyReadings('2027-04-08', [5, 5]) },
+  ]);
+  const targets = [{ creatorId: star, diamondsTarget: 1_500_000, daysTarget: 8, hoursTarget: 20 }];
+  await owner.call('setTargets', { body: { month: '2027-04', targets } });
+  const page = await app.open('/creators', { as: owner });
+  for (const text of ['1,460,000 of 1,500,000', '7/8 days · 15/20 h', '140,000 to tier 8']) {
+    await expectPage(row(page, 'star')).toContainText(text);
+  }
+  await expectPage(row(page, 'José')).toBeInViewport({ ratio: 1 });
+
+  await button(page, 'New · 1').click();
+  await expectPage(row(page, 'fresh')).toContainText(/2\/7 days · 4\/10 h by (22 Apr|Apr 22)/);
+  for (const view of ['Short of days or hours · 1', 'Near a tier · 1']) {
+    await button(page, view).click();
+    await expectListed(page, ['star']);
+  }
+
+  const update = page.waitForResponse(/since=/);
+  await owner.call('setTargets', {
+    body: { month: '2027-04', targets: [{ creatorId: luna, diamondsTarget: 5 }] },
+  });
+  expect((await (await update).json()).creators).toMatchObject([{ id: luna, target: 5 }]);
+  await expectPage(button(page, 'Reached · 1')).toBeAttached();
+
+  const calls = [];
+  page.on(
+    'request',
+    (request) => request.url().includes('/api/') && calls.push(new URL(request.url()).pathname),
+  );
+  await row(page, 'star').click();
+  await expectPage(page.getByRole('img', { name: /140,000 to tier 8: Needs 6,667 a day/ })).toBeVisible();
+  for (const text of ['Odds of reaching the target', 'More than 9 in 10', '20 days to spare'])
+    await shown(page, text);
+  await button(page, 'Share progress').click();
+  await shown(page, '140,000 more takes you to tier 8: that is 6,667 a day. You need 1 more valid LIVE day');
+  expect(calls).toEqual([`/api/creators/${star}/page`]);
+});
+
+test('a laptop shows ten creators of the demo agency without scrolling', async () => {
+  const as = await app.server.anonymous.call('openDemo', { body: { role: 'owner' } });
+  const page = await app.device({ as, size: 'laptop' });
+  await page.setViewportSize({ width: 1366, height: 800 });
+  await page.goto('/creators');
+  await expectPage(page.getByRole('main').getByRole('link').nth(9)).toBeInViewport({ ratio: 1 });
 });
 
 test('the charts read a day, and progress is shared in another language', async () => {
@@ -232,7 +284,7 @@ test('a past month awaits its figures, closes, and keeps its agents', async () =
   await page.goto('/creators?month=2027-04');
   await expectPage(row(page, 'luna')).toContainText('99% reached');
   await expectPage(button(page, /^Missed\./)).toBeVisible();
-  await shown(page, 'Creators who have since moved (1)');
+  await shown(page, '1 creator who has since moved');
   await shown(page, '60,999', true);
   await expectListed(page, ['luna']);
 });

@@ -99,3 +99,30 @@ test("a creator's curves leave days between two files unknown", async () => {
     lastMonthCurve: [0, null, 70],
   });
 });
+
+test("covered creators are marked in an agent's list, and stay out of their overview", async () => {
+  const { owner, ana, ben } = await agencyInApril();
+  const before = await ben.call('getOverview');
+  const body = { coverId: ben.membershipId, from: '2027-04-10', through: '2027-04-12' };
+  await owner.call('setCover', { params: { id: ana.membershipId }, body });
+  const { creators } = await ben.call('listCreators');
+  expect(creators.map(({ handle, covered }) => [handle, covered]).sort()).toEqual([
+    ['done', false],
+    ['slow', true],
+    ['steady', true],
+  ]);
+  expect(await ben.call('getOverview')).toEqual(before);
+});
+
+test('each person has their own goal, and with one the chart counts everyone', async () => {
+  const { owner, ana, ben } = await agencyInApril();
+  for (const [agentId, diamondsGoal] of [
+    [null, 200_000],
+    [ana.membershipId, 50_000],
+  ]) {
+    await owner.call('setGoal', { body: { month: '2027-04', agentId, diamondsGoal } });
+  }
+  const overviews = await Promise.all([owner, ana, ben].map((person) => person.call('getOverview')));
+  expect(overviews.map(({ goal }) => goal)).toEqual([200_000, 50_000, null]);
+  expect(overviews[0].curve.at(-1)).toBe(63_000);
+});

@@ -4,6 +4,7 @@ export default screens(({ creatorId }) => ({
   owner: [
     '/creators',
     '/creators?view=at_risk&agent=unassigned',
+    '/creators?sort=shortfall',
     `/creator/${creatorId}`,
     `/creator/${creatorId}?month=2027-03`,
     '/overview',

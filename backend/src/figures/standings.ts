@@ -7,7 +7,7 @@ import { wholeAgency, type WriteScope } from '../access/scope';
 import { touchRoster } from '../agencies/agencies';
 import { inBatches } from '../db/batches';
 import type { CreatorRow } from '../db/tables/figures';
-import { areFew, deleteMonthlyRows, putMonthlyRows } from './monthly-rows';
+import { deleteMonthlyRows, putMonthlyRows } from './monthly-rows';
 import { loadMonth } from './read-ledger';
 import { earlierStandings } from './read-standings';
 

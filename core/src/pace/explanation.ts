@@ -1,4 +1,4 @@
-import { dayIn, dayOfMonth, daysInMonth, monthOf, type Day, type Month } from '../calendar/dates';
+import { dayIn, daysInMonth, monthOf, type Day, type Month } from '../calendar/dates';
 import { sumOver, type Curve } from '../figures/curves';
 import { daysToGo, diamondsProgress, requiredDailyOf, type Coverage, type Earnings } from './pace';
 import { betterRate, closingRate, extrapolate, latestRate, verdictAt, type Rate } from './progress';

@@ -58,6 +58,6 @@ export function nearTierAim(creator: Creator, period: Period): TierAim | null {
   const share = remaining ? remaining / (remaining + (creator.diamonds ?? 0)) : 1;
   if (share > IN_SIGHT) return null;
   const aim = aimAt(creator, creator.toKeepTier ? 'keep' : 'next', period);
-  const hopeful = aim?.chance != null && chanceWordOf(aim.chance) !== 'unlikely';
+  const hopeful = chanceWordOf(aim?.chance ?? 0) !== 'unlikely';
   return hopeful || share <= LAST_STRETCH ? aim : null;
 }

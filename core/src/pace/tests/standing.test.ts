@@ -8,7 +8,7 @@ const LATER = '2027-06-01T00:00:00Z';
 
 function read(day, diamonds, { at = LATER, ...rest } = {}) {
   const unstated = { liveMinutes: null, liveDays: null, importNumber: null, tier: null, tierMove: null };
-  return { day, diamonds, takenAt: Date.parse(at), ...unstated, ...rest };
+  return { day, diamonds, takenAt: Date.parse(at), dated: true, ...unstated, ...rest };
 }
 
 function standingIn(month, readings, { earlier, joinedOn = null } = {}) {

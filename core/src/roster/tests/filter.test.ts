@@ -30,10 +30,53 @@ test.each([
   expect(handles(filter)).toEqual(expected);
 });
 
+test('leavers stay out of the default list, until they are searched for', () => {
+  expect(handles({ view: 'all' })).not.toContain('gone');
+  expect(handles({ view: 'all', search: 'go' })).toEqual(['gone']);
+  expect(handles({ agent: 'b' })).toContain('gone');
+});
+
+const days = (liveDays, openDays) => ({ daysTarget: 8, liveDays, openDays });
+const hours = (liveMinutes, hoursTarget) => ({ liveMinutes, hoursTarget });
+const joined = (joinedOn) => ({ joinedOn });
+const earned = (diamonds, rest = {}) => ({ diamonds, ...rest });
+
+// Each view with those whom it lists, in order, and then some whom it leaves out.
+test.each([
+  ['at_risk', [earned(100), { quietDays: 13 }], [{ quietDays: 14 }, earned(100, { unlisted: true })]],
+  [
+    'slipping',
+    [earned(9000, { quietDays: 13 }), earned(50, { quietDays: 3 })],
+    [{ quietDays: 2 }, { quietDays: 14 }],
+  ],
+  ['dormant', [{ quietDays: 14 }], [{ quietDays: 13 }, { quietDays: 40, status: 'left' }]],
+  ['within_reach', [earned(400_000, { target: 1_200_000 }), earned(13, { target: 15 })], [earned(30_000)]],
+  ['near_tier', [earned(95_352), earned(60_000)], [earned(10_000), earned(99_000, { status: 'left' })]],
+  [
+    'days_hours',
+    [days(1, 7), days(7, 7), hours(900, 20)],
+    [days(0, 7), days(8, 7), hours(1200, 20), hours(0, 700)],
+  ],
+  ['new', [joined('2027-03-11'), joined('2027-04-09')], [joined('2027-03-10'), joined(null)]],
+  ['gone', [earned(2, { unlisted: true }), earned(1, { status: 'left' })], [{}]],
+])('the view %s', (view, listed, leftOut) => {
+  const creators = [...listed, ...leftOut].map((given, index) =>
+    creatorWith({ handle: `${index}`, ...given }),
+  );
+  const shown = sortRoster(filterRoster([...creators].reverse(), { view }, APRIL_10), sortOfView(view));
+  expect(shown).toEqual(creators.slice(0, listed.length));
+});
+
+test('follow-ups are listed where they are known', () => {
+  expect(handles({ view: 'follow_ups' })).toEqual([]);
+  expect(handles({ view: 'follow_ups' }, { ...APRIL_10, followUps: new Set(['free']) })).toEqual(['free']);
+});
+
 test('nobody is behind or within reach once the month is over', () => {
   const past = { month: '2027-04', today: '2027-05-01' };
   expect(handles({ view: 'within_reach' }, past)).toEqual([]);
   expect(handles({ pace: 'awaiting' }, past)).toEqual(['quiet', 'close', 'slow', 'slower']);
+  expect(handles({ view: 'awaiting' }, past)).toEqual(['done', 'quiet', 'free', 'close', 'slow', 'slower']);
 });
 
 test('tiers are ordered as numbers', () => {
@@ -62,7 +105,7 @@ test('a sort keeps everyone and does not depend on the order they came in', () =
     fc.property(anyRoster, fc.constantFrom(...SORT_KEYS), fc.boolean(), (creators, key, descending) => {
       const sorted = sortRoster(creators, { key, descending });
       expect(new Set(sorted)).toEqual(new Set(creators));
-      expect(sortRoster(creators.toReversed(), { key, descending })).toEqual(sorted);
+      expect(sortRoster([...creators].reverse(), { key, descending })).toEqual(sorted);
     }),
   );
 });
