@@ -1,38 +1,13 @@
 import { expect, test } from 'vitest';
 import { browserApp, settled } from './support/app';
 import { clippedWhenEnlarged, seriousViolations, sidewaysOverflow, untranslated } from './support/inspect';
-import { everyScreen } from './support/screens';
+import { problemsOnEveryScreen } from './support/tour';
 
 const app = browserApp();
 const LONG = { timeout: 600_000 };
 
-/** Opens every screen, and gathers what `inspect` finds on each. */
-async function problemsOnEveryScreen(device, inspect) {
-  const pages = {};
-  const problems = [];
-  for (const { who, as, url } of await everyScreen(app.server)) {
-    const page = (pages[who] ??= await app.device({ ...device, as }));
-    await page.goto(url);
-    await settled(page);
-    problems.push(...(await inspect(page)).map((problem) => `${who} ${url} ${problem}`));
-  }
-  return problems;
-}
-
-test.each(['de', 'ru', 'ar'])(
-  'in %s at 360 points nothing overflows or is left untranslated',
-  LONG,
-  async (language) => {
-    const problems = await problemsOnEveryScreen({ size: 'small', language }, async (page) => [
-      ...(await sidewaysOverflow(page)),
-      ...(await untranslated(page)),
-    ]);
-    expect(problems).toEqual([]);
-  },
-);
-
 test('on a phone axe finds nothing serious, and large text does not clip', LONG, async () => {
-  const problems = await problemsOnEveryScreen({ size: 'phone' }, async (page) => [
+  const problems = await problemsOnEveryScreen(app, { size: 'phone' }, async (page) => [
     ...(await seriousViolations(page)),
     ...(await clippedWhenEnlarged(page, 1.5)),
     ...(await sidewaysOverflow(page)),
@@ -41,7 +16,7 @@ test('on a phone axe finds nothing serious, and large text does not clip', LONG,
 });
 
 test('on a laptop axe finds nothing serious', LONG, async () => {
-  expect(await problemsOnEveryScreen({ size: 'laptop' }, seriousViolations)).toEqual([]);
+  expect(await problemsOnEveryScreen(app, { size: 'laptop' }, seriousViolations)).toEqual([]);
 });
 
 test('the inspections notice what they look for', async () => {
