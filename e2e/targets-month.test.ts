@@ -17,6 +17,7 @@ test('a month for 400 is planned from a pasted sheet, rolls over under a standin
   const roster = inventedRoster({ size: 401, asOf: '2027-03-20' }).map((creator) => ({
     ...creator,
     leftOn: null,
+    nameless: false,
   }));
   const joiner = Object.assign(roster[400], { joinedOn: '2027-05-01' });
   async function upload(day, from, through) {
