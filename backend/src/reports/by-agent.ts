@@ -38,6 +38,7 @@ function columnsOf(report: MonthReport, t: Translate): ColumnOf<Group>[] {
     { title: t('figures.reached'), kind: 'share', of: ({ totals }) => attainmentOf(totals) },
     { title: t('figures.projected'), kind: 'whole', of: ({ totals }) => (open ? totals.projected : null) },
     { title: t('pace.at_risk'), kind: 'whole', of: ({ tally }) => tally.atRisk },
+    { title: t('reports.dormant'), kind: 'whole', of: ({ tally }) => tally.dormant },
     { title: t('reports.reachedTarget'), kind: 'whole', of: reached('diamonds') },
     { title: t('reports.reachedDays'), kind: 'whole', of: reached('days') },
     { title: t('reports.reachedHours'), kind: 'whole', of: reached('hours') },

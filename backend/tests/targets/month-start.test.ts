@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { exportOf, importFiles, leaver, rosterOf, row } from '../imports/exports';
 import { freshServer } from '../support/fresh-server';
-import { seedAgency, signInAgain } from '../support/seed';
+import { seedAgency, seedCreators, signInAgain } from '../support/seed';
 import { APRIL, csv, edits, MAY, targetsOf, undo } from './support';
 
 const RULE = { kind: 'last_result', percent: '10', step: 100, above: 1000, joiners: 5000 };
@@ -147,13 +147,14 @@ test.each([
 );
 
 test('merging two records keeps the targets and history of both, in closed months too', async () => {
-  const { server, owner, ana, tiny } = await setUp();
-  await owner.call('setTargets', { body: { month: APRIL, targets: [{ creatorId: tiny, daysTarget: 8 }] } });
-  await owner.call('setTargets', edits(MAY, [tiny, 50]));
+  const { server, owner, ana } = await setUp();
+  const [twin] = await seedCreators(server, owner, [{ handle: 'ana.again' }]);
+  await owner.call('setTargets', { body: { month: APRIL, targets: [{ creatorId: twin, daysTarget: 8 }] } });
+  await owner.call('setTargets', edits(MAY, [twin, 50]));
   server.clock.set('2027-05-02T09:00:00Z');
-  await owner.call('mergeCreators', { params: { id: tiny }, body: { otherId: ana } });
-  const inMonth = (month) => owner.call('getCreator', { params: { id: tiny }, query: { month } });
+  await owner.call('mergeCreators', { params: { id: twin }, body: { otherId: ana } });
+  const inMonth = (month) => owner.call('getCreator', { params: { id: twin }, query: { month } });
   expect(await inMonth(APRIL)).toMatchObject({ target: 120_000, daysTarget: 8 });
   expect(await inMonth(MAY)).toMatchObject({ target: 50, daysTarget: 8 });
-  expect((await owner.call('listTargetChanges', { params: { id: tiny } })).changes).toHaveLength(5);
+  expect((await owner.call('listTargetChanges', { params: { id: twin } })).changes).toHaveLength(5);
 });

@@ -74,19 +74,16 @@ async function expectAgreement(owner, caller, month, open) {
   }
 
   const sum = (lines, key) => lines.reduce((total, line) => total + Number(line[key]), 0);
-  const { totals, goal, rankedUp, atRisk, reached } = await caller.call('getOverview', { query });
+  const { totals, goal, rankedUp, atRisk, dormant, reached } = await caller.call('getOverview', { query });
   const target = month > open ? sum(creators, 'target') : (totals.target ?? 0);
   const groups = await csv(caller, 'getAgentsCsv', query);
   for (const lines of [rows.filter((row) => row.Agent), groups.filter((row) => row.Agent !== 'Total')]) {
     expect([sum(lines, 'Diamonds'), sum(lines, 'Target')]).toEqual([totals.diamonds ?? 0, target]);
   }
   const whole = groups.slice(-1);
-  expect(['Goal', 'Rank-ups', 'At risk', 'Reached their target'].map((title) => sum(whole, title))).toEqual([
-    goal ?? 0,
-    rankedUp,
-    atRisk,
-    reached,
-  ]);
+  expect(
+    ['Goal', 'Rank-ups', 'At risk', 'Dormant', 'Reached their target'].map((title) => sum(whole, title)),
+  ).toEqual([goal ?? 0, rankedUp, atRisk - dormant, dormant, reached]);
   expect(await caller.call('getMonthResult', { query })).toMatchObject({
     totals,
     goal,

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { count } from '../contract/fields';
+import { countRisk } from '../pace/quiet';
 import type { Creator } from '../roster/api';
 
 /** How many creators reached a kind of target, of those who had one. */
@@ -10,7 +11,9 @@ export const tally = z.object({
   days: reached,
   hours: reached,
   rankUps: count,
+  /** As screens count them, with the dormant apart. */
   atRisk: count,
+  dormant: count,
 });
 export type Tally = z.infer<typeof tally>;
 
@@ -28,6 +31,6 @@ export function tallyOf(creators: readonly Creator[]): Tally {
     days: against('daysTarget', 'daysPace'),
     hours: against('hoursTarget', 'hoursPace'),
     rankUps: counted((creator) => creator.rankedUp),
-    atRisk: counted((creator) => creator.atRisk),
+    ...countRisk(creators),
   };
 }
