@@ -66,6 +66,7 @@ export function clockWatch(services: Services, send: (dispatch: Dispatch) => voi
           { topics: isNewDay ? TOPICS : ['agency'], audience: undefined },
         ]),
         exceptRooms: [],
+        editedAgencyIds: [],
       });
     }
     watched.seen = scope;

@@ -3,6 +3,7 @@ import { ACTIVITY_KINDS, activityDetails, type ActivityKind } from '../agency/ac
 import { membership, role } from '../accounts/api';
 import { bonusSummary, statementSummary } from '../bonus/api';
 import { totals } from '../roster/api';
+import { was } from '../contract/edits';
 import type { Endpoints, Refusals } from '../contract/endpoint';
 import { count, day, done, id, idParams, instant, month, monthQuery, text } from '../contract/fields';
 import { assignmentsApi, handout, person } from './assignments-api';
