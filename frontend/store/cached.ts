@@ -124,8 +124,12 @@ export function readAgain<E extends Endpoint>(
   return load(query, input, true);
 }
 
+export async function readsFinished(): Promise<void> {
+  await Promise.all(store.dispatch(util.getRunningQueriesThunk()));
+}
+
 /** Resolves once what is on screen with these tags has been read again. The rest is read when next shown. */
 export async function invalidate(...tags: Tag[]): Promise<void> {
   store.dispatch(util.invalidateTags(tags));
-  await Promise.all(store.dispatch(util.getRunningQueriesThunk()));
+  await readsFinished();
 }

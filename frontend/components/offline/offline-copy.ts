@@ -9,7 +9,7 @@ import { listAgents, listMembers } from '@/components/members/endpoints';
 import { getEligibilityCriteria, listRecruits } from '@/components/recruits/endpoints';
 import { getToday } from '@/components/today/endpoints';
 import { store, type RootState } from '@/store';
-import { keepForOffline, selectCached } from '@/store/cached';
+import { keepForOffline, readsFinished, selectCached } from '@/store/cached';
 import { prefetch, readCached, write } from '@/store/endpoints';
 import { getOfflinePages } from './endpoints';
 
@@ -30,6 +30,9 @@ export async function copyForOffline(
   { id: teamId, role }: Pick<Agency, 'id' | 'role'>,
   stillWanted: () => boolean,
 ): Promise<void> {
+  // The open screen has a slow connection to itself first.
+  await readsFinished();
+  if (!stillWanted()) return;
   await Promise.all([
     prefetch(getToday),
     prefetch(listCreators, rosterInput()),

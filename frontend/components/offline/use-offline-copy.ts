@@ -4,7 +4,7 @@ import { useOnline } from '@/hooks/use-session';
 import { onSocket } from '@/services/socket';
 import { copyForOffline } from './offline-copy';
 
-/** The open screen loads first, and a burst of changes makes one copy. */
+/** A burst of changes makes one copy. */
 const SETTLE_MS = 1_500;
 /** Other people's notes, messages and targets reach the copy within this time. */
 const GATHER_MS = 15 * 60_000;

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, EmptyState, Text } from '@/components/ui';
 import { colors, space } from '@/constants/theme';
 import { restart } from '@/services/direction';
-import { signOut } from '@/services/session';
+import { signOut } from '@/store/account';
 import { directionProps } from '@/utils/bidi';
 
 export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement {

@@ -2,7 +2,7 @@ import type { Agency } from '@agency/core/agency/api';
 import type { Href } from 'expo-router';
 import type { Session } from '@/store/session';
 
-const ANYONE = ['magic', '+not-found', 'portal-return', 'after-consent'];
+const ANYONE = ['magic', '+not-found', 'after-consent'];
 const SIGNED_OUT = ['welcome', 'register'];
 /** These work without a membership, and while the agency is locked. */
 const PERSONAL = [

@@ -1,1 +1,0 @@
-export { useLeaveGuard } from '@/components/ui/use-leave-guard';
