@@ -39,6 +39,10 @@ export interface RosterOptions {
   seed?: number;
 }
 
+export function inventedManager(index: number): string {
+  return `coach${index + 1}@example.com`;
+}
+
 /** A tenth of the roster has just joined, a tenth has left, and a twentieth was renamed. */
 export function inventedRoster({ size, asOf, seed = 0 }: RosterOptions): InventedCreator[] {
   const managers = Math.max(3, Math.round(size / CREATORS_PER_MANAGER));
@@ -54,7 +58,7 @@ export function inventedRoster({ size, asOf, seed = 0 }: RosterOptions): Invente
       id: `${INVENTED_ID_PREFIX}${String(index).padStart(5, '0')}1`,
       handle: `${words.join('.')}${round || ''}`,
       displayName: words.map((word) => word.charAt(0).toUpperCase() + word.slice(1)).join(' '),
-      manager: `coach${manager + 1}@example.com`,
+      manager: inventedManager(manager),
       group: `Team ${Math.floor(manager / MANAGERS_PER_GROUP) + 1}`,
       joinedOn: index % 10 === 9 ? eventDay : addDays('2024-01-01', (index * 37) % 365),
       returning: index % 60 === 19,
