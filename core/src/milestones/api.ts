@@ -2,15 +2,15 @@ import { z } from 'zod';
 import { was } from '../contract/edits';
 import type { Endpoints } from '../contract/endpoint';
 import { count, day, idParams } from '../contract/fields';
-import { MILESTONE_DAYS, MILESTONE_KINDS, type Goal, type Milestone } from './milestones';
+import { MILESTONE_DAYS, MILESTONE_KINDS, type Minimums, type Milestone } from './milestones';
 
-function goalWithin(days: number): z.ZodObject<Record<keyof Goal, z.ZodInt>> {
+function minimumsWithin(days: number): z.ZodObject<Record<keyof Minimums, z.ZodInt>> {
   return z.object({ liveDays: count.max(days), liveHours: count.max(days * 24) });
 }
 
 export const milestoneCriteria = z.object({
-  t14: goalWithin(MILESTONE_DAYS.t14),
-  t30: goalWithin(MILESTONE_DAYS.t30),
+  t14: minimumsWithin(MILESTONE_DAYS.t14),
+  t30: minimumsWithin(MILESTONE_DAYS.t30),
 });
 
 const bounds = z.object({ least: count, most: count.nullable() });

@@ -15,11 +15,11 @@ export type MilestoneKind = (typeof MILESTONE_KINDS)[number];
 
 export const MILESTONE_DAYS: Record<MilestoneKind, number> = { t14: 14, t30: 30 };
 
-export interface Goal {
+export interface Minimums {
   liveDays: number;
   liveHours: number;
 }
-export type MilestoneCriteria = Record<MilestoneKind, Goal>;
+export type MilestoneCriteria = Record<MilestoneKind, Minimums>;
 
 export const DEFAULT_MILESTONE_CRITERIA: MilestoneCriteria = {
   t14: { liveDays: 7, liveHours: 10 },
@@ -41,7 +41,7 @@ export interface Bounds {
 export interface Milestone {
   kind: MilestoneKind;
   dueDate: Day;
-  criteria: Goal;
+  criteria: Minimums;
   /** `null` when no figures state the measure. */
   liveDays: Bounds | null;
   liveMinutes: Bounds | null;
@@ -85,7 +85,7 @@ function boundsWithin({ curve, finished }: Series, first: number, last: number):
 
 function measureWindow(
   measure: 'liveDays' | 'liveMinutes',
-  goal: number,
+  minimum: number,
   lastDay: Day,
   { joinedOn, readingsIn }: MilestoneInputs,
 ): { bounds: Bounds | null; met: boolean | null } {
@@ -101,8 +101,8 @@ function measureWindow(
     stated ||= series.total !== null;
   }
   let met: boolean | null = null;
-  if (bounds.least >= goal) met = true;
-  else if (bounds.most !== null && bounds.most < goal) met = false;
+  if (bounds.least >= minimum) met = true;
+  else if (bounds.most !== null && bounds.most < minimum) met = false;
   return { bounds: stated ? bounds : null, met };
 }
 

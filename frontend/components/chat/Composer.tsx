@@ -27,7 +27,7 @@ export function Composer({ threadId, onSent }: Props): ReactElement {
   const [text, type] = useDraft(threadId);
   const checked = messageBody.safeParse(text);
   const problem = text.trim() === '' ? undefined : checked.error?.issues[0]?.code;
-  const tooLong = t('form.tooLong', { limit: LIMITS.messageCharacters });
+  const tooLong = t('form.tooLong', { count: LIMITS.messageCharacters });
 
   function send(): void {
     if (!checked.success || !canEdit) return;

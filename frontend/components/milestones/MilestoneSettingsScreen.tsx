@@ -46,20 +46,20 @@ type Props = { criteria: MilestoneCriteria };
 
 function CriteriaForm({ criteria }: Props): ReactElement {
   const { t } = useTranslation();
-  const { language } = useFormat();
+  const { locale } = useFormat();
   const { isOwner, canEdit } = useAgency();
   const editable = isOwner && canEdit;
   const store = useWrite(setMilestoneCriteria, { quiet: true });
   const form = useSavingForm({
     schema: fields,
     values: {
-      t14Days: asTyped(criteria.t14.liveDays, language),
-      t14Hours: asTyped(criteria.t14.liveHours, language),
-      t30Days: asTyped(criteria.t30.liveDays, language),
-      t30Hours: asTyped(criteria.t30.liveHours, language),
+      t14Days: asTyped(criteria.t14.liveDays, locale),
+      t14Hours: asTyped(criteria.t14.liveHours, locale),
+      t30Days: asTyped(criteria.t30.liveDays, locale),
+      t30Hours: asTyped(criteria.t30.liveHours, locale),
     },
     toInput: (typed) =>
-      Object.fromEntries(Object.entries(typed).map(([name, text]) => [name, readWhole(text, language)])),
+      Object.fromEntries(Object.entries(typed).map(([name, text]) => [name, readWhole(text, locale)])),
     save: ({ edits }) => store.run({ body: edits }),
     onSaved: () => toast(t('common.saved')),
   });

@@ -25,14 +25,14 @@ type Props = { criteria: EligibilityCriteria };
 
 function CriteriaForm({ criteria }: Props): ReactElement {
   const { t } = useTranslation();
-  const { language } = useFormat();
+  const { locale } = useFormat();
   const { isOwner, canEdit } = useAgency();
   const editable = isOwner && canEdit;
   const store = useWrite(setEligibilityCriteria, { quiet: true });
   const form = useSavingForm({
     schema: eligibilityCriteria,
-    values: { ...criteria, minFollowers: asTyped(criteria.minFollowers, language) },
-    toInput: (typed) => ({ ...typed, minFollowers: readWhole(typed.minFollowers, language) }),
+    values: { ...criteria, minFollowers: asTyped(criteria.minFollowers, locale) },
+    toInput: (typed) => ({ ...typed, minFollowers: readWhole(typed.minFollowers, locale) }),
     save: ({ edits }) => store.run({ body: edits }),
     onSaved: () => toast(t('common.saved')),
   });

@@ -20,7 +20,7 @@ type Props = { recruit?: Recruit };
 /** Edits `recruit`, or adds one. */
 export function RecruitForm({ recruit }: Props): ReactElement {
   const { t } = useTranslation();
-  const { language } = useFormat();
+  const { locale } = useFormat();
   const { canEdit } = useAgency();
   const create = useWrite(createRecruit, { quiet: true });
   const update = useWrite(updateRecruit, { quiet: true });
@@ -31,16 +31,16 @@ export function RecruitForm({ recruit }: Props): ReactElement {
     values: {
       name: recruit?.name ?? '',
       handle: recruit?.handle ?? '',
-      followers: recruit ? asTyped(recruit.followers, language) : '',
-      liveDaysLast30: asTyped(recruit?.liveDaysLast30 ?? 0, language),
+      followers: recruit ? asTyped(recruit.followers, locale) : '',
+      liveDaysLast30: asTyped(recruit?.liveDaysLast30 ?? 0, locale),
       ageConfirmed: recruit?.ageConfirmed ?? false,
       noOtherAgency: recruit?.noOtherAgency ?? false,
       notes: recruit?.notes ?? '',
     },
     toInput: (typed) => ({
       ...typed,
-      followers: readWhole(typed.followers, language),
-      liveDaysLast30: readWhole(typed.liveDaysLast30, language),
+      followers: readWhole(typed.followers, locale),
+      liveDaysLast30: readWhole(typed.liveDaysLast30, locale),
     }),
     save: ({ body, edits }) =>
       recruit ? update.run({ params: { id: recruit.id }, body: edits }) : create.run({ body }),
