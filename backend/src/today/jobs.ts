@@ -20,7 +20,7 @@ async function buildLists(services: Services, agencyId: string): Promise<void> {
     .execute();
   const lists: PersonalList[] = [];
   for (const member of members) {
-    lists.push(await listFor(seenBy(agency, member)));
+    lists.push(await listFor(seenBy(agency, member), { afresh: true }));
     await setImmediate();
   }
   await writeAgency(services, agencyId, async (scope) => {

@@ -37,8 +37,17 @@ function basisOf({ agency, today }: Scope, { changes, followUps }: ListInputs): 
   return createHash('sha256').update(JSON.stringify(parts)).digest('base64url');
 }
 
+async function storedList({ db, member }: PersonScope, basis: string): Promise<BuiltMorning | undefined> {
+  const row = await db
+    .selectFrom('morningLists')
+    .select('list')
+    .where((list) => list.and({ membershipId: member.id, basis }))
+    .executeTakeFirst();
+  return row && (JSON.parse(row.list) as BuiltMorning);
+}
+
 /** The stored list while nothing behind it has changed, and otherwise one worked out now. Never call it in a write. */
-export async function listFor(scope: PersonScope): Promise<PersonalList> {
+export async function listFor(scope: PersonScope, { afresh = false } = {}): Promise<PersonalList> {
   const membershipId = scope.member.id;
   const appearances = await appearancesSince(scope, scope.today);
   // A follow-up keeps its place on the list of whoever closed it there today, so that they can undo that.
@@ -48,15 +57,11 @@ export async function listFor(scope: PersonScope): Promise<PersonalList> {
   );
   const inputs = { followUps, changes: await criteriaChanges(scope) };
   const basis = basisOf(scope, inputs);
-  const stored = await scope.db
-    .selectFrom('morningLists')
-    .select('list')
-    .where((row) => row.and({ membershipId, basis }))
-    .executeTakeFirst();
+  const stored = afresh ? undefined : await storedList(scope, basis);
   return {
     membershipId,
     basis,
-    built: stored ? (JSON.parse(stored.list) as BuiltMorning) : await building(buildMorning, scope, inputs),
+    built: stored ?? (await building(buildMorning, scope, inputs)),
     isStored: stored !== undefined,
     appearances: new Map(appearances.map((appearance) => [appearance.creatorId, appearance])),
     followUps,
