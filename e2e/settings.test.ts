@@ -40,16 +40,24 @@ test('a user changes their briefing time, name and password', async () => {
 
 test("the owner changes the agency's name, time zone and currency", async () => {
   const owner = await seedAgency(app.server);
+  const params = { id: (await seedAgent(app.server, owner)).membershipId };
+  await owner.call('setBonusRule', { params, body: { type: 'per_creator_on_target', value: '40' } });
   const page = await app.open('/settings/agency', { as: owner });
   await page.getByLabel('Agency name').fill('Night Owls');
   await choose(page, 'Time zone', 'Sao Paulo');
   await choose(page, 'Currency', 'BRL');
+  await save(page);
+  await page.getByRole('textbox', { name: /BRL/ }).fill('280');
   await save(page);
   await expectPage(page.getByText('Saved', { exact: true })).toBeVisible();
   expect(await owner.call('getAgency')).toMatchObject({
     name: 'Night Owls',
     timeZone: 'America/Sao_Paulo',
     currency: 'BRL',
+  });
+  expect((await owner.call('listAgents')).agents[0].bonus).toMatchObject({
+    currency: 'BRL',
+    rule: { value: '280' },
   });
 });
 
