@@ -41,7 +41,10 @@ test('a user changes their briefing time, name and password', async () => {
 test("the owner changes the agency's name, time zone and currency", async () => {
   const owner = await seedAgency(app.server);
   const params = { id: (await seedAgent(app.server, owner)).membershipId };
-  await owner.call('setBonusRule', { params, body: { type: 'per_creator_on_target', value: '40' } });
+  await owner.call('setBonusRule', {
+    params,
+    body: { rule: { type: 'per_creator_on_target', value: '40' } },
+  });
   const page = await app.open('/settings/agency', { as: owner });
   await page.getByLabel('Agency name').fill('Night Owls');
   await choose(page, 'Time zone', 'Sao Paulo');

@@ -1,11 +1,5 @@
 import type { Day } from '@agency/core/calendar/dates';
 import { Cron } from 'croner';
-import dayjs from 'dayjs';
-import timezone from 'dayjs/plugin/timezone.js';
-import utc from 'dayjs/plugin/utc.js';
-
-dayjs.extend(utc);
-dayjs.extend(timezone);
 
 /** The only source of the time. */
 export type Clock = () => Date;
@@ -29,8 +23,14 @@ export function latestExpiry(now: Date, lifetimeMs: number): string {
   return after(now, lifetimeMs + SKEW_MS).toISOString();
 }
 
+/** Making a format takes far longer than using one. Swedish writes a day as YYYY-MM-DD. */
+const dayFormats = new Map<string, Intl.DateTimeFormat>();
+
 export function dayInZone(instant: Date, timeZone: string): Day {
-  return dayjs(instant).tz(timeZone).format('YYYY-MM-DD');
+  const key = timeZone.toLowerCase();
+  const format = dayFormats.get(key) ?? new Intl.DateTimeFormat('sv-SE', { timeZone });
+  dayFormats.set(key, format);
+  return format.format(instant);
 }
 
 /** The first time after `instant` that the zone's clocks show `hour` o'clock. */

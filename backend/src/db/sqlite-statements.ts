@@ -30,7 +30,10 @@ function prepare(connection: Sqlite.Database, sql: string): Prepared {
     .raw()
     .columns()
     .map(({ name }) => name);
-  const blank = Object.fromEntries<unknown>(names.map((name) => [name, null]));
+  // A parsed object holds its fields in place, which makes it quick to copy.
+  const blank: Record<string, unknown> = JSON.parse(
+    JSON.stringify(Object.fromEntries(names.map((name) => [name, null]))),
+  );
   const toRow = (values: unknown[]): object => {
     const row = { ...blank };
     names.forEach((name, index) => (row[name] = values[index]));
