@@ -33,7 +33,7 @@ export interface Envelope {
   socketId?: string;
 }
 
-const TIMEOUT_MS = { first: 15_000, second: 45_000, file: 180_000 };
+const TIMEOUT_MS = { first: 15_000, second: 45_000, long: 300_000 };
 const GATEWAY_FAILURES = [502, 503, 504];
 const REFUSAL_CODE = /^[a-z_]+$/;
 
@@ -84,9 +84,9 @@ export async function send(
   envelope: Envelope,
 ): Promise<Outcome<AxiosResponse>> {
   const request = requestFor(endpoint, input, envelope);
-  const long = endpoint.upload || endpoint.reply === 'file';
+  const long = endpoint.slow || endpoint.upload || endpoint.reply === 'file';
   const attempt = (timeout: number): Promise<AxiosResponse | null> =>
-    client.request({ ...request, timeout: long ? TIMEOUT_MS.file : timeout }).catch(() => null);
+    client.request({ ...request, timeout: long ? TIMEOUT_MS.long : timeout }).catch(() => null);
 
   const response = (await attempt(TIMEOUT_MS.first)) ?? (await attempt(TIMEOUT_MS.second));
   if (!response) return { ok: false, error: { code: 'offline', status: 0, details: {} } };

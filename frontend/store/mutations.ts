@@ -65,7 +65,12 @@ export function injectMutation<Calls extends Record<Name, Endpoint>, Name extend
   type E = Calls[Name];
   const contract = calls[name];
   const writes = contract.method !== 'GET';
-  const { invalidatesTags = [], optimistic, onReply, saves = writes && !contract.upload } = options;
+  const {
+    invalidatesTags = [],
+    optimistic,
+    onReply,
+    saves = writes && !contract.upload && !contract.slow,
+  } = options;
   const inputOf = (call: AnyInput): Input<E> => call as Input<E>;
   const endpointName = writes ? name : `${name}Once`;
 

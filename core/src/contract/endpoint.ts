@@ -11,6 +11,8 @@ export interface Endpoint {
   body?: z.ZodType;
   /** The request is multipart, with one or more `file` fields. */
   upload?: true;
+  /** Its answer can take minutes. */
+  slow?: true;
   /** JSON of this shape, or a download. */
   reply: z.ZodType | 'file';
 }
