@@ -13,7 +13,7 @@ import {
 } from '../access/creators';
 import type { Scope, WriteScope } from '../access/scope';
 import { logActivity } from '../agencies/activity';
-import { touchRoster } from '../agencies/agencies';
+import { touchCreators } from '../creators/changes';
 import { inBatches } from '../db/batches';
 import { putRows } from '../db/put-rows';
 import { flag } from '../db/flag';
@@ -55,7 +55,10 @@ async function announceMoves(scope: WriteScope, moves: readonly Move[]): Promise
     scope,
     moves.flatMap(({ fromId, toId }) => [fromId, toId]),
   );
-  await touchRoster(scope, { creatorIds: moves.map(({ creatorId }) => creatorId) });
+  await touchCreators(
+    scope,
+    moves.map(({ creatorId }) => creatorId),
+  );
 }
 
 /** Changes creators' agents. `undoMoves` takes back the moves of one `batchId`. */
