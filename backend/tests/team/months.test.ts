@@ -38,7 +38,7 @@ describe('a move from next month', () => {
   });
 
   test('ends with its receiver, and can name no other month', async () => {
-    const { server, owner, ana, ben, a1, assign } = await twoAgents();
+    const { server, ana, ben, a1, assign } = await twoAgents();
     await expect(assign([a1], ben, '2027-06')).rejects.toThrow('400');
     await assign([a1], ben, '2027-05');
     await ben.call('leaveAgency');
