@@ -11,8 +11,8 @@ async function rosterVersion({ db, agency }: Scope): Promise<number> {
 }
 
 /**
- * `touchRoster` for a change, such as of targets, that shows in these creators' rows alone and moves nobody
- * between agents. Devices then fetch only those rows.
+ * `touchRoster` for a change that shows in these creators' rows alone, such as of their targets or agents.
+ * Devices then fetch only those rows, apart from an agent whose scope has changed.
  */
 export async function touchCreators(scope: WriteScope, creatorIds: readonly string[]): Promise<void> {
   if (creatorIds.length === 0) return;

@@ -14,10 +14,12 @@ const WORTH_KEEPING = 300;
 /** Over all agencies. A row takes about a kilobyte. */
 const KEPT_ROWS = 30_000;
 
+const COMMA = Buffer.from(',');
+
 interface WrittenRoster {
   rosterVersion: number;
   /** Each creator as JSON, by id. */
-  rows: Map<string, string>;
+  rows: Map<string, Buffer>;
 }
 
 /** The large rosters last sent, so that after a small change only the changed rows are read and written again. */
@@ -33,7 +35,7 @@ interface Wanted {
   ifNoneMatch: string | undefined;
 }
 
-async function allRows(scope: MemberScope, { month, leavers }: Wanted, view: string): Promise<string[]> {
+async function allRows(scope: MemberScope, { month, leavers }: Wanted, view: string): Promise<Buffer[]> {
   const kept = written.get(view);
   const changed = kept && (await changedSince(scope, kept.rosterVersion));
   const creators = await (changed
@@ -41,7 +43,9 @@ async function allRows(scope: MemberScope, { month, leavers }: Wanted, view: str
     : listCreators(scope, month, leavers));
   const rows = new Map(changed ? kept.rows : []);
   for (const id of changed ?? []) rows.delete(id);
-  await inBatches(creators, async (batch) => batch.forEach((one) => rows.set(one.id, JSON.stringify(one))));
+  await inBatches(creators, async (batch) =>
+    batch.forEach((one) => rows.set(one.id, Buffer.from(JSON.stringify(one)))),
+  );
   if (rows.size >= WORTH_KEEPING) written.set(view, { rosterVersion: scope.agency.rosterVersion, rows });
   return [...rows.values()];
 }
@@ -72,10 +76,7 @@ export async function rosterReply(scope: MemberScope, services: Services, wanted
     const reply: RosterReply = { ...head, creators: await listSome(scope, month, changed) };
     return new RawReply(200, json, JSON.stringify(reply));
   }
-  const rows = await allRows(scope, wanted, view);
-  return new RawReply(
-    200,
-    { ...json, etag },
-    `${JSON.stringify(head).slice(0, -1)},"creators":[${rows.join()}]}`,
-  );
+  const rows = (await allRows(scope, wanted, view)).flatMap((row) => [COMMA, row]).slice(1);
+  const opening = Buffer.from(`${JSON.stringify(head).slice(0, -1)},"creators":[`);
+  return new RawReply(200, { ...json, etag }, Buffer.concat([opening, ...rows, Buffer.from(']}')]));
 }

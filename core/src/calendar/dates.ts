@@ -21,10 +21,15 @@ export function dayIn(month: Month, number: number): Day {
   return `${month}-${twoDigits(number)}`;
 }
 
+/** A roster asks several times for each of thousands of creators. */
+const monthLengths = new Map<Month, number>();
+
 export function daysInMonth(month: Month): number {
-  const year = Number(month.slice(0, 4));
-  const number = Number(month.slice(5));
-  return (Date.UTC(year, number) - Date.UTC(year, number - 1)) / DAY_MS;
+  const known = monthLengths.get(month);
+  if (known !== undefined) return known;
+  const length = new Date(Date.UTC(Number(month.slice(0, 4)), Number(month.slice(5)), 0)).getUTCDate();
+  monthLengths.set(month, length);
+  return length;
 }
 
 export function firstDayOf(month: Month): Day {

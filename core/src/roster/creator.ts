@@ -1,8 +1,8 @@
 import { monthOf } from '../calendar/dates';
 import { chanceOf } from '../pace/chance';
 import type { Period } from '../pace/display';
-import { isAtRisk, paceOf, progressOf, projectedOf, requiredDailyOf } from '../pace/pace';
-import { paceAt, type Pace } from '../pace/progress';
+import { diamondsProgress, isAtRisk, progressOf, requiredDailyOf } from '../pace/pace';
+import { paceAt, projectionOf, type Pace } from '../pace/progress';
 import { SILENT_DAYS } from '../pace/quiet';
 import type { Standing } from '../pace/standing';
 import { daysPaceOf } from '../pace/valid-days';
@@ -29,9 +29,10 @@ function hoursPaceOf(creator: Creator, time: LiveTime, { month }: Period): Pace 
 /** Fills in everything that follows from the targets. It writes in place, since a roster does this thousands of times. */
 function judge(creator: Creator, time: LiveTime, period: Period): Creator {
   const { month, today } = period;
-  creator.projected = projectedOf(creator, month);
+  const progress = diamondsProgress(creator, month);
+  creator.projected = projectionOf(progress);
   creator.requiredDaily = requiredDailyOf(creator, month, today);
-  creator.pace = paceOf(creator, month);
+  creator.pace = paceAt(progress);
   creator.atRisk = isAtRisk(creator, month, today);
   creator.chance = chanceOf(creator, month);
   creator.daysPace = daysPaceOf(creator);
