@@ -184,7 +184,7 @@ test('tiers, days, hours, odds and milestones lead from the list to the page and
   const calls = [];
   page.on(
     'request',
-    (request) => request.url().includes('/api/') && calls.push(new URL(request.url()).pathname),
+    (request) => request.url().includes('/api/creators') && calls.push(new URL(request.url()).pathname),
   );
   await row(page, 'star').click();
   await expectPage(page.getByRole('img', { name: /140,000 to tier 8: Needs 6,667 a day/ })).toBeVisible();

@@ -43,6 +43,12 @@ export function awaitsFinalFigures(progress: Pick<Coverage, 'finishedThrough'>, 
   return isPast(period) && !isFinal(progress, period.month);
 }
 
+/** The same, for someone of whom anything is expected: not a leaver, nor one with no figures and no target. */
+export function isAwaited(creator: Earnings, period: Period): boolean {
+  const isEmpty = creator.figuresThrough === null && creator.target === null;
+  return !isEmpty && !hasStopped(creator) && awaitsFinalFigures(creator, period);
+}
+
 /** A month that is over has no pace any more: it is reached, missed, or not known yet. */
 export function shownPace(
   creator: Pick<Coverage, 'finishedThrough'> & { pace: Pace },

@@ -1,5 +1,5 @@
-import { hasStopped, type Earnings } from '@agency/core/pace/pace';
-import { awaitsFinalFigures, expectedShare, reachedShare, type Period } from '@agency/core/pace/display';
+import type { Earnings } from '@agency/core/pace/pace';
+import { expectedShare, isAwaited, reachedShare, type Period } from '@agency/core/pace/display';
 import { asOfDay } from '@agency/core/pace/explanation';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -30,9 +30,7 @@ export function Headline({ diamonds, progress, period, decimals = 0, compact = f
   const { target, figuresThrough } = progress;
   const share = reachedShare(progress, decimals);
   const expected = expectedShare(progress, period);
-  const isEmpty = figuresThrough === null && target === null;
   const size = compact ? 'compact' : wide ? 'wide' : 'phone';
-  const awaiting = !hasStopped(progress) && !isEmpty && awaitsFinalFigures(progress, period);
   const date = format.day(figuresThrough);
   return (
     <Column gap={compact ? 0 : space.sm}>
@@ -73,7 +71,7 @@ export function Headline({ diamonds, progress, period, decimals = 0, compact = f
           </Text>
         </Row>
       )}
-      {awaiting && (
+      {isAwaited(progress, period) && (
         <Row>
           <Tag label={t('pace.awaiting')} {...PACE_LOOK.awaiting} tone="amber" />
         </Row>
