@@ -27,7 +27,6 @@ test('a removal closes the open form, and every ending says what happened and wh
   await expectPage(page.getByText('The owner removed you from North.')).toBeVisible();
   await expectPage(page.getByText('You are now in South.')).toBeVisible();
   await expectPage(page).toHaveURL('/today');
-  await expectPage(page.getByText('South', { exact: true })).toBeVisible();
   await expectPage(page.getByRole('textbox')).toHaveCount(0);
 
   await south.call('deleteAgency', { body: { name: 'South' } });

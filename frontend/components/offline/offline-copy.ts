@@ -37,12 +37,11 @@ export async function copyForOffline(
     prefetch(getToday),
     prefetch(listCreators, rosterInput()),
     prefetch(getRosterCues),
-    prefetch(listMembers),
     prefetch(listThreads),
     prefetch(listMessages, { params: { id: teamId } }),
     prefetch(listRecruits),
     prefetch(getEligibilityCriteria),
-    role === 'owner' ? prefetch(listAgents) : prefetch(getMyBonus),
+    ...(role === 'owner' ? [prefetch(listAgents), prefetch(listMembers)] : [prefetch(getMyBonus)]),
   ]);
   for (let page = 1; stillWanted(); page++) {
     const before = store.getState();
