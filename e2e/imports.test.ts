@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import {
   diamondsOf,
   exportOf,
@@ -156,4 +156,25 @@ test('a deputy uploads, and is shown no history and nobody else’s creator', as
   await button(page, 'Apply import').click();
   await expectPage(page.getByText('The figures are in.')).toBeVisible();
   expect(await diamondsOf(owner)).toBe(777);
+});
+
+test('a backfill shows how far it has come', async () => {
+  const page = await app.open('/import', { as: await seedAgency(app.server) });
+  const days = ['2027-01-31', '2027-02-28', '2027-03-31', '2027-04-09'];
+  await chooseFiles(page, ...days.map((day) => exportOf(day, [row(1, 'ana', 100)], `${day}.csv`)));
+  await button(page, 'Apply import').waitFor();
+
+  // The agency's fourth write, after the import's record and two of its months, waits until the bar is seen.
+  const { database } = app.server.services;
+  const { transact } = database;
+  const halfway = page.getByRole('dialog').getByText('Importing… 50%').waitFor();
+  let writes = 0;
+  const spy = vi.spyOn(database, 'transact').mockImplementation(async (work, agencyId) => {
+    if (agencyId && ++writes === 4) await halfway;
+    return transact(work, agencyId);
+  });
+  onTestFinished(() => spy.mockRestore());
+  await button(page, 'Apply import').click();
+  await halfway;
+  await expectPage(page.getByText('The figures are in.')).toBeVisible();
 });

@@ -10,8 +10,6 @@ import { decodeReadings } from './readings-codec';
 /** A creator's readings for a month; empty where there are none. */
 export type ReadingsLookup = (creatorId: string, month: Month) => Reading[];
 
-export type { ReadingsByCreator };
-
 async function rowsOfMonth(
   scope: Scope,
   creatorIds: readonly string[],

@@ -1,11 +1,12 @@
 import type { ImportChoices } from '@agency/core/imports/api';
 import type { ImportDraft } from '@agency/core/imports/draft';
 import { stepsOf } from '@agency/core/imports/steps';
-import { undoRecordWith } from '@agency/core/imports/undo';
+import { touchOf, undoRecordWith } from '@agency/core/imports/undo';
 import type { Scope } from '../access/scope';
 import { requireUnpaidRoom } from '../access/unpaid';
 import { logActivity } from '../agencies/activity';
 import { touchRoster } from '../agencies/agencies';
+import { mapInBatches } from '../db/batches';
 import type { ImportRow } from '../db/tables/imports';
 import { notFound, refuse } from '../refusal';
 import { assignByManager } from '../team/managers';
@@ -51,7 +52,7 @@ export function requireNoBlindLowering(scope: Scope, draft: ImportDraft): void {
 async function storing(reading: Scope, row: ImportRow, work: ImportWork, draft: ImportDraft): Promise<Store> {
   const changes = await changesOf(reading, draft, row.number);
   const months = changes.revisions.map(({ month }) => month);
-  const undo = undoRecordWith(undoRecordOf(row), months, changes.creators);
+  const undo = undoRecordWith(undoRecordOf(row), months, await mapInBatches(changes.creators, touchOf));
   const progress = { undo: JSON.stringify(undo), work: advanced(work) };
   return async (scope) => {
     await writeChanges(scope, changes);

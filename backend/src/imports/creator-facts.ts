@@ -6,6 +6,11 @@ import { inBatches } from '../db/batches';
 /** PostgreSQL may walk the whole agency for each statement, so they are few and large. */
 const IDS_PER_UPDATE = 2500;
 
+export interface FactsChange {
+  before: CreatorFacts;
+  after: CreatorFacts;
+}
+
 export function loadFacts(scope: Scope): Promise<CreatorFacts[]> {
   return visibleCreators(scope)
     .select(['id', ...FACTS])
@@ -13,16 +18,15 @@ export function loadFacts(scope: Scope): Promise<CreatorFacts[]> {
 }
 
 /** Writes what differs, and returns the creators whose standings that puts out of date. */
-export async function rewriteFacts(
-  scope: WriteScope,
-  changes: readonly { before: CreatorFacts; after: CreatorFacts }[],
-): Promise<string[]> {
+export async function rewriteFacts(scope: WriteScope, changes: readonly FactsChange[]): Promise<string[]> {
   // Usually nothing but the stamp changes, and alike for everyone, so equal changes share a statement.
   const idsByChange = new Map<string, string[]>();
-  for (const { before, after } of changes) {
-    const change = JSON.stringify(differenceOf(after, before));
-    if (change !== '{}' && !idsByChange.get(change)?.push(after.id)) idsByChange.set(change, [after.id]);
-  }
+  await inBatches(changes, async (batch) => {
+    for (const { before, after } of batch) {
+      const change = JSON.stringify(differenceOf(after, before));
+      if (change !== '{}' && !idsByChange.get(change)?.push(after.id)) idsByChange.set(change, [after.id]);
+    }
+  });
   await inBatches([...idsByChange], async (batch) => {
     for (const [change, ids] of batch) {
       const update = updateCreators(scope).set(JSON.parse(change) as Partial<CreatorFacts>);

@@ -1,4 +1,10 @@
-import { mayBeOnePerson, mergedFacts, mergedReadings, mergedUndoRecords } from '@agency/core/imports/merging';
+import {
+  areListedApart,
+  mayBeOnePerson,
+  mergedFacts,
+  mergedReadings,
+  mergedUndoRecords,
+} from '@agency/core/imports/merging';
 import type { CreatorFacts } from '@agency/core/imports/register';
 import { sql } from 'kysely';
 import { requireCreator } from '../access/creators';
@@ -58,8 +64,12 @@ async function mergeFigures(scope: WriteScope, goneId: string, keptId: string): 
   const revisions: Revision[] = [];
   for (const { month } of months) {
     const stored = await loadStoredMonth(scope, [keptId, goneId], month);
-    const readings = mergedReadings(stored.get(keptId) ?? [], stored.get(goneId) ?? []);
-    revisions.push({ month, rows: [revisedRow(keptId, readings)] });
+    const [kept = [], gone = []] = [stored.get(keptId), stored.get(goneId)];
+    if (areListedApart(kept, gone)) {
+      const message = 'One file lists both, each with their own diamonds, so they are different accounts';
+      refuse('different_creators', message, { reason: 'listed_apart' });
+    }
+    revisions.push({ month, rows: [revisedRow(keptId, mergedReadings(kept, gone))] });
   }
   await writeRevisions(scope, revisions);
 }
@@ -114,6 +124,7 @@ export async function mergeCreators(scope: WriteScope, keptId: string, goneId: s
     await rewriteFacts(scope, [{ before: kept, after: mergedFacts(kept, gone) }]),
   );
   if (gone.agentId !== null && gone.agentId !== kept.agentId) {
+    // When both had an agent, the history says that the second record came from its own.
     const fromId = kept.agentId && gone.agentId;
     await moveCreators(scope, [{ creatorId: keptId, fromId, toId: kept.agentId ?? gone.agentId }], 'owner');
   }

@@ -1,8 +1,9 @@
-import type { CreatorFacts } from '@agency/core/imports/register';
+import { monthOf } from '@agency/core/calendar/dates';
 import { beforeTouch } from '@agency/core/imports/undo';
 import { updateCreators, visibleCreators } from '../access/creators';
 import type { Scope, WriteScope } from '../access/scope';
 import { logActivity } from '../agencies/activity';
+import { dayInZone } from '../clock';
 import { inBatches } from '../db/batches';
 import type { ImportRow } from '../db/tables/imports';
 import { refreshStandings } from '../figures/standings';
@@ -12,7 +13,7 @@ import { retargetAfterUndo } from '../targets/month-start';
 import { withOwnTargets } from '../targets/records';
 import { undoMoves } from '../team/moves';
 import { afterFigures } from './after-figures';
-import { loadFacts, rewriteFacts } from './creator-facts';
+import { loadFacts, rewriteFacts, type FactsChange } from './creator-facts';
 import {
   advanced,
   findImport,
@@ -56,16 +57,40 @@ async function dropAdded(scope: WriteScope, added: ReadonlySet<string>): Promise
   );
 }
 
+/** The months that have closed since the import ended with the statuses and joining days that it gave. */
+async function restoreClosedRosters(
+  { db, agency }: WriteScope,
+  restored: readonly FactsChange[],
+  appliedAt: string,
+): Promise<void> {
+  const since = monthOf(dayInZone(new Date(appliedAt), agency.timeZone));
+  if (since >= agency.openMonth) return;
+  const changed = restored.filter(
+    ({ before, after }) => before.status !== after.status || before.joinedOn !== after.joinedOn,
+  );
+  await inBatches(changed, async (batch) => {
+    for (const { id, status, joinedOn } of batch.map(({ after }) => after)) {
+      await db
+        .updateTable('closedRosters')
+        .set({ status, joinedOn })
+        .where('creatorId', '=', id)
+        .where('month', '>=', since)
+        .execute();
+    }
+  });
+}
+
 /** Takes back what the import did to creators, once its figures are gone. */
 async function restoreCreators(scope: WriteScope, row: ImportRow): Promise<void> {
   const touches = new Map(undoRecordOf(row).creators.map((touch) => [touch[0], touch]));
   const added = new Set<string>();
-  const restored: { before: CreatorFacts; after: CreatorFacts }[] = [];
+  const restored: FactsChange[] = [];
   for (const creator of await loadFacts(scope)) {
     const earlier = beforeTouch(creator, touches.get(creator.id));
     if (earlier === null) added.add(creator.id);
     else if (earlier !== creator) restored.push({ before: creator, after: earlier });
   }
+  await restoreClosedRosters(scope, restored, row.appliedAt);
   await refreshStandings(scope, await rewriteFacts(scope, restored));
   await undoMoves(scope, row.id);
   await dropAdded(scope, added);

@@ -1,5 +1,6 @@
 import { monthsWith } from '@agency/core/imports/answers';
 import { expect, test } from 'vitest';
+import { seedDeputy } from '../support/seed';
 import { diamondsOf, exportOf, importFiles, leaver, rosterOf, row } from './exports';
 import { setUp } from './set-up';
 
@@ -105,4 +106,28 @@ test('a leaver’s handle can already be someone else’s', async () => {
   await load('2027-04-04', [ana]);
   await load('2027-04-05', [leaver('ana', 1100), row(2, 'ana', 7)]);
   expect(await diamondsOf(owner)).toBe(1107);
+});
+
+test('the owner is still asked about those who went missing while a deputy uploaded', async () => {
+  const { server, owner, load, preview, apply } = await setUp();
+  const deputy = await seedDeputy(server, owner);
+  await load('2027-04-03', [ana, row(2, 'bo', 200)]);
+  const rows = [ana, leaver('', 250)];
+  for (const day of ['2027-04-04', '2027-04-05']) await importFiles(deputy, exportOf(day, rows));
+  const asked = await preview('2027-04-06', rows);
+  expect(asked.questions).toMatchObject([{ creator: { handle: 'bo' } }]);
+  await apply(asked);
+  expect((await preview('2027-04-07', rows)).questions).toEqual([]);
+});
+
+test.each([
+  ['a single day', '2027-04-02 ~ 2027-04-02', 70],
+  ['the month so far', '2027-04-02', 140],
+])('%s, exported again after someone has left, does not count them twice', async (_, period, diamonds) => {
+  const { owner, load } = await setUp();
+  const idle = row(1, 'ana', 0);
+  for (const day of ['01', '02', '03'])
+    await load(`2027-04-${day} ~ 2027-04-${day}`, [idle, row(2, 'bo', 70)]);
+  await load(period, [idle, leaver('', diamonds)]);
+  expect(await diamondsOf(owner)).toBe(210);
 });

@@ -117,3 +117,10 @@ test('a deleted creator leaves the totals, and undo does not bring them back', a
   await undo(second);
   expect(Object.keys(await rosterOf(owner))).toEqual(['ana']);
 });
+
+test('two records to which one file gives diamonds of their own are not merged, and lose nothing', async () => {
+  const { owner, ana, renamed, merge } = await twoRecords();
+  const before = await rosterOf(owner);
+  expect(await merge(ana, renamed)).toBe('409 different_creators');
+  expect(await rosterOf(owner)).toEqual(before);
+});

@@ -48,6 +48,9 @@ test('after a month end it gives back the targets that were not carried over', a
     diamondsTarget: 30_000,
   }));
   await owner.call('setTargets', { body: { month: '2027-04', targets } });
+  const statuses = async (member) =>
+    Object.values(await rosterOf(member, '2027-04')).map(({ status }) => status);
+  const before = await statuses(owner);
   const wrong = await preview('2027-04-09', rows.slice(0, 4));
   await apply(wrong, { markLeft: wrong.missing.map(({ id }) => id) });
 
@@ -58,6 +61,7 @@ test('after a month end it gives back the targets that were not carried over', a
   expect(await carried()).toBe(120_000);
   await inMay.call('undoImport', { params: { id: wrong.id } });
   expect(await carried()).toBe(300_000);
+  expect(await statuses(inMay)).toEqual(before);
 });
 
 test('a creator whom it added stays, without figures, if they have a note, a message or a target', async () => {

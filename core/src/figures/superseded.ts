@@ -3,11 +3,10 @@ import { byLastDay, FIELDS, finishedIn, prevailing, type Reading } from './readi
 
 /** Whether `added` only repeats finished month totals that `known` already has, and so changes no figure. */
 export function onlyRepeats(added: readonly Reading[], known: readonly Reading[], month: Month): boolean {
+  const isFinished = finishedIn(month);
+  const isFinal = (reading: Reading): boolean => reading.from === 1 && isFinished(reading);
   return added.every((reading) => {
     const rivals = known.filter(({ day }) => day === reading.day);
-    if (rivals.length === 0) return false;
-    const isFinished = finishedIn(month);
-    const isFinal = (some: Reading): boolean => some.from === 1 && isFinished(some);
     return (
       isFinal(reading) &&
       FIELDS.every((field) => {
@@ -19,23 +18,24 @@ export function onlyRepeats(added: readonly Reading[], known: readonly Reading[]
   });
 }
 
-/** Of readings that end on one day, those that count, that outdate files yet to come, or that later days add to. */
-function stillNeeded(rivals: Reading[], month: Month): (Reading | undefined)[] {
-  const kinds = [rivals, rivals.filter(({ dated }) => dated), rivals.filter(finishedIn(month))];
-  return [rivals.at(-1), ...kinds.flatMap((kind) => FIELDS.map((field) => prevailing(kind, field).at(-1)))];
-}
-
 /**
  * Drops readings that can never count again. Imports from number `undoableFrom` on can still be undone, so
  * their readings displace no others.
  */
 export function withoutSuperseded(readings: Reading[], month: Month, undoableFrom: number): Reading[] {
   const settled = readings.filter(({ importNumber }) => (importNumber ?? 0) < undoableFrom);
-  const superseded = byLastDay(settled).flatMap((rivals = []) => {
+  const rivalsOn = byLastDay(settled);
+  if (rivalsOn.every((rivals = []) => rivals.length < 2)) return readings;
+  // Besides those that count, the latest dated ones outdate files yet to come, and later days add to finished ones.
+  const kinds = [settled, settled.filter(({ dated }) => dated), settled.filter(finishedIn(month))];
+  const needed = kinds.flatMap((kind) => FIELDS.map((field) => prevailing(kind, field)));
+  return readings.filter((reading) => {
+    const rivals = rivalsOn[reading.day] ?? [];
+    if (!rivals.includes(reading) || reading === rivals.at(-1)) return true;
     // Which of two different periods counts depends on the days before them, and those may yet change.
-    const isOnePeriod = rivals.length > 1 && rivals.every(({ from }) => from === rivals[0]?.from);
-    const needed = isOnePeriod ? stillNeeded(rivals, month) : rivals;
-    return rivals.filter((reading) => !needed.includes(reading));
+    return (
+      rivals.some(({ from }) => from !== reading.from) ||
+      needed.some((byDay) => byDay[reading.day] === reading)
+    );
   });
-  return readings.filter((reading) => !superseded.includes(reading));
 }

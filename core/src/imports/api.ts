@@ -22,7 +22,7 @@ const person = z.object({ id, handle: z.string(), displayName: z.string() });
 /** A known creator has gone missing, and one of these leavers' rows may be theirs. */
 const leaverQuestion = z.object({
   creator: person,
-  /** What they have so far in the month, when the rows count from the 1st too. */
+  /** What they already have of the rows' period. */
   diamonds: count.nullable(),
   /** The key of the row that is taken for theirs unless the owner says otherwise. */
   assumed: z.string().nullable(),
@@ -131,6 +131,7 @@ export const importsApi = {
     summary: 'Apply a preview, all or nothing',
     params: idParams,
     body: importChoices,
+    slow: true,
     reply: importRecord,
   },
   undoImport: {
@@ -138,6 +139,7 @@ export const importsApi = {
     path: '/imports/:id/undo',
     summary: 'Take back the newest import that still stands',
     params: idParams,
+    slow: true,
     reply: importRecord,
   },
   listImports: {

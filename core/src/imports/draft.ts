@@ -1,4 +1,4 @@
-import { addMonths, dayOfMonth, lastDayOf, monthOf, type Month } from '../calendar/dates';
+import { addMonths, dayOfMonth, lastDayOf, monthOf, type Day, type Month } from '../calendar/dates';
 import { LIMITS } from '../contract/limits';
 import {
   latestAmounts,
@@ -29,6 +29,8 @@ export interface DraftInputs extends Naming {
   known: readonly CreatorFacts[];
   importNumber: number | null;
   answers: Answers;
+  /** The last day of the newest import about which the owner could be asked; empty for none. */
+  askedThrough: Day;
 }
 
 /** A month's readings in their stored form: those from before the import, and those that it adds. */
@@ -177,16 +179,20 @@ export class ImportDraft {
   }
 
   private absentee(creator: CreatorFacts, round: Round, previousDay: string): Absentee {
-    const totalsIn = (month: Month): Amounts =>
-      latestAmounts(runningTotals(this.storedIn(month, creator.id), month));
-    const month = monthOf(round.from);
+    const [month, from, day] = [monthOf(round.from), dayOfMonth(round.from), dayOfMonth(round.through)];
+    const lastMonth = addMonths(month, -1);
+    const stored = this.storedIn(month, creator.id);
+    const comparable =
+      from === 1
+        ? runningTotals(stored, month).filter((reading) => reading.day <= day)
+        : stored.filter((reading) => reading.from === from && reading.day <= day);
     return {
       creator,
-      soFar: dayOfMonth(round.from) === 1 ? totalsIn(month) : null,
-      lastMonth: totalsIn(addMonths(month, -1)),
+      soFar: latestAmounts(comparable),
+      lastMonth: latestAmounts(runningTotals(this.storedIn(lastMonth, creator.id), lastMonth)),
       justWentMissing:
         creator.status === 'active' &&
-        listedThrough(creator) >= previousDay &&
+        [previousDay, this.inputs.askedThrough].some((since) => listedThrough(creator) >= since) &&
         !isListedAfter(creator, round.stamp),
     };
   }

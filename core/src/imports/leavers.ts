@@ -13,10 +13,10 @@ const MOST_OPTIONS = 8;
 /** A known creator whom no row lists, with the figures held for them. */
 export interface Absentee {
   creator: CreatorFacts;
-  /** The month's totals so far, or `null` when the rows are for a part of it and cannot be compared. */
-  soFar: Amounts | null;
+  /** What they already have of the rows' period. */
+  soFar: Amounts;
   lastMonth: Amounts;
-  /** They are active, and the figures before these listed them. */
+  /** They are active, and were listed by the figures before these, or since the owner was last asked. */
   justWentMissing: boolean;
 }
 
@@ -77,7 +77,7 @@ function optionsFor({ soFar, lastMonth }: Absentee, rows: readonly Row[]): Row[]
 }
 
 function diamondsAtStake({ soFar, lastMonth }: Absentee): number {
-  return (soFar?.diamonds ?? 0) + (lastMonth.diamonds ?? 0);
+  return (soFar.diamonds ?? 0) + (lastMonth.diamonds ?? 0);
 }
 
 /** Finds the absentees behind stray rows by their figures, and says what only the owner can decide. */

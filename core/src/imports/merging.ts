@@ -11,6 +11,18 @@ export function mayBeOnePerson(one: Identity, other: Identity): boolean {
   return one.id !== other.id && (one.portalCreatorId === null || other.portalCreatorId === null);
 }
 
+/** Whether one file gives both records diamonds of their own, so that a merge would lose some. */
+export function areListedApart(one: readonly Reading[], other: readonly Reading[]): boolean {
+  const sourceOf = ({ importNumber, takenAt, from, day }: Reading): string =>
+    [importNumber, takenAt, from, day].join();
+  const earning = (readings: readonly Reading[]): Reading[] => readings.filter(({ diamonds }) => diamonds);
+  return earning(one).some((first) =>
+    earning(other).some(
+      (second) => sourceOf(first) === sourceOf(second) && first.diamonds !== second.diamonds,
+    ),
+  );
+}
+
 /** The record that was listed last has the say, as if its row had been matched. */
 export function mergedFacts(kept: CreatorFacts, other: CreatorFacts): CreatorFacts {
   const hasOwnName = other.handle !== '' && other.displayName !== other.handle;

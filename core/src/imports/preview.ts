@@ -51,14 +51,14 @@ function personOf({ id, handle, displayName }: CreatorFacts): ImportPreview['mis
 function asked({ absentee: { creator, soFar, lastMonth }, rows, assumed }: Question): LeaverQuestion {
   return {
     creator: personOf(creator),
-    diamonds: soFar?.diamonds ?? null,
+    diamonds: soFar.diamonds,
     assumed: assumed?.key ?? null,
     rows: rows.map(({ key, listing, source }) => {
       const month = monthOf(source.from);
       const hasLastMonth = listing.handle !== '' && listing.lastMonth !== null;
       const { diamonds = null, liveMinutes = null } = listing.totals.at(-1) ?? {};
       const shared = [
-        { month, diamonds: soFar?.diamonds ?? 0 },
+        { month, diamonds: soFar.diamonds ?? 0 },
         { month: addMonths(month, -1), diamonds: hasLastMonth ? (lastMonth.diamonds ?? 0) : 0 },
       ];
       return { key, row: listing.row, handle: listing.handle, diamonds, liveMinutes, shared };

@@ -18,10 +18,10 @@ export function touchOf({ before, after }: CreatorChange): Touch {
 export function undoRecordWith(
   record: UndoRecord,
   months: readonly Month[],
-  changes: readonly CreatorChange[],
+  later: readonly Touch[],
 ): UndoRecord {
   const touches = new Map(record.creators.map((touch) => [touch[0], touch]));
-  for (const [id, listedAt, replaced] of changes.map(touchOf)) {
+  for (const [id, listedAt, replaced] of later) {
     const [, , earlier = {}] = touches.get(id) ?? [];
     touches.set(id, [id, listedAt, replaced && earlier && { ...replaced, ...earlier }]);
   }
