@@ -3,6 +3,9 @@ import type { Db } from '../db/database';
 import { refuse } from '../refusal';
 import type { Scope } from './scope';
 import type { Services } from './services';
+import { takeTry } from './throttle';
+
+const AGENCIES_PER_ADDRESS = 30;
 
 type Limited = keyof typeof UNPAID_LIMITS;
 
@@ -29,6 +32,13 @@ export async function requireUnpaidRoom(
     .where('agencyId', '=', agency.id)
     .executeTakeFirstOrThrow();
   if (rows + adding > UNPAID_LIMITS[table]) refusePastLimit(table);
+}
+
+/** Call before the write that creates an agency. Accounts are free, so a limit for each is not enough. */
+export async function limitNewAgencies(services: Services, address: string): Promise<void> {
+  // In local mode every caller is this machine.
+  if (services.config.mode === 'local') return;
+  await takeTry(services, [{ subject: `agency from ${address}`, most: AGENCIES_PER_ADDRESS }]);
 }
 
 /** Call inside the write that creates an agency for this user. */

@@ -14,6 +14,8 @@ const TABLES_OF_WORDS = [
   'agencies',
   'creators',
   'managerMatches',
+  'groupMatches',
+  'morningLists',
   'threads',
   'messages',
   'notes',

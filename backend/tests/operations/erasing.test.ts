@@ -49,7 +49,8 @@ test('what was deleted has left the files when the call answers, and is in no la
   const server = await onSqlite();
   const { ours, theirs } = await seedWorld(server);
   await mixRecruits(server, [ours, theirs]);
-  for (const member of [ours.agent, ours.otherAgent, ours.removedAgent]) await member.call('deleteAccount');
+  for (const member of [ours.agent, ours.otherAgent, ours.removedAgent, ours.cover, ours.deputy])
+    await member.call('deleteAccount');
   await ours.owner.call('updateProfile', { body: { displayName: 'An Unusual Name' } });
   await server.anonymous.call('sendMagicLink', { body: { email: ours.owner.email } });
   const [agencys, person] = [Object.values(ours.mark), [ours.owner.email, 'An Unusual Name']];

@@ -44,7 +44,7 @@ describe('two instances on one database', () => {
 });
 
 test('a lost database gives a clear refusal, and service resumes when it is back', async () => {
-  const cluster = await startCluster();
+  const cluster = await startCluster({ durable: true });
   onTestFinished(() => cluster.remove());
   const server = await freshServer({ env: { DATABASE_URL: cluster.url } });
   const owner = await seedAgency(server);
