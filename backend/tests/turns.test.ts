@@ -1,5 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import { expect, test } from 'vitest';
+import { inFilesTurn } from '../src/files/file-turns';
 import { inTurn } from '../src/workers/turns';
 import { exportOf } from './imports/exports';
 import { freshServer } from './support/fresh-server';
@@ -35,4 +36,16 @@ test("a small upload is answered while neighbours' work of every size is still r
   expect(await owner.outcome('previewImport', { files })).toBe('200');
   finish();
   await Promise.all(neighbours);
+});
+
+test('an agency cannot fill the memory with files that wait, and has its share back afterwards', async () => {
+  const files = new Array(40).fill(Buffer.alloc(1024 * 1024));
+  const send = (agency) => inFilesTurn(agency, files, async () => 'read').catch(({ code }) => code);
+  expect(await Promise.all(['a', 'a', 'a', 'b'].map(send))).toEqual([
+    'read',
+    'read',
+    'too_many_attempts',
+    'read',
+  ]);
+  expect(await send('a')).toBe('read');
 });

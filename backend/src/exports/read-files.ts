@@ -4,11 +4,10 @@ import type { ExportContext } from '@agency/core/imports/export-file';
 import type { SourceFigures } from '@agency/core/imports/source-figures';
 import type { FastifyRequest } from 'fastify';
 import type { Scope } from '../access/scope';
-import { likelyRows } from '../files/file-size';
 import { fileTask } from '../files/file-task';
+import { inFilesTurn } from '../files/file-turns';
 import { uploadedFiles, type Upload } from '../files/uploads';
 import { Refusal, refuse } from '../refusal';
-import { inTurn } from '../workers/turns';
 import { loadColumnChoices } from './column-choices';
 
 /** What one import may bring. */
@@ -74,6 +73,6 @@ export async function withUploadedExports<Result>(
   work: (files: ReadExport[]) => Promise<Result>,
 ): Promise<Result> {
   const uploads = await uploadedFiles(request, MOST.files);
-  const rows = uploads.reduce((sum, { bytes }) => sum + likelyRows(bytes), 0);
-  return inTurn(scope.agency.id, rows, async () => work(await readExports(scope, uploads)));
+  const contents = uploads.map(({ bytes }) => bytes);
+  return inFilesTurn(scope.agency.id, contents, async () => work(await readExports(scope, uploads)));
 }

@@ -1,5 +1,4 @@
 import { hash } from 'node:crypto';
-import { unescape } from 'node:querystring';
 import { MEGABYTE } from '@agency/core/contract/limits';
 import type { FastifyRequest } from 'fastify';
 import { refuse } from '../refusal';
@@ -12,11 +11,13 @@ export interface Upload {
   bytes: Buffer;
 }
 
-/** React Native percent-encodes the name, which would hide the time in it. A lone `%` stays as it is. */
-function fileNameOf(sent: string): string {
-  return unescape(sent)
-    .replace(/\p{Cc}/gu, '')
-    .slice(-LONGEST_FILE_NAME);
+/** React Native percent-encodes a file's name, which would hide the time in it. */
+function decoded(name: string): string {
+  try {
+    return decodeURIComponent(name);
+  } catch {
+    return name;
+  }
 }
 
 /** The request's files: at least one, at most `most`. */
@@ -34,7 +35,8 @@ export async function uploadedFiles(request: FastifyRequest, most: number): Prom
         megabytes: MOST_MEGABYTES,
       });
     }
-    files.push({ name: fileNameOf(part.filename ?? ''), bytes });
+    const name = decoded(part.filename ?? '').replace(/\p{Cc}/gu, '');
+    files.push({ name: name.slice(-LONGEST_FILE_NAME), bytes });
   }
   // An Idempotency-Key covers the body, so other files under the same key are another request.
   request.body = files.map(({ name, bytes }) => [name, hash('sha256', bytes)]);

@@ -3,6 +3,7 @@ import { LIMITS } from '@agency/core/contract/limits';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import writeWorkbook from 'write-excel-file/node';
+import { up as upgradeChoices } from '../../src/db/migrations/017-sources';
 import { sheetsOf } from '../../src/files/sheets';
 import { seedAgency } from '../support/seed';
 import { startTestServer } from '../support/server';
@@ -56,6 +57,14 @@ describe('what is not a table', () => {
     expect(await refusalOf()).toBe('400 invalid_request');
     expect(await owner.outcome('previewImport', { body: {} })).toBe('400 invalid_request');
   });
+});
+
+test.each([
+  ['Donn%C3%A9es%202027_04_10%2009_15%20UTC%2B0.csv', 'Données 2027_04_10 09_15 UTC+0.csv'],
+  ['100% données.csv', '100% données.csv'],
+])('a file sent as %s is called %s', async (sent, name) => {
+  const files = [exportOf('2027-04-09', [{ handle: 'a', diamonds: 1 }], sent)];
+  expect((await owner.call('previewImport', { files })).files).toMatchObject([{ name }]);
 });
 
 describe('limits', () => {
@@ -187,4 +196,23 @@ describe('a file that was saved again', () => {
     ]);
     expect((await rosterOf(owner, '2027-03'))[12345].liveMinutes).toBe(246);
   });
+});
+
+test('columns mapped in an earlier version still hold, and no longer hide the group', async () => {
+  const mapper = await seedAgency(server);
+  const earlier = { 'when:': 'period', who: 'handle', gems: 'diamonds', group: null, agent: null };
+  await server.write(mapper.agencyId, async ({ db }) => {
+    const rows = Object.entries(earlier).map(([header, field]) => ({
+      agencyId: mapper.agencyId,
+      header,
+      field,
+    }));
+    await db.insertInto('columnChoices').values(rows).execute();
+    await upgradeChoices(db);
+  });
+  const files = [
+    { name: 'own.csv', bytes: 'When:,Who,Gems,Group,Agent\n2027-04-01 ~ 2027-04-09,ana,5,North,x' },
+  ];
+  const [{ fields }] = (await mapper.call('previewImport', { files })).files;
+  expect(fields).toEqual(['period', 'handle', 'diamonds', 'group', null]);
 });
