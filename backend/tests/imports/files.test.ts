@@ -213,6 +213,6 @@ test('columns mapped in an earlier version still hold, and no longer hide the gr
   const files = [
     { name: 'own.csv', bytes: 'When:,Who,Gems,Group,Agent\n2027-04-01 ~ 2027-04-09,ana,5,North,x' },
   ];
-  const [{ fields }] = (await mapper.call('previewImport', { files })).files;
-  expect(fields).toEqual(['period', 'handle', 'diamonds', 'group', null]);
+  const [{ layout }] = (await mapper.call('previewImport', { files })).files;
+  expect(layout.fields).toEqual(['period', 'handle', 'diamonds', 'group', null]);
 });
