@@ -3,28 +3,24 @@ import type { Creator } from '@agency/core/roster/api';
 import type { ClearedTargets, TargetBaseline } from '@agency/core/targets/api';
 import { baselinesOf, type CreatorBaseline } from '@agency/core/targets/baseline';
 import { byMeasure } from '@agency/core/targets/measures';
-import type { Opening } from '@agency/core/targets/opening';
-import type { RuleSet } from '@agency/core/targets/rules';
 import { tableRows, type TargetRow } from '@agency/core/targets/table';
 import type { Scope } from '../access/scope';
 import { tierFloorsOf } from '../agencies/agencies';
 import { listCreators } from '../creators/roster';
+import { inBatches } from '../db/batches';
 import { targetSettingsOf } from './settings';
 import { storedTargets } from './store';
 
 async function baselinesFor(scope: Scope, month: Month): Promise<CreatorBaseline[]> {
   const lastMonth = addMonths(month, -1);
-  return baselinesOf(await listCreators(scope, lastMonth), lastMonth);
+  const creators = await listCreators(scope, lastMonth, 'in_month');
+  return (await inBatches(creators, async (batch) => baselinesOf(batch, lastMonth))).flat();
 }
 
 /** A month's creators, each with what a rule starts from. */
 export async function subjectsOf(scope: Scope, month: Month): Promise<TargetRow[]> {
-  const period = { month, today: scope.today };
-  return tableRows(await listCreators(scope, month), await baselinesFor(scope, month), period);
-}
-
-export function openingOf(scope: Scope, month: Month, standingRule: RuleSet): Opening {
-  return { month, standingRule, carries: scope.agency.carryTargets === 1, tierFloors: tierFloorsOf(scope) };
+  const creators = await listCreators(scope, month, 'in_month');
+  return tableRows(creators, await baselinesFor(scope, month), { month, today: scope.today });
 }
 
 export async function clearedTargets(scope: Scope, month: Month): Promise<ClearedTargets> {
@@ -41,7 +37,13 @@ export async function withComingTargets(
   creators: readonly Creator[],
 ): Promise<TargetRow[]> {
   const { standingRule } = await targetSettingsOf(scope);
-  const opening = { ...openingOf(scope, month, standingRule), cleared: await clearedTargets(scope, month) };
+  const opening = {
+    month,
+    standingRule,
+    carries: scope.agency.carryTargets === 1,
+    tierFloors: tierFloorsOf(scope),
+    cleared: await clearedTargets(scope, month),
+  };
   return tableRows(creators, await baselinesFor(scope, month), { month, today: scope.today }, opening);
 }
 

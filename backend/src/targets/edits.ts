@@ -8,7 +8,7 @@ import { logActivity } from '../agencies/activity';
 import { dayInZone } from '../clock';
 import type { StoredTargets } from '../db/tables/targets';
 import { notFound, refuse } from '../refusal';
-import { carryLate, followFigures } from './month-start';
+import { carryTargets, followFigures } from './month-start';
 import { requireOpenMonth } from './open-month';
 import { changeTargets, storedTargets, type Change } from './store';
 
@@ -106,7 +106,8 @@ export async function undoTargets(scope: WriteScope, batchId: string): Promise<U
   const automatic = creatorsIn(changes.filter(({ state }) => state !== 'set'));
   if (month === scope.month && automatic.length > 0) {
     // Set ahead, they stood in the way of a carry-over that has since taken place.
-    if (monthOf(dayInZone(new Date(at), scope.agency.timeZone)) < month) await carryLate(scope, automatic);
+    if (monthOf(dayInZone(new Date(at), scope.agency.timeZone)) < month)
+      await carryTargets(scope, month, automatic);
     await followFigures(scope);
   }
   return { restored: undo.changed, kept: kept.size, batchId: undo.batchId };

@@ -1,71 +1,83 @@
 import { isDeepStrictEqual } from 'node:util';
 import { addMonths, monthOf, monthsFrom, type Month } from '@agency/core/calendar/dates';
 import { TARGET_MEASURES, type TargetMeasure } from '@agency/core/targets/measures';
-import { automaticTarget, type Opening } from '@agency/core/targets/opening';
-import { isJoiner, type TargetRule } from '@agency/core/targets/rules';
+import { standingTarget } from '@agency/core/targets/opening';
+import { isJoiner, type RuleContext, type TargetRule } from '@agency/core/targets/rules';
 import type { TargetRow } from '@agency/core/targets/table';
-import { requireCreators, visibleCreators } from '../access/creators';
+import { visibleCreators } from '../access/creators';
 import type { WriteScope } from '../access/scope';
 import { tierFloorsOf } from '../agencies/agencies';
 import { dayInZone } from '../clock';
-import { inBatches } from '../db/batches';
-import type { TargetState } from '../db/tables/targets';
-import { openingOf, subjectsOf } from './baselines';
+import { inBatches, mapInBatches } from '../db/batches';
+import type { StoredTargets, TargetState } from '../db/tables/targets';
+import { subjectsOf } from './baselines';
 import { storeTargetSettings, targetSettingsOf, type StoredSettings } from './settings';
 import { changeTargets, mixed, NOTHING_SET, putTargets, storedTargets, type Change } from './store';
 
 const AUTOMATIC_CAUSES = ['carry_over', 'standing_rule'] as const;
 
-function automaticChanges(measure: TargetMeasure, row: TargetRow, opening: Opening): Change[] {
-  const target = automaticTarget(measure, row, opening);
-  if (!target) return [];
-  const byRule = restsOnFinalFigures(row) ? 'rule' : 'provisional';
-  return [
-    { creatorId: row.id, measure, ...target, state: target.cause === 'carry_over' ? 'carried' : byRule },
-  ];
-}
-
 function restsOnFinalFigures({ lastResult, estimated }: TargetRow): boolean {
   return lastResult !== null && !estimated;
+}
+
+function ruleChanges(
+  rule: TargetRule,
+  measure: TargetMeasure,
+  row: TargetRow,
+  context: RuleContext,
+): Change[] {
+  const value = standingTarget(rule, measure, row, context);
+  const state = restsOnFinalFigures(row) ? 'rule' : 'provisional';
+  return value === undefined ? [] : [{ creatorId: row.id, measure, value, state, cause: 'standing_rule' }];
+}
+
+/** Carries targets into a month for its active creators, or for those of them who were passed over when it began. */
+export async function carryTargets(
+  scope: WriteScope,
+  month: Month,
+  onlyIds?: readonly string[],
+  from = addMonths(month, -1),
+): Promise<void> {
+  if (!scope.agency.carryTargets) return;
+  const rules = (await targetSettingsOf(scope)).openingRules[month];
+  const measures = TARGET_MEASURES.filter((measure) => !rules?.[measure]);
+  const only = onlyIds && new Set(onlyIds);
+  const active = await visibleCreators(scope).select('id').where('status', '=', 'active').execute();
+  const earlier = await storedTargets(scope, from, onlyIds);
+  const stored = await storedTargets(scope, month, onlyIds);
+  const changes = active
+    .filter(({ id }) => only?.has(id) ?? true)
+    .flatMap(({ id }) =>
+      measures.flatMap((measure): Change[] => {
+        const value = stored.get(id)?.[`${measure}State`] === 'unset' && earlier.get(id)?.[measure];
+        return value ? [{ creatorId: id, measure, value, state: 'carried', cause: 'carry_over' }] : [];
+      }),
+    );
+  await changeTargets(scope, month, stored, changes);
 }
 
 /** Gives a month that has just begun its targets, by the standing rule or by carry-over. */
 export async function startTargets(scope: WriteScope, month: Month): Promise<void> {
   const settings = await targetSettingsOf(scope);
-  if (!isDeepStrictEqual(settings.openingRule, settings.standingRule)) {
-    await storeTargetSettings(scope, { ...settings, openingRule: settings.standingRule });
+  const { standingRule, openingRules } = settings;
+  if (!isDeepStrictEqual(openingRules[month] ?? {}, standingRule)) {
+    await storeTargetSettings(scope, {
+      ...settings,
+      openingRules: { ...openingRules, [month]: standingRule },
+    });
   }
-  const opening = openingOf(scope, month, settings.standingRule);
-  const stored = await storedTargets(scope, month);
-  const changes = (await subjectsOf(scope, month)).flatMap((row) =>
-    TARGET_MEASURES.flatMap((measure) =>
-      stored.get(row.id)?.[`${measure}State`] === 'unset' ? automaticChanges(measure, row, opening) : [],
-    ),
-  );
-  await changeTargets(scope, month, stored, changes);
-}
+  await carryTargets(scope, month);
+  if (Object.keys(standingRule).length === 0) return;
 
-/** Carries targets from an earlier month into this one, for creators who were passed over when it began. */
-export async function carryLate(
-  scope: WriteScope,
-  creatorIds: readonly string[],
-  from = addMonths(scope.month, -1),
-): Promise<void> {
-  if (!scope.agency.carryTargets) return;
-  const { openingRule } = await targetSettingsOf(scope);
-  const active = (await requireCreators(scope, creatorIds)).filter(({ status }) => status === 'active');
-  const earlier = await storedTargets(scope, from, creatorIds);
-  const stored = await storedTargets(scope, scope.month, creatorIds);
-  const changes = active.flatMap(({ id }) =>
-    TARGET_MEASURES.flatMap((measure): Change[] => {
-      const value = earlier.get(id)?.[measure];
-      const isOpen = !openingRule[measure] && stored.get(id)?.[`${measure}State`] === 'unset';
-      return value && isOpen
-        ? [{ creatorId: id, measure, value, state: 'carried', cause: 'carry_over' }]
-        : [];
+  const context = { month, tierFloors: tierFloorsOf(scope) };
+  const stored = await storedTargets(scope, month);
+  const changes = await mapInBatches(await subjectsOf(scope, month), (row) =>
+    TARGET_MEASURES.flatMap((measure) => {
+      const rule = stored.get(row.id)?.[`${measure}State`] === 'unset' && standingRule[measure];
+      return rule ? ruleChanges(rule, measure, row, context) : [];
     }),
   );
-  await changeTargets(scope, scope.month, stored, changes);
+  await changeTargets(scope, month, stored, changes.flat());
 }
 
 /** The rule that owes this creator a target in the course of the month, if one does. */
@@ -73,10 +85,10 @@ function ruleDue(
   measure: TargetMeasure,
   state: TargetState,
   row: TargetRow,
-  { standingRule, openingRule }: StoredSettings,
+  { standingRule, openingRules }: StoredSettings,
   month: Month,
 ): TargetRule | undefined {
-  const [standing, opening] = [standingRule[measure], openingRule[measure]];
+  const [standing, opening] = [standingRule[measure], openingRules[month]?.[measure]];
   const thisMonths = opening && { ...opening, joiners: standing?.joiners ?? opening.joiners };
   if (state === 'provisional') return restsOnFinalFigures(row) ? thisMonths : undefined;
   if (state !== 'unset' || !standing) return undefined;
@@ -84,18 +96,30 @@ function ruleDue(
 }
 
 /** What targets were before final figures had them worked out again, for when those figures are taken back. */
-async function provisionalAgain(scope: WriteScope, unsettled: readonly Change[]): Promise<Change[]> {
-  const batches = await inBatches([...new Set(unsettled.map(({ creatorId }) => creatorId))], (ids) =>
+async function provisionalAgain(
+  scope: WriteScope,
+  creatorIds: readonly string[],
+  stored: ReadonlyMap<string, StoredTargets>,
+): Promise<Change[]> {
+  const settled = (id: string): TargetMeasure[] =>
+    TARGET_MEASURES.filter((measure) => stored.get(id)?.[`${measure}State`] === 'rule');
+  const ids = creatorIds.filter((id) => settled(id).length > 0);
+  const reworked = await inBatches(ids, (batch) =>
     scope.db
       .selectFrom('targetChanges')
       .select(['creatorId', 'measure', 'was'])
-      .where('creatorId', 'in', ids)
+      .where('creatorId', 'in', batch)
       .where((row) => row.and({ month: scope.month, cause: 'standing_rule', wasState: 'provisional' }))
       .orderBy('id')
       .execute(),
   );
-  const before = new Map(batches.flat().map((row) => [row.creatorId + row.measure, { value: row.was }]));
-  return unsettled.map((change) => ({ ...change, ...before.get(change.creatorId + change.measure) }));
+  const before = new Map(reworked.flat().map((change) => [change.creatorId + change.measure, change]));
+  return ids.flatMap((creatorId) =>
+    settled(creatorId).map((measure): Change => {
+      const { was = stored.get(creatorId)?.[measure] ?? null } = before.get(creatorId + measure) ?? {};
+      return { creatorId, measure, value: was, state: 'provisional', cause: 'standing_rule' };
+    }),
+  );
 }
 
 /**
@@ -105,33 +129,27 @@ async function provisionalAgain(scope: WriteScope, unsettled: readonly Change[])
 export async function followFigures(scope: WriteScope): Promise<void> {
   const { month } = scope;
   const settings = await targetSettingsOf(scope);
-  const measures = TARGET_MEASURES.filter(
-    (each) => settings.standingRule[each] ?? settings.openingRule[each],
-  );
-  if (measures.length === 0) return;
-  const context = { month, tierFloors: tierFloorsOf(scope), carries: false };
+  if (Object.keys({ ...settings.standingRule, ...settings.openingRules[month] }).length === 0) return;
+  const context = { month, tierFloors: tierFloorsOf(scope) };
   const stored = await storedTargets(scope, month);
-  const changes: Change[] = [];
-  const unsettled: Change[] = [];
-  for (const row of await subjectsOf(scope, month)) {
-    const now = stored.get(row.id) ?? NOTHING_SET;
-    for (const measure of measures) {
-      const state = now[`${measure}State`];
-      const rule = ruleDue(measure, state, row, settings, month);
-      if (rule)
-        changes.push(...automaticChanges(measure, row, { ...context, standingRule: { [measure]: rule } }));
-      else if (state === 'rule' && !restsOnFinalFigures(row)) {
-        unsettled.push({
-          creatorId: row.id,
-          measure,
-          value: now[measure],
-          state: 'provisional',
-          cause: 'standing_rule',
-        });
-      }
-    }
-  }
-  await changeTargets(scope, month, stored, [...changes, ...(await provisionalAgain(scope, unsettled))]);
+  const rows = await subjectsOf(scope, month);
+  const due = await mapInBatches(rows, (row) =>
+    TARGET_MEASURES.flatMap((measure) => {
+      const rule = ruleDue(
+        measure,
+        (stored.get(row.id) ?? NOTHING_SET)[`${measure}State`],
+        row,
+        settings,
+        month,
+      );
+      return rule ? ruleChanges(rule, measure, row, context) : [];
+    }),
+  );
+  const unsettled = rows.flatMap((row) => (restsOnFinalFigures(row) ? [] : row.id));
+  await changeTargets(scope, month, stored, [
+    ...due.flat(),
+    ...(await provisionalAgain(scope, unsettled, stored)),
+  ]);
 }
 
 /** Drops the carried and rule-made targets of a month, with their history. What a person set stays. */
@@ -170,7 +188,7 @@ export async function retargetAfterUndo(
 ): Promise<void> {
   const applied = monthOf(dayInZone(new Date(appliedAt), scope.agency.timeZone));
   for (const from of monthsFrom(applied, addMonths(scope.month, -1)).reverse()) {
-    await carryLate(scope, creatorIds, from);
+    await carryTargets(scope, scope.month, creatorIds, from);
   }
   const given = await inBatches(creatorIds, (ids) =>
     scope.db

@@ -1,11 +1,12 @@
+import type { Month } from '@agency/core/calendar/dates';
 import type { TargetSettings } from '@agency/core/targets/api';
 import { DEFAULT_LEVELS, type Level } from '@agency/core/targets/levels';
 import type { RuleSet } from '@agency/core/targets/rules';
 import type { Scope, WriteScope } from '../access/scope';
 
 export interface StoredSettings extends TargetSettings {
-  /** The standing rule as it was when this month began. A later change to it is for the months to come. */
-  openingRule: RuleSet;
+  /** The standing rule as it was when each month began. A later change to it is for the months to come. */
+  openingRules: Record<Month, RuleSet>;
 }
 
 export async function targetSettingsOf({ db, agency }: Scope): Promise<StoredSettings> {
@@ -14,11 +15,11 @@ export async function targetSettingsOf({ db, agency }: Scope): Promise<StoredSet
     .selectAll()
     .where('agencyId', '=', agency.id)
     .executeTakeFirst();
-  if (!row) return { levels: DEFAULT_LEVELS, standingRule: {}, openingRule: {} };
+  if (!row) return { levels: DEFAULT_LEVELS, standingRule: {}, openingRules: {} };
   return {
     levels: JSON.parse(row.levels) as Level[],
     standingRule: JSON.parse(row.standingRule) as RuleSet,
-    openingRule: JSON.parse(row.openingRule) as RuleSet,
+    openingRules: JSON.parse(row.openingRules) as StoredSettings['openingRules'],
   };
 }
 
@@ -29,7 +30,7 @@ export async function storeTargetSettings(
   const columns = {
     levels: JSON.stringify(settings.levels),
     standingRule: JSON.stringify(settings.standingRule),
-    openingRule: JSON.stringify(settings.openingRule),
+    openingRules: JSON.stringify(settings.openingRules),
   };
   await db
     .insertInto('targetSettings')

@@ -158,3 +158,12 @@ test('merging two records keeps the targets and history of both, in closed month
   expect(await inMonth(MAY)).toMatchObject({ target: 50, daysTarget: 8 });
   expect((await owner.call('listTargetChanges', { params: { id: twin } })).changes).toHaveLength(5);
 });
+
+test('a month that began without a rule is not given one by being reopened', async () => {
+  const { server, owner } = await setUp({ diamonds: { kind: 'fixed', amount: 9 } });
+  server.clock.set('2027-05-02T09:00:00Z');
+  expect((await targetsOf(owner)).tiny).toBe(9);
+  server.clock.set('2027-04-22T10:00:00Z');
+  await importFiles(owner, exportOf('2027-04-21', [row(3, 'tiny', 700)]));
+  expect(await targetsOf(owner)).toEqual({ ana: 120_000, bo: 180_000 });
+});

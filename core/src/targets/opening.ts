@@ -1,5 +1,12 @@
 import { FIELDS, type TargetMeasure } from './measures';
-import { absenceOf, outcomeOf, type RuleContext, type RuleSet, type RuleSubject } from './rules';
+import {
+  absenceOf,
+  outcomeOf,
+  type RuleContext,
+  type RuleSet,
+  type RuleSubject,
+  type TargetRule,
+} from './rules';
 
 /** How a month starts, for the targets that nobody has set or cleared ahead. */
 export interface Opening extends RuleContext {
@@ -10,8 +17,19 @@ export interface Opening extends RuleContext {
 
 export interface AutomaticTarget {
   cause: 'carry_over' | 'standing_rule';
-  /** `null` where the standing rule passes the creator over. */
   value: number | null;
+}
+
+/** `null` where the rule passes the creator over. It has no answer yet for one who is away, and may return. */
+export function standingTarget(
+  rule: TargetRule,
+  measure: TargetMeasure,
+  subject: RuleSubject,
+  context: RuleContext,
+): number | null | undefined {
+  if (absenceOf(subject)) return undefined;
+  const outcome = outcomeOf(rule, measure, subject, context);
+  return 'target' in outcome ? outcome.target : null;
 }
 
 export function automaticTarget(
@@ -21,9 +39,8 @@ export function automaticTarget(
 ): AutomaticTarget | null {
   const rule = opening.standingRule[measure];
   if (rule) {
-    if (absenceOf(subject)) return null;
-    const outcome = outcomeOf(rule, measure, subject, opening);
-    return { cause: 'standing_rule', value: 'target' in outcome ? outcome.target : null };
+    const value = standingTarget(rule, measure, subject, opening);
+    return value === undefined ? null : { cause: 'standing_rule', value };
   }
   const value = subject[FIELDS[measure].lastTarget];
   return opening.carries && subject.status === 'active' && value !== null

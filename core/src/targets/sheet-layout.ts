@@ -25,6 +25,8 @@ export interface LayoutClues {
 type Titled = TitleReading & { column: number };
 
 const HEADER_SEARCH_ROWS = 30;
+/** Enough to tell which column names the creators. */
+const SAMPLED_ROWS = 200;
 
 export function textOf(cell: Cell | undefined): string {
   return String(cell ?? '').trim();
@@ -59,9 +61,10 @@ function headerOf(rows: Table, { namesCreator }: LayoutClues): TableRow | undefi
 /** The columns in use, the one that names the most creators first. */
 function columnsByMatches(rows: Table, { namesCreator }: LayoutClues): number[] {
   const matches = new Map<number, number>();
-  for (const { cells } of rows) {
+  for (const [index, { cells }] of rows.entries()) {
     cells.forEach((cell, column) => {
-      if (textOf(cell) !== '') matches.set(column, (matches.get(column) ?? 0) + Number(namesCreator(cell)));
+      if (textOf(cell) === '') return;
+      matches.set(column, (matches.get(column) ?? 0) + Number(index < SAMPLED_ROWS && namesCreator(cell)));
     });
   }
   return [...matches].sort(([a, inA], [b, inB]) => inB - inA || a - b).map(([column]) => column);

@@ -17,7 +17,10 @@ import {
 } from './measures';
 import { layoutOf, textOf, VALUE_ROLES, type Layout, type LayoutClues } from './sheet-layout';
 
-type Listed = Pick<Creator, 'id' | 'handle' | 'status' | 'target' | 'daysTarget' | 'hoursTarget'>;
+type Listed = Pick<
+  Creator,
+  'id' | 'portalCreatorId' | 'handle' | 'status' | 'target' | 'daysTarget' | 'hoursTarget'
+>;
 
 export interface SheetContext extends Omit<LayoutClues, 'namesCreator'> {
   roster: readonly Listed[];
@@ -37,7 +40,7 @@ export interface SheetReading extends Omit<SheetColumns, 'sheet'> {
 type RowReading = { values: Partial<Targets> } | Pick<SheetProblem, 'problem' | 'value' | 'measure'>;
 
 const QUOTED_CHARACTERS = 100;
-const MOST_OFFERED_COLUMNS = 100;
+const MOST_COLUMNS = 100;
 
 /** As in "20h" and "8 days". A number with a further one after its unit, such as "20h 30m", stays unreadable. */
 const UNITS: Record<TargetMeasure, RegExp> = {
@@ -55,14 +58,25 @@ function handleIn(cell: Cell | undefined): string {
   return handleKey(withoutInvisibles(textOf(cell)).replace(/^'/, ''));
 }
 
+/** By handle, and by the portal's ID, which is all that some creators have. */
 function byHandle(roster: readonly Listed[]): Map<string, Listed> {
   const creators = new Map<string, Listed>();
   for (const creator of roster) {
     // A handle that a leaver gave up belongs to whoever holds it now.
     const key = handleIn(creator.handle);
     if (key !== '' && creators.get(key)?.status !== 'active') creators.set(key, creator);
+    if (creator.portalCreatorId) creators.set(creator.portalCreatorId, creator);
   }
   return creators;
+}
+
+function creatorIn(
+  { cells }: TableRow,
+  choice: ColumnChoice,
+  creators: ReadonlyMap<string, Listed>,
+): Listed | undefined {
+  const isId = (key: string): boolean => creators.get(key)?.portalCreatorId === key;
+  return creators.get(handleIn(cells[choice.handle ?? -1]) || (cells.map(handleIn).find(isId) ?? ''));
 }
 
 function targetIn(cell: Cell, measure: TargetMeasure, locale: Locale): TypedTarget {
@@ -125,7 +139,7 @@ function readBody(
 
   const claims = new Map<Listed, { row: TableRow; edit: TargetEdit }[]>();
   for (const row of layout.body) {
-    const creator = creators.get(handleIn(row.cells[choice.handle ?? -1]));
+    const creator = creatorIn(row, choice, creators);
     const read = readRow(row, layout, context);
     if (!creator) list(row, { problem: 'unmatched' });
     else if ('problem' in read) list(row, read);
@@ -149,13 +163,14 @@ function readBody(
  * Matches a sheet's rows to creators by handle. Every row below the header is either among `targets` or among
  * `problems`, unless it has nothing to say. Nothing is read while the columns are `unknown`.
  */
-export function readTargetSheet(rows: Table, context: SheetContext): SheetReading {
+export function readTargetSheet(table: Table, context: SheetContext): SheetReading {
+  const rows = table.map(({ number, cells }) => ({ number, cells: cells.slice(0, MOST_COLUMNS) }));
   const creators = byHandle(context.roster);
   const namesCreator = (cell: Cell): boolean => creators.has(handleIn(cell));
   const found = layoutOf(rows, { ...context, namesCreator });
   const layout: Layout = context.choice ? { ...found, choice: context.choice, certainty: 'sure' } : found;
   const { titles, body, used, choice, certainty } = layout;
-  const offered = used.slice(0, MOST_OFFERED_COLUMNS).map((column) => ({
+  const offered = used.map((column) => ({
     column,
     title: quoted(titles[column]),
     example: quoted(body.find(({ cells }) => textOf(cells[column]) !== '')?.cells[column]),
@@ -166,7 +181,7 @@ export function readTargetSheet(rows: Table, context: SheetContext): SheetReadin
     offered,
     choice,
     certainty,
-    namesCreators: body.some(({ cells }) => cells.some(namesCreator)),
+    namesCreators: body.some(({ cells }) => namesCreator(cells[choice.handle ?? -1] ?? '')),
   };
 }
 

@@ -4,9 +4,11 @@ import type { Preview, Proposal } from '@agency/core/targets/proposals';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View, type FlatListProps } from 'react-native';
-import { Column, Handle, Row, Text } from '@/components/ui';
+import { nameOf } from '@/components/pace/pace-look';
+import { Column, Row, Text } from '@/components/ui';
 import { colors, space } from '@/constants/theme';
 import { OldAndNew } from '@/components/ui/OldAndNew';
+import { leftToRight } from '@/utils/bidi';
 
 type ListProps<Item> = Pick<FlatListProps<Item>, 'data' | 'renderItem' | 'ListEmptyComponent'> & {
   children: ReactNode;
@@ -40,7 +42,9 @@ export function ChangeList({ changes, children }: Props): ReactElement {
       ListEmptyComponent={changes && <Text muted>{t('targets.preview.nothing')}</Text>}
       renderItem={({ item: { row, targets } }) => (
         <Row spread style={styles.row}>
-          <Handle handle={row.handle} numberOfLines={1} style={styles.handle} />
+          <Text numberOfLines={1} style={styles.handle}>
+            {leftToRight(row.handle ? `@${row.handle}` : nameOf(row))}
+          </Text>
           <View style={styles.values}>
             {TARGET_MEASURES.map(
               (measure) =>

@@ -120,7 +120,8 @@ function OwnersGoals(): ReactElement {
   const table = useTargetTable(month);
   const goals = useGoals(month);
   return (
-    <Screen narrow title={t('goals.title')} subtitle={t('goals.help')} back="/targets">
+    <Screen narrow title={t('goals.title')} back="/targets">
+      <Text muted>{t('goals.help')}</Text>
       <Row>
         <MonthPicker ahead {...picker} />
       </Row>

@@ -114,6 +114,7 @@ export function PasteSheet({ table, pasted = '', untitled, onApplied, onClose }:
         label={t('targets.sheet.paste')}
         help={t('targets.sheet.help')}
         placeholder={table.creators
+          .filter(({ handle }) => handle)
           .slice(0, 2)
           .map(({ handle }, index) => `${handle}\t${format.number(30_000 * (index + 1))}`)
           .join('\n')}

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { nameOf } from '@/components/pace/pace-look';
 import { PaceBadge } from '@/components/pace/PaceBadge';
-import { Checkbox, Handle, Row, Text } from '@/components/ui';
+import { Checkbox, Row, Text } from '@/components/ui';
 import { colors, space } from '@/constants/theme';
 import { useFormat } from '@/hooks/use-format';
 import { isolate } from '@/utils/bidi';
@@ -53,24 +53,19 @@ export const TableRow = memo(function TableRow(props: Props): ReactElement {
         )}
       </View>
       <View role="rowheader" style={cells.name}>
+        <Text variant={problem ? 'label' : 'strong'} numberOfLines={1}>
+          {isolate(nameOf(row))}
+        </Text>
         {problem ? (
-          <>
-            <Handle handle={row.handle} variant="label" numberOfLines={1} />
-            <Text variant="caption" tone="red" role="alert" numberOfLines={2}>
-              {problem}
-            </Text>
-          </>
+          <Text variant="caption" tone="red" role="alert" numberOfLines={2}>
+            {problem}
+          </Text>
         ) : (
-          <>
-            <Text variant="strong" numberOfLines={1}>
-              {isolate(nameOf(row))}
+          note !== '' && (
+            <Text variant="caption" numberOfLines={1}>
+              {note}
             </Text>
-            {note ? (
-              <Text variant="caption" numberOfLines={1}>
-                {note}
-              </Text>
-            ) : null}
-          </>
+          )
         )}
       </View>
       <FigureCells

@@ -41,6 +41,7 @@ export function TargetCell({ row, month, measure, edit, actions }: Props): React
   function setDraft(next: Typing | undefined): void {
     uncommitted.current = next;
     showDraft(next);
+    actions.noteDraft(next && (() => setDraft(undefined)));
   }
 
   function commit(): void {

@@ -26,6 +26,13 @@ export function TargetsFooter({ rows, month, status, actions }: Props): ReactEle
   const active = rows.filter((row) => row.status === 'active');
   const set = active.filter((row) => row.target !== null);
   const total = sumOf(rows, 'target');
+  // The table's own total leaves them out.
+  const ofLeavers =
+    twoColumns &&
+    sumOf(
+      rows.filter((row) => row.status === 'left'),
+      'target',
+    );
   const goal = useGoal(month, null);
   const half = !twoColumns && styles.grow;
   return (
@@ -35,6 +42,7 @@ export function TargetsFooter({ rows, month, status, actions }: Props): ReactEle
           <Text variant="label">{t('targets.agencyTotal')}</Text>
           <Text variant="caption">
             {t('targets.coverage', { set: format.number(set.length), all: format.number(active.length) })}
+            {ofLeavers ? ` · ${t('targets.ofLeavers', { value: format.number(ofLeavers) })}` : null}
           </Text>
           {goal && <GoalGap goal={goal.diamondsGoal} targets={total} />}
         </View>

@@ -33,6 +33,8 @@ export interface CellEdits {
   commit: (typing: Typing) => void;
   /** Drops the text of one refused cell, or of all. */
   discard: (cell?: Pick<Typing, 'row' | 'measure'>) => void;
+  /** Says how to drop what is being typed, or that nothing is. On a tablet, pressing Undo leaves the cell in focus. */
+  noteDraft: (drop: (() => void) | undefined) => void;
   /** Takes its turn behind the cells on their way, so that Undo is of the last thing typed. */
   step: (month: Month, direction: Direction) => void;
 }
@@ -50,6 +52,7 @@ export function useCellEdits(history: UndoHistory): CellEdits {
   /** Resolves to whether its last piece of work went through. */
   const queue = useRef(Promise.resolve(true));
   const gone = useRef(false);
+  const dropDraft = useRef<() => void>(undefined);
   const saving = edits.filter(({ problem }) => !problem);
 
   useLayoutEffect(() => {
@@ -85,6 +88,7 @@ export function useCellEdits(history: UndoHistory): CellEdits {
 
   function commit(typing: Typing): void {
     const { row, measure, text } = typing;
+    dropDraft.current = undefined;
     discard(typing);
     const typed = readTarget(text, locale, LARGEST_TARGET[measure], wording.typed(targetsOf(row)[measure]));
     if ('problem' in typed) return refuse(typing, wording.problem(typed.problem, measure));
@@ -95,6 +99,7 @@ export function useCellEdits(history: UndoHistory): CellEdits {
   }
 
   function step(month: Month, direction: Direction): void {
+    if (direction === 'undo' && dropDraft.current) return dropDraft.current();
     const waited = saving.length > 0;
     queue.current = queue.current.then(async (saved) => {
       if (waited && !saved) discard();
@@ -103,5 +108,9 @@ export function useCellEdits(history: UndoHistory): CellEdits {
     });
   }
 
-  return { saving, refused: edits.filter(({ problem }) => problem), commit, discard, step };
+  const noteDraft: CellEdits['noteDraft'] = (drop) => {
+    dropDraft.current = drop;
+  };
+
+  return { saving, refused: edits.filter(({ problem }) => problem), commit, discard, noteDraft, step };
 }

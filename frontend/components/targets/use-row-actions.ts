@@ -7,7 +7,7 @@ import type { Selection } from '@/components/creators/use-selection';
 import type { CellEdits } from './use-cell-edits';
 import type { ShownRows } from './use-shown-rows';
 
-export interface RowActions extends Pick<CellEdits, 'commit' | 'discard'> {
+export interface RowActions extends Pick<CellEdits, 'commit' | 'discard' | 'noteDraft'> {
   /** Focuses the cell that many rows or cells on, and says whether there is one. */
   move: (creatorId: string, measure: TargetMeasure, step: number, unit: 'rows' | 'cells') => boolean;
   /** Typing is about to begin. */
@@ -41,10 +41,13 @@ export function useRowActions(table: TableState, list: RefObject<FlatList<Target
     return {
       commit: (typing) => latest.current.edits.commit(typing),
       discard: (cell) => latest.current.edits.discard(cell),
+      noteDraft: (drop) => latest.current.edits.noteDraft(drop),
       enter: () => latest.current.rows.hold(),
       toggle: (id) => latest.current.selection.toggle(id),
       paste: (id, measure, text) => {
-        const handles = latest.current.rows.shown.slice(indexOf(id)).map(({ handle }) => handle);
+        const handles = latest.current.rows.shown
+          .slice(indexOf(id))
+          .map(({ handle, portalCreatorId }) => handle || (portalCreatorId ?? ''));
         const rows = pastedRows(text, handles);
         if (rows !== null) latest.current.onPaste(rows, measure);
         return rows !== null;

@@ -75,7 +75,7 @@ export function useTargetWording(): Wording {
     },
     note: (row) =>
       [
-        nameOf(row) !== row.handle && leftToRight(`@${row.handle}`),
+        row.handle && nameOf(row) !== row.handle && leftToRight(`@${row.handle}`),
         row.status === 'left' && t('pace.left'),
         row.carriedOver && t('pace.carriedOver'),
         row.target !== null && coming(row, 'diamonds'),

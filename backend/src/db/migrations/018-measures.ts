@@ -21,7 +21,7 @@ export const up: Migration = async (db) => {
     .addPrimaryKeyConstraint('targetSettings_pkey', ['agencyId'])
     .addColumn('levels', 'text', required)
     .addColumn('standingRule', 'text', required)
-    .addColumn('openingRule', 'text', required)
+    .addColumn('openingRules', 'text', required)
     .execute();
 
   await agencyTable(db, 'goals')

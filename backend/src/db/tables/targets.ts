@@ -33,7 +33,7 @@ export interface TargetsTables {
   targets: CreatorMonth & StoredTargets;
   targetChanges: TargetChangesTable;
   /** All but the id are JSON. An agency that has changed none of them has no row. */
-  targetSettings: { agencyId: string; levels: string; standingRule: string; openingRule: string };
+  targetSettings: { agencyId: string; levels: string; standingRule: string; openingRules: string };
   /** The agency's own goal has no agent. */
   goals: { agencyId: string; month: Month; agentId: string | null; diamonds: number };
 }

@@ -10,7 +10,7 @@ const roster = [
   { id: 'gone', handle: 'ana.live', status: 'left' },
   { id: 'bo', handle: 'bo', status: 'active' },
   { id: 'meta', handle: 'meta', status: 'active' },
-  { id: 'nameless', handle: '', status: 'active' },
+  { id: 'nameless', handle: '', portalCreatorId: '7100000000000000011', status: 'active' },
 ].map((creator) => ({ target: null, daysTarget: null, hoursTarget: null, ...creator }));
 
 function readAll(rows: Cell[][], context = {}) {
@@ -163,4 +163,10 @@ test('a row with one unusable value is left out whole, and says which', () => {
     { problem: 'unreadable', measure: 'hours', value: '7.5' },
     { problem: 'unknown_level', value: 'Gold' },
   ]);
+});
+
+test('a creator without a handle is found by their ID', () => {
+  const expected = { targets: { nameless: 5 }, problems: [] };
+  expect(read(cells('7100000000000000011|5'))).toEqual(expected);
+  expect(read(cells("Handle|Creator ID|Target\n|'7100000000000000011|5"))).toEqual(expected);
 });
