@@ -1,5 +1,5 @@
 import type { AnswerOf, Message, PayloadOf, SocketEvent } from '@agency/core/chat/api';
-import type { MemberDoor } from '../access/door';
+import { MEMBER_EDITS, MEMBER_READS, type MemberDoor } from '../access/door';
 import type { MemberScope, WriteScope } from '../access/scope';
 import { addMessage } from './messages';
 import { markRead } from './read-marks';
@@ -23,14 +23,14 @@ interface Handler<E extends SocketEvent> {
 /** Like a route, no event exists without a door. */
 export const SOCKET_EVENTS: { [E in SocketEvent]: Handler<E> } = {
   'message:send': {
-    door: { who: 'member', plan: 'edit' },
+    door: MEMBER_EDITS,
     async handle(scope, payload) {
       const { message, isNew } = await addMessage(scope, scope.member.id, payload);
       return { answer: message, ...(isNew && { news: { threadId: message.threadId, message } }) };
     },
   },
   'thread:read': {
-    door: { who: 'member', plan: 'read' },
+    door: MEMBER_READS,
     async handle(scope, { threadId, position }) {
       return {
         answer: await markRead(scope, threadId, position),

@@ -1,7 +1,7 @@
 import { OWNER_EDITS } from '../access/door';
 import { route, type Route } from '../access/route';
 import { enterAgency } from '../access/enter';
-import { requireRoomForAgency } from '../access/unpaid';
+import { limitNewAgencies, requireRoomForAgency } from '../access/unpaid';
 import { restateBonusRules } from '../bonus/rules';
 import { wakeAllJobs } from '../jobs/job';
 import { agencyReply, createAgency, updateAgency } from '../agencies/agencies';
@@ -10,12 +10,13 @@ import { coveredBy } from '../team/cover';
 import { regionsIn, requireCurrency } from '../agencies/regions';
 
 export const agenciesRoutes: Route[] = [
-  route('createAgency', { who: 'user' }, ({ body, services, session, write }) =>
-    write(async (writing) => {
+  route('createAgency', { who: 'user' }, async ({ body, request, services, session, write }) => {
+    await limitNewAgencies(services, request.ip);
+    return write(async (writing) => {
       await requireRoomForAgency(services, writing.db, session.user.id);
       return agencyReply(await createAgency(writing, session.user.id, body));
-    }),
-  ),
+    });
+  }),
 
   route('getAgency', { who: 'member', plan: 'always' }, async ({ scope }) => {
     if (scope.agentId === null) return agencyReply(scope);
