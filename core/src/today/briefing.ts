@@ -1,4 +1,4 @@
-import { dayIn, dayOfMonth, daysInMonth, monthOf, type Day } from '../calendar/dates';
+import { dayIn, dayOfMonth, daysBetween, daysInMonth, monthOf, type Day } from '../calendar/dates';
 import { sumCurves, sumOver, type Curve } from '../figures/curves';
 
 /** What a group earned on its last finished day, or on the days since the reading before it. */
@@ -16,6 +16,10 @@ export interface Contributor {
   curve: Curve;
   target: number | null;
   finishedThrough: Day | null;
+}
+
+function evenShare(monthly: number, from: Day, through: Day): number {
+  return Math.round((monthly * (daysBetween(from, through) + 1)) / daysInMonth(monthOf(through)));
 }
 
 /** `null` when no day of the group's month has finished. */
@@ -39,6 +43,16 @@ export function lastCloseOf(group: readonly Contributor[]): LastClose | null {
     through,
     diamonds: sumOver(total, first, last),
     targetedDiamonds: sumOver(sumCurves(targeted.map(({ curve }) => curve)), first, last),
-    pace: targeted.length > 0 ? Math.round((targets * (last - first + 1)) / daysInMonth(month)) : null,
+    pace: targeted.length > 0 ? evenShare(targets, dayIn(month, first), through) : null,
   };
+}
+
+/** How far those days were above pace: everyone's against their month's goal, or else against the targets. */
+export function leadOf(
+  { from, through, diamonds, targetedDiamonds, pace }: LastClose,
+  goal: number | null,
+): number | null {
+  const [earned, expected] =
+    goal === null ? [targetedDiamonds, pace] : [diamonds, evenShare(goal, from, through)];
+  return earned === null || expected === null ? null : earned - expected;
 }

@@ -50,7 +50,7 @@ export function ActionSummary({ item }: Props): ReactElement {
         )}
         <Column gap={space.xs} style={styles.body}>
           <Row gap={space.sm}>
-            <Text variant="rowTitle" numberOfLines={1} style={styles.name}>
+            <Text variant="rowTitle" numberOfLines={1} style={styles.shrinks}>
               {nameOf(creator)}
             </Text>
             <Text variant="caption" muted numberOfLines={1} style={styles.agent}>
@@ -62,15 +62,16 @@ export function ActionSummary({ item }: Props): ReactElement {
               </Text>
             )}
           </Row>
-          <ActionTags item={item} />
-          {offPace && (
-            <Text variant={variant}>
-              {t('today.reason.pace', {
-                required: format.number(creator.requiredDaily),
-                average: format.number(item.averageDaily),
-              })}
-            </Text>
-          )}
+          <ActionTags item={item}>
+            {offPace && (
+              <Text variant={variant} style={styles.shrinks}>
+                {t('today.reason.pace', {
+                  required: format.number(creator.requiredDaily),
+                  average: format.number(item.averageDaily),
+                })}
+              </Text>
+            )}
+          </ActionTags>
           {milestone && (
             <Text variant={variant}>
               {t(
@@ -133,7 +134,7 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
   },
   body: { flex: 1, justifyContent: 'center' },
-  name: { flexShrink: 1 },
+  shrinks: { flexShrink: 1 },
   agent: { flexGrow: 1, flexShrink: 1 },
   wideFollowUp: { marginStart: 124, marginTop: 0, marginBottom: space.md },
   followUp: {
@@ -141,7 +142,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     minHeight: TOUCH_TARGET,
     marginHorizontal: space.md,
-    marginVertical: space.xs,
+    marginTop: space.xs,
     paddingHorizontal: space.sm,
     borderRadius: radii.chip,
     backgroundColor: tones.blue.fill,

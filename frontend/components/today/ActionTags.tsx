@@ -1,6 +1,6 @@
 import type { ActionReason } from '@agency/core/today/actions';
 import type { ActionItem } from '@agency/core/today/api';
-import type { ComponentProps, ReactElement } from 'react';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCoverLabel } from '@/components/members/use-cover-label';
 import { PACE_LOOK } from '@/components/pace/pace-look';
@@ -10,9 +10,13 @@ import { useFormat } from '@/hooks/use-format';
 import { isolate } from '@/utils/bidi';
 import { MARK_LOOK } from './row-look';
 
-type Props = { item: ActionItem };
+type Props = {
+  item: ActionItem;
+  /** Shares the tags' line where it fits. */
+  children: ReactNode;
+};
 
-export function ActionTags({ item }: Props): ReactElement {
+export function ActionTags({ item, children }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { creator, agentMark } = item;
@@ -44,6 +48,7 @@ export function ActionTags({ item }: Props): ReactElement {
           {...MARK_LOOK[marked]}
         />
       )}
+      {children}
     </Row>
   );
 }

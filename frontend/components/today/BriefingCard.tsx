@@ -1,6 +1,6 @@
 import { monthOf, type Day } from '@agency/core/calendar/dates';
 import type { Briefing } from '@agency/core/today/api';
-import type { LastClose } from '@agency/core/today/briefing';
+import { leadOf, type LastClose } from '@agency/core/today/briefing';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -31,7 +31,9 @@ export function BriefingCard({ briefing, date }: Props): ReactElement {
         {goal === null ? <GroupHeadline {...headline} /> : <GoalHeadline {...headline} goal={goal} />}
       </Touchable>
       <View style={half}>
-        {lastClose && lastClose.diamonds !== null && <CloseLine close={lastClose} />}
+        {lastClose && lastClose.diamonds !== null && (
+          <CloseLine close={lastClose} goal={monthOf(lastClose.through) === monthOf(date) ? goal : null} />
+        )}
         <View style={styles.counts}>
           <GroupProjection {...headline} />
           <Count
@@ -53,13 +55,13 @@ export function BriefingCard({ briefing, date }: Props): ReactElement {
   );
 }
 
-/** The last finished day against its share of the targets. */
-function CloseLine({ close }: { close: LastClose }): ReactElement {
+/** The last finished day against its share of the goal or the targets. */
+function CloseLine({ close, goal }: { close: LastClose; goal: number | null }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { from, through, targetedDiamonds, pace } = close;
+  const { from, through } = close;
   const dates = { from: format.day(from), date: format.day(through) };
-  const lead = targetedDiamonds === null || pace === null ? null : targetedDiamonds - pace;
+  const lead = leadOf(close, goal);
   const gap = { diamonds: format.number(lead && Math.abs(lead)) };
   return (
     <Row gap={space.xs} spread wrap style={styles.close}>

@@ -17,6 +17,7 @@ export async function seed({ server }, side) {
 }
 
 const door = (plan, input) => ({ who: 'member', plan, foreign: 'agent', input });
+const authorOnly = (input) => ({ ...door('edit', input), covering: '403 forbidden' });
 
 export const cases = {
   listNotes: door('read', (side) => ({ params: { id: side.creatorId } })),
@@ -24,10 +25,10 @@ export const cases = {
   createNote: door('edit', (side) => ({
     body: { ...content('Go LIVE earlier'), creatorId: side.creatorId },
   })),
-  updateNote: door('edit', (side) => ({ params: { id: side.noteId }, body: content(side.mark.agent) })),
-  editNote: door('edit', (side) => ({ params: { id: side.noteId }, body: { topics: ['Gifts'] } })),
+  updateNote: authorOnly((side) => ({ params: { id: side.noteId }, body: content(side.mark.agent) })),
+  editNote: authorOnly((side) => ({ params: { id: side.noteId }, body: { topics: ['Gifts'] } })),
   setFollowUpDone: door('edit', (side) => ({ params: { id: side.ownersNoteId }, body: { done: false } })),
-  deleteNote: door('edit', async (side, _caller, { server }) => ({
+  deleteNote: authorOnly(async (side, _caller, { server }) => ({
     params: { id: await noteOn(server, side.agent, side.creatorId, side.mark.agent) },
   })),
 };

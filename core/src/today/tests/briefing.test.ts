@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { lastCloseOf } from '../briefing';
+import { leadOf, lastCloseOf } from '../briefing';
 
 const finishedThrough = '2027-04-03';
 
@@ -39,4 +39,15 @@ test('what the figures do not say is unknown, not zero', () => {
     targetedDiamonds: null,
     pace: null,
   });
+});
+
+test('the lead is over the targets, or counts everyone once there is a goal', () => {
+  const close = {
+    from: '2027-04-08',
+    through: '2027-04-09',
+    diamonds: 5_000,
+    targetedDiamonds: 2_500,
+    pace: 2_000,
+  };
+  expect([leadOf(close, null), leadOf(close, 90_000)]).toEqual([500, -1_000]);
 });
