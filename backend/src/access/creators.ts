@@ -73,7 +73,7 @@ export async function requireCreator(scope: Scope, id: string): Promise<CreatorR
   return creator ?? notFound();
 }
 
-// After any of the writes below, call `touchRoster`, or `refreshStandings` if status or joinedOn changed.
+// After any of the writes below, call `touchRoster`, or `refreshStandings` if joinedOn changed.
 
 export async function insertCreators(scope: WriteScope, creators: readonly NewCreator[]): Promise<void> {
   const rows = creators.map((creator) => ({ ...creator, agencyId: scope.agency.id }));

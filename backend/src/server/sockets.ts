@@ -18,7 +18,7 @@ import { SOCKET_EVENTS } from '../chat/events';
 /** Events that one socket may have waiting for an answer. The app sends one at a time. */
 const MOST_WAITING = 1_000;
 
-/** A locked agency may connect and gets nothing, so chat resumes by itself when the owner subscribes. */
+/** A locked agency may connect, so that its apps resume by themselves when the owner subscribes. */
 async function admitSocket(services: Services, clock: ClockWatch, socket: Socket): Promise<void> {
   const { token, membershipId } = socketCredentials.parse(socket.handshake.auth);
   const door = { who: 'member', plan: 'always' } as const;
