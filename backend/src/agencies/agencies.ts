@@ -25,8 +25,19 @@ export async function unusedInviteCode(db: Reader): Promise<string> {
 }
 
 /** Makes the user an active member, reviving their earlier membership if they had one. Checks no seat. */
-export function addMember(scope: WriteScope, userId: string, role: Role): Promise<MembershipRow> {
-  const state = { role, status: 'active', joinedAt: scope.now.toISOString(), endedAt: null } as const;
+export async function addMember(scope: WriteScope, userId: string, role: Role): Promise<MembershipRow> {
+  const channel = await scope.db
+    .selectFrom('threads')
+    .select('newest')
+    .where('id', '=', scope.agency.id)
+    .executeTakeFirst();
+  const state = {
+    role,
+    earlierMessages: channel?.newest ?? 0,
+    status: 'active',
+    joinedAt: scope.now.toISOString(),
+    endedAt: null,
+  } as const;
   pushChange(scope, ['agency', 'team'], OWNER_ONLY);
   return scope.db
     .insertInto('memberships')

@@ -1,11 +1,10 @@
 import type { UnreadUpdate } from '@agency/core/chat/api';
 import { unreadOf } from '@agency/core/chat/threads';
-import { sql } from 'kysely';
 import { coversToday } from '../access/covers';
 import { visibleCreators } from '../access/creators';
 import { wholeAgency, type Scope } from '../access/scope';
 import { roomOf } from '../live/rooms';
-import { isTeamChannel, lastPositionBefore } from './threads';
+import { isTeamChannel } from './threads';
 
 export interface Listener {
   memberId: string;
@@ -29,9 +28,7 @@ export async function audienceOf(scope: Scope, threadId: string): Promise<Listen
       join.on('readMarks.threadId', '=', threadId).onRef('memberId', '=', 'memberships.id'),
     )
     .select(['memberships.id', 'sessions.id as sessionId', 'role', 'newest', 'readThrough', 'sentSince'])
-    .$if(isTeam, (query) =>
-      query.select(lastPositionBefore(scope, sql.ref('memberships.joinedAt')).as('before')),
-    )
+    .select('earlierMessages')
     .where('memberships.agencyId', '=', scope.agency.id)
     .where('memberships.status', '=', 'active')
     .where('sessions.expiresAt', '>', scope.now.toISOString())
@@ -46,7 +43,7 @@ export async function audienceOf(scope: Scope, threadId: string): Promise<Listen
     )
     .execute();
   return rows.map((row) => {
-    const hidden = row.role === 'agent' ? (row.before ?? 0) : 0;
+    const hidden = isTeam ? row.earlierMessages : 0;
     return {
       memberId: row.id,
       room: roomOf(row.id, row.sessionId),

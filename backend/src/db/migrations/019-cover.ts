@@ -43,6 +43,13 @@ export const up: Migration = async (db, kind) => {
       .execute();
   await addNumber('memberships', 'deputy');
   await addNumber('memberships', 'scopeVersion');
+  await addNumber('memberships', 'earlierMessages');
+  await sql`
+    update "memberships" set "earlierMessages" = (
+      select coalesce(max("position"), 0) from "messages"
+      where "threadId" = "memberships"."agencyId" and "sentAt" < "memberships"."joinedAt"
+    ) where "role" = 'agent'
+  `.execute(db);
   await addNumber('assignmentChanges', 'isFirst');
   await db.schema.alterTable('assignmentChanges').addColumn('batchId', 'text').execute();
   await addIndex(db, 'assignmentChanges', 'agencyId', 'batchId');

@@ -38,6 +38,8 @@ interface MembershipsTable {
   status: 'active' | 'left' | 'removed';
   joinedAt: string;
   endedAt: string | null;
+  /** How many messages the Team channel had when they joined. They may not read those. */
+  earlierMessages: Generated<number>;
   /** An agent who may upload the daily file. */
   deputy: Generated<Flag>;
   /** A new random number whenever a write gives the agent creators or takes some away. */
