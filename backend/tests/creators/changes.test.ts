@@ -53,7 +53,7 @@ test('a device is sent only the rows whose targets changed, and everyone after a
   await setTarget(3, 500);
   await expectSent('everyone', 'everyone');
   await owner.call('assignCreators', { body: { creatorIds: [ids[0]], agentId: null } });
-  await expectSent('everyone', 'everyone');
+  await expectSent(['c0'], 'everyone');
   expect(phone.held.creators).toEqual([]);
   server.clock.advance({ days: 1 });
   await expectSent('everyone', 'everyone');

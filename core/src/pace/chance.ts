@@ -18,7 +18,7 @@ export const CHANCE_WEIGHTS = {
   quiet: -0.173,
   trend: 0.241,
 };
-export type ChanceTerms = typeof CHANCE_WEIGHTS;
+type ChanceTerms = typeof CHANCE_WEIGHTS;
 export const CHANCE_TERMS = Object.keys(CHANCE_WEIGHTS) as (keyof ChanceTerms)[];
 
 export interface Outlook extends Earnings {
@@ -26,7 +26,7 @@ export interface Outlook extends Earnings {
   recentDaily: number | null;
 }
 
-export type ChanceWord = 'likely' | 'possible' | 'unlikely';
+type ChanceWord = 'likely' | 'possible' | 'unlikely';
 
 export function chanceWordOf(chance: number): ChanceWord {
   if (chance >= 0.6) return 'likely';

@@ -100,14 +100,6 @@ export function arithmeticOf(creator: Earnings, period: Period): PaceArithmetic 
   };
 }
 
-/** The share of the target that the last finished day projected, when that and not today's gave the badge. */
-export function decidingShareAtClose(creator: Earnings, period: Period): number | null {
-  const note = runningDayNote(creator, period);
-  return note === null || note === 'lifted_today'
-    ? null
-    : (arithmeticOf(creator, period).atClose?.share ?? null);
-}
-
 /** The one day that brought more than half of the month so far. Early on, one always does. */
 export function dominantDay(curve: Curve, month: Month): { day: Day; share: number } | null {
   const total = curve.at(-1) ?? 0;

@@ -4,7 +4,6 @@ import {
   closingRate,
   extrapolate,
   latestRate,
-  paceAt,
   projectionOf,
   requiredPerDay,
   type Pace,
@@ -75,10 +74,6 @@ export function projectedOf(creator: Earnings, month: Month): number | null {
 export function projectedAtClose(creator: Earnings, month: Month): number | null {
   const progress = diamondsProgress(creator, month);
   return projectionOf(progress, closingRate(progress) ?? latestRate(progress));
-}
-
-export function paceOf(creator: Earnings, month: Month): Pace {
-  return paceAt(diamondsProgress(creator, month));
 }
 
 /** The daily average that pace is judged on. None until one of the creator's days has finished. */

@@ -39,7 +39,7 @@ export interface Standing extends Coverage {
   tierMove: TierMove | null;
 }
 
-export interface ChartedStanding extends Standing {
+interface ChartedStanding extends Standing {
   curve: Curve;
 }
 
@@ -49,7 +49,7 @@ export type Earlier = { month: Month } & Pick<
   'diamonds' | 'finishedThrough' | 'quietDays' | 'quietThrough' | 'recentDaily'
 >;
 
-export interface StandingInputs {
+interface StandingInputs {
   month: Month;
   readings: readonly Reading[];
   earlier: (Earlier & { curve: Curve }) | undefined;

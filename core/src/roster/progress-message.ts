@@ -6,7 +6,7 @@ import { nearTierAim, tierAimsOf, type TierAim } from './tier-aim';
 /** A message asks nobody for more than this many times their daily average. */
 const MOST_STRETCH = 2;
 
-export type MessageKind =
+type MessageKind =
   | 'no_figures'
   | 'never_live'
   | 'quiet'
@@ -16,7 +16,7 @@ export type MessageKind =
   | 'steady'
   | 'plain';
 
-export interface ProgressMessage {
+interface ProgressMessage {
   kind: MessageKind;
   /** A tier worth mentioning. */
   aim: TierAim | null;

@@ -7,7 +7,7 @@ export function defaultTierFloors(country: string): number[] {
 }
 
 /** The tier, from 1, that a month's diamonds earn. */
-export function tierEarnedBy(diamonds: number, floors: readonly number[]): number {
+function tierEarnedBy(diamonds: number, floors: readonly number[]): number {
   const above = floors.findIndex((floor) => floor > diamonds);
   return above === -1 ? floors.length : above;
 }
@@ -28,7 +28,7 @@ interface Tiered {
 }
 
 /** The creator's place on the ladder, from 1. Last month's diamonds place a tier whose name has no number. */
-export function presentTierOf({ tier, lastMonthDiamonds }: Tiered, floors: readonly number[]): number {
+function presentTierOf({ tier, lastMonthDiamonds }: Tiered, floors: readonly number[]): number {
   const numbered = Number(tier?.match(/\d+/));
   return numbered >= 1 && numbered <= floors.length ? numbered : tierEarnedBy(lastMonthDiamonds ?? 0, floors);
 }
@@ -43,7 +43,7 @@ export function nextTierFloor(diamonds: number, floors: readonly number[]): numb
   return floors[tierEarnedBy(diamonds, floors)] ?? null;
 }
 
-export interface TierDistance {
+interface TierDistance {
   toKeepTier: number | null;
   toNextTier: number | null;
   /** The tier that `toNextTier` leads to. */

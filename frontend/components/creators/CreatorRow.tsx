@@ -28,7 +28,7 @@ export function useRowHeight(hasDetail: boolean): number {
 }
 
 /** A creator in a narrow list. */
-export const CreatorRow = memo(function CreatorRow(props: RowProps & { stacked?: boolean }): ReactElement {
+export const CreatorRow = memo(function CreatorRow(props: RowProps): ReactElement {
   const { creator, period, agentLabel, coverLabel, sortKey = 'diamonds', detail, selected } = props;
   const words = useWords();
   const { t, format } = words;

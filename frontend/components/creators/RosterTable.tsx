@@ -1,3 +1,4 @@
+import { runningDayNote } from '@agency/core/pace/explanation';
 import { naturalSort, type SortKey } from '@agency/core/roster/sort';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -87,6 +88,10 @@ export const RosterTableRow = memo(function RosterTableRow(
     ...leading.flatMap((label): CreatorTag[] => (label ? [{ label, tone: 'violet' }] : [])),
     ...rowTags(words, creator, period, coverLabel),
   ];
+  // The projection has a column here, and a day that is not over can set it at odds with the badge.
+  const running = runningDayNote(creator, period);
+  if (running && running !== 'lifted_today')
+    tags.push({ label: words.t(`pace.running.${running}`), tone: 'grey' });
   const about = [
     creator.handle && name !== creator.handle && leftToRight(`@${creator.handle}`),
     agentLabel && isolate(agentLabel),

@@ -7,7 +7,7 @@ export interface TableColumn {
 
 export const BADGE_WIDTH = 132;
 /** Beside the columns: the name, a tick box and the padding. */
-const NAME_WIDTH = 230;
+const NAME_WIDTH = 200;
 
 /** In the order shown. Those of a higher `rank` give way first. */
 const COLUMNS: (TableColumn & { rank: number; needs?: ('target' | 'open month')[] })[] = [

@@ -42,7 +42,7 @@ function progressText({ t, format }: Words, creator: Creator, period: Period): s
   return [opening, tier, days].filter(Boolean).join(' ');
 }
 
-export interface ProgressText {
+interface ProgressText {
   /** A message to the creator about their month, by default this one. In the app's language until `language` has loaded. */
   textFor: (creator: Creator, period?: Period) => string;
   language: Language;

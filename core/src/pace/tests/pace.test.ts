@@ -1,9 +1,12 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { addDays, addMonths, dayIn, daysBetween, daysInMonth } from '../../calendar/dates';
-import { daysToGo, isAtRisk, paceOf, projectedOf, requiredDailyOf } from '../pace';
+import { daysToGo, diamondsProgress, isAtRisk, projectedOf, requiredDailyOf } from '../pace';
+import { paceAt } from '../progress';
 import { attainmentOf, totalsOf } from '../totals';
 import { cases } from './pace.json';
+
+const paceOf = (creator, month) => paceAt(diamondsProgress(creator, month));
 
 test.each(cases)('$about', ({ month, today, expect: expected, ...figures }) => {
   const progress = { ...figures, status: 'active', unlisted: false, newSince: null };
