@@ -1,5 +1,5 @@
 import { setTimeout } from 'node:timers/promises';
-import { sql, type Kysely } from 'kysely';
+import { sql, type Kysely, type RawBuilder } from 'kysely';
 import type { Database } from './database';
 import { LOCK_WAIT } from './sqlite';
 import { tablesParentsFirst } from './sqlite-tables';
@@ -7,6 +7,8 @@ import type { Tables } from './tables/all';
 
 const TURN_MS = 20;
 const MOST_ROWS_IN_A_TURN = 4_096;
+/** These grow with every agency, and keep no words in an index. */
+const LONG_TABLES: (keyof Tables)[] = ['creators', 'threads', 'messages', 'notes', 'recruits'];
 const LOG_TRIES = 240;
 const LOG_PAUSE_MS = 250;
 
@@ -26,27 +28,46 @@ function withPragma<T>(
   });
 }
 
-/** Removes what belongs to an agency in many short writes, between which other agencies have their turns. */
+/** Repeats a statement until it meets fewer rows than it was allowed. Others have their turns in between. */
+async function inShortTurns(
+  database: Database,
+  statementFor: (rows: number) => RawBuilder<unknown>,
+): Promise<void> {
+  // A row may hold a few numbers or a whole import, so the batch grows for as long as a turn stays short.
+  for (let rows = 1, more = true; more;) {
+    more = await database.transact(async (db) => {
+      const start = performance.now();
+      const wasFull = Number((await statementFor(rows).execute(db)).numAffectedRows) === rows;
+      if (performance.now() - start < TURN_MS) rows = Math.min(rows * 2, MOST_ROWS_IN_A_TURN);
+      return wasFull;
+    }, 'erasing');
+  }
+}
+
 export async function deleteInTurns(database: Database, agencyId: string): Promise<void> {
   for (const { name, columns } of (await tablesParentsFirst(database.admin)).reverse()) {
     if (!columns.some((column) => column.name === 'agencyId')) continue;
     const table = sql.table(name);
-    // A row may hold a few numbers or a whole import, so the batch grows for as long as a turn stays short.
-    for (let batch = 1, more = true; more;) {
-      more = await database.transact(async (db) => {
-        const start = performance.now();
-        const { numAffectedRows } = await sql`delete from ${table} where rowid in
-          (select rowid from ${table} where "agencyId" = ${agencyId} limit ${batch})`.execute(db);
-        const wasFull = Number(numAffectedRows) === batch;
-        if (performance.now() - start < TURN_MS) batch = Math.min(batch * 2, MOST_ROWS_IN_A_TURN);
-        return wasFull;
-      }, agencyId);
-    }
+    await inShortTurns(
+      database,
+      (rows) => sql`delete from ${table} where rowid in
+        (select rowid from ${table} where "agencyId" = ${agencyId} limit ${rows})`,
+    );
   }
 }
 
-/** SQLite overwrites a deleted row, but not the copies that it left behind when it moved that row between pages. */
-function rewrite(database: Database, name: keyof Tables): Promise<void> {
+/** Moves the rows up to `last` from the table's start to its end, which frees the pages that they were on. */
+function rewriteInTurns(database: Database, name: keyof Tables, last: number): Promise<void> {
+  const table = sql.table(name);
+  const span = sql`(select max(rowid) from ${table}) - (select min(rowid) from ${table}) + 1`;
+  return inShortTurns(
+    database,
+    (rows) => sql`update ${table} set rowid = rowid + ${span} where rowid in
+      (select rowid from ${table} where rowid <= ${last} order by rowid limit ${rows})`,
+  );
+}
+
+function rewriteAtOnce(database: Database, name: keyof Tables): Promise<void> {
   const table = sql.table(name);
   // With foreign keys on, emptying the table would take its rows' children along.
   return withPragma(database, ['foreign_keys = OFF', 'foreign_keys = ON'], (connection) =>
@@ -71,10 +92,21 @@ async function emptyLog(database: Database): Promise<void> {
   throw new Error('Another program keeps reading the database, so its log could not be emptied');
 }
 
-/** Leaves nothing in the database's files of the rows that were deleted from these tables. */
+/**
+ * Leaves nothing in the database's files of the rows that were deleted from these tables. SQLite overwrites a
+ * deleted row and a freed page, but not the copy that stays behind when it moves a row to another page.
+ */
 export async function wipeDeleted(database: Database, tables: readonly (keyof Tables)[]): Promise<void> {
   if (!database.file) return;
-  for (const table of tables) await rewrite(database, table);
+  for (const name of tables) {
+    const size = sql<{
+      count: number;
+      last: number;
+    }>`select count(*) as count, max(rowid) as last from ${sql.table(name)}`;
+    const { count = 0, last = 0 } = (await size.execute(database.admin)).rows[0] ?? {};
+    if (count > MOST_ROWS_IN_A_TURN && LONG_TABLES.includes(name)) await rewriteInTurns(database, name, last);
+    else await rewriteAtOnce(database, name);
+  }
   await emptyLog(database);
 }
 
