@@ -73,6 +73,8 @@ test('two browsers exchange messages live, with an unread count until the thread
   await expectPage(row).not.toContainText('unread');
   await row.click();
   await expectPage(input(phone)).toHaveValue('Half a thought');
+  await phone.reload();
+  await expectPage(input(phone)).toHaveValue('Half a thought');
 });
 
 test('reconnecting fetches what was missed, and earlier pages load on request', async () => {

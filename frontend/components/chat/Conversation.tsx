@@ -1,3 +1,4 @@
+import { MESSAGE_PAGE } from '@agency/core/chat/api';
 import { router } from 'expo-router';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,9 +18,13 @@ import { MessengerLink } from './MessengerLink';
 
 type Props = { threadId: string };
 
+/** The rest of a longer backlog is loaded on request. */
+const LOADED_UNASKED = 5 * MESSAGE_PAGE;
+
 /** Loads history back to the first unread message, trying each page once. */
 function useBacklog({ page, unreadEarlier, query, loadEarlier }: OpenThread): void {
-  const before = useOnline() && unreadEarlier && !query.fetching ? page?.messages[0]?.position : undefined;
+  const wanted = unreadEarlier && !query.fetching && page && page.messages.length < LOADED_UNASKED;
+  const before = useOnline() && wanted ? page.messages[0]?.position : undefined;
   const tried = useRef<number>(undefined);
   useEffect(() => {
     if (before !== undefined && before !== tried.current) void loadEarlier();
@@ -75,6 +80,9 @@ export function Conversation({ threadId }: Props): ReactElement {
           title={t('chat.noMessages')}
           help={isTeam ? t('chat.emptyTeam') : t('chat.emptyCreator')}
         />
+      )}
+      {thread.unreadEarlier && lines.length >= LOADED_UNASKED && (
+        <Button variant="text" label={t('chat.readAll')} onPress={thread.readAll} />
       )}
       {lines.length > 0 && (
         <ScrollView

@@ -1,4 +1,4 @@
-import { MESSAGE_PAGE, type Message, type MessagePage } from '@agency/core/chat/api';
+import type { Message, MessagePage } from '@agency/core/chat/api';
 import { joinPages, refreshedPage } from '@agency/core/chat/threads';
 import { useIsFocused } from '@react-navigation/native';
 import { useState, useSyncExternalStore } from 'react';
@@ -10,9 +10,6 @@ import { useWrite } from '@/hooks/use-write';
 import type { Queued } from '@/store/outbox';
 import { listEarlierMessages, listMessages, listThreads } from './endpoints';
 import { markThreadRead } from './read-marks';
-
-/** A longer backlog is not loaded unasked, and is passed over once its end has been read. */
-const LONGEST_BACKLOG = 5 * MESSAGE_PAGE;
 
 export interface OpenThread {
   query: Reading<MessagePage>;
@@ -28,6 +25,7 @@ export interface OpenThread {
   watched: boolean;
   /** Call when the message at this position has been on screen. */
   readThrough: (position: number) => void;
+  readAll: () => void;
   loadingEarlier: boolean;
   loadEarlier: () => Promise<void>;
 }
@@ -60,7 +58,7 @@ export function useThread(threadId: string): OpenThread {
   const unread = messages.filter(
     ({ position, senderId }) => position > mark && senderId !== agency.membershipId,
   );
-  const unreadEarlier = first > mark + 1 && unread.length < unreadCount && messages.length < LONGEST_BACKLOG;
+  const unreadEarlier = first > mark + 1 && unread.length < unreadCount;
 
   const stored = new Set(messages.map(({ clientId }) => clientId));
   return {
@@ -77,6 +75,7 @@ export function useThread(threadId: string): OpenThread {
       const newlyRead = unread.filter((message) => message.position <= position).length;
       if (watched && !unreadEarlier && newlyRead > 0) markThreadRead(threadId, position, newlyRead);
     },
+    readAll: () => markThreadRead(threadId, messages.at(-1)?.position ?? 0, unreadCount),
     loadingEarlier: earlier.pending,
     async loadEarlier() {
       const outcome = await earlier.run({ params, query: { before: first } });
