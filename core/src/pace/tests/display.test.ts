@@ -1,14 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { expectedShare, projectedShare, reachedShare, shownPace } from '../display';
-import {
-  arithmeticOf,
-  asOfDay,
-  decidingShareAtClose,
-  dominantDay,
-  isEarlyEstimate,
-  runningDayNote,
-} from '../explanation';
+import { arithmeticOf, asOfDay, dominantDay, isEarlyEstimate, runningDayNote } from '../explanation';
 import { anyCreatorInPeriod, APRIL_10, creatorWith } from '../../../tests/support/creators';
 
 test.each([
@@ -39,7 +32,7 @@ test('a printed share never contradicts the badge beside it', () => {
       const floor = { on_pace: 1, behind: 0.9 }[shownPace(creator, period)] ?? 0;
       if (projected >= floor) return;
       expect(runningDayNote(creator, period)).toBe(`${creator.pace}_at_close`);
-      expect(decidingShareAtClose(creator, period)).toBeGreaterThanOrEqual(floor);
+      expect(arithmeticOf(creator, period).atClose?.share).toBeGreaterThanOrEqual(floor);
     }),
     { numRuns: 2000 },
   );
