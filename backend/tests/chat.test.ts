@@ -223,3 +223,14 @@ test('a message that waited is dated when it was written, and reaches an agent w
     { unread: 1, preview: { sentAt: written } },
   ]);
 });
+
+test('a clock that was ahead shows a joiner nothing from before they joined', async () => {
+  const { server, owner, team, sockets } = await agency();
+  server.clock.advance({ days: 10 });
+  await sockets[0].say(team, 'Before');
+  server.clock.advance({ days: -10 });
+  const late = await seedAgent(server, owner);
+  expect(await bodiesIn(late, team)).toEqual([]);
+  await sockets[0].say(team, 'After');
+  expect(await bodiesIn(late, team)).toEqual(['After']);
+});

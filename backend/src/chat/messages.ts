@@ -11,10 +11,10 @@ import { hiddenThrough, requireThread, takePosition } from './threads';
 
 const LONGEST_WAIT_MS = 90 * DAY_MS;
 
-/** When a message was written, if it has waited. A time in the future or the far past comes from a wrong clock. */
-function earlierWriting(writtenAt: string | undefined, now: Date): string | null {
+/** Now, unless the message has waited. A time in the future or the far past comes from a wrong clock. */
+function timeOfWriting(writtenAt: string | undefined, now: Date): string {
   const waited = writtenAt ? now.getTime() - Date.parse(writtenAt) : 0;
-  return waited >= MINUTE_MS && waited <= LONGEST_WAIT_MS ? after(now, -waited).toISOString() : null;
+  return after(now, waited >= MINUTE_MS && waited <= LONGEST_WAIT_MS ? -waited : 0).toISOString();
 }
 
 function messagesIn(
@@ -23,8 +23,7 @@ function messagesIn(
 ): SelectQueryBuilder<Pick<Tables, 'messages'>, 'messages', Message> {
   return scope.db
     .selectFrom('messages')
-    .select(['id', 'threadId', 'position', 'senderId', 'clientId', 'body'])
-    .select(({ fn }) => fn.coalesce('writtenAt', 'sentAt').as('sentAt'))
+    .select(['id', 'threadId', 'position', 'senderId', 'clientId', 'body', 'sentAt'])
     .select((message) =>
       message
         .selectFrom('memberships')
@@ -40,7 +39,7 @@ export async function readPage(scope: Scope, threadId: string, before = Infinity
   await requireThread(scope, threadId);
   const { newest = 0, messengerLink = null } =
     (await scope.db.selectFrom('threads').selectAll().where('id', '=', threadId).executeTakeFirst()) ?? {};
-  const hidden = await hiddenThrough(scope, threadId);
+  const hidden = hiddenThrough(scope, threadId);
   const last = Math.min(newest, before - 1);
   const after = Math.max(hidden, last - MESSAGE_PAGE);
   const messages = await messagesIn(scope, threadId)
@@ -66,7 +65,6 @@ export async function addMessage(
 
   await requireUnpaidRoom(scope, 'messages');
   const position = await takePosition(scope, threadId);
-  const sentAt = scope.now.toISOString();
   await scope.db
     .insertInto('messages')
     .values({
@@ -77,8 +75,7 @@ export async function addMessage(
       senderId,
       clientId,
       body,
-      sentAt,
-      writtenAt: earlierWriting(writtenAt, scope.now),
+      sentAt: timeOfWriting(writtenAt, scope.now),
     })
     .execute();
   await countOwnMessage(scope, senderId, threadId);

@@ -8,7 +8,7 @@ import { hiddenThrough, requireThread } from './threads';
  * may land after others that its sender has not seen.
  */
 export async function countOwnMessage(scope: WriteScope, memberId: string, threadId: string): Promise<void> {
-  const hidden = await hiddenThrough(scope, threadId);
+  const hidden = hiddenThrough(scope, threadId);
   await scope.db
     .insertInto('readMarks')
     .values({ agencyId: scope.agency.id, threadId, memberId, readThrough: hidden, sentSince: 1 })
@@ -44,7 +44,7 @@ export async function markRead(
     .executeTakeFirst();
   if (!thread) return { threadId, unread: 0, position: 0 };
 
-  const hidden = await hiddenThrough(scope, threadId);
+  const hidden = hiddenThrough(scope, threadId);
   const readThrough = Math.max(Math.min(position, thread.newest), thread.readThrough ?? 0, hidden);
   const { sentSince } = await db
     .selectFrom('messages')

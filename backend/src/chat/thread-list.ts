@@ -13,14 +13,13 @@ const UNMARKED = { readThrough: null, sentSince: null };
 /** One row per thread, so the cost does not grow with the number of messages. */
 export async function listThreads(scope: MemberScope): Promise<Thread[]> {
   const teamId = scope.agency.id;
-  const hidden = await hiddenThrough(scope, teamId);
+  const hidden = hiddenThrough(scope, teamId);
   const team = await scope.db
     .selectFrom('threads')
     .innerJoin('messages', (join) =>
       join.onRef('threadId', '=', 'threads.id').onRef('position', '=', 'newest'),
     )
-    .select(['position', 'senderId', 'body'])
-    .select(({ fn }) => fn.coalesce('writtenAt', 'sentAt').as('sentAt'))
+    .select(['position', 'senderId', 'body', 'sentAt'])
     .where('threads.id', '=', teamId)
     .where('newest', '>', hidden)
     .executeTakeFirst();
@@ -29,8 +28,7 @@ export async function listThreads(scope: MemberScope): Promise<Thread[]> {
     .leftJoin('messages', (join) =>
       join.onRef('threadId', '=', 'threads.id').onRef('position', '=', 'newest'),
     )
-    .select(['creators.id', 'displayName', 'position', 'senderId', 'body'])
-    .select(({ fn }) => fn.coalesce('writtenAt', 'sentAt').as('sentAt'))
+    .select(['creators.id', 'displayName', 'position', 'senderId', 'body', 'sentAt'])
     .execute();
   const markRows = await scope.db
     .selectFrom('readMarks')

@@ -1,7 +1,5 @@
-import type { Expression, SelectQueryBuilder } from 'kysely';
 import { requireCreator } from '../access/creators';
 import type { Scope, WriteScope } from '../access/scope';
-import type { Tables } from '../db/tables/all';
 
 export function isTeamChannel(scope: Scope, threadId: string): boolean {
   return threadId === scope.agency.id;
@@ -12,25 +10,9 @@ export async function requireThread(scope: Scope, threadId: string): Promise<voi
   if (!isTeamChannel(scope, threadId)) await requireCreator(scope, threadId);
 }
 
-/** The last position in the Team channel from before an instant. An agent reads only what follows joining. */
-export function lastPositionBefore(
-  scope: Scope,
-  joinedAt: string | Expression<string>,
-): SelectQueryBuilder<Omit<Tables, 'creators'>, 'messages', { position: number }> {
-  return scope.db
-    .selectFrom('messages')
-    .select('position')
-    .where('messages.threadId', '=', scope.agency.id)
-    .where('sentAt', '<', joinedAt)
-    .orderBy('sentAt', 'desc')
-    .orderBy('position', 'desc')
-    .limit(1);
-}
-
-/** The last position that the caller may not read. */
-export async function hiddenThrough(scope: Scope, threadId: string): Promise<number> {
-  if (scope.member?.role !== 'agent' || !isTeamChannel(scope, threadId)) return 0;
-  return (await lastPositionBefore(scope, scope.member.joinedAt).executeTakeFirst())?.position ?? 0;
+/** The last position that the caller may not read. An agent reads the Team channel from joining. */
+export function hiddenThrough(scope: Scope, threadId: string): number {
+  return isTeamChannel(scope, threadId) ? (scope.member?.earlierMessages ?? 0) : 0;
 }
 
 /** Makes the thread's row if this is its first use, and takes the next position in it. */

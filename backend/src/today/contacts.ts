@@ -15,8 +15,7 @@ export async function contactsOf({ db, agency, today }: Scope, creatorIds: strin
     .leftJoin('messages', (join) =>
       join.onRef('threadId', '=', 'threads.id').onRef('position', '=', 'newest'),
     )
-    .select(['threads.id', 'messengerLink', 'senderId'])
-    .select(({ fn }) => fn.coalesce('writtenAt', 'sentAt').as('at'))
+    .select(['threads.id', 'messengerLink', 'senderId', 'sentAt'])
     .where('threads.id', 'in', creatorIds)
     .execute();
   const notes = await db
@@ -27,9 +26,9 @@ export async function contactsOf({ db, agency, today }: Scope, creatorIds: strin
     .groupBy(['creatorId', 'authorId'])
     .orderBy(({ fn }) => fn.max('createdAt'))
     .execute();
-  const messages = threads.flatMap(({ id, senderId, at }) =>
-    senderId && at
-      ? [{ creatorId: id, memberId: senderId, date: dayInZone(new Date(at), agency.timeZone) }]
+  const messages = threads.flatMap(({ id, senderId, sentAt }) =>
+    senderId && sentAt
+      ? [{ creatorId: id, memberId: senderId, date: dayInZone(new Date(sentAt), agency.timeZone) }]
       : [],
   );
   const oldestFirst = [...notes, ...messages].sort((a, b) => a.date.localeCompare(b.date));

@@ -26,6 +26,8 @@ export function RecruitForm({ recruit }: Props): ReactElement {
   const update = useWrite(updateRecruit, { quiet: true });
   const pipeline = useRead(listRecruits).data?.recruits;
   const [asking, setAsking] = useState(false);
+  // Save could be tapped again while the screen slides away.
+  const [leaving, setLeaving] = useState(false);
   const form = useSavingForm({
     schema: fields,
     values: {
@@ -44,7 +46,10 @@ export function RecruitForm({ recruit }: Props): ReactElement {
     }),
     save: ({ body, edits }) =>
       recruit ? update.run({ params: { id: recruit.id }, body: edits }) : create.run({ body }),
-    onSaved: ({ id }) => router.dismissTo(`/recruit/${id}`),
+    onSaved({ id }) {
+      setLeaving(true);
+      router.dismissTo(`/recruit/${id}`);
+    },
   });
 
   const handle = handleIn(form.values.handle);
@@ -80,7 +85,10 @@ export function RecruitForm({ recruit }: Props): ReactElement {
       <Checkbox label={t('recruits.criteria.age')} {...form.field('ageConfirmed')} />
       <Checkbox label={t('recruits.criteria.no_other_agency')} {...form.field('noOtherAgency')} />
       <TextField label={t('recruits.notes')} multiline {...form.text('notes')} />
-      <SaveButton form={warning ? { ...form, submit: () => setAsking(true) } : form} disabled={!canEdit} />
+      <SaveButton
+        form={warning ? { ...form, submit: () => setAsking(true) } : form}
+        disabled={!canEdit || leaving}
+      />
       {asking && warning && (
         <ConfirmDialog
           title={warning}

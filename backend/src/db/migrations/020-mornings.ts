@@ -32,6 +32,6 @@ export const up: Migration = async (db) => {
   }
   await completeMarks(db as Kysely<Marks>);
 
-  await db.schema.alterTable('messages').addColumn('writtenAt', 'text').execute();
+  await db.schema.dropIndex('messages_threadId_sentAt').execute();
   await addIndex(db, 'notes', 'agencyId', 'date');
 };

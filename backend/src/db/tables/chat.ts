@@ -19,10 +19,8 @@ export interface ChatTables {
     senderId: string;
     clientId: string;
     body: string;
-    /** When the server stored it. */
+    /** When it was written. Only `position` gives the order. */
     sentAt: string;
-    /** Set for a message that waited on its sender's device. */
-    writtenAt: string | null;
   };
   readMarks: ReadMark & { agencyId: string; threadId: string; memberId: string };
 }
