@@ -1,5 +1,5 @@
 import type { Month } from '@agency/core/calendar/dates';
-import { MEASURES, type Reading } from '@agency/core/figures/readings';
+import { isAllZero, type Reading } from '@agency/core/figures/readings';
 import { onlyRepeats, withoutSuperseded } from '@agency/core/figures/superseded';
 import type { MonthDraft } from '@agency/core/imports/draft';
 import { updateCreators, visibleCreators } from '../access/creators';
@@ -31,7 +31,7 @@ export function revisedRow(creatorId: string, readings: readonly Reading[], same
   return {
     creatorId,
     readings: readings.length > 0 ? encodeReadings(readings) : null,
-    hadLive: flag(readings.some((reading) => MEASURES.some((measure) => reading[measure]))),
+    hadLive: flag(!readings.every(isAllZero)),
     sameFigures,
   };
 }

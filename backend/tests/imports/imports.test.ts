@@ -157,6 +157,15 @@ describe('matching', () => {
     });
   });
 
+  test('zeros from before joining neither make a newcomer a returner nor put them in a past month', async () => {
+    const { owner, load } = await setUp();
+    const joined = '2027-04-06';
+    for (const day of ['2027-03-31', '2027-04-05']) await load(day, [row(1, 'new', 0, { joined })]);
+    await load('2027-04-09', [row(1, 'new', 400, { joined })]);
+    expect((await rosterOf(owner)).new.projected).toBe(2500);
+    expect(await rosterOf(owner, '2027-03')).toEqual({});
+  });
+
   test('only active creators count towards the limit', async () => {
     const { load, preview, refusal } = await setUp();
     await load('2027-04-04', [row(0, 'c0', 1), row(1, 'c1', 1, { status: 'Quit' })]);

@@ -77,6 +77,10 @@ export function latestAmounts(readings: readonly Reading[]): Record<Measure, num
   };
 }
 
+export function isAllZero(amounts: Record<Measure, number | null>): boolean {
+  return MEASURES.every((measure) => !amounts[measure]);
+}
+
 /** The readings that end on each day number, in the order applied. */
 export function byLastDay(readings: readonly Reading[]): (Reading[] | undefined)[] {
   const byDay: (Reading[] | undefined)[] = [];

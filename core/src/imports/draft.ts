@@ -1,8 +1,8 @@
 import { addMonths, dayOfMonth, lastDayOf, monthOf, type Day, type Month } from '../calendar/dates';
 import { LIMITS } from '../contract/limits';
 import {
+  isAllZero,
   latestAmounts,
-  MEASURES,
   prevailing,
   type Reading,
   type ReadingsByCreator,
@@ -121,6 +121,7 @@ export class ImportDraft {
     const from = dayOfMonth(source.from);
     const isFirstSeen = from > 1 && !this.seenBefore.has(creatorId) && (joinedOn ?? '') < source.from;
     for (const totals of listing.totals) {
+      if (this.precedesJoining(creatorId, totals, listing.joinedOn)) continue;
       const reading = this.add(creatorId, row, totals, from, isFirstSeen ? 'first_seen' : 'row');
       if (totals.through === source.through) this.weigh(creatorId, row, reading);
     }
@@ -224,11 +225,21 @@ export class ImportDraft {
     return reading;
   }
 
+  /** Zeros for days before someone joined are no figures, unless they correct some. */
+  private precedesJoining(creatorId: string, totals: DatedTotals, joinedOn: Day | null): boolean {
+    const { through } = totals;
+    return (
+      through < (joinedOn ?? '') &&
+      isAllZero(totals) &&
+      this.storedIn(monthOf(through), creatorId).length === 0
+    );
+  }
+
   private recordLastMonth(creatorId: string, row: Row, amounts: Amounts, joinedOn: string | null): void {
     const month = addMonths(monthOf(row.source.from), -1);
     const through = lastDayOf(month);
     const hadJoined = joinedOn === null ? !row.listing.left : joinedOn <= through;
-    if (!hadJoined && !MEASURES.some((measure) => amounts[measure])) return;
+    if (!hadJoined && isAllZero(amounts)) return;
     const creator = this.register.creators.get(creatorId);
     if (creator && isUnnamedLeaver(creator) && this.mayHaveCountedLeavers(month, creatorId)) return;
     this.add(creatorId, row, { through, tier: null, tierMove: null, ...amounts }, 1, 'last_month');
