@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { addMonths, monthOf, monthsFrom, type Month } from '@agency/core/calendar/dates';
-import { TARGET_MEASURES, type TargetMeasure } from '@agency/core/targets/measures';
+import { TARGET_MEASURES, withinMonth, type TargetMeasure } from '@agency/core/targets/measures';
 import { standingTarget } from '@agency/core/targets/opening';
 import { isJoiner, type RuleContext, type TargetRule } from '@agency/core/targets/rules';
 import type { TargetRow } from '@agency/core/targets/table';
@@ -49,7 +49,8 @@ export async function carryTargets(
     .filter(({ id }) => only?.has(id) ?? true)
     .flatMap(({ id }) =>
       measures.flatMap((measure): Change[] => {
-        const value = stored.get(id)?.[`${measure}State`] === 'unset' && earlier.get(id)?.[measure];
+        const last = stored.get(id)?.[`${measure}State`] === 'unset' && earlier.get(id)?.[measure];
+        const value = last && withinMonth(measure, last, month);
         return value ? [{ creatorId: id, measure, value, state: 'carried', cause: 'carry_over' }] : [];
       }),
     );

@@ -189,3 +189,10 @@ test("changing a target does not send last month's results again", async () => {
   await owner.call('setTargets', edits(APRIL, [ana, 5]));
   expect((await owner.send('getTargetBaselines', { headers: { 'if-none-match': etag } })).status).toBe(304);
 });
+
+test('carried days stop at the length of a shorter month', async () => {
+  const { server, owner, ana } = await setUp();
+  await owner.call('setTargets', { body: { month: MAY, targets: [{ creatorId: ana, daysTarget: 31 }] } });
+  server.clock.set('2027-06-01T00:00:00Z');
+  expect((await rosterOf(await signInAgain(server, owner))).ana.daysTarget).toBe(30);
+});

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { daysInMonth, type Month } from '../calendar/dates';
 import { LIMITS } from '../contract/limits';
 import { readWhole, type Locale } from '../text/typed-numbers';
 
@@ -10,6 +11,11 @@ export type TargetMeasure = (typeof TARGET_MEASURES)[number];
 export type Targets = Record<TargetMeasure, number | null>;
 
 export const LARGEST_TARGET = { diamonds: LIMITS.target, days: 31, hours: 31 * 24 } as const;
+
+/** No rule or carry-over asks for more days than the month has. */
+export function withinMonth(measure: TargetMeasure, target: number, month: Month): number {
+  return measure === 'days' ? Math.min(target, daysInMonth(month)) : target;
+}
 
 /** What each measure's values are called on a creator, in an edit and in a baseline. */
 export const FIELDS = {

@@ -44,6 +44,6 @@ export function automaticTarget(
   }
   const value = subject[FIELDS[measure].lastTarget];
   return opening.carries && subject.status === 'active' && value !== null
-    ? { cause: 'carry_over', value }
+    ? { cause: 'carry_over', value: withinMonth(measure, value, opening.month) }
     : null;
 }

@@ -1,11 +1,11 @@
 import Big from 'big.js';
 import { z } from 'zod';
-import { addMonths, daysInMonth, firstDayOf, type Month } from '../calendar/dates';
+import { addMonths, firstDayOf, type Month } from '../calendar/dates';
 import { count } from '../contract/fields';
 import type { Creator } from '../roster/api';
 import { nextTierFloor, presentTierFloor } from '../tiers/ladder';
 import type { Baseline } from './baseline';
-import { FIELDS, LARGEST_TARGET, targetValue, type TargetMeasure } from './measures';
+import { FIELDS, LARGEST_TARGET, targetValue, withinMonth, type TargetMeasure } from './measures';
 
 /** How far beyond this month targets and goals can be set. */
 export const MONTHS_AHEAD = 12;
@@ -24,7 +24,7 @@ const percent = z
 const everyRule = {
   /** Only for creators who earned more diamonds than this last month. */
   above: count.optional(),
-  /** For a new creator, whom the rule would otherwise pass over. */
+  /** The default for a creator who joined this month or during the last. */
   joiners: targetValue.diamonds.optional(),
 };
 
@@ -136,8 +136,10 @@ export function absenceOf({ status, unlisted }: RuleSubject): 'left' | 'unlisted
 }
 
 /** Without a whole month behind them. */
-export function isJoiner({ joinedOn, lastResult }: RuleSubject, month: Month): boolean {
-  return lastResult === null || (joinedOn !== null && joinedOn > firstDayOf(addMonths(month, -1)));
+export function isJoiner({ joinedOn, lastResult, lastTarget }: RuleSubject, month: Month): boolean {
+  return joinedOn === null
+    ? (lastResult ?? lastTarget) === null
+    : joinedOn > firstDayOf(addMonths(month, -1));
 }
 
 export function outcomeOf(
@@ -149,10 +151,13 @@ export function outcomeOf(
   const absence = absenceOf(subject);
   if (absence && rule.kind !== 'clear') return { skipped: absence };
   const outcome = plainOutcome(rule, measure, subject, tierFloors);
-  if (rule.joiners && isJoiner(subject, month) && ('skipped' in outcome || !subject.lastResult)) {
-    return { target: rule.joiners };
-  }
-  if ('skipped' in outcome || outcome.target === null) return outcome;
-  if (measure === 'days') return { target: Math.min(outcome.target, daysInMonth(month)) };
-  return outcome.target > LARGEST_TARGET[measure] ? { skipped: 'too_large' } : outcome;
+  const ruled = 'target' in outcome ? outcome.target : null;
+  // A few days' result is no measure of a month, so the default is also the least that a joiner gets.
+  const target =
+    rule.joiners && isJoiner(subject, month)
+      ? Math.max(rule.joiners, (subject.lastResult && ruled) ?? 0)
+      : ruled;
+  if (target === null) return outcome;
+  const fitting = withinMonth(measure, target, month);
+  return fitting > LARGEST_TARGET[measure] ? { skipped: 'too_large' } : { target: fitting };
 }

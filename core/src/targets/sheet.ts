@@ -41,6 +41,7 @@ type RowReading = { values: Partial<Targets> } | Pick<SheetProblem, 'problem' | 
 
 const QUOTED_CHARACTERS = 100;
 const MOST_COLUMNS = 100;
+const NO_VALUE = /^[-–—]?$/;
 
 /** As in "20h" and "8 days". A number with a further one after its unit, such as "20h 30m", stays unreadable. */
 const UNITS: Record<TargetMeasure, RegExp> = {
@@ -95,7 +96,7 @@ function readRow({ cells }: TableRow, { titles, choice }: Layout, context: Sheet
   for (const role of VALUE_ROLES) {
     const column = choice[role] ?? -1;
     const cell = cells[column] ?? '';
-    if (textOf(cell) === '') continue;
+    if (NO_VALUE.test(textOf(cell))) continue;
     if (role === 'level') {
       const level = levelNamed(quoted(cell), context.levels);
       if (!level) return { problem: 'unknown_level', value: quoted(cell) };

@@ -49,7 +49,14 @@ test('a threshold passes over small accounts, and joiners get their default inst
   expect(run(rule, 20_001)).toEqual({ target: 100_000 });
   expect(run(rule, 20_000)).toEqual({ skipped: 'not_above' });
   expect(run(rule, 0)).toEqual({ skipped: 'not_above' });
-  expect(run(rule, null)).toEqual({ target: 5000 });
+  expect(run(rule, null)).toEqual({ skipped: 'not_above' });
+  expect(run(rule, null, { joinedOn: null })).toEqual({ target: 5000 });
+  expect(run({ ...exact, kind: 'last_result', joiners: 5000 }, 40, { joinedOn: '2027-03-31' })).toEqual({
+    target: 5000,
+  });
+  expect(run({ kind: 'next_tier', joiners: 5000 }, null, { joinedOn: '2027-04-03' })).toEqual({
+    target: 5000,
+  });
   expect(run(rule, 0, { joinedOn: '2027-04-03' })).toEqual({ target: 5000 });
   expect(run(rule, 700, { joinedOn: '2027-03-28' })).toEqual({ target: 5000 });
   expect(run(rule, 30_000, { joinedOn: '2027-03-28' })).toEqual({ target: 100_000 });

@@ -123,6 +123,7 @@ test.each([
   ['Who|Last month target|Target|% of target\nbo|7|500|3', 'sure', { diamonds: 500 }],
   ['Who|Target|Diamonds|LIVE days\nbo|500|7|3', 'sure', { diamonds: 500 }],
   ['Who|Target|Days target|Hours target\nbo||0|20', 'sure', { days: null, hours: 20 }],
+  ['Who|Target|Hours target\nbo|500|-', 'sure', { diamonds: 500 }],
   ['Who|Target|Target level\nbo|30000|Level 1', 'sure', ALL],
   ['Who|Target|Days|Hours\nbo|500|8|20', 'likely', { diamonds: 500 }],
   ['Who|Target|Activeness level\nbo|500|2', 'likely', { diamonds: 500 }],
