@@ -1,4 +1,4 @@
-import { FIELDS, type TargetMeasure } from './measures';
+import { FIELDS, withinMonth, type TargetMeasure } from './measures';
 import {
   absenceOf,
   outcomeOf,
