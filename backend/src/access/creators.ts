@@ -32,8 +32,17 @@ function inScope(scope: Scope): (row: ExpressionBuilder<Tables, 'creators'>) => 
   return (row) => {
     const inAgency = row('creators.agencyId', '=', agency.id);
     if (agentId === null) return inAgency;
-    const absent = coversToday(scope).select('covers.agentId').where('covers.coverId', '=', agentId);
-    return inAgency.and(row('creators.agentId', '=', agentId).or('creators.agentId', 'in', absent));
+    // One list, and not an `or`, so that the index on agents is used.
+    const agents = coversToday(scope)
+      .select('covers.agentId')
+      .where('covers.coverId', '=', agentId)
+      .unionAll(
+        scope.db
+          .selectFrom('memberships')
+          .select('memberships.id as agentId')
+          .where('memberships.id', '=', agentId),
+      );
+    return inAgency.and(row('creators.agentId', 'in', agents));
   };
 }
 
