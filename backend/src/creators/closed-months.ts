@@ -1,9 +1,11 @@
-import { lastDayOf, type Day, type Month } from '@agency/core/calendar/dates';
+import { lastDayOf, monthOf, type Day, type Month } from '@agency/core/calendar/dates';
+import { listedThrough, type CreatorFacts } from '@agency/core/imports/register';
 import type { Creator } from '@agency/core/roster/api';
 import { sql } from 'kysely';
 import { visibleCreators, type CreatorsQuery } from '../access/creators';
 import type { Scope, WriteScope } from '../access/scope';
-import { listedAfter } from '../figures/read-standings';
+import { inBatches } from '../db/batches';
+import { laterFigures } from '../figures/read-standings';
 
 /** Records the creators, assignments and tier ladder that a month ended with. */
 export async function closeRoster(scope: WriteScope, ended: Month): Promise<void> {
@@ -45,6 +47,38 @@ export async function reopenRoster({ db, agency }: WriteScope, month: Month): Pr
   }
 }
 
+/**
+ * A month that was loaded after it ended has no record of its own. Call when figures say that creators have left or
+ * come back, so that such months before those figures keep them as they were.
+ */
+export async function keepPastStatuses(
+  { db, agency }: WriteScope,
+  changes: readonly { before: CreatorFacts; after: CreatorFacts }[],
+): Promise<void> {
+  const turned = changes.filter(({ before, after }) => before.status !== after.status);
+  await inBatches(turned, async (batch) => {
+    const changeOf = new Map(batch.map((change) => [change.after.id, change]));
+    const closed = await db
+      .selectFrom('figures')
+      .select(['agencyId', 'creatorId', 'month'])
+      .where('creatorId', 'in', [...changeOf.keys()])
+      .where('month', '<', agency.openMonth)
+      .execute();
+    const records = closed.flatMap((row) => {
+      const change = changeOf.get(row.creatorId);
+      if (!change || row.month >= monthOf(listedThrough(change.after))) return [];
+      return { ...row, status: change.before.status, joinedOn: change.before.joinedOn };
+    });
+    await inBatches(records, (some) =>
+      db
+        .insertInto('closedRosters')
+        .values(some)
+        .onConflict((conflict) => conflict.doNothing())
+        .execute(),
+    );
+  });
+}
+
 interface Listed extends Pick<Creator, 'id' | 'agentId' | 'status' | 'joinedOn'> {
   /** The newest day of their figures, in this month or an earlier one. */
   listedThrough: Day | null;
@@ -67,9 +101,9 @@ export async function asMonthEnded<Row extends Listed>(
     .select(['id', 'roster.status', 'roster.joinedOn', 'assigned.agentId'])
     .execute();
   const recorded = new Map(records.map((record) => [record.id, record]));
-  // A month that was loaded after it ended has no record. Whoever is listed in a later one had not yet left.
+  // A month that was loaded after it ended may have no record. Whoever went LIVE in a later one had not yet left.
   const unrecordedLeavers = rows.filter(({ id, status }) => status === 'left' && !recorded.get(id)?.status);
-  const leftLater = await listedAfter(
+  const later = await laterFigures(
     scope,
     unrecordedLeavers.map(({ id }) => id),
     month,
@@ -83,7 +117,7 @@ export async function asMonthEnded<Row extends Listed>(
     return {
       ...row,
       agentId: scope.agentId === null || agentId === scope.agentId ? agentId : null,
-      status: status ?? (leftLater.has(row.id) ? 'active' : row.status),
+      status: status ?? (later.get(row.id)?.hadLive ? 'active' : row.status),
       joinedOn: hadJoined ? row.joinedOn : joinedOn,
     };
   });

@@ -3,7 +3,7 @@ import { isFinal } from '@agency/core/pace/pace';
 import { isLeftBehind } from '@agency/core/pace/unlisted';
 import { visibleCreators } from '../access/creators';
 import { wholeAgency, type Scope } from '../access/scope';
-import { listedAfter, withNewestStanding } from '../figures/read-standings';
+import { laterFigures, withNewestStanding } from '../figures/read-standings';
 
 interface Listed {
   id: string;
@@ -54,6 +54,6 @@ export async function unlistedAmong(
   const unlisted = new Set(lagging(behindAnyone, await groupReach(scope, month)).map(({ id }) => id));
   if (monthOf(newest) <= month) return unlisted;
   const passedSince = lagging(behindAnyone, await groupReach(scope, monthOf(newest))).map(({ id }) => id);
-  const stillListed = await listedAfter(scope, passedSince, month);
+  const stillListed = await laterFigures(scope, passedSince, month);
   return new Set([...unlisted, ...passedSince.filter((id) => !stillListed.has(id))]);
 }

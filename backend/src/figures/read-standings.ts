@@ -4,6 +4,7 @@ import type { SelectQueryBuilderWithLeftJoin } from 'kysely';
 import { visibleCreators, type CreatorsQuery } from '../access/creators';
 import { wholeAgency, type Scope } from '../access/scope';
 import { inBatches } from '../db/batches';
+import type { Flag } from '../db/flag';
 import type { Tables } from '../db/tables/all';
 
 // Ids given here are of creators that the caller has already been let through to.
@@ -42,20 +43,20 @@ export async function earlierStandings(
   return new Map(found.map((row) => [row.id, row]));
 }
 
-/** Those of the creators who have figures in a month after `month`. */
-export async function listedAfter(
+/** Those of the creators who have figures in a month after `month`, and whether any of those show LIVE activity. */
+export async function laterFigures(
   scope: Scope,
   creatorIds: readonly string[],
   month: Month,
-): Promise<Set<string>> {
+): Promise<Map<string, { hadLive: Flag }>> {
   const batches = await inBatches(creatorIds, (ids) =>
     scope.db
-      .selectFrom('standings')
-      .select('creatorId')
-      .distinct()
+      .selectFrom('figures')
+      .select((row) => ['creatorId', row.fn.max('hadLive').as('hadLive')])
       .where('creatorId', 'in', ids)
       .where('month', '>', month)
+      .groupBy('creatorId')
       .execute(),
   );
-  return new Set(batches.flat().map(({ creatorId }) => creatorId));
+  return new Map(batches.flat().map((row) => [row.creatorId, row]));
 }
