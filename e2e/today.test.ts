@@ -178,6 +178,9 @@ test('a follow-up shows what was agreed and opens its note, where it can be clos
   const note = { date: '2027-04-08', topics: [], actions: 'Buy a ring light', followUp: '2027-04-10' };
   await agent.call('createNote', { body: { ...note, creatorId: ids[0] } });
   const page = await app.open('/today', { as: agent });
+  await page.waitForFunction(() => Object.entries(localStorage).join('').includes('listNotes'));
+  // The note itself cannot be read, so it has to come from the device's copy.
+  await page.route('**/api/notes/*', (route) => route.abort());
   await page.getByRole('link', { name: /Buy a ring light/ }).click();
   await press(page, 'Close follow-up');
   await expectPage(page.getByTestId('note')).toContainText(/Follow-up of .* done/);

@@ -1,6 +1,6 @@
 import type { ActionItem, Morning } from '@agency/core/today/api';
 import { router } from 'expo-router';
-import { Fragment, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { Fragment, useDeferredValue, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useProgressText } from '@/components/pace/use-progress-text';
@@ -27,6 +27,8 @@ export function ActionList({ morning: { date, actions, more }, aside }: Props): 
     return () => clearTimeout(timer);
   }, [moving]);
 
+  // The first render draws only what a screen can show.
+  const drawn = useDeferredValue(Infinity, ROWS_IN_VIEW + 2);
   const handled = actions.filter(({ status }) => status !== 'open').length;
   const seeCreators = { label: t('today.list.seeCreators'), onPress: () => router.navigate('/creators') };
   const rowOf = (item: ActionItem): ReactElement => (
@@ -61,7 +63,7 @@ export function ActionList({ morning: { date, actions, more }, aside }: Props): 
       {[
         ...actions.slice(0, ROWS_IN_VIEW).map(rowOf),
         <Fragment key="aside">{aside}</Fragment>,
-        ...actions.slice(ROWS_IN_VIEW).map(rowOf),
+        ...actions.slice(ROWS_IN_VIEW, drawn).map(rowOf),
       ]}
       {more > 0 && (
         <Row spread wrap>

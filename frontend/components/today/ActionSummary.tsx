@@ -87,7 +87,7 @@ export function ActionSummary({ item }: Props): ReactElement {
   );
 }
 
-function FollowUp({ item: { followUpOn, followUpNote } }: Props): ReactElement | null {
+function FollowUp({ item: { creatorId, followUpOn, followUpNote } }: Props): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
   const { twoColumns } = useLayout();
@@ -96,7 +96,7 @@ function FollowUp({ item: { followUpOn, followUpNote } }: Props): ReactElement |
     <Touchable
       role="link"
       style={[styles.followUp, twoColumns && styles.wideFollowUp]}
-      onPress={() => router.push(`/note/${followUpNote.id}`)}
+      onPress={() => router.push(`/note/${followUpNote.id}?creatorId=${creatorId}`)}
     >
       <View style={styles.body}>
         <Text variant="caption" tone="blue">
