@@ -3,6 +3,7 @@ import { planAllows } from '@agency/core/agency/subscription';
 import type { SourceFigures } from '@agency/core/imports/source-figures';
 import { insertCreators } from '../access/creators';
 import type { Scope, WriteScope } from '../access/scope';
+import { keepPastStatuses } from '../creators/closed-months';
 import { refreshStandings } from '../figures/standings';
 import { wentLiveIn, writeRevisions } from '../figures/write-ledger';
 import { refuse } from '../refusal';
@@ -31,10 +32,9 @@ export async function writeChanges(scope: WriteScope, { creators, revisions }: F
   const added = creators.flatMap(({ before, after }) =>
     before ? [] : { wentLive: wentLive.get(after.id) ?? null, ...after },
   );
-  const outdated = await rewriteFacts(
-    scope,
-    creators.flatMap(({ before, after }) => (before ? { before, after } : [])),
-  );
+  const described = creators.flatMap(({ before, after }) => (before ? { before, after } : []));
+  await keepPastStatuses(scope, described);
+  const outdated = await rewriteFacts(scope, described);
   await insertCreators(scope, added);
   await writeRevisions(scope, revisions);
   await refreshStandings(scope, outdated);

@@ -1,4 +1,4 @@
-import { addMonths, dayOfMonth, daysInMonth, monthOf, type Day, type Month } from '../calendar/dates';
+import { dayOfMonth, monthOf, type Day, type Month } from '../calendar/dates';
 import { daysEndedIn, finishedIn, prevailing, type Measure, type Reading } from './readings';
 
 /**
@@ -65,27 +65,6 @@ export function sumOver(curve: Curve, first: number, last: number): number | nul
   const before = curve[first - 1] ?? null;
   const after = curve[last] ?? null;
   return before === null || after === null || after < before ? null : after - before;
-}
-
-/** Looks up one measure's series by month; `undefined` where there are no figures. */
-export type SeriesByMonth = (month: Month) => Series | undefined;
-
-/** What was earned on the `count` finished days that end on `lastDay`, across month ends. */
-export function sumOverFinished(seriesIn: SeriesByMonth, lastDay: Day, count: number): number | null {
-  let month = monthOf(lastDay);
-  let last = dayOfMonth(lastDay);
-  let total = 0;
-  for (let left = count; ;) {
-    const series = seriesIn(month);
-    const taken = Math.min(left, last);
-    const part = series && series.finished >= last ? sumOver(series.curve, last - taken + 1, last) : null;
-    if (part === null) return null;
-    total += part;
-    left -= taken;
-    if (left === 0) return total;
-    month = addMonths(month, -1);
-    last = daysInMonth(month);
-  }
 }
 
 /**
