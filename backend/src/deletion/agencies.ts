@@ -1,4 +1,4 @@
-import type { WriteScope } from '../access/scope';
+import type { Scope, WriteScope } from '../access/scope';
 import type { Services } from '../access/services';
 import { MINUTE_MS } from '../clock';
 import type { Database } from '../db/database';
@@ -9,9 +9,8 @@ import { pushEnded } from '../live/push';
 /** The ways into an agency, besides its memberships and its invite code. */
 const WAYS_IN = ['uploadKeys', 'portalConnections', 'portalAuthorizations', 'jobs'] as const;
 
-/** Where an agency's names, addresses and writing are kept. */
+/** Where an agency's names, addresses and writing are kept, besides its own row. */
 const TABLES_OF_WORDS = [
-  'agencies',
   'creators',
   'managerMatches',
   'groupMatches',
@@ -22,6 +21,18 @@ const TABLES_OF_WORDS = [
   'recruits',
   'activity',
 ] as const;
+
+type TableOfWords = (typeof TABLES_OF_WORDS)[number];
+
+/** Wiping a table costs as much as all agencies keep in it, so those that this one does not use are spared. */
+export async function tablesUsed({ db, agency }: Scope): Promise<TableOfWords[]> {
+  const used: TableOfWords[] = [];
+  for (const table of TABLES_OF_WORDS) {
+    const rows = db.selectFrom(table).select('agencyId').where('agencyId', '=', agency.id);
+    if (await rows.limit(1).executeTakeFirst()) used.push(table);
+  }
+  return used;
+}
 
 /** Puts the agency out of everyone's reach in one short write. `removeAgency` then removes its rows. */
 export async function closeAgency(scope: WriteScope): Promise<void> {
@@ -43,12 +54,16 @@ export async function closeAgency(scope: WriteScope): Promise<void> {
   );
 }
 
-export async function removeAgency(database: Database, agencyId: string): Promise<void> {
+export async function removeAgency(
+  database: Database,
+  agencyId: string,
+  used: readonly TableOfWords[] = TABLES_OF_WORDS,
+): Promise<void> {
   // SQLite has one writer, which a single long delete would keep from everyone else.
   if (database.kind === 'sqlite') await deleteInTurns(database, agencyId);
   // Every table's foreign key cascades from this row.
   await database.transact((db) => db.deleteFrom('agencies').where('id', '=', agencyId).execute(), agencyId);
-  await wipeDeleted(database, TABLES_OF_WORDS);
+  await wipeDeleted(database, ['agencies', ...used]);
 }
 
 /** Takes up the deletions that a stopped server left half done: all of them, or one owner's. */

@@ -3,16 +3,17 @@ import { route, type Route } from '../access/route';
 import { wipeDeleted } from '../db/sqlite-erasing';
 import { refuse } from '../refusal';
 import { deleteAccount } from './accounts';
-import { closeAgency, finishDeletions, removeAgency } from './agencies';
+import { closeAgency, finishDeletions, removeAgency, tablesUsed } from './agencies';
 
 export const deletionRoutes: Route[] = [
   route('deleteAgency', { who: 'owner', plan: 'always' }, async ({ body, scope, services, write }) => {
-    await write(async (locked) => {
+    const used = await write(async (locked) => {
       if (!confirmsName(body.name, locked.agency.name))
         refuse('name_mismatch', "That is not the agency's name");
       await closeAgency(locked);
+      return tablesUsed(locked);
     });
-    await removeAgency(services.database, scope.agency.id);
+    await removeAgency(services.database, scope.agency.id, used);
     return {};
   }),
 

@@ -4,6 +4,7 @@ import { describe, expect, onTestFinished, test } from 'vitest';
 import { addMessage } from '../../src/chat/messages';
 import { exportOf, importFiles } from '../imports/exports';
 import { freshServer } from '../support/fresh-server';
+import { PRODUCTION } from '../support/production';
 import { seedAgency, seedCreators, seedUser, setPlan } from '../support/seed';
 
 const body = { name: 'Another', country: 'GB', timeZone: 'UTC' };
@@ -20,6 +21,17 @@ test('an account has a limited number of agencies without a plan, also when aske
   });
   await setPlan(server, made[0].body.id, 'active');
   expect(await user.outcome('createAgency', { body })).toBe('200');
+});
+
+test('in production, more accounts do not give one address more agencies', async () => {
+  const server = await freshServer({ env: PRODUCTION });
+  const create = async (address) =>
+    (await seedUser(server)).outcome('createAgency', { body, headers: { 'x-forwarded-for': address } });
+  for (let made = 0; made < 30; made++) expect(await create('203.0.113.1')).toBe('200');
+  expect([await create('203.0.113.1'), await create('203.0.113.2')]).toEqual([
+    '429 too_many_attempts',
+    '200',
+  ]);
 });
 
 test('an operator can close the creation of agencies, or keep it for confirmed addresses', async () => {

@@ -26,4 +26,5 @@ export const UNPAID_LIMITS = {
   recruits: 500,
   targetChanges: 100_000,
   assignmentChanges: 100_000,
+  activity: 20_000,
 } as const;
