@@ -1,4 +1,5 @@
-import type { Scope, WriteScope } from '../access/scope';
+import { sql } from 'kysely';
+import type { WriteScope } from '../access/scope';
 import type { Services } from '../access/services';
 import { MINUTE_MS } from '../clock';
 import type { Database } from '../db/database';
@@ -25,11 +26,11 @@ const TABLES_OF_WORDS = [
 type TableOfWords = (typeof TABLES_OF_WORDS)[number];
 
 /** Wiping a table costs as much as all agencies keep in it, so those that this one does not use are spared. */
-export async function tablesUsed({ db, agency }: Scope): Promise<TableOfWords[]> {
+export async function tablesUsed({ db, agency }: WriteScope): Promise<TableOfWords[]> {
   const used: TableOfWords[] = [];
   for (const table of TABLES_OF_WORDS) {
-    const rows = db.selectFrom(table).select('agencyId').where('agencyId', '=', agency.id);
-    if (await rows.limit(1).executeTakeFirst()) used.push(table);
+    const first = sql`select 1 from ${sql.table(table)} where "agencyId" = ${agency.id} limit 1`;
+    if ((await first.execute(db)).rows.length > 0) used.push(table);
   }
   return used;
 }

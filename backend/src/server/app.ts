@@ -16,6 +16,7 @@ import { ROUTES } from './routes';
 import type { Services } from '../access/services';
 import { refusalFor } from '../http/errors';
 import { mountRoutes } from '../access/mount';
+import { paceReads } from '../http/pacing';
 import { mountWebApp } from '../http/web-app';
 
 function sendRefusal(error: unknown, request: FastifyRequest, reply: FastifyReply): FastifyReply {
@@ -59,6 +60,7 @@ export async function buildApp(services: Services, webDir: string | undefined): 
     const problem = outsiderProblem(config, request);
     if (problem) refuse('forbidden', problem);
   });
+  paceReads(app);
   app.addHook('onSend', (_request, reply, payload, done) => {
     // A kept-alive connection would hold up the shutdown until it timed out.
     if (services.stopping.aborted) reply.header('connection', 'close');

@@ -79,3 +79,9 @@ test("a crowd of sign-ins does not hold up a neighbour's reads", async () => {
   expect(waiting).toBeGreaterThan(4);
   await Promise.all(crowd);
 });
+
+test('a rush of reads is answered in full', async () => {
+  const owner = await seedAgency(await freshServer());
+  const rush = Array.from({ length: 150 }, () => owner.outcome('getAgency'));
+  expect(new Set(await Promise.all(rush))).toEqual(new Set(['200']));
+});

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { addDays, addMonths, dayOfMonth, monthOf, monthsFrom } from '@agency/core/calendar/dates';
+import { addDays, addMonths, dayOfMonth, firstDayOf, monthOf, monthsFrom } from '@agency/core/calendar/dates';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { exportOf, importFiles, rosterOf, row, takenAt } from '../imports/exports';
@@ -21,8 +21,8 @@ async function installation(standingRule) {
 }
 
 /** The server notices the time, as it would by a request and by its jobs. */
-async function setClock(place, day) {
-  place.server.clock.set(`${day}T12:00:00Z`);
+async function setClock(place, day, hour = '12') {
+  place.server.clock.set(`${day}T${hour}:00:00Z`);
   place.owner = await signInAgain(place.server, place.owner);
   await place.owner.call('getAgency');
   await place.server.runJobs();
@@ -93,7 +93,11 @@ test.each(histories)(
     const [right, jumping] = [await installation(rule), await installation(rule)];
     let day = FIRST_DAY;
     for (const [index, { daysLater, daysWrong, action, ...details }] of steps.entries()) {
+      const before = day;
       day = addDays(day, daysLater);
+      // A running server does not sleep through the 1st.
+      const first = firstDayOf(monthOf(day));
+      if (first > before) await Promise.all([setClock(right, first, '00'), setClock(jumping, first, '00')]);
       const act = (place) => ACTIONS[action](place, { day, turn: index + 1, ...details });
       await setClock(right, day);
       await setClock(jumping, day);
