@@ -59,6 +59,32 @@ test('a closed month is the same after joins, quits, returns, moves and a new ti
   expect((await owner.call('getCreatorPage', { params, query })).creator).toBeNull();
 });
 
+test('a month that was loaded after it ended keeps who had left by then', async () => {
+  const server = await freshServer();
+  const owner = await seedAgency(server);
+  const quit = (id, handle, diamonds) => row(id, handle, diamonds, { status: 'Quit' });
+  const february = () => rosterOf(owner, '2027-02');
+  await importFiles(
+    owner,
+    exportOf('2027-02-10', [row(1, 'early', 5), row(2, 'late', 5), row(3, 'back', 5)]),
+  );
+  await importFiles(
+    owner,
+    exportOf('2027-02-28', [quit(1, 'early', 9), row(2, 'late', 9), quit(3, 'back', 9)]),
+  );
+  const ended = await february();
+  expect(ended).toMatchObject({
+    early: { status: 'left' },
+    late: { status: 'active' },
+    back: { status: 'left' },
+  });
+  await importFiles(
+    owner,
+    exportOf('2027-03-31', [quit(1, 'early', 0), quit(2, 'late', 0), row(3, 'back', 70)]),
+  );
+  expect(await february()).toEqual(ended);
+});
+
 describe('a month that was closed too soon', () => {
   test('reopens when the clock is put right, and what the owner set counts as set ahead', async () => {
     const { server, owner, setTarget, ada, bo, today } = await endOfMarch();
