@@ -62,6 +62,7 @@ export async function setCover(
   const cover = acceptedEdits(edited, (await openCovers(scope)).get(agentId) ?? {});
   await requireAgent(scope, cover.coverId, 'active');
   if (cover.coverId === agentId) refuse('invalid_request', 'An agent cannot cover for themselves');
+  if (cover.through < scope.today) return endCover(scope, agentId);
   await putCover(scope, agentId, cover);
   await logActivity(scope, 'cover_set', { memberId: agentId, cover });
 }

@@ -14,14 +14,22 @@ import { moveCreators } from './moves';
 const TABLE_OF = { manager: 'managerMatches', portalGroup: 'groupMatches' } as const;
 type Column = keyof typeof TABLE_OF;
 
-type Placed = Pick<CreatorRow, 'id' | 'handle' | 'displayName' | 'agentId' | 'everAssigned' | Column>;
+type Placed = Pick<
+  CreatorRow,
+  'id' | 'handle' | 'displayName' | 'agentId' | 'everAssigned' | 'status' | Column
+>;
 type Choice = Pick<PortalName, 'name' | 'agentId'>;
 
-function activeCreators(scope: Scope): Promise<Placed[]> {
+function placedCreators(scope: Scope): Promise<Placed[]> {
   return visibleCreators(scope)
-    .select(['id', 'handle', 'displayName', 'agentId', 'everAssigned', 'manager', 'portalGroup'])
-    .where('status', '=', 'active')
+    .select(['id', 'handle', 'displayName', 'agentId', 'everAssigned', 'status', 'manager', 'portalGroup'])
     .execute();
+}
+
+function waitingIds(creators: readonly Placed[], status: Placed['status']): string[] {
+  return creators.flatMap((creator) =>
+    !creator.everAssigned && creator.status === status ? creator.id : [],
+  );
 }
 
 /** The creators under each name in a column, by its key. */
@@ -47,7 +55,7 @@ async function matchesIn({ db, agency }: Scope, column: Column): Promise<Map<str
   return new Map(rows.map((row) => [row.nameKey, row.agentId]));
 }
 
-/** The active creators whom a match leads to an agent. A manager's match wins over their group's. */
+/** The creators whom a match leads to an agent. A manager's match wins over their group's. */
 export async function matchedCreators(
   scope: Scope,
 ): Promise<{ creator: Placed; toId: string; name: string }[]> {
@@ -56,7 +64,7 @@ export async function matchedCreators(
     portalGroup: await matchesIn(scope, 'portalGroup'),
   };
   if (matches.manager.size + matches.portalGroup.size === 0) return [];
-  return (await activeCreators(scope)).flatMap((creator) => {
+  return (await placedCreators(scope)).flatMap((creator) => {
     for (const column of ['manager', 'portalGroup'] as const) {
       const name = creator[column];
       const toId = name && matches[column].get(portalKey(name));
@@ -70,7 +78,7 @@ export async function listPortalNames(scope: Scope): Promise<PortalNames> {
   const members = (await listMembers(scope)).flatMap(({ id, status, email, displayName }) =>
     status === 'active' && email !== null && displayName !== null ? [{ id, email, displayName }] : [],
   );
-  const everyone = await activeCreators(scope);
+  const everyone = await placedCreators(scope);
   const groups = namesIn(everyone, 'portalGroup');
   const groupOf = new Map(
     [...groups.values()].flatMap(({ name, creators }) => creators.map(({ id }) => [id, name])),
@@ -81,12 +89,14 @@ export async function listPortalNames(scope: Scope): Promise<PortalNames> {
     return [...namesIn(everyone, column)]
       .map(([key, { name, creators }]) => ({
         name,
-        creatorCount: creators.length,
-        waitingIds: creators.flatMap(({ id, everAssigned }) => (everAssigned ? [] : id)),
+        creatorCount: creators.filter(({ status }) => status === 'active').length,
+        waitingIds: waitingIds(creators, 'active'),
+        waitingLeaverIds: waitingIds(creators, 'left'),
         agentId: matches.get(key) ?? null,
         suggestedAgentId: suggestAgent(name, members),
         groups: [...new Set(creators.flatMap(({ id }) => groupOf.get(id) ?? []))].sort(),
       }))
+      .filter(({ creatorCount }) => creatorCount > 0)
       .sort((a, b) => b.creatorCount - a.creatorCount || (a.name < b.name ? -1 : 1));
   }
 
@@ -96,7 +106,10 @@ export async function listPortalNames(scope: Scope): Promise<PortalNames> {
   };
 }
 
-/** Gives those of these creators who were never assigned to the agent of their manager or group. */
+/**
+ * Gives those of these creators who were never assigned to the agent of their manager or group, and counts the
+ * active ones. Leavers go too, since their diamonds are that agent's.
+ */
 export async function assignByManager(
   scope: WriteScope,
   creatorIds: readonly string[],
@@ -104,11 +117,12 @@ export async function assignByManager(
 ): Promise<number> {
   if (creatorIds.length === 0) return 0;
   const offered = new Set(creatorIds);
-  const moves = (await matchedCreators(scope))
-    .filter(({ creator }) => !creator.everAssigned && offered.has(creator.id))
-    .map(({ creator, toId }) => ({ creatorId: creator.id, fromId: null, toId }));
+  const waiting = (await matchedCreators(scope)).filter(
+    ({ creator }) => !creator.everAssigned && offered.has(creator.id),
+  );
+  const moves = waiting.map(({ creator, toId }) => ({ creatorId: creator.id, fromId: null, toId }));
   await moveCreators(scope, moves, 'manager_match', batchId);
-  return moves.length;
+  return waiting.filter(({ creator }) => creator.status === 'active').length;
 }
 
 /** Returns the creators under the chosen names. */
@@ -139,7 +153,7 @@ export async function matchPortalNames(
   managers: readonly Choice[],
   groups: readonly Choice[],
 ): Promise<number> {
-  const everyone = await activeCreators(scope);
+  const everyone = await placedCreators(scope);
   const named = [
     ...(await storeMatches(scope, everyone, 'manager', managers)),
     ...(await storeMatches(scope, everyone, 'portalGroup', groups)),

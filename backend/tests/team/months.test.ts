@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { exportOf } from '../imports/exports';
 import { reading, seedAgent, seedCreators, seedReadings } from '../support/seed';
 import { about, handlesOf, percent, ruleFor, twoAgents } from './two-agents';
 
@@ -75,6 +76,18 @@ describe("a leaver's statement", () => {
     ]);
   });
 
+  test('loses a wrong file when that is undone', async () => {
+    const { owner, ana } = await twoAgents();
+    await owner.call('setBonusRule', ruleFor(ana, percent('1')));
+    const { id } = await owner.call('previewImport', {
+      files: [exportOf('2027-04-09', [{ handle: 'a1', diamonds: 90_000 }])],
+    });
+    await owner.call('applyImport', { params: { id } });
+    await ana.call('leaveAgency');
+    await owner.call('undoImport', { params: { id } });
+    expect((await owner.call('listStatements', about(ana))).statements).toMatchObject([STATEMENT]);
+  });
+
   test('belongs to the month that reopens, when they went while the clock was ahead', async () => {
     const { server, owner, ana } = await twoAgents();
     await owner.call('setBonusRule', ruleFor(ana, percent('1')));
@@ -123,4 +136,20 @@ test('a wrong zone closes the month, and changing back reopens it in the same ca
   expect([await rate('2027-04'), await rate('2027-05')]).toEqual(['1', '2']);
   await owner.call('setBonusRule', ruleFor(ana, percent('3')));
   expect([await rate('2027-04'), await rate('2027-05')]).toEqual(['3', '3']);
+});
+
+test('a month that a clock fell back into closes again as it did the first time', async () => {
+  const { server, owner, ana, ben, b1, free, assign } = await twoAgents();
+  await owner.call('setAllBonusRules', { body: { rule: percent('1') } });
+  server.clock.set('2027-05-03T12:00:00Z');
+  await assign([b1, free], await seedAgent(server, owner));
+  await assign([free], ben, '2027-06');
+  await ana.call('leaveAgency');
+  const stored = async () => [await owner.call('listAgents', APRIL), await scheduled(owner)];
+  const before = await stored();
+
+  server.clock.set(IN_APRIL);
+  await owner.call('getAgency');
+  server.clock.set('2027-05-03T12:01:00Z');
+  expect(await stored()).toEqual(before);
 });

@@ -58,6 +58,35 @@ describe("the export's manager column", () => {
     expect(await handlesOf(ana)).toEqual(['a1', 'a2', 'named_later', 'returned', 'waiting']);
   });
 
+  test('a match takes leavers along, and a decline ends when the portal moves the creator again', async () => {
+    const { owner, ana, ben } = await twoAgents();
+    const load = (day, manager) =>
+      importFiles(
+        owner,
+        exportOf(`2027-04-0${day}`, [
+          { id: 1, handle: 'mover', diamonds: day, manager },
+          { id: 2, handle: 'quit', diamonds: 4_000, manager: 'first', status: 'Quit' },
+        ]),
+      );
+    const offered = async () =>
+      (await owner.call('listDifferences')).differences.map(({ creatorId }) => creatorId);
+    await load(1, 'second');
+    const matches = [{ name: 'second', agentId: ben.membershipId }];
+    await owner.call('matchManagers', { body: { matches } });
+    await load(2, 'first');
+    await owner.call('matchManagers', { body: { matches: [{ name: 'first', agentId: ana.membershipId }] } });
+    expect(await handlesOf(ana)).toEqual(['a1', 'a2', 'quit']);
+
+    const handouts = [{ creatorIds: await offered(), agentId: ana.membershipId }];
+    await owner.call('declineDifferences', { body: { handouts } });
+    const counts = [];
+    for (const [offset, manager] of ['first', 'second', 'first'].entries()) {
+      await load(3 + offset, manager);
+      counts.push((await offered()).length);
+    }
+    expect(counts).toEqual([0, 0, 1]);
+  });
+
   test('a match takes creators whose first move was undone', async () => {
     const { owner, ana, ben, waiting, match, assign } = await withManagers();
     const { batchId } = await assign([waiting], ben);

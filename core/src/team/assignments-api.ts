@@ -42,6 +42,8 @@ const portalName = z.object({
   creatorCount: count,
   /** Active creators who have never been assigned. Confirming a match assigns these. */
   waitingIds: z.array(id),
+  /** The same for creators who have left. */
+  waitingLeaverIds: z.array(id),
   agentId: id.nullable(),
   suggestedAgentId: id.nullable(),
 });

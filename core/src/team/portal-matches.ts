@@ -61,8 +61,8 @@ export function pendingMatches(drafts: readonly Draft[]): Pick<PortalName, 'name
 /** Where confirming would put the creators who wait. */
 export function handoutsOfDrafts({ groups, managers }: Drafts): Handout[] {
   const destinations = new Map(
-    [...groups, ...managers].flatMap(({ chosenId, waitingIds }) =>
-      chosenId === null ? [] : waitingIds.map((id) => [id, chosenId]),
+    [...groups, ...managers].flatMap(({ chosenId, waitingIds, waitingLeaverIds }) =>
+      chosenId === null ? [] : [...waitingIds, ...waitingLeaverIds].map((id) => [id, chosenId]),
     ),
   );
   return handoutsOf([...destinations].map(([id, agentId]) => ({ id, agentId })));

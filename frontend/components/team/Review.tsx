@@ -11,6 +11,9 @@ import { listReviews } from './endpoints';
 
 type Props = { agentId: string };
 
+/** Beyond this many times last month's diamonds, two numbers say more than a percentage. */
+const MOST_TIMES = 4;
+
 const COUNTS = ['handled', 'notesWritten', 'followUpsOverdue', 'joins', 'quits'] as const;
 
 /** "8% more than by 9 Mar", or nothing when there is no last month to compare with. */
@@ -18,6 +21,19 @@ function Trend({ review: { diamonds, lastMonth } }: { review: Review }): ReactEl
   const { t } = useTranslation();
   const format = useFormat();
   if (diamonds === null || !lastMonth?.diamonds) return null;
+  if (diamonds > lastMonth.diamonds * MOST_TIMES) {
+    const before = format.number(lastMonth.diamonds);
+    const label = t('review.diamondsBy', { date: format.day(lastMonth.through) });
+    return (
+      <Text variant="label" tone="green">
+        {t('review.against', {
+          label,
+          before: lastMonth.estimated ? t('review.about', { value: before }) : before,
+          now: format.number(diamonds),
+        })}
+      </Text>
+    );
+  }
   const isUp = diamonds >= lastMonth.diamonds;
   const share = format.percent(Math.abs(diamonds / lastMonth.diamonds - 1));
   const values = {

@@ -93,6 +93,7 @@ export const up: Migration = async (db, kind) => {
     .addColumn('agentId', 'text', belongsTo('memberships'))
     .addColumn('month', 'text', required)
     .addColumn('day', 'text', required)
+    .addColumn('at', 'text', required)
     .addColumn('basis', 'text', required)
     .execute();
   await addIndex(db, 'statements', 'agencyId', 'month');

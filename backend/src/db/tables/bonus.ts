@@ -20,6 +20,7 @@ export interface BonusTables {
     agentId: string;
     month: Month;
     day: Day;
+    at: string;
     basis: string;
   };
 }

@@ -2,7 +2,14 @@ import { expect, test } from 'vitest';
 import { draftsOf, handoutsOfDrafts, startsWithPortal } from '../portal-matches';
 
 const named = (name, waitingIds, rest = {}) => ({
-  ...{ name, creatorCount: waitingIds.length, waitingIds, agentId: null, suggestedAgentId: null },
+  ...{
+    name,
+    creatorCount: waitingIds.length,
+    waitingIds,
+    waitingLeaverIds: [],
+    agentId: null,
+    suggestedAgentId: null,
+  },
   ...rest,
 });
 const names = {
