@@ -3,6 +3,7 @@ import { beforeTouch } from '@agency/core/imports/undo';
 import { updateCreators, visibleCreators } from '../access/creators';
 import type { Scope, WriteScope } from '../access/scope';
 import { logActivity } from '../agencies/activity';
+import { restateAfterUndo } from '../bonus/statements';
 import { dayInZone } from '../clock';
 import { inBatches } from '../db/batches';
 import type { ImportRow } from '../db/tables/imports';
@@ -96,6 +97,7 @@ async function restoreCreators(scope: WriteScope, row: ImportRow): Promise<void>
   await dropAdded(scope, added);
   const newStatus = restored.flatMap(({ before, after }) => (before.status === after.status ? [] : after.id));
   await retargetAfterUndo(scope, newStatus, row.appliedAt);
+  await restateAfterUndo(scope, row.appliedAt);
   await afterFigures(scope);
 }
 
