@@ -9,12 +9,17 @@ function isBuildFile(address) {
   return origin === self.location.origin && /^\/(_expo\/static|assets)\//.test(pathname);
 }
 
-/** Older builds go only once this one is whole. */
-async function keepBuild({ entry, files }) {
+async function keepFiles(entry, files) {
   const cache = await caches.open(entry);
   for (const file of files.filter(isBuildFile)) {
     if (!(await cache.match(file, { ignoreVary: true }))) await cache.add(file);
   }
+  return cache;
+}
+
+/** Older builds go only once this one is whole. */
+async function keepBuild({ entry, files }) {
+  const cache = await keepFiles(entry, files);
   const page = await fetch('/');
   // The server may have been upgraded since this tab loaded.
   if (!(await page.clone().text()).includes(entry)) return;
@@ -41,7 +46,12 @@ async function openFile(request) {
   return (await caches.match(request, { ignoreVary: true })) ?? fetch(request);
 }
 
-self.addEventListener('install', () => self.skipWaiting());
+self.addEventListener('install', (event) => {
+  // Chrome compiles a script whole, for all later starts, only if it is kept during this event.
+  const entry = new URL(self.location).searchParams.get('entry');
+  event.waitUntil(keepFiles(entry, [new URL(entry, self.location).href]));
+  self.skipWaiting();
+});
 self.addEventListener('message', (event) => event.waitUntil(keepBuild(event.data)));
 self.addEventListener('fetch', (event) => {
   const { request } = event;

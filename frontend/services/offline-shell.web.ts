@@ -1,16 +1,18 @@
 let started = false;
 
 async function handOverFiles(): Promise<void> {
-  await navigator.serviceWorker.register('/service-worker.js');
-  const { active } = await navigator.serviceWorker.ready;
   const entry = document.querySelector('body > script[src*="/index-"]')?.getAttribute('src');
+  if (!entry) return;
+  // The address names the build, so that each build installs the worker anew.
+  await navigator.serviceWorker.register(`/service-worker.js?entry=${encodeURIComponent(entry)}`);
+  const { active } = await navigator.serviceWorker.ready;
   // Fonts, languages and most screens load after the page does.
   new PerformanceObserver((loaded) => {
     const files = loaded
       .getEntries()
       .map(({ name }) => name)
       .filter((name) => !name.startsWith(`${location.origin}/api/`));
-    if (entry && files.length > 0)
+    if (files.length > 0)
       active?.postMessage({ entry, files: [new URL(entry, location.href).href, ...files] });
   }).observe({ type: 'resource', buffered: true });
 }
