@@ -5,6 +5,7 @@ import { nearTierAim, tierAimsOf, type TierAim } from './tier-aim';
 
 /** A message asks nobody for more than this many times their daily average. */
 const MOST_STRETCH = 2;
+const USUAL_MONTH_DAYS = 30;
 
 type MessageKind =
   | 'no_figures'
@@ -25,7 +26,9 @@ interface ProgressMessage {
 }
 
 function isRealistic(creator: Creator, daily: number): boolean {
-  return daily <= MOST_STRETCH * (averageDailyOf(creator) ?? Infinity);
+  // Until one of their days has finished, last month is all there is to go by.
+  const average = averageDailyOf(creator) ?? (creator.lastMonthDiamonds ?? Infinity) / USUAL_MONTH_DAYS;
+  return daily <= MOST_STRETCH * average;
 }
 
 function kindFor(creator: Creator, period: Period): MessageKind {
@@ -35,7 +38,7 @@ function kindFor(creator: Creator, period: Period): MessageKind {
   if (creator.pace === 'reached') return 'reached';
   if (!creator.requiredDaily || !isProjecting(creator, period)) return 'plain';
   if (isRealistic(creator, creator.requiredDaily)) return 'progress';
-  return creator.diamonds > 0 ? 'steady' : 'no_figures';
+  return averageDailyOf(creator) ? 'steady' : 'no_figures';
 }
 
 /** What a message to a creator should say about their month. */

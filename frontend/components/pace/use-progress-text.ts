@@ -21,8 +21,11 @@ const LANGUAGE_KEY = 'share-language';
 function progressText({ t, format }: Words, creator: Creator, period: Period): string {
   const { number } = format;
   const { kind, aim, daysShort } = progressMessageOf(creator, period);
-  const opening = t(`creators.share.${kind}`, {
+  // One whom no export has named goes by their ID in the app.
+  const hello = t(creator.handle ? 'creators.share.hello' : 'creators.share.helloUnnamed', {
     name: nameOf(creator),
+  });
+  const standing = t(`creators.share.${kind}`, {
     count: creator.quietDays ?? 0,
     diamonds: number(creator.diamonds),
     date: format.day(creator.figuresThrough),
@@ -39,7 +42,7 @@ function progressText({ t, format }: Words, creator: Creator, period: Period): s
       daily: number(aim.requiredDaily),
     });
   const days = daysShort && t('creators.share.days', { count: daysShort });
-  return [opening, tier, days].filter(Boolean).join(' ');
+  return [hello, standing, tier, days].filter(Boolean).join(' ');
 }
 
 interface ProgressText {

@@ -134,6 +134,10 @@ describe('the odds', () => {
 test.each([
   [{}, 'progress'],
   [{ diamonds: 44_570, target: 625_000 }, 'steady'],
+  [
+    { figuresThrough: '2027-04-01', finishedThrough: null, lastMonthDiamonds: 133_000, target: 830_000 },
+    'no_figures',
+  ],
   [{ diamonds: 30_000 }, 'reached'],
   [{ target: null }, 'plain'],
   [{ unlisted: true }, 'plain'],
