@@ -123,6 +123,14 @@ test('on a phone, the sheet shows the pace that a typed target needs, and refuse
   await expectPage(total(page)).toHaveText('39,000');
   await button(page, 'Undo').click();
   await expectPage(total(page)).toHaveText('34,000');
+
+  await page.getByRole('button', { name: /ana/ }).click();
+  await button(sheet, 'Days and hours').click();
+  await sheet.getByText('Level 3').click();
+  await setAna(26_000);
+  await button(sheet, 'Save').click();
+  await expectPage(sheet).toHaveCount(0);
+  expect((await rosterOf(owner)).ana).toMatchObject({ target: 26_000, daysTarget: 15, hoursTarget: 40 });
 });
 
 test("a month rolls over, and closes from the next month's file", async () => {
@@ -180,7 +188,7 @@ test("a month rolls over, and closes from the next month's file", async () => {
   await expectPage(total(page)).toHaveText('133,000');
 });
 
-test('the tier ladder is edited, and carry-over switched off', async () => {
+test('tiers are edited, carry-over is switched off, and a standing rule is added, edited and stopped', async () => {
   const { owner } = await smallAgency(app);
   const page = await app.open('/settings/tiers', { as: owner });
   const tier = (number) => page.getByRole('textbox', { name: `Tier ${number}`, exact: true });
@@ -194,4 +202,18 @@ test('the tier ladder is edited, and carry-over switched off', async () => {
   await page.getByRole('switch').click();
   await expectPage(page.getByRole('switch')).not.toBeChecked();
   expect((await owner.call('getAgency')).carryTargets).toBe(false);
+
+  await button(page, 'Add a standing rule').click();
+  await page.getByLabel('By (%)').fill('7.5');
+  await button(page, 'Save standing rule').click();
+  await button(page, 'Edit').click();
+  await page.getByLabel('Default for new creators').fill('5000');
+  await button(page, 'Save standing rule').click();
+  await expectPage(
+    page.getByText(/Last month’s result · .?\+7\.5%.? · New creators get 5,000/),
+  ).toBeVisible();
+  await button(page, 'Stop repeating').click();
+  await button(page.getByRole('dialog'), 'Stop repeating').click();
+  await expectPage(button(page, 'Edit')).toHaveCount(0);
+  expect((await owner.call('getTargetSettings')).standingRule).toEqual({});
 });

@@ -6,8 +6,6 @@ import { toast } from '@/components/ui';
 import { useWrite } from '@/hooks/use-write';
 import { undoTargets } from './endpoints';
 
-export type { Batch };
-
 interface Undo {
   /** Gives the batch that takes the undo back, or nothing if it failed. */
   undo: (batchId: string) => Promise<Batch | undefined>;
