@@ -6,7 +6,7 @@ declare module 'saxen' {
       listener: (
         name: string,
         attributes: () => Record<string, string>,
-        decode: unknown,
+        decode: (text: string) => string,
         isEmpty: boolean,
       ) => void,
     ): this;

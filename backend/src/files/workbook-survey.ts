@@ -16,11 +16,12 @@ export interface WorkbookSurvey {
   date1904: string | undefined;
 }
 
-/** 1 for `A7`, 27 for `AA7`. */
-function columnOf(address = ''): number {
+/** `AA7` is in column 27 of row 7. */
+function placeOf(address: string): { column: number; row: number } {
+  const letters = address.search(/\d/);
   let column = 0;
-  for (const letter of address) if (letter > '9') column = column * 26 + letter.charCodeAt(0) - 64;
-  return column;
+  for (let index = 0; index < letters; index++) column = column * 26 + address.charCodeAt(index) - 64;
+  return { column, row: Number(address.slice(letters)) };
 }
 
 /**
@@ -37,7 +38,7 @@ export function surveyWorkbook(bytes: Uint8Array): WorkbookSurvey {
     const parser = new Parser();
     // Whether a part that is not XML matters is for the library to say.
     parser.on('error', () => (bytesSinceElement = -Infinity));
-    parser.on('openTag', (prefixed, attributes, _, isEmpty) => {
+    parser.on('openTag', (prefixed, attributes, decode, isEmpty) => {
       bytesSinceElement = 0;
       if (++total.elements > MOST_ELEMENTS) throw padded();
       const name = prefixed.slice(prefixed.indexOf(':') + 1);
@@ -46,11 +47,16 @@ export function surveyWorkbook(bytes: Uint8Array): WorkbookSurvey {
         sheet.row = Number(attributes().r ?? sheet.row + 1);
         checkTableSize('rows', sheet.row);
       }
+      if (name !== 'c') return;
+      const { column, row } = placeOf(decode(attributes().r ?? ''));
+      // A row need not state its number, and then has that of its cells.
+      sheet.row = Math.max(sheet.row, row);
+      checkTableSize('rows', sheet.row);
       // A cell that carries only a format takes no room.
-      if (name !== 'c' || isEmpty) return;
+      if (isEmpty) return;
       total.cells -= sheet.rows * sheet.columns;
       sheet.rows = sheet.row;
-      sheet.columns = Math.max(sheet.columns, columnOf(attributes().r));
+      sheet.columns = Math.max(sheet.columns, column);
       total.cells += sheet.rows * sheet.columns;
       checkTableSize('cells', total.cells);
     });

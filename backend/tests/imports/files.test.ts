@@ -96,6 +96,7 @@ describe('limits', () => {
       '413 too_large cells',
     );
     expect(await refusalOf(withRows('<row r="4000000000"/>'))).toBe('413 too_large rows');
+    expect(await refusalOf(withRows('<row><c r="A4000000000"/></row>'))).toBe('413 too_large rows');
     expect(await refusalOf(','.repeat(3_000_000))).toBe('413 too_large cells');
   });
 
