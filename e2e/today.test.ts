@@ -67,6 +67,10 @@ test('acceptance 6', async () => {
   const page = await app.open('/today', { as: agent, size: 'laptop' });
   const item = itemOf(page, 'newcomer');
   await expectPage(item).toContainText('14-day milestone not met. LIVE days: 5 of 7.');
+  await page.getByRole('button', { name: 'Message: newcomer' }).click();
+  await expect
+    .poll(() => page.evaluate(() => navigator.clipboard.readText()), { timeout: 30_000 })
+    .toContain('5 of 7 LIVE days');
   await item.click();
   await expectPage(page.getByRole('heading', { name: 'Tier history' })).toBeVisible();
   await expectPage(page.getByText('Not met', { exact: true }).filter({ visible: true })).toHaveCount(1);

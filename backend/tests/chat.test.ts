@@ -210,6 +210,22 @@ test('phone numbers are taken as people type them, singly and in pasted rows', a
     ],
   });
   expect((await agent.call('listMessages', { params: { id } })).messengerLink).toBe('sms:+447700900456');
+
+  const pasted = async (row) => {
+    await set(null);
+    await agent.call('pasteMessengers', { body: { text: row, via: 'sms' } });
+    return (await agent.call('listMessages', { params })).messengerLink;
+  };
+  for (const row of [
+    '"luna","+44 7700 900123"',
+    '07700 900123\tluna',
+    "luna\tLuna B\t'+44 7700 900123",
+    'luna: 07700 900123',
+  ]) {
+    expect(await pasted(row), row).toBe('sms:+447700900123');
+  }
+  expect(await pasted('luna\t4915123456789')).toBe('sms:+4915123456789');
+  expect(await pasted('luna\t07700 900123\t07700 900124')).toBeNull();
 });
 
 test('a message that waited is dated when it was written, and reaches an agent who joined meanwhile', async () => {

@@ -120,6 +120,8 @@ describe('the action list', () => {
       { agentName: 'Test Agent', agentMark: { by: 'Test Agent', date: '2027-04-10', until: null } },
       { agentMark: null },
     ]);
+    const undated = { params: { id: `zzz_${actions[1].creatorId}` }, body: { status: 'done' } };
+    expect(await agent.outcome('markAction', undated)).toBe('404 not_found');
     const yesterdays = { params: { id: actions[1].id }, body: { status: 'done' } };
     expect(await agent.outcome('markAction', yesterdays)).toBe('200');
     expect(await listed(agent)).toEqual(['b at_risk done']);

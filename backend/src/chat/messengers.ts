@@ -11,14 +11,23 @@ import { acceptedEdits } from '../edits';
 import { pushChange } from '../live/push';
 import { refuse } from '../refusal';
 
-const PASTED_ROW = /^@?([^\s,;:]*)[\s,;:]*(.*)$/s;
+const MOST_CELLS = 20;
 const NUMBER_LINK = /^(tel:|sms:)(.*)$/i;
 
-/** A number with no country code is one of the agency's country. */
+/** A number with no country code is one of the agency's country, unless a spreadsheet has dropped its plus. */
 function internationalNumber({ agency: { country } }: Scope, typed: string): string | null {
-  const defaultCountry = isSupportedCountry(country) ? country : undefined;
-  const phone = parsePhoneNumberFromString(plainText(typed).trim(), { defaultCountry, extract: false });
-  return phone?.isPossible() ? phone.number : null;
+  const options = { defaultCountry: isSupportedCountry(country) ? country : undefined, extract: false };
+  const digits = plainText(typed).trim();
+  const [asTyped, withPlus] = [digits, `+${digits}`].map((text) => parsePhoneNumberFromString(text, options));
+  if (!asTyped?.isValid() && withPlus?.isValid()) return withPlus.number;
+  return asTyped?.isPossible() ? asTyped.number : null;
+}
+
+/** A row as a spreadsheet gives it, or typed as a handle and then the rest. */
+function cellsOf(row: string): string[] {
+  const separator = ['\t', ';', ','].find((mark) => row.includes(mark));
+  const cells = separator ? row.split(separator, MOST_CELLS) : row.split(/[\s:]+(.*)/s, 2);
+  return cells.map((cell) => cell.replace(/["']/g, '').trim());
 }
 
 /** The link to store for a phone number or a link as someone typed it, or null if it is neither. */
@@ -29,7 +38,7 @@ export function linkFor(scope: Scope, typed: string, via: PhoneMessenger): strin
   return scheme ? scheme.toLowerCase() + number : linkToNumber(number, via);
 }
 
-/** Rows of a handle and then a number or a link. Gives links by creator id, and the rows that cannot be used. */
+/** Rows that each hold a handle and one number or link. Gives links by creator id, and the rows that cannot be used. */
 export async function readMessengerRows(
   scope: Scope,
   text: string,
@@ -49,9 +58,12 @@ export async function readMessengerRows(
   const problems: PastedMessengers['problems'] = [];
   await inBatches(rows, async (batch) => {
     for (const { line, row } of batch) {
-      const [, handle, typed = ''] = PASTED_ROW.exec(row) ?? [];
-      const id = handle && ids.get(handle.toLowerCase());
-      const link = id && linkFor(scope, typed, via);
+      const cells = cellsOf(row);
+      const id = cells
+        .map((cell) => cell && ids.get(cell.replace(/^@(?=.)/, '').toLowerCase()))
+        .find(Boolean);
+      const found = id ? cells.flatMap((cell) => linkFor(scope, cell, via) ?? []) : [];
+      const link = found.length === 1 && found[0];
       if (id && link) links.set(id, link);
       else problems.push({ line, problem: id ? 'bad_number' : 'unknown_handle' });
     }

@@ -1,4 +1,5 @@
 import type { Day } from '@agency/core/calendar/dates';
+import { day } from '@agency/core/contract/fields';
 import { quietnessOf } from '@agency/core/pace/quiet';
 import type { Creator } from '@agency/core/roster/api';
 import { dayAfterRest, snoozeRange } from '@agency/core/today/actions';
@@ -30,6 +31,7 @@ export async function markAction(
   marking: Marking,
 ): Promise<ActionItem> {
   const [shownOn = ''] = id.split('_');
+  if (!day.safeParse(shownOn).success) notFound();
   const action = list.built.actions.find(({ creator }) => itemId(shownOn, creator.id) === id) ?? notFound();
   const { id: creatorId } = await requireCreator(scope, action.creator.id);
 

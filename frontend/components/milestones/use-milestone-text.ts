@@ -1,13 +1,12 @@
 import type { Bounds, Milestone } from '@agency/core/milestones/milestones';
-import { useTranslation } from 'react-i18next';
-import { useFormat } from '@/hooks/use-format';
+import { useWords, type Words } from '@/components/pace/wording';
 
 type MilestoneText = { milestone: string; days: string; hours: string };
 
 /** A milestone's name, and its progress as "5 of 7", or "5–8 of 7" where the figures are days apart. */
-export function useMilestoneText(): (milestone: Milestone) => MilestoneText {
-  const { t } = useTranslation();
-  const format = useFormat();
+export function useMilestoneText(words?: Words): (milestone: Milestone) => MilestoneText {
+  const own = useWords();
+  const { t, format } = words ?? own;
   // Rounded down to a tenth of an hour, so that 599 minutes never read as ten hours.
   const hours = (minutes: number): string => format.hours(minutes - (minutes % 6));
 

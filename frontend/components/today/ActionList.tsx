@@ -3,10 +3,10 @@ import { router } from 'expo-router';
 import { Fragment, useDeferredValue, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useProgressText } from '@/components/pace/use-progress-text';
 import { Button, Card, Column, EmptyState, Row, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
 import { ActionRow } from './ActionRow';
+import { useMessageText } from './use-message-text';
 
 /** Rows move when one is marked, so the second tap of a double tap would land on something else. */
 const DOUBLE_TAP_MS = 500;
@@ -20,7 +20,7 @@ type Props = {
 
 export function ActionList({ morning: { date, actions, more }, aside }: Props): ReactElement {
   const { t } = useTranslation();
-  const progressText = useProgressText().textFor;
+  const messageText = useMessageText();
   const [moving, setMoving] = useState(false);
   useEffect(() => {
     const timer = moving ? setTimeout(() => setMoving(false), DOUBLE_TAP_MS) : undefined;
@@ -36,7 +36,7 @@ export function ActionList({ morning: { date, actions, more }, aside }: Props): 
       key={item.creatorId}
       item={item}
       today={date}
-      progressText={progressText}
+      messageText={messageText}
       onMove={() => setMoving(true)}
     />
   );

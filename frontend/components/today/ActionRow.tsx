@@ -1,5 +1,4 @@
 import type { Day } from '@agency/core/calendar/dates';
-import type { Creator } from '@agency/core/roster/api';
 import type { ActionItem, Marking } from '@agency/core/today/api';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,12 +24,12 @@ const SWIPES = { right: 'done', left: 'snoozed' } as const;
 type Props = {
   item: ActionItem;
   today: Day;
-  progressText: (creator: Creator) => string;
+  messageText: (item: ActionItem) => string;
   /** What is under the finger is about to change. */
   onMove: () => void;
 };
 
-export function ActionRow({ item, today, progressText, onMove }: Props): ReactElement {
+export function ActionRow({ item, today, messageText, onMove }: Props): ReactElement {
   const { t } = useTranslation();
   const { canEdit } = useAgency();
   const { twoColumns } = useLayout();
@@ -54,7 +53,7 @@ export function ActionRow({ item, today, progressText, onMove }: Props): ReactEl
   }
 
   function write(): void {
-    const text = progressText(item.creator);
+    const text = messageText(item);
     writeToCreator(item.messengerLink, text);
     offerToLog(text);
   }

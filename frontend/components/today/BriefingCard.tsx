@@ -118,7 +118,7 @@ const styles = StyleSheet.create({
   count: {
     flexGrow: 1,
     alignItems: 'center',
-    justifyContent: 'center',
+    paddingTop: 6,
     minHeight: TOUCH_TARGET,
     paddingHorizontal: 2,
   },
