@@ -41,7 +41,18 @@ export interface Query<E extends Endpoint> {
 
 type Send = (call: Parameters<AxiosQuery>[0]) => ReturnType<AxiosQuery>;
 
+const RETRY_MS = 20_000;
+
 export const AGENCY_TAG: Tag = { type: 'call', id: 'getAgency' };
+
+const retries = new Map<string, ReturnType<typeof setTimeout>>();
+
+/** Nothing polls, so a reply that the server failed to renew would otherwise stay out of date. */
+function retryLater({ endpoint, dispatch }: BaseQueryApi): void {
+  const retry = (): unknown => dispatch(serverApi.util.invalidateTags([{ type: 'call', id: endpoint }]));
+  clearTimeout(retries.get(endpoint));
+  retries.set(endpoint, setTimeout(retry, RETRY_MS));
+}
 
 async function renewed<E extends Endpoint>(
   held: ReplyOf<E> | undefined,
@@ -83,6 +94,7 @@ async function read<E extends Endpoint>(
     if ([403, 404].includes(error.status)) store.dispatch(repliesDropped([key]));
     // The gate leads to the Plan screen once it learns of the lock.
     if (error.code === 'agency_locked') store.dispatch(serverApi.util.invalidateTags([AGENCY_TAG]));
+    if (['server_error', 'database_unavailable'].includes(error.code)) retryLater(store);
     return { error };
   }
   // What was put into the cache meanwhile, such as a live message, may be newer than this reply.

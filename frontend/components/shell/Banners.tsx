@@ -76,12 +76,15 @@ function StaleFiguresBanner(): ReactElement | null {
     daysBetween(figuresThrough, today) <= STALE_AFTER_DAYS
   )
     return null;
+  const sameYear = figuresThrough.slice(0, 4) === today.slice(0, 4);
   const update = { label: t('banners.update'), onPress: () => router.navigate('/import') };
   return (
     <Banner
       tone="amber"
       icon="time-outline"
-      message={t('banners.stale', { day: format.day(figuresThrough) })}
+      message={t('banners.stale', {
+        day: sameYear ? format.day(figuresThrough) : format.fullDay(figuresThrough),
+      })}
       action={isOwner && allows('paid') ? update : undefined}
     />
   );

@@ -46,7 +46,7 @@ export function NavLink({ name, icon, activeIcon, badge = 0 }: Destination): Rea
     // In one step, a browser would forget the tab that lay underneath, and Back would skip it.
     const stopWaiting = navigation.addListener('state', () => {
       stopWaiting();
-      router.navigate(href);
+      setTimeout(() => router.navigate(href));
     });
     router.dismissAll();
   }

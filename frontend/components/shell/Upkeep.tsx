@@ -7,8 +7,9 @@ import { useFormat } from '@/hooks/use-format';
 import { useRead } from '@/hooks/use-read';
 import { useOnline, useSession } from '@/hooks/use-session';
 import { watchNetwork } from '@/services/network';
+import { socket } from '@/services/socket';
 import { store } from '@/store';
-import { signOutIfExpired, storeAccount } from '@/store/account';
+import { refreshAccount, signOutIfExpired, storeAccount } from '@/store/account';
 import { getAgency } from '@/store/agency';
 import { exchange } from '@/store/exchange';
 import { useAppSelector } from '@/store/hooks';
@@ -16,6 +17,7 @@ import { catchUp, probe } from '@/store/live';
 import { connectionChanged } from '@/store/session';
 
 const PROBE_MS = 4_000;
+const SHORT_ABSENCE_MS = 60_000;
 
 function useConnection(): void {
   const online = useOnline();
@@ -39,7 +41,13 @@ function useConnection(): void {
   }, [online]);
 
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', (state) => state === 'active' && catchUp());
+    let leftAt = -Infinity;
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state !== 'active') leftAt = Date.now();
+      // After a quick visit to a messenger, the socket has missed nothing. A confirmed address is not announced.
+      else if (socket.connected && Date.now() - leftAt < SHORT_ABSENCE_MS) void refreshAccount();
+      else catchUp();
+    });
     return () => subscription.remove();
   }, []);
 }
