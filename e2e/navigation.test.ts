@@ -26,10 +26,16 @@ test('the header leads to each destination from a linked screen, a tab and a pus
   }
 });
 
-test("the header's link keeps the filters of Creators, and Tab never slides the header away", async () => {
+test("Back finds the first tab, the header's link keeps the filters, and Tab never slides the header away", async () => {
   const owner = await seedAgency(app.server);
   await seedCreators(app.server, owner, [{ handle: 'luna' }, { handle: 'sol' }]);
-  const page = await app.open('/creators?q=luna', { as: owner, size: 'laptop' });
+  const page = await app.open('/', { as: owner, size: 'laptop' });
+  await expectPage(page).toHaveURL('/today');
+  await goTo(page, 'Team', '/team');
+  await page.goBack();
+  await expectPage(page.getByRole('heading', { level: 1 })).toHaveText('Today');
+
+  await page.goto('/creators?q=luna');
   await goTo(page, 'Today', '/today');
   await goTo(page, 'Creators', '/creators?q=luna');
   await page.getByRole('button', { name: 'Profile' }).click();

@@ -1,6 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
-import { Tabs } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import { useIsFocused, useRoute } from '@react-navigation/native';
+import { router, Tabs } from 'expo-router';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { BottomTabs } from '@/components/shell/BottomTabs';
 import { colors } from '@/constants/theme';
@@ -12,8 +12,20 @@ function TabScene({ children }: { children: ReactNode }): ReactElement {
   return <View style={[styles.scene, Platform.OS === 'web' && !focused && styles.hidden]}>{children}</View>;
 }
 
+/**
+ * Tabs that another screen led to have no stored state until something changes in them. Back would restore
+ * that empty state, and show the default tab under the first one's address.
+ */
+function useFirstTabInHistory(): void {
+  const [ledHere] = useState('screen' in (useRoute().params ?? {}));
+  useEffect(() => {
+    if (Platform.OS === 'web' && ledHere) router.setParams({});
+  }, [ledHere]);
+}
+
 export default function TabsLayout(): ReactElement {
   const { wide } = useLayout();
+  useFirstTabInHistory();
   return (
     <Tabs
       // A browser's history lists a tab once for each visit, and the tabs' own must match it.
