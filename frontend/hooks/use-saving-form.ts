@@ -60,6 +60,9 @@ interface Options<Body extends object, Values, Reply> {
   onSaved?: (reply: Reply) => unknown;
 }
 
+/** A quick server answers between the two taps of a double tap. */
+const DOUBLE_TAP_MS = 500;
+
 export function useSavingForm<Body extends object, Values extends FieldValues, Reply>({
   schema,
   values: stored,
@@ -86,6 +89,7 @@ export function useSavingForm<Body extends object, Values extends FieldValues, R
   const [origins, setOrigins] = useState<Partial<Values>>({});
   const inputs = useRef(new Map<keyof Values, TextInput | null>());
   const stage = useRef<'editing' | 'saving' | 'saved'>('editing');
+  const savedAt = useRef(0);
   const conflict = failure?.code === 'edit_conflict' ? failure : undefined;
 
   function set(name: keyof Values, value: unknown): void {
@@ -106,6 +110,7 @@ export function useSavingForm<Body extends object, Values extends FieldValues, R
 
   async function send(body: Body): Promise<void> {
     if (stage.current === 'saving') return;
+    if (stage.current === 'saved' && performance.now() - savedAt.current < DOUBLE_TAP_MS) return;
     stage.current = 'saving';
     const sent = { ...form.getValues() };
     const edits = editsIn(body, sent);
@@ -113,6 +118,7 @@ export function useSavingForm<Body extends object, Values extends FieldValues, R
     const outcome = await save({ body, edits }).finally(() => (stage.current = 'editing'));
     if (!outcome.ok) return setFailure(outcome.error);
     stage.current = 'saved';
+    savedAt.current = performance.now();
     // What was typed while it was saving stays, as a new edit.
     form.reset(sent, { keepValues: true, keepDirtyValues: false });
     setOrigins(sent);

@@ -82,7 +82,7 @@ function cutAt(text: string, index: number): number {
 
 const rowKeys = (key: string): string[] => Array.from({ length: ROWS }, (_, row) => `${key}:${row}`);
 
-/** A device may have less room than the usual, as Safari has. It then keeps half as much. */
+/** A device may have less room than the usual, as Safari has. It then keeps less. */
 async function write(key: string, wanted: string[], room: number): Promise<void> {
   const text = textWithin(room, wanted);
   const edge = (row: number): number => cutAt(text, row * ROW_CHARACTERS);
@@ -92,7 +92,7 @@ async function write(key: string, wanted: string[], room: number): Promise<void>
     );
   } catch {
     await AsyncStorage.multiRemove(rowKeys(key));
-    if (room > ROW_CHARACTERS) await write(key, wanted, room / 2);
+    if (room > ROW_CHARACTERS) await write(key, wanted, room * 0.75);
   }
 }
 
