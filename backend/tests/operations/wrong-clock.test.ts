@@ -92,6 +92,7 @@ test.each(histories)(
   async (rule, steps) => {
     const [right, jumping] = [await installation(rule), await installation(rule)];
     let day = FIRST_DAY;
+    let misdatedIn;
     for (const [index, { daysLater, daysWrong, action, ...details }] of steps.entries()) {
       const before = day;
       day = addDays(day, daysLater);
@@ -101,7 +102,9 @@ test.each(histories)(
       const act = (place) => ACTIONS[action](place, { day, turn: index + 1, ...details });
       await setClock(right, day);
       await setClock(jumping, day);
-      await setClock(jumping, addDays(day, daysWrong));
+      // Nothing tells in which month a move was really made under one wrong clock, if another then reopens the last.
+      if (action === 'assign' && daysWrong > 0) misdatedIn = monthOf(day);
+      if (daysWrong > 0 || misdatedIn !== monthOf(day)) await setClock(jumping, addDays(day, daysWrong));
       // A server that is behind refuses the day's file, so the owner waits. One that is ahead is simply used.
       if (daysWrong < 0) await setClock(jumping, day);
       if ((await act(jumping)) !== '409 month_closed') await act(right);
