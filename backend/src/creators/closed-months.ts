@@ -79,7 +79,7 @@ export async function keepPastStatuses(
   });
 }
 
-interface Listed extends Pick<Creator, 'id' | 'agentId' | 'status' | 'joinedOn'> {
+interface Listed extends Pick<Creator, 'id' | 'agentId' | 'covered' | 'status' | 'joinedOn'> {
   /** The newest day of their figures, in this month or an earlier one. */
   listedThrough: Day | null;
 }
@@ -117,6 +117,7 @@ export async function asMonthEnded<Row extends Listed>(
     return {
       ...row,
       agentId: scope.agentId === null || agentId === scope.agentId ? agentId : null,
+      covered: row.covered && agentId !== scope.agentId,
       status: status ?? (later.get(row.id)?.hadLive ? 'active' : row.status),
       joinedOn: hadJoined ? row.joinedOn : joinedOn,
     };

@@ -1,5 +1,6 @@
 import type { Month } from '@agency/core/calendar/dates';
-import type { Leavers, RosterReply } from '@agency/core/roster/api';
+import { MEGABYTE } from '@agency/core/contract/limits';
+import type { Creator, Leavers, RosterReply } from '@agency/core/roster/api';
 import { LRUCache } from 'lru-cache';
 import type { MemberScope } from '../access/scope';
 import type { Services } from '../access/services';
@@ -9,23 +10,20 @@ import { RELEASE } from '../release';
 import { changedSince } from './changes';
 import { listCreators, listSome, movedAwayTotals } from './roster';
 
-/** A smaller roster is read afresh every time. */
-const WORTH_KEEPING = 300;
-/** Over all agencies. A row takes about a kilobyte. */
-const KEPT_ROWS = 30_000;
-
+/** Over all agencies. A creator takes about a kilobyte. */
+const KEPT_BYTES = 30 * MEGABYTE;
 const COMMA = Buffer.from(',');
 
-interface WrittenRoster {
-  rosterVersion: number;
-  /** Each creator as JSON, by id. */
-  rows: Map<string, Buffer>;
+/** Some creators of a roster, as JSON without the brackets around them. */
+interface Part {
+  ids: string[];
+  json: Buffer;
 }
 
-/** The large rosters last sent, so that after a small change only the changed rows are read and written again. */
-const written = new LRUCache<string, WrittenRoster>({
-  maxSize: KEPT_ROWS,
-  sizeCalculation: ({ rows }) => rows.size,
+/** The large rosters last sent, so that after a small change only the parts that it touched are made again. */
+const written = new LRUCache<string, { rosterVersion: number; parts: Part[] }>({
+  maxSize: KEPT_BYTES,
+  sizeCalculation: ({ parts }) => parts.reduce((sum, { json }) => sum + json.length, 0),
 });
 
 interface Wanted {
@@ -35,19 +33,36 @@ interface Wanted {
   ifNoneMatch: string | undefined;
 }
 
-async function allRows(scope: MemberScope, { month, leavers }: Wanted, view: string): Promise<Buffer[]> {
+function partOf(creators: readonly Creator[]): Part {
+  return { ids: creators.map(({ id }) => id), json: Buffer.from(JSON.stringify(creators)).subarray(1, -1) };
+}
+
+/** The kept parts, brought up to date. `null` when there are none, or the roster may have gained or lost anyone. */
+async function keptParts(
+  scope: MemberScope,
+  { month, leavers }: Wanted,
+  view: string,
+): Promise<Part[] | null> {
   const kept = written.get(view);
   const changed = kept && (await changedSince(scope, kept.rosterVersion));
-  const creators = await (changed
-    ? listSome(scope, month, changed, leavers)
-    : listCreators(scope, month, leavers));
-  const rows = new Map(changed ? kept.rows : []);
-  for (const id of changed ?? []) rows.delete(id);
-  await inBatches(creators, async (batch) =>
-    batch.forEach((one) => rows.set(one.id, Buffer.from(JSON.stringify(one)))),
-  );
-  if (rows.size >= WORTH_KEEPING) written.set(view, { rosterVersion: scope.agency.rosterVersion, rows });
-  return [...rows.values()];
+  if (!changed) return null;
+  const unplaced = new Set(changed);
+  const parts: Part[] = [];
+  for (const part of kept.parts) {
+    const isStale = part.ids.filter((id) => unplaced.delete(id)).length > 0;
+    const fresh = isStale ? partOf(await listSome(scope, month, part.ids, leavers)) : part;
+    if (fresh.ids.length < part.ids.length) return null;
+    parts.push(fresh);
+  }
+  return unplaced.size === 0 ? parts : null;
+}
+
+async function allParts(scope: MemberScope, wanted: Wanted, view: string): Promise<Part[]> {
+  const parts =
+    (await keptParts(scope, wanted, view)) ??
+    (await inBatches(await listCreators(scope, wanted.month, wanted.leavers), async (some) => partOf(some)));
+  if (parts.length > 1) written.set(view, { rosterVersion: scope.agency.rosterVersion, parts });
+  return parts;
 }
 
 /** A version is the view, which says whose roster of which month and day it is, and then the agency's counter. */
@@ -76,7 +91,7 @@ export async function rosterReply(scope: MemberScope, services: Services, wanted
     const reply: RosterReply = { ...head, creators: await listSome(scope, month, changed) };
     return new RawReply(200, json, JSON.stringify(reply));
   }
-  const rows = (await allRows(scope, wanted, view)).flatMap((row) => [COMMA, row]).slice(1);
+  const rows = (await allParts(scope, wanted, view)).flatMap((part) => [COMMA, part.json]).slice(1);
   const opening = Buffer.from(`${JSON.stringify(head).slice(0, -1)},"creators":[`);
   return new RawReply(200, { ...json, etag }, Buffer.concat([opening, ...rows, Buffer.from(']}')]));
 }

@@ -40,7 +40,7 @@ async function present(
   const isClosed = month < scope.agency.openMonth;
   const wanted = (row: StoredRow): boolean => leavers === 'all' || hasSomething(row);
   // Who had left by the end of a closed month is known only further down.
-  const stored = (await storedRows(creators, month)).filter((row) => isClosed || wanted(row));
+  const stored = (await storedRows(scope, month, creators)).filter((row) => isClosed || wanted(row));
   await fillOpenings(scope, month, stored);
   const rows = isClosed ? (await asMonthEnded(scope, month, creators, stored)).filter(wanted) : stored;
 
@@ -48,24 +48,8 @@ async function present(
   const floors = (await tierLadders(scope))(month);
   const period = { month, today: scope.today };
   return mapInBatches(rows, (row) => {
-    const profile = {
-      id: row.id,
-      portalCreatorId: row.portalCreatorId,
-      handle: row.handle,
-      displayName: row.displayName,
-      agentId: row.agentId,
-      covered:
-        scope.agentId !== null && row.presentAgentId !== scope.agentId && row.agentId !== scope.agentId,
-      status: row.status,
-      joinedOn: row.joinedOn,
-      unlistedSince: unlisted.has(row.id) ? row.listedThrough : null,
-      neverLive: row.wentLive === 0,
-      target: row.target,
-      daysTarget: row.daysTarget,
-      hoursTarget: row.hoursTarget,
-      carriedOver: row.diamondsState === 'carried',
-    };
-    return creatorOf(profile, row, period, floors);
+    if (unlisted.has(row.id)) row.unlistedSince = row.listedThrough;
+    return creatorOf(row, row, period, floors);
   });
 }
 

@@ -1,12 +1,21 @@
 import type { Day, Month } from '@agency/core/calendar/dates';
 import type { Standing } from '@agency/core/pace/standing';
-import type { Targets } from '@agency/core/roster/creator';
-import type { SqlBool } from 'kysely';
+import type { Profile } from '@agency/core/roster/creator';
 import type { CreatorsQuery } from '../access/creators';
-import type { CreatorRow } from '../db/tables/figures';
-import type { TargetState } from '../db/tables/targets';
+import type { Scope } from '../access/scope';
+import { mapInBatches } from '../db/batches';
+import { jsonRow } from '../db/json-row';
 
-const CREATOR_COLUMNS = [
+/** A creator beside their standing and their targets of one month. */
+export interface StoredRow extends Profile, Standing {
+  portalGroup: string | null;
+  hasStanding: boolean;
+  /** The newest day of their figures, in this month or an earlier one. */
+  listedThrough: Day | null;
+}
+
+/** `rowOf` reads them by position. */
+const COLUMNS = [
   'id',
   'portalCreatorId',
   'portalGroup',
@@ -16,39 +25,79 @@ const CREATOR_COLUMNS = [
   'status',
   'joinedOn',
   'wentLive',
-] as const;
+  'targets.diamonds',
+  'targets.days',
+  'targets.hours',
+  'diamondsState',
+  'standings.month',
+  'standings.diamonds',
+  'figuresThrough',
+  'finishedThrough',
+  'newSince',
+  'diamondsAtClose',
+  'liveMinutes',
+  'minutesAtClose',
+  'minutesThrough',
+  'minutesFinishedThrough',
+  'liveDays',
+  'openDays',
+  'quietDays',
+  'quietThrough',
+  'recentDaily',
+  'lastMonthDiamonds',
+  'statedTier',
+  'tierMove',
+];
 
-/** A creator beside their standing and their targets of one month. */
-export interface StoredRow extends Pick<CreatorRow, (typeof CREATOR_COLUMNS)[number]>, Standing, Targets {
-  hasStanding: SqlBool;
-  /** The newest day of their figures, in this month or an earlier one. */
-  listedThrough: Day | null;
-  /** Who has them now. For a closed month, `agentId` becomes who had them then. */
-  presentAgentId: string | null;
-  diamondsState: TargetState | null;
+function rowOf(json: string, callerId: string | null): StoredRow {
+  const values = JSON.parse(json);
+  return {
+    id: values[0],
+    portalCreatorId: values[1],
+    portalGroup: values[2],
+    handle: values[3],
+    displayName: values[4],
+    agentId: values[5],
+    covered: callerId !== null && values[5] !== callerId,
+    status: values[6],
+    joinedOn: values[7],
+    neverLive: values[8] === 0,
+    target: values[9],
+    daysTarget: values[10],
+    hoursTarget: values[11],
+    carriedOver: values[12] === 'carried',
+    hasStanding: values[13] !== null,
+    diamonds: values[14],
+    figuresThrough: values[15],
+    listedThrough: values[15],
+    finishedThrough: values[16],
+    newSince: values[17],
+    diamondsAtClose: values[18],
+    liveMinutes: values[19],
+    minutesAtClose: values[20],
+    minutesThrough: values[21],
+    minutesFinishedThrough: values[22],
+    liveDays: values[23],
+    openDays: values[24],
+    quietDays: values[25],
+    quietThrough: values[26],
+    recentDaily: values[27],
+    lastMonthDiamonds: values[28],
+    statedTier: values[29],
+    tierMove: values[30],
+    unlistedSince: null,
+  };
 }
 
-export function storedRows(creators: CreatorsQuery, month: Month): Promise<StoredRow[]> {
-  return creators
+export async function storedRows(scope: Scope, month: Month, creators: CreatorsQuery): Promise<StoredRow[]> {
+  const rows = await creators
     .leftJoin('standings', (join) =>
       join.onRef('standings.creatorId', '=', 'creators.id').on('standings.month', '=', month),
     )
     .leftJoin('targets', (join) =>
       join.onRef('targets.creatorId', '=', 'creators.id').on('targets.month', '=', month),
     )
-    .select(CREATOR_COLUMNS)
-    .select((row) => row('standings.month', 'is not', null).as('hasStanding'))
-    .select(['figuresThrough as listedThrough', 'agentId as presentAgentId'])
-    .select(['figuresThrough', 'finishedThrough', 'newSince', 'standings.diamonds', 'diamondsAtClose'])
-    .select([
-      'liveMinutes',
-      'minutesAtClose',
-      'minutesThrough',
-      'minutesFinishedThrough',
-      'liveDays',
-      'openDays',
-    ])
-    .select(['quietDays', 'quietThrough', 'recentDaily', 'lastMonthDiamonds', 'statedTier', 'tierMove'])
-    .select(['targets.diamonds as target', 'days as daysTarget', 'hours as hoursTarget', 'diamondsState'])
+    .select(jsonRow(scope.db, COLUMNS).as('json'))
     .execute();
+  return mapInBatches(rows, ({ json }) => rowOf(json, scope.agentId));
 }

@@ -7,23 +7,26 @@ import { countViews } from '@agency/core/roster/filter';
 import { groupedByAgent } from '@agency/core/roster/groups';
 import { countPaces, summaryOf } from '@agency/core/roster/summary';
 import { totalsOf } from '@agency/core/pace/totals';
-import { visibleCreators } from '../access/creators';
-import { wholeAgency, type Scope } from '../access/scope';
+import type { Scope } from '../access/scope';
 import { creditedCreators, rosterOf } from '../creators/roster';
 import { inBatches } from '../db/batches';
-import { withMonth } from '../figures/monthly-rows';
+import { monthlyRows } from '../figures/monthly-rows';
 import { goalOf } from '../goals/store';
 import { memberNames } from '../agencies/members';
 import { openFollowUps } from './cues';
 
 async function groupCurve(scope: Scope, creators: readonly Creator[], month: Month): Promise<Curve> {
-  const ids = creators.map(({ id }) => id);
-  const sums = await inBatches(ids, async (batch) => {
-    const rows = await withMonth(visibleCreators(scope).where('id', 'in', batch), 'standings', month)
-      .select('curve')
-      .execute();
-    return sumCurves(rows.flatMap(({ curve }) => (curve === null ? [] : [JSON.parse(curve) as Curve])));
-  });
+  const ids = new Set(creators.map(({ id }) => id));
+  const rows =
+    ids.size > 0
+      ? await monthlyRows(scope, 'standings', month, [...ids])
+          .select(['creatorId', 'curve'])
+          .execute()
+      : [];
+  const sums = await inBatches(
+    rows.filter(({ creatorId }) => ids.has(creatorId)),
+    async (batch) => sumCurves(batch.map(({ curve }) => JSON.parse(curve) as Curve)),
+  );
   return sumCurves(sums);
 }
 
@@ -68,7 +71,7 @@ export async function overviewOf(scope: Scope, month: Month): Promise<Overview> 
     movedAway,
     goal,
     ...summaryOf(roster, scope.agentId),
-    curve: await groupCurve(wholeAgency(scope), charted, month),
+    curve: await groupCurve(scope, charted, month),
     // An agent is owed this month of the creators who moved on, and no other month of theirs.
     lastMonthCurve: await groupCurve(scope, movedAway ? [] : charted, addMonths(month, -1)),
     paces: countPaces(own, roster),

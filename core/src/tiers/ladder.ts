@@ -29,7 +29,7 @@ interface Tiered {
 
 /** The creator's place on the ladder, from 1. Last month's diamonds place a tier whose name has no number. */
 function presentTierOf({ tier, lastMonthDiamonds }: Tiered, floors: readonly number[]): number {
-  const numbered = Number(tier?.match(/\d+/));
+  const numbered = Number(tier?.match(/\d+/)?.[0]);
   return numbered >= 1 && numbered <= floors.length ? numbered : tierEarnedBy(lastMonthDiamonds ?? 0, floors);
 }
 
