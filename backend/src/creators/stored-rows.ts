@@ -3,8 +3,9 @@ import type { Standing } from '@agency/core/pace/standing';
 import type { Profile } from '@agency/core/roster/creator';
 import type { CreatorsQuery } from '../access/creators';
 import type { Scope } from '../access/scope';
-import { mapInBatches } from '../db/batches';
-import { jsonRow } from '../db/json-row';
+import type { Tables } from '../db/tables/all';
+import type { CreatorRow } from '../db/tables/figures';
+import { wideRows } from '../db/wide-rows';
 
 /** A creator beside their standing and their targets of one month. */
 export interface StoredRow extends Profile, Standing {
@@ -47,10 +48,13 @@ const COLUMNS = [
   'lastMonthDiamonds',
   'statedTier',
   'tierMove',
-];
+] as const;
 
-function rowOf(json: string, callerId: string | null): StoredRow {
-  const values = JSON.parse(json);
+type Joined = CreatorRow & Standing & Tables['targets'];
+type ValueOf<Column> = Joined[(Column extends `${string}.${infer Name}` ? Name : Column) & keyof Joined];
+type ValuesOf<Columns> = { -readonly [Place in keyof Columns]: ValueOf<Columns[Place]> };
+
+function rowOf(values: ValuesOf<typeof COLUMNS>, callerId: string | null): StoredRow {
   return {
     id: values[0],
     portalCreatorId: values[1],
@@ -89,15 +93,15 @@ function rowOf(json: string, callerId: string | null): StoredRow {
   };
 }
 
-export async function storedRows(scope: Scope, month: Month, creators: CreatorsQuery): Promise<StoredRow[]> {
-  const rows = await creators
+export function storedRows(scope: Scope, month: Month, creators: CreatorsQuery): Promise<StoredRow[]> {
+  const joined = creators
     .leftJoin('standings', (join) =>
       join.onRef('standings.creatorId', '=', 'creators.id').on('standings.month', '=', month),
     )
     .leftJoin('targets', (join) =>
       join.onRef('targets.creatorId', '=', 'creators.id').on('targets.month', '=', month),
-    )
-    .select(jsonRow(scope.db, COLUMNS).as('json'))
-    .execute();
-  return mapInBatches(rows, ({ json }) => rowOf(json, scope.agentId));
+    );
+  return wideRows(scope.db, joined, COLUMNS, (values: ValuesOf<typeof COLUMNS>) =>
+    rowOf(values, scope.agentId),
+  );
 }
