@@ -14,33 +14,23 @@ function batchOf(month: Month): string {
 }
 
 /** Whether an instant lies between a month's end and now. One that lies ahead was noted under a wrong clock. */
-function happenedAfter({ agency, now }: WriteScope, month: Month): (instant: string) => boolean {
-  // The moves of one batch share their instant, and working in a zone is slow.
-  const months = new Map<string, Month>();
-  return (instant) => {
-    if (instant < lastDayOf(month) || instant > now.toISOString()) return false;
-    const itsMonth = months.get(instant) ?? monthOf(dayInZone(new Date(instant), agency.timeZone));
-    months.set(instant, itsMonth);
-    return itsMonth > month;
-  };
+function isAfterEnd({ agency, now }: WriteScope, month: Month, instant: string): boolean {
+  return instant <= now.toISOString() && monthOf(dayInZone(new Date(instant), agency.timeZone)) > month;
 }
 
-/** Credits a closed month as if the moves after its end had not been made. Returns who gets creators back. */
-async function creditAsAtEnd(
-  scope: WriteScope,
-  month: Month,
-  isLater: (instant: string) => boolean,
-): Promise<Set<string | null>> {
+/** Credits a closed month as if the moves of later months had not been made. Returns who gets creators back. */
+async function creditAsAtEnd(scope: WriteScope, month: Month): Promise<Set<string | null>> {
   const agencyId = scope.agency.id;
   const changes = await scope.db
     .selectFrom('assignmentChanges')
-    .select(['creatorId', 'fromId', 'at'])
+    .select(['creatorId', 'fromId', 'month as madeIn'])
     .where('agencyId', '=', agencyId)
+    .where('month', '>=', month)
     .orderBy('id')
     .execute();
   const atEnd = new Map<string, string | null>();
-  for (const { creatorId, fromId, at } of changes) {
-    if (!isLater(at)) atEnd.delete(creatorId);
+  for (const { creatorId, fromId, madeIn } of changes) {
+    if (madeIn === month) atEnd.delete(creatorId);
     else if (!atEnd.has(creatorId)) atEnd.set(creatorId, fromId);
   }
   await deleteMonthlyRows(scope, 'closedAssignments', month, [...atEnd.keys()]);
@@ -59,22 +49,37 @@ export async function closeTeam(scope: WriteScope, ended: Month): Promise<void> 
   const earlier = await db
     .deleteFrom('closedTeams')
     .where((row) => row.and({ agencyId: agency.id, month: ended }))
-    .returning('agentId')
+    .returning(['agentId', 'closedAt'])
     .execute();
-  // It has closed before, and a clock that fell behind may have reopened it. What happened after its end stays out.
-  if (earlier.length > 0) {
-    const isLater = happenedAfter(scope, ended);
-    const credited = await creditAsAtEnd(scope, ended, isLater);
-    for (const { id } of members.filter(({ joinedAt, endedAt }) => isLater(endedAt ?? joinedAt))) {
+  const firstClosedAt = earlier[0]?.closedAt;
+  if (firstClosedAt && isAfterEnd(scope, ended, firstClosedAt)) {
+    // It had closed rightly, and a clock that fell behind reopened it. What happened after its end stays out.
+    const credited = await creditAsAtEnd(scope, ended);
+    for (const { id } of members.filter(({ joinedAt, endedAt }) =>
+      isAfterEnd(scope, ended, endedAt ?? joinedAt),
+    )) {
       if (earlier.some(({ agentId }) => agentId === id)) team.add(id);
       else team.delete(id);
       if (credited.has(id)) await dropLastStatement(scope, id, ended);
     }
+  } else {
+    // If it had closed too early, the moves made since then were made in it after all.
+    await db
+      .updateTable('assignmentChanges')
+      .set({ month: ended })
+      .where('agencyId', '=', agency.id)
+      .where('month', '>', ended)
+      .execute();
   }
   await putRows(
     db,
     'closedTeams',
-    [...team].map((agentId) => ({ agencyId: agency.id, month: ended, agentId })),
+    [...team].map((agentId) => ({
+      agencyId: agency.id,
+      month: ended,
+      agentId,
+      closedAt: scope.now.toISOString(),
+    })),
   );
   const begun = addMonths(ended, 1);
   await moveCreators(

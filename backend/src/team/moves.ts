@@ -82,7 +82,13 @@ export async function moveCreators(
   }
   // A departure has its own line in the log.
   if (cause !== 'removed' && cause !== 'left') await logHandouts(scope, 'assigned', moves);
-  const stamp = { agencyId: scope.agency.id, cause, batchId, at: scope.now.toISOString() };
+  const stamp = {
+    agencyId: scope.agency.id,
+    cause,
+    batchId,
+    month: scope.month,
+    at: scope.now.toISOString(),
+  };
   await putRows(
     scope.db,
     'assignmentChanges',

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { exportOf } from '../imports/exports';
-import { reading, seedAgent, seedCreators, seedReadings } from '../support/seed';
+import { reading, seedAgent, seedCreators, seedReadings, signInAgain } from '../support/seed';
 import { about, handlesOf, percent, ruleFor, twoAgents } from './two-agents';
 
 const APRIL = { query: { month: '2027-04' } };
@@ -152,4 +152,18 @@ test('a month that a clock fell back into closes again as it did the first time'
   await owner.call('getAgency');
   server.clock.set('2027-05-03T12:01:00Z');
   expect(await stored()).toEqual(before);
+});
+
+test('a move made under a clock that was ahead counts in its true month, through a later jump back', async () => {
+  const { server, owner, ben, a1, a2 } = await twoAgents();
+  const on = (day) => {
+    server.clock.set(`2027-${day}T12:00:00Z`);
+    return signInAgain(server, owner);
+  };
+  const history = [['05-02', a1], ['04-20'], ['05-01'], ['06-04', a2], ['05-04'], ['04-25'], ['05-04']];
+  for (const [day, ...creatorIds] of history) {
+    await (await on(day)).call('assignCreators', { body: { creatorIds, agentId: ben.membershipId } });
+  }
+  const { rows } = await owner.call('getAgentBonus', { ...about(ben), ...APRIL });
+  expect(rows.map(({ handle }) => handle).sort()).toEqual(['a1', 'b1']);
 });

@@ -52,6 +52,7 @@ export const up: Migration = async (db, kind) => {
   `.execute(db);
   await addNumber('assignmentChanges', 'isFirst');
   await db.schema.alterTable('assignmentChanges').addColumn('batchId', 'text').execute();
+  await db.schema.alterTable('assignmentChanges').addColumn('month', 'text').execute();
   await addIndex(db, 'assignmentChanges', 'agencyId', 'batchId');
 
   await agencyTable(db, 'covers')
@@ -102,6 +103,7 @@ export const up: Migration = async (db, kind) => {
   await agencyTable(db, 'closedTeams')
     .addColumn('month', 'text', required)
     .addColumn('agentId', 'text', required)
+    .addColumn('closedAt', 'text')
     .addPrimaryKeyConstraint('closedTeams_pkey', ['agencyId', 'month', 'agentId'])
     .execute();
   await recordClosedTeams(db);

@@ -19,6 +19,8 @@ export interface TeamTables {
     toId: string | null;
     cause: AssignmentCause;
     at: string;
+    /** The month in which the move counts. A wrong clock can put `at` in another. */
+    month: Month | null;
     /** Shared by the moves that are undone together. */
     batchId: string | null;
     /** The creator had never been assigned before. */
@@ -43,5 +45,5 @@ export interface TeamTables {
     replacedBy: string | null;
   };
   /** The agents that a month ended with. */
-  closedTeams: { agencyId: string; month: Month; agentId: string };
+  closedTeams: { agencyId: string; month: Month; agentId: string; closedAt: string | null };
 }
