@@ -47,36 +47,52 @@ export async function reopenRoster({ db, agency }: WriteScope, month: Month): Pr
   }
 }
 
+/** A month that was loaded after it ended may have no record. Whoever went LIVE in a later one had not yet left. */
+function unrecordedStatus(status: Creator['status'], wentLiveLater: boolean): Creator['status'] {
+  return wentLiveLater ? 'active' : status;
+}
+
 /**
- * A month that was loaded after it ended has no record of its own. Call when figures say that creators have left or
- * come back, so that such months before those figures keep them as they were.
+ * Call before storing figures that say that creators have left or come back, so that earlier months without a
+ * record keep them as they were. Returns the records that it made, for an undo.
  */
 export async function keepPastStatuses(
   { db, agency }: WriteScope,
   changes: readonly { before: CreatorFacts; after: CreatorFacts }[],
-): Promise<void> {
+): Promise<{ creatorId: string; month: Month }[]> {
   const turned = changes.filter(({ before, after }) => before.status !== after.status);
-  await inBatches(turned, async (batch) => {
-    const changeOf = new Map(batch.map((change) => [change.after.id, change]));
-    const closed = await db
+  const records = await inBatches(turned, async (batch) => {
+    const figures = await db
       .selectFrom('figures')
-      .select(['agencyId', 'creatorId', 'month'])
-      .where('creatorId', 'in', [...changeOf.keys()])
-      .where('month', '<', agency.openMonth)
+      .select(['creatorId', 'month', 'hadLive'])
+      .where(
+        'creatorId',
+        'in',
+        batch.map(({ after }) => after.id),
+      )
       .execute();
-    const records = closed.flatMap((row) => {
-      const change = changeOf.get(row.creatorId);
-      if (!change || row.month >= monthOf(listedThrough(change.after))) return [];
-      return { ...row, status: change.before.status, joinedOn: change.before.joinedOn };
+    return batch.flatMap(({ before, after }) => {
+      const own = figures.filter(({ creatorId }) => creatorId === after.id);
+      return own
+        .filter(({ month }) => month < agency.openMonth && month < monthOf(listedThrough(after)))
+        .map(({ creatorId, month }) => {
+          const status = unrecordedStatus(
+            before.status,
+            own.some((row) => row.month > month && row.hadLive),
+          );
+          return { agencyId: agency.id, creatorId, month, status, joinedOn: before.joinedOn };
+        });
     });
-    await inBatches(records, (some) =>
-      db
-        .insertInto('closedRosters')
-        .values(some)
-        .onConflict((conflict) => conflict.doNothing())
-        .execute(),
-    );
   });
+  const made = await inBatches(records.flat(), (some) =>
+    db
+      .insertInto('closedRosters')
+      .values(some)
+      .onConflict((conflict) => conflict.doNothing())
+      .returning(['creatorId', 'month'])
+      .execute(),
+  );
+  return made.flat();
 }
 
 interface Listed extends Pick<Creator, 'id' | 'agentId' | 'covered' | 'status' | 'joinedOn'> {
@@ -101,7 +117,6 @@ export async function asMonthEnded<Row extends Listed>(
     .select(['id', 'roster.status', 'roster.joinedOn', 'assigned.agentId'])
     .execute();
   const recorded = new Map(records.map((record) => [record.id, record]));
-  // A month that was loaded after it ended may have no record. Whoever went LIVE in a later one had not yet left.
   const unrecordedLeavers = rows.filter(({ id, status }) => status === 'left' && !recorded.get(id)?.status);
   const later = await laterFigures(
     scope,
@@ -118,7 +133,7 @@ export async function asMonthEnded<Row extends Listed>(
       ...row,
       agentId: scope.agentId === null || agentId === scope.agentId ? agentId : null,
       covered: row.covered && agentId !== scope.agentId,
-      status: status ?? (later.get(row.id)?.hadLive ? 'active' : row.status),
+      status: status ?? unrecordedStatus(row.status, later.get(row.id)?.hadLive === 1),
       joinedOn: hadJoined ? row.joinedOn : joinedOn,
     };
   });

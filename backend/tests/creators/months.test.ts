@@ -85,6 +85,18 @@ test('a month that was loaded after it ended keeps who had left by then', async 
   expect(await february()).toEqual(ended);
 });
 
+test('a return does not make a leaver of someone in the month before they left', async () => {
+  const owner = await seedAgency(await freshServer());
+  for (const [through, rest] of [
+    ['2027-03-31', { status: 'Quit', lastMonth: 40 }],
+    ['2027-04-09', {}],
+  ]) {
+    await importFiles(owner, exportOf(through, [row(1, 'back', 5, rest)]));
+    expect((await rosterOf(owner, '2027-02')).back.status).toBe('active');
+    expect((await rosterOf(owner, '2027-03')).back.status).toBe('left');
+  }
+});
+
 describe('a month that was closed too soon', () => {
   test('reopens when the clock is put right, and what the owner set counts as set ahead', async () => {
     const { server, owner, setTarget, ada, bo, today } = await endOfMarch();
