@@ -9,6 +9,7 @@ import {
   row,
   takenAt,
 } from '../backend/tests/imports/exports';
+import { workOf } from '../backend/src/imports/history';
 import { seedAgency, seedDeputy } from '../backend/tests/support/seed';
 import { browserApp, expectPage } from './support/app';
 import { chooseFiles, chooseFilesWith, dropFile } from './choose-files';
@@ -159,18 +160,23 @@ test('a deputy uploads, and is shown no history and nobody else’s creator', as
 });
 
 test('a backfill shows how far it has come', async () => {
-  const page = await app.open('/import', { as: await seedAgency(app.server) });
+  const owner = await seedAgency(app.server);
+  const page = await app.open('/import', { as: owner });
   const days = ['2027-01-31', '2027-02-28', '2027-03-31', '2027-04-09'];
   await chooseFiles(page, ...days.map((day) => exportOf(day, [row(1, 'ana', 100)], `${day}.csv`)));
   await button(page, 'Apply import').waitFor();
 
-  // The agency's fourth write, after the import's record and two of its months, waits until the bar is seen.
+  // Once two of the months are in, the next write waits until the bar is seen.
   const { database } = app.server.services;
   const { transact } = database;
   const halfway = page.getByRole('dialog').getByText('Importing… 50%').waitFor();
-  let writes = 0;
   const spy = vi.spyOn(database, 'transact').mockImplementation(async (work, agencyId) => {
-    if (agencyId && ++writes === 4) await halfway;
+    const underWay = await database.reader
+      .selectFrom('imports')
+      .select('work')
+      .where('agencyId', '=', owner.agencyId)
+      .executeTakeFirst();
+    if (underWay && workOf(underWay)?.done === 2) await halfway;
     return transact(work, agencyId);
   });
   onTestFinished(() => spy.mockRestore());

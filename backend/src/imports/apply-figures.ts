@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { planAllows } from '@agency/core/agency/subscription';
 import type { SourceFigures } from '@agency/core/imports/source-figures';
+import type { UndoRecord } from '@agency/core/imports/undo';
 import { insertCreators } from '../access/creators';
 import type { Scope, WriteScope } from '../access/scope';
 import { keepPastStatuses } from '../creators/closed-months';
@@ -26,18 +27,23 @@ export function requireMayLoadFigures(scope: Scope): void {
   });
 }
 
-export async function writeChanges(scope: WriteScope, { creators, revisions }: FigureChanges): Promise<void> {
+/** Returns the rows that it added to the rosters of closed months. */
+export async function writeChanges(
+  scope: WriteScope,
+  { creators, revisions }: FigureChanges,
+): Promise<NonNullable<UndoRecord['closedRows']>> {
   // Given now, the flag need not be written to each new creator a second time.
   const wentLive = wentLiveIn(revisions);
   const added = creators.flatMap(({ before, after }) =>
     before ? [] : { wentLive: wentLive.get(after.id) ?? null, ...after },
   );
   const described = creators.flatMap(({ before, after }) => (before ? { before, after } : []));
-  await keepPastStatuses(scope, described);
+  const closedRows = await keepPastStatuses(scope, described);
   const outdated = await rewriteFacts(scope, described);
   await insertCreators(scope, added);
   await writeRevisions(scope, revisions);
   await refreshStandings(scope, outdated);
+  return closedRows;
 }
 
 /** The step that applies a pull of the portal's feed. It has no undo. */

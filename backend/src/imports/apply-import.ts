@@ -53,9 +53,9 @@ async function storing(reading: Scope, row: ImportRow, work: ImportWork, draft: 
   const changes = await changesOf(reading, draft, row.number);
   const months = changes.revisions.map(({ month }) => month);
   const undo = undoRecordWith(undoRecordOf(row), months, await mapInBatches(changes.creators, touchOf));
-  const progress = { undo: JSON.stringify(undo), work: advanced(work) };
   return async (scope) => {
-    await writeChanges(scope, changes);
+    const closedRows = [...(undo.closedRows ?? []), ...(await writeChanges(scope, changes))];
+    const progress = { undo: JSON.stringify({ ...undo, closedRows }), work: advanced(work) };
     await dropPeriodsThrough(scope, row.id, draft.period.through);
     await updateImport(scope, row.id, progress);
     if (progress.work !== null) return;

@@ -83,7 +83,8 @@ async function restoreClosedRosters(
 
 /** Takes back what the import did to creators, once its figures are gone. */
 async function restoreCreators(scope: WriteScope, row: ImportRow): Promise<void> {
-  const touches = new Map(undoRecordOf(row).creators.map((touch) => [touch[0], touch]));
+  const { creators, closedRows = [] } = undoRecordOf(row);
+  const touches = new Map(creators.map((touch) => [touch[0], touch]));
   const added = new Set<string>();
   const restored: FactsChange[] = [];
   for (const creator of await loadFacts(scope)) {
@@ -91,6 +92,12 @@ async function restoreCreators(scope: WriteScope, row: ImportRow): Promise<void>
     if (earlier === null) added.add(creator.id);
     else if (earlier !== creator) restored.push({ before: creator, after: earlier });
   }
+  await inBatches(closedRows, (keys) =>
+    scope.db
+      .deleteFrom('closedRosters')
+      .where((closed) => closed.or(keys.map((key) => closed.and(key))))
+      .execute(),
+  );
   await restoreClosedRosters(scope, restored, row.appliedAt);
   await refreshStandings(scope, await rewriteFacts(scope, restored));
   await undoMoves(scope, row.id);

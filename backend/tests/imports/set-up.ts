@@ -18,7 +18,7 @@ export async function setUp(agency?, serverOptions?) {
   };
 }
 
-const IMPORTED_TABLES = ['creators', 'figures', 'standings', 'targets', 'assignmentChanges'];
+const IMPORTED_TABLES = ['creators', 'figures', 'standings', 'targets', 'assignmentChanges', 'closedRosters'];
 
 /** Every row that an import can touch, in a fixed order. */
 export async function storedState(server, { agencyId }) {

@@ -67,7 +67,7 @@ export function mergedUndoRecords(
   const asOne = ([first, second]: CreatorFacts[]): CreatorFacts | null =>
     first ? { ...(second ? mergedFacts(first, second) : first), id: kept.id } : null;
   let pair = [kept, other];
-  return records.map(({ months, creators }) => {
+  return records.map(({ creators, ...rest }) => {
     const after = asOne(pair);
     const own = creators.filter(([id]) => id === kept.id || id === other.id);
     pair = pair.flatMap(
@@ -78,6 +78,6 @@ export function mergedUndoRecords(
         ) ?? [],
     );
     const touch = after && own.length > 0 ? [touchOf({ before: asOne(pair), after })] : [];
-    return { months, creators: [...creators.filter((some) => !own.includes(some)), ...touch] };
+    return { ...rest, creators: [...creators.filter((some) => !own.includes(some)), ...touch] };
   });
 }

@@ -8,6 +8,8 @@ export type Touch = [id: string, listedAt: string | null, replaced: Partial<Crea
 export interface UndoRecord {
   months: Month[];
   creators: Touch[];
+  /** The rows that it added to the rosters of closed months. */
+  closedRows?: { creatorId: string; month: Month }[];
 }
 
 export function touchOf({ before, after }: CreatorChange): Touch {
@@ -25,7 +27,11 @@ export function undoRecordWith(
     const [, , earlier = {}] = touches.get(id) ?? [];
     touches.set(id, [id, listedAt, replaced && earlier && { ...replaced, ...earlier }]);
   }
-  return { months: [...new Set([...record.months, ...months])].sort(), creators: [...touches.values()] };
+  return {
+    ...record,
+    months: [...new Set([...record.months, ...months])].sort(),
+    creators: [...touches.values()],
+  };
 }
 
 /** The creator as they were before the import, or `null` if it made them. What a later sync has confirmed stays. */
