@@ -15,6 +15,11 @@ const ZOD_LOCALES = /^\.\.\/locales\/index\.c?js$/;
 // The address is compiled in, so what was compiled for another must not be used again.
 config.cacheVersion += server;
 
+// A module runs when it is first used, so a start does not run them all.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 config.resolver.resolveRequest = (context, name, platform) => {
   if (['ios', 'android'].includes(platform) && !context.dev && !server.startsWith('https://')) {
     throw new Error(
