@@ -54,6 +54,11 @@ export function refuseBareText() {
 }
 
 export async function seriousViolations(page) {
+  // Axe judges no contrast under another element, and the toasts' clear layer lies over the whole window.
+  const toast = '[data-testid=toastAnimatedContainer]';
+  await page.addStyleTag({
+    content: `div:has(> ${toast}) { visibility: hidden } ${toast} { visibility: visible }`,
+  });
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })

@@ -10,13 +10,15 @@ import { i18n } from '@/services/i18n';
 import { signIn } from '@/store/account';
 import { keepToken } from '@/services/token';
 import { store } from '@/store';
-import { membershipChosen } from '@/store/session';
+import { membershipChosen, signedOut } from '@/store/session';
 
 const APP = path.join(__dirname, '../app');
 const PATIENCE = { timeout: 90_000, interval: 100 };
 const visits = JSON.parse(process.env.SCREEN_VISITS);
 
 async function open({ url, token, membershipId }) {
+  // Signing in over another session would end that one, which later visits need.
+  store.dispatch(signedOut('atStart'));
   await keepToken(null);
   if (token) {
     const account = await send(authApi.getAccount, {}, { token, membershipId: null });

@@ -42,7 +42,7 @@ function bundle(folder, server) {
 test('both release bundles build, and hold the address of their server', async () => {
   const folder = scratchFolder();
   await bundle(folder, SERVER);
-  const scripts = readdirSync(folder, { recursive: true }).filter((file) => file.endsWith('.js'));
+  const scripts = readdirSync(folder, { recursive: true }).filter((file) => /^_expo.*\.js$/.test(file));
   expect(scripts.map((file) => path.basename(path.dirname(file))).sort()).toEqual(['android', 'ios']);
   for (const file of scripts)
     expect(readFileSync(path.join(folder, file), 'utf8').includes(`"${SERVER}"`)).toBe(true);

@@ -38,8 +38,8 @@ function schemaIn(dataDir) {
   return schema;
 }
 
-/** A roster comes in no particular order. */
-function inOrder(reply) {
+/** A roster comes in no particular order, and its version is new at every start. */
+function inOrder({ version, ...reply }) {
   return reply.creators
     ? { ...reply, creators: reply.creators.toSorted((a, b) => a.id.localeCompare(b.id)) }
     : reply;
