@@ -15,7 +15,8 @@ const HEADER = { fontWeight: 'bold', textColor: '#FFFFFF', backgroundColor: '#2E
 const USUAL_WIDTH = 16;
 
 function cellOf(value: Value, kind: ColumnKind): Cell {
-  if (value === null) return null;
+  // The library refuses a format on an empty text, such as a nameless creator's handle.
+  if (value === null || value === '') return null;
   if (kind === 'money') {
     const decimals = String(value).replace(/^\d+/, '').replace(/\d/g, '0');
     return { value: Number(value), format: FORMATS.whole + decimals };

@@ -3,6 +3,9 @@ import readWorkbook from 'read-excel-file/node';
 import { expect, test } from 'vitest';
 import writeExcelFile from 'write-excel-file/node';
 import { translatorFor } from '../../src/reports/labels';
+import { inventedRoster } from '../../src/sample/invented-creators';
+import { exportName, exportRows } from '../../src/sample/invented-export';
+import { importFiles } from '../imports/exports';
 import { freshServer } from '../support/fresh-server';
 import { dailyReadings, reading, seedAgency, seedAgent, seedCreators, seedReadings } from '../support/seed';
 import { csv } from './support';
@@ -189,5 +192,37 @@ test('a report made in any language can be edited and loaded back in another', a
     expect(await load(await writeExcelFile(data, { dateFormat: 'd/m/yy' }).toBuffer()), locale).toEqual(
       edited,
     );
+  }
+});
+
+test('a roster of real shape, nameless creators included, is reported whole and loads back', async () => {
+  const now = new Date('2027-04-10T12:00:00Z');
+  const owner = await seedAgency(await freshServer());
+  const rows = exportRows(
+    inventedRoster({ size: 100, asOf: '2027-04-09' }),
+    { from: '2027-04-01', through: '2027-04-09' },
+    now,
+  );
+  await importFiles(owner, { name: `${exportName(now)}.csv`, bytes: rows.join('\n') });
+  const { creators } = await owner.call('listCreators');
+  const nameless = creators.filter(({ handle }) => handle === '');
+  expect(new Set(nameless.map(({ status }) => status))).toEqual(new Set(['active', 'left']));
+  const active = creators.flatMap(({ id, status }) => (status === 'active' ? id : []));
+  await owner.call('setTargets', {
+    body: { month: '2027-04', targets: active.map((creatorId) => ({ creatorId, diamondsTarget: 500 })) },
+  });
+
+  for (const month of ['2027-03', '2027-04', '2027-05']) {
+    const query = { month };
+    const { length } = (await owner.call('listCreators', { query })).creators;
+    const [byCreator, byAgent] = await readWorkbook((await owner.send('getMonthWorkbook', { query })).bytes);
+    expect([byCreator.data.length - 1, byAgent.data.at(-1)[1]]).toEqual([length, length]);
+    expect(await csv(owner, 'getCreatorsCsv', query)).toHaveLength(length);
+    expect((await csv(owner, 'getAgentsCsv', query)).at(-1).Creators).toBe(String(length));
+  }
+  for (const report of ['getMonthWorkbook', 'getCreatorsCsv']) {
+    const files = [{ name: 'report', bytes: (await owner.send(report)).bytes }];
+    const { targets, problems } = await owner.call('previewTargetFile', { files });
+    expect([targets.map(({ creatorId }) => creatorId).sort(), problems]).toEqual([active.sort(), []]);
   }
 });
