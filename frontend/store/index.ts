@@ -31,6 +31,8 @@ const session = persistReducer(
   sessionReducer,
 );
 
+export const STORING_TICK_MS = 200;
+
 // redux-persist's types omit `deserialize`. The storage packs for itself.
 const replyConfig: PersistConfig<ServerState> & { deserialize: false } = {
   key: REPLIES_KEY,
@@ -40,7 +42,7 @@ const replyConfig: PersistConfig<ServerState> & { deserialize: false } = {
   storage: replyStorage,
   serialize: false,
   deserialize: false,
-  throttle: 200,
+  throttle: STORING_TICK_MS,
   timeout: 0,
 };
 

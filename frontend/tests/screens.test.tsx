@@ -11,6 +11,7 @@ import { signIn } from '@/store/account';
 import { keepToken } from '@/services/token';
 import { store } from '@/store';
 import { membershipChosen, signedOut } from '@/store/session';
+import { stopStoring } from './support/stop-storing';
 
 const APP = path.join(__dirname, '../app');
 const PATIENCE = { timeout: 90_000, interval: 100 };
@@ -49,6 +50,8 @@ beforeEach(() => {
     .mockReset()
     .mockImplementation(() => {});
 });
+
+afterAll(stopStoring);
 
 test.each(visits)('$who sees $url', async (visit) => {
   const app = await open(visit);

@@ -6,6 +6,7 @@ import { Sheet } from '@/components/ui';
 import '@/services/prepare';
 import '@/services/i18n';
 import { store } from '@/store';
+import { stopStoring } from './support/stop-storing';
 
 const sheet = (title) => (
   <Provider store={store}>
@@ -14,6 +15,8 @@ const sheet = (title) => (
     </SafeAreaInsetsContext>
   </Provider>
 );
+
+beforeAll(stopStoring);
 
 test('a sheet rotates, and on iOS one that replaces another waits until that has gone', async () => {
   jest.useFakeTimers();
