@@ -148,8 +148,8 @@ export function CreatorsScreen({ ReportButton, sheets }: Props): ReactElement {
       stickyHeaderIndices={wide ? STICKY_HEAD : undefined}
       rowHeight={rowHeight}
       initialNumToRender={wide ? 12 : 6}
-      maxToRenderPerBatch={4}
-      windowSize={3}
+      maxToRenderPerBatch={wide ? 10 : 4}
+      windowSize={wide ? 2 : 3}
       // By place, so that a search fills the rows that are there and does not build new ones.
       keyExtractor={(_, index) => String(index)}
       renderItem={({ item }) =>
@@ -172,6 +172,6 @@ export function CreatorsScreen({ ReportButton, sheets }: Props): ReactElement {
 
 // Tighter than other screens, so that ten creators show on a laptop and five on a phone.
 const styles = StyleSheet.create({
-  content: { paddingTop: space.sm },
+  content: { paddingTop: space.xs },
   header: { marginTop: -space.xs, marginBottom: -space.sm },
 });

@@ -81,5 +81,5 @@ const styles = StyleSheet.create({
   card: { paddingHorizontal: space.md },
   stacked: { paddingBottom: space.sm, marginBottom: space.xs },
   controls: { marginHorizontal: -space.sm },
-  headline: { flex: 1, paddingBottom: 2 },
+  headline: { flex: 1, paddingTop: space.xs, paddingBottom: 6 },
 });
