@@ -22,6 +22,9 @@ export function BriefingCard({ briefing, date }: Props): ReactElement {
   const [showingMilestones, showMilestones] = useState(false);
   const { goal, lastClose, dormant, nearTier, milestonesDue } = briefing;
   const headline = { compact: true, summary: briefing, period: { month: monthOf(date), today: date } };
+  // After a first upload, the only known stretch is the whole month so far.
+  const repeatsHeadline =
+    lastClose?.from !== lastClose?.through && lastClose?.diamonds === briefing.totals.diamonds;
   const half = twoColumns && styles.half;
   const showView = (view: string) => () => router.navigate(`/creators?view=${view}`);
 
@@ -31,7 +34,7 @@ export function BriefingCard({ briefing, date }: Props): ReactElement {
         {goal === null ? <GroupHeadline {...headline} /> : <GoalHeadline {...headline} goal={goal} />}
       </Touchable>
       <View style={half}>
-        {lastClose && lastClose.diamonds !== null && (
+        {lastClose && lastClose.diamonds !== null && !repeatsHeadline && (
           <CloseLine close={lastClose} goal={monthOf(lastClose.through) === monthOf(date) ? goal : null} />
         )}
         <View style={styles.counts}>
@@ -97,6 +100,7 @@ function Count({ label, count, tone, wraps, onPress }: CountProps): ReactElement
 const styles = StyleSheet.create({
   card: {
     paddingTop: space.sm,
+    paddingBottom: space.md,
     paddingHorizontal: space.md,
     borderRadius: radii.card,
     borderWidth: 1,
@@ -108,13 +112,12 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.xl,
     paddingHorizontal: space.lg,
-    paddingBottom: space.md,
   },
   wraps: { flexBasis: 56 },
   half: { flex: 1 },
-  close: { paddingVertical: space.xs },
+  close: { paddingTop: space.xs },
   lead: { fontWeight: '600' },
-  counts: { flexDirection: 'row', flexWrap: 'wrap', paddingBottom: space.xs },
+  counts: { flexDirection: 'row', flexWrap: 'wrap', paddingTop: space.xs },
   count: {
     flexGrow: 1,
     alignItems: 'center',
