@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import { notFound } from '../refusal';
@@ -19,8 +21,12 @@ export async function mountWebApp(app: FastifyInstance, webDir: string | undefin
       },
     });
   }
-  app.setNotFoundHandler((request, reply) => {
+  app.setNotFoundHandler(async (request, reply) => {
     const isPage = ['GET', 'HEAD'].includes(request.method) && !API_OR_FILE.test(request.url);
-    return isPage && webDir !== undefined ? reply.sendFile('index.html') : notFound();
+    if (!isPage || webDir === undefined) notFound();
+    // From here, `sendFile` would put more listeners on the response than Node allows without a warning.
+    const page = await readFile(path.join(webDir, 'index.html'));
+    reply.type('text/html; charset=utf-8').header('cache-control', 'no-cache');
+    return page;
   });
 }
