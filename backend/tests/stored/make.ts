@@ -11,7 +11,11 @@ import { seedAgency } from '../support/seed';
 import { startTestServer } from '../support/server';
 
 const server = await startTestServer({ onDisk: true });
+const { config } = server.services;
+const unset = { ...config.portal };
 const { ours } = await seedWorld(server);
+// The world configures a portal, and the server that opens the fixture has none.
+config.portal = unset;
 const { owner, agent, creatorId } = ours;
 await importFiles(
   owner,
