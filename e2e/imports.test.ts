@@ -126,7 +126,7 @@ test('the owner says whose a nameless row is, merges two records and deletes a s
     page,
     exportOf('2027-04-09', [row(1, 'stranger', 1), leaver('', 250), leaver('cy_gone', 950)]),
   );
-  await page.getByRole('button', { name: /@bo.*No row is theirs/ }).click();
+  await page.getByRole('button', { name: /@bo.*Choose/ }).click();
   await page.getByRole('radio', { name: /250 diamonds/ }).click();
   await expectPage(page.getByText('2,101')).toBeVisible();
   await button(page, 'Apply import').click();
@@ -183,4 +183,21 @@ test('a backfill shows how far it has come', async () => {
   await button(page, 'Apply import').click();
   await halfway;
   await expectPage(page.getByText('The figures are in.')).toBeVisible();
+});
+
+test('after a deputy’s upload the owner is told that a leaver may count twice, and says who it is', async () => {
+  const owner = await seedAgency(app.server);
+  const rows = [row(1, 'ana', 1000), row(2, 'bo', 200), row(3, 'cy', 100), row(4, 'di', 50)];
+  await importFiles(owner, exportOf('2027-04-08', rows));
+  const page = await app.open('/creators', { as: owner });
+  await expectPage(page.getByText('@ana')).toBeVisible();
+  await importFiles(await seedDeputy(app.server, owner), exportOf('2027-04-09', [rows[0], leaver('', 250)]));
+
+  await button(page, 'Who left?').click();
+  await page.getByRole('button', { name: /@bo.*Choose/ }).click();
+  await page.getByRole('radio', { name: /250 diamonds/ }).click();
+  await button(page, 'No row for the rest').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'No row for the rest' }).click();
+  await expectPage(page.getByText('Who left?')).toHaveCount(0);
+  expect(await diamondsOf(owner)).toBe(1400);
 });

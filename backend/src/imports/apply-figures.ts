@@ -12,6 +12,7 @@ import { assignByManager } from '../team/managers';
 import { afterFigures } from './after-figures';
 import { addToDraft, changesOf, openDraft, orRefuse, type FigureChanges } from './compute';
 import { rewriteFacts } from './creator-facts';
+import { dropDoubts } from './doubts';
 import type { Store } from './write-step';
 
 /** Before subscribing, an agency may load its first figures and no more. */
@@ -30,7 +31,7 @@ export function requireMayLoadFigures(scope: Scope): void {
 /** Returns the rows that it added to the rosters of closed months. */
 export async function writeChanges(
   scope: WriteScope,
-  { creators, revisions }: FigureChanges,
+  { creators, revisions, listed }: FigureChanges,
 ): Promise<NonNullable<UndoRecord['closedRows']>> {
   // Given now, the flag need not be written to each new creator a second time.
   const wentLive = wentLiveIn(revisions);
@@ -43,6 +44,7 @@ export async function writeChanges(
   await insertCreators(scope, added);
   await writeRevisions(scope, revisions);
   await refreshStandings(scope, outdated);
+  await dropDoubts(scope, listed);
   return closedRows;
 }
 

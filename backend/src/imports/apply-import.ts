@@ -1,4 +1,5 @@
 import type { ImportChoices } from '@agency/core/imports/api';
+import { doubtsOf } from '@agency/core/imports/doubts';
 import type { ImportDraft } from '@agency/core/imports/draft';
 import { stepsOf } from '@agency/core/imports/steps';
 import { touchOf, undoRecordWith } from '@agency/core/imports/undo';
@@ -13,6 +14,7 @@ import { assignByManager } from '../team/managers';
 import { afterFigures } from './after-figures';
 import { requireMayLoadFigures, writeChanges } from './apply-figures';
 import { addToDraft, changesOf, openDraft, orRefuse } from './compute';
+import { keepDoubts } from './doubts';
 import {
   advanced,
   findImport,
@@ -27,6 +29,8 @@ import {
 import { clearRefusedUpload } from './upload-key';
 import { dropPeriodsThrough, loadSources, senderOf, waitingPeriods } from './waiting-files';
 import type { Store } from './write-step';
+
+type ApplyWork = ImportWork & { doing: 'apply' };
 
 export interface NewImport {
   /** The id of its preview. */
@@ -49,13 +53,15 @@ export function requireNoBlindLowering(scope: Scope, draft: ImportDraft): void {
 }
 
 /** Gives the writing of what the draft holds, as the import's next step. */
-async function storing(reading: Scope, row: ImportRow, work: ImportWork, draft: ImportDraft): Promise<Store> {
+async function storing(reading: Scope, row: ImportRow, work: ApplyWork, draft: ImportDraft): Promise<Store> {
   const changes = await changesOf(reading, draft, row.number);
   const months = changes.revisions.map(({ month }) => month);
-  const undo = undoRecordWith(undoRecordOf(row), months, await mapInBatches(changes.creators, touchOf));
+  const touches = await mapInBatches(changes.creators, touchOf);
+  const doubts = doubtsOf(draft);
   return async (scope) => {
-    const closedRows = [...(undo.closedRows ?? []), ...(await writeChanges(scope, changes))];
-    const progress = { undo: JSON.stringify({ ...undo, closedRows }), work: advanced(work) };
+    const undo = undoRecordWith(undoRecordOf(row), months, touches, await writeChanges(scope, changes));
+    const progress = { undo: JSON.stringify(undo), work: advanced(work) };
+    await keepDoubts(scope, row.id, doubts, work.choices.matches);
     await dropPeriodsThrough(scope, row.id, draft.period.through);
     await updateImport(scope, row.id, progress);
     if (progress.work !== null) return;
@@ -70,11 +76,7 @@ async function storing(reading: Scope, row: ImportRow, work: ImportWork, draft: 
 }
 
 /** The next step of an import that is being applied. */
-export async function applyStep(
-  scope: Scope,
-  row: ImportRow,
-  work: ImportWork & { doing: 'apply' },
-): Promise<Store> {
+export async function applyStep(scope: Scope, row: ImportRow, work: ApplyWork): Promise<Store> {
   const [periods = [], ...later] = stepsOf(await waitingPeriods(scope, row.id));
   const draft = await openDraft(scope, row, work.choices.matches);
   await addToDraft(scope, draft, await loadSources(scope, row.id, periods));
@@ -107,7 +109,7 @@ export async function beginImport(
   requireNoBlindLowering(scope, draft);
 
   const fileNames = [...new Set(waiting.map(({ name }) => name))];
-  const work: ImportWork = { doing: 'apply', done: 0, total: steps.length, choices };
+  const work: ApplyWork = { doing: 'apply', done: 0, total: steps.length, choices };
   const row: ImportRow = {
     id,
     agencyId: scope.agency.id,

@@ -13,7 +13,7 @@ import { loadStoredMonth } from '../figures/read-ledger';
 import { revisionAdding, type Revision } from '../figures/write-ledger';
 import { refuse } from '../refusal';
 import { loadFacts } from './creator-facts';
-import { lastDayByOwner, oldestUndoable } from './history';
+import { oldestUndoable } from './history';
 import { importLabels } from './labels';
 
 // What figures would do to an agency. Nothing here writes, and each scope is the whole agency's.
@@ -63,7 +63,6 @@ export async function openDraft(
     known,
     importNumber: number,
     answers: new Map(matches.map(({ creatorId, row }) => [creatorId, row])),
-    askedThrough: await lastDayByOwner(scope),
     newId: (rowKey) => idFrom(id, rowKey),
     unnamedLeaver: importLabels(locale)('unnamedLeaver'),
   });

@@ -1,4 +1,3 @@
-import type { Day } from '@agency/core/calendar/dates';
 import type { ImportChoices, ImportRecord } from '@agency/core/imports/api';
 import type { UndoRecord } from '@agency/core/imports/undo';
 import type { Updateable } from 'kysely';
@@ -40,18 +39,6 @@ export async function nextImportNumber({ db, agency }: Scope): Promise<number> {
     .where('agencyId', '=', agency.id)
     .executeTakeFirstOrThrow();
   return (last ?? 0) + 1;
-}
-
-/** The newest day that the owner has loaded in person, not through a deputy or the key; empty for none. */
-export async function lastDayByOwner({ db, agency }: Scope): Promise<Day> {
-  const { newest } = await db
-    .selectFrom('imports')
-    .select((row) => row.fn.max<Day | null>('lastDay').as('newest'))
-    .where('agencyId', '=', agency.id)
-    .where('sentBy', 'is', null)
-    .where('undoneAt', 'is', null)
-    .executeTakeFirstOrThrow();
-  return newest ?? '';
 }
 
 /** The newest imports, or the one with this id. */

@@ -19,6 +19,7 @@ import { mergeTargets } from '../targets/records';
 import { moveCreators } from '../team/moves';
 import { afterFigures } from './after-figures';
 import { rewriteFacts } from './creator-facts';
+import { restateDoubt } from './doubts';
 import { requireNoImportUnderWay, undoRecordOf, updateImport } from './history';
 import { mergeThreads } from './merge-threads';
 import { dropCreators } from './remove-creators';
@@ -87,6 +88,7 @@ export const MERGES: Partial<Record<keyof Tables, Merge | null>> = {
   scheduledMoves: filling('scheduledMoves', 'month'),
   declinedMoves: filling('declinedMoves', 'agencyId'),
   actionMarks: filling('actionMarks', 'membershipId', 'date'),
+  doubts: (scope, _goneId, keptId) => restateDoubt(scope, keptId, null),
   notes: mergeNotes,
   threads: mergeThreads,
   activity: mergeActivity,

@@ -10,9 +10,11 @@ import { refusalFor } from '../http/errors';
 import { download } from '../http/raw-reply';
 import { refuse } from '../refusal';
 import { sampleExport } from '../sample/sample-export';
+import { answerDoubts } from './answer-doubts';
 import { mayLoadFigures } from './apply-figures';
 import { requireMayImport } from './apply-import';
 import { previewForDeputy, recordForDeputy, refuseToDeputy } from './deputy';
+import { openQuestions } from './doubts';
 import { importRecords, requireImport } from './history';
 import { mergeCreators } from './merge-creators';
 import { previewOf } from './preview';
@@ -54,7 +56,13 @@ export const importsRoutes: Route[] = [
   route('listImports', OWNER_READS, async ({ scope }) => ({
     imports: await importRecords(scope),
     needsPlan: !mayLoadFigures(scope),
+    questions: await openQuestions(scope),
   })),
+
+  route('answerQuestions', OWNER_EDITS, async ({ body, write }) => {
+    await write((scope) => answerDoubts(scope, body.matches));
+    return {};
+  }),
 
   route('saveColumnChoices', OWNER_EDITS, async ({ body, write }) => {
     await write((scope) => saveColumnChoices(scope, body));

@@ -15,6 +15,7 @@ import { withOwnTargets } from '../targets/records';
 import { undoMoves } from '../team/moves';
 import { afterFigures } from './after-figures';
 import { loadFacts, rewriteFacts, type FactsChange } from './creator-facts';
+import { dropDoubtsOfImport } from './doubts';
 import {
   advanced,
   findImport,
@@ -101,6 +102,7 @@ async function restoreCreators(scope: WriteScope, row: ImportRow): Promise<void>
   await restoreClosedRosters(scope, restored, row.appliedAt);
   await refreshStandings(scope, await rewriteFacts(scope, restored));
   await undoMoves(scope, row.id);
+  await dropDoubtsOfImport(scope, row.id);
   await dropAdded(scope, added);
   const newStatus = restored.flatMap(({ before, after }) => (before.status === after.status ? [] : after.id));
   await retargetAfterUndo(scope, newStatus, row.appliedAt);

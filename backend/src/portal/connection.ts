@@ -5,6 +5,7 @@ import type { Scope, WriteScope } from '../access/scope';
 import { updateAgency } from '../agencies/agencies';
 import { after, MINUTE_MS } from '../clock';
 import { mayLoadFigures, requireMayLoadFigures } from '../imports/apply-figures';
+import { openDoubts } from '../imports/doubts';
 import { removeCreators } from '../imports/remove-creators';
 import { jobId, scheduleJob } from '../jobs/job';
 import { claimAndRun } from '../jobs/runner';
@@ -29,6 +30,7 @@ export async function figureSourcesOf(services: Services, scope: Scope): Promise
     problem: connection?.problem ?? null,
     paused: !mayLoadFigures(scope),
     refreshAt: connection ? refreshAllowedAt(connection, now) : null,
+    openQuestions: (await openDoubts(scope)).length,
     sampleCreators: (await creatorOrigins(scope)).invented,
     ...(await uploadKeyState(scope)),
   };

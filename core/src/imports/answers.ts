@@ -1,10 +1,12 @@
-import type { ImportPreview, LeaverQuestion } from './api';
+import type { ImportPreview, LeaverQuestion, OpenQuestion } from './api';
 import type { Answers } from './leavers';
 
-/** The key of the row that counts as the creator's: the owner's answer, or else the one assumed. */
-export function chosenRow({ creator, assumed }: LeaverQuestion, answers: Answers): string | null {
-  const answer = answers.get(creator.id);
-  return answer === undefined ? assumed : answer;
+/** The key of the row that counts as the creator's: the owner's answer, or else any that is assumed. */
+export function chosenRow(
+  { creator, assumed }: OpenQuestion & Partial<Pick<LeaverQuestion, 'assumed'>>,
+  answers: Answers,
+): string | null | undefined {
+  return answers.has(creator.id) ? answers.get(creator.id) : (assumed ?? undefined);
 }
 
 /** The preview's totals under the owner's answers. Diamonds that a creator and their row share count once. */

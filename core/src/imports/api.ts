@@ -19,20 +19,28 @@ const named = z.object({ count, handles: z.array(z.string()) });
 
 const person = z.object({ id, handle: z.string(), displayName: z.string() });
 
+const leaverRow = z.object({
+  key: z.string(),
+  row: count,
+  handle: z.string(),
+  diamonds: count.nullable(),
+  liveMinutes: count.nullable(),
+});
+
 /** A known creator has gone missing, and one of these leavers' rows may be theirs. */
-const leaverQuestion = z.object({
+const openQuestion = z.object({
   creator: person,
   /** What they already have of the rows' period. */
   diamonds: count.nullable(),
+  rows: z.array(leaverRow),
+});
+export type OpenQuestion = z.infer<typeof openQuestion>;
+
+const leaverQuestion = openQuestion.extend({
   /** The key of the row that is taken for theirs unless the owner says otherwise. */
   assumed: z.string().nullable(),
   rows: z.array(
-    z.object({
-      key: z.string(),
-      row: count,
-      handle: z.string(),
-      diamonds: count.nullable(),
-      liveMinutes: count.nullable(),
+    leaverRow.extend({
       /** The diamonds that would count twice if the row were theirs and not matched to them. */
       shared: z.array(z.object({ month, diamonds: count })),
     }),
@@ -93,14 +101,13 @@ export const importRecord = z.object({
 });
 export type ImportRecord = z.infer<typeof importRecord>;
 
+/** Answers to `questions`: the `key` of the creator's row, or `null` for none of them. */
+const matches = z.array(z.object({ creatorId: id, row: text(40).nullable() })).max(LIMITS.creators);
+
 const importChoices = z.object({
   /** Missing creators who have left. */
   markLeft: z.array(id).max(LIMITS.creators).default([]),
-  /** Answers to the preview's `questions`: the `key` of the creator's row, or `null` for none of them. */
-  matches: z
-    .array(z.object({ creatorId: id, row: text(40).nullable() }))
-    .max(LIMITS.creators)
-    .default([]),
+  matches: matches.default([]),
 });
 export type ImportChoices = z.infer<typeof importChoices>;
 
@@ -150,7 +157,16 @@ export const importsApi = {
       imports: z.array(importRecord),
       /** The first figures are in, and more need a plan. */
       needsPlan: z.boolean(),
+      /** Those that imports left unanswered, and under which diamonds may count twice. */
+      questions: z.array(openQuestion),
     }),
+  },
+  answerQuestions: {
+    method: 'POST',
+    path: '/imports/answers',
+    summary: 'Say whose the leavers’ rows of applied imports are, so that their diamonds count once',
+    body: z.object({ matches }),
+    reply: done,
   },
   saveColumnChoices: {
     method: 'PUT',
@@ -200,4 +216,5 @@ export const importsRefusals = {
   import_not_undoable: 409,
   import_under_way: 409,
   different_creators: 409,
+  row_taken: 409,
 } as const satisfies Refusals;

@@ -29,8 +29,6 @@ export interface DraftInputs extends Naming {
   known: readonly CreatorFacts[];
   importNumber: number | null;
   answers: Answers;
-  /** The last day of the newest import about which the owner could be asked; empty for none. */
-  askedThrough: Day;
 }
 
 /** A month's readings in their stored form: those from before the import, and those that it adds. */
@@ -55,6 +53,8 @@ export class ImportDraft {
   readonly listed = new Set<string>();
   /** By creator. */
   readonly questions = new Map<string, Question>();
+  /** For each leaver's row that names nobody known, by its key: the record that it went to. */
+  readonly strayHolders = new Map<string, string>();
   /** The sources, by name, of which a reading is ignored because a later dated one is held. */
   readonly outdated = new Set<string>();
   /** The undated sources, by name, that lower someone's diamonds for a period that was already loaded. */
@@ -98,12 +98,14 @@ export class ImportDraft {
     const previousDay = [...this.register.creators.values()]
       .map(listedThrough)
       .reduce((latest, day) => (day > latest && day < round.through ? day : latest), '');
-    const matched = matchRows(this.register, round.rows, (strays, missing) => {
+    const { matched, strayHolders } = matchRows(this.register, round.rows, (strays, missing, unnamed) => {
       const absentees = missing.map((creator) => this.absentee(creator, round, previousDay));
-      const { identified, questions } = identifyLeavers(strays, absentees, this.inputs.answers);
+      const pooled = unnamed && this.heldOf(unnamed.id, round, dayOfMonth(round.through) - 1).diamonds;
+      const { identified, questions } = identifyLeavers(strays, absentees, this.inputs.answers, pooled ?? 0);
       for (const question of questions) this.questions.set(question.absentee.creator.id, question);
       return identified;
     });
+    for (const [{ key }, id] of strayHolders) this.strayHolders.set(key, id);
 
     const listed = round.through === this.period.through ? this.newest.listed : new Set<string>();
     for (const id of matched.keys()) listed.add(id);
@@ -131,6 +133,11 @@ export class ImportDraft {
 
   has(creatorId: string): boolean {
     return this.register.creators.has(creatorId);
+  }
+
+  listedThrough(creatorId: string): Day {
+    const creator = this.register.creators.get(creatorId);
+    return creator ? listedThrough(creator) : '';
   }
 
   /** Active creators whom the newest round leaves out, unless something newer has listed them. */
@@ -179,21 +186,24 @@ export class ImportDraft {
     return new Map([...this.register.creators.keys()].map((id) => [id, this.storedIn(month, id)]));
   }
 
-  private absentee(creator: CreatorFacts, round: Round, previousDay: string): Absentee {
-    const [month, from, day] = [monthOf(round.from), dayOfMonth(round.from), dayOfMonth(round.through)];
-    const lastMonth = addMonths(month, -1);
-    const stored = this.storedIn(month, creator.id);
+  /** What a creator already has of the round's period, up to day number `day`. */
+  private heldOf(creatorId: string, round: Round, day: number): Amounts {
+    const [month, from] = [monthOf(round.from), dayOfMonth(round.from)];
+    const stored = this.storedIn(month, creatorId);
     const comparable =
-      from === 1
-        ? runningTotals(stored, month).filter((reading) => reading.day <= day)
-        : stored.filter((reading) => reading.from === from && reading.day <= day);
+      from === 1 ? runningTotals(stored, month) : stored.filter((reading) => reading.from === from);
+    return latestAmounts(comparable.filter((reading) => reading.day <= day));
+  }
+
+  private absentee(creator: CreatorFacts, round: Round, previousDay: string): Absentee {
+    const lastMonth = addMonths(monthOf(round.from), -1);
     return {
       creator,
-      soFar: latestAmounts(comparable),
+      soFar: this.heldOf(creator.id, round, dayOfMonth(round.through)),
       lastMonth: latestAmounts(runningTotals(this.storedIn(lastMonth, creator.id), lastMonth)),
       justWentMissing:
         creator.status === 'active' &&
-        [previousDay, this.inputs.askedThrough].some((since) => listedThrough(creator) >= since) &&
+        listedThrough(creator) >= previousDay &&
         !isListedAfter(creator, round.stamp),
     };
   }

@@ -1,3 +1,4 @@
+import { addMonths, monthOf, type Month } from '../calendar/dates';
 import { MEASURES } from '../figures/readings';
 import type { CreatorFacts } from './register';
 import type { Row } from './rounds';
@@ -16,7 +17,7 @@ export interface Absentee {
   /** What they already have of the rows' period. */
   soFar: Amounts;
   lastMonth: Amounts;
-  /** They are active, and were listed by the figures before these, or since the owner was last asked. */
+  /** They are active, and were listed by the figures before these. */
   justWentMissing: boolean;
 }
 
@@ -33,7 +34,7 @@ export interface Question {
 
 type KeyOf<Item> = (item: Item) => string | null;
 
-function totalsOf({ listing }: Row): Amounts | null {
+export function totalsOf({ listing }: Row): Amounts | null {
   return listing.totals.at(-1) ?? null;
 }
 
@@ -76,15 +77,39 @@ function optionsFor({ soFar, lastMonth }: Absentee, rows: readonly Row[]): Row[]
     .map(({ row }) => row);
 }
 
+/** The diamonds of each month that would count twice if the row were the absentee's and not matched to them. */
+export function sharedBy(
+  { soFar, lastMonth }: Absentee,
+  { listing, source }: Row,
+): { month: Month; diamonds: number }[] {
+  const month = monthOf(source.from);
+  const hasLastMonth = listing.handle !== '' && listing.lastMonth !== null;
+  return [
+    { month, diamonds: soFar.diamonds ?? 0 },
+    { month: addMonths(month, -1), diamonds: hasLastMonth ? (lastMonth.diamonds ?? 0) : 0 },
+  ];
+}
+
 function diamondsAtStake({ soFar, lastMonth }: Absentee): number {
   return (soFar.diamonds ?? 0) + (lastMonth.diamonds ?? 0);
 }
 
-/** Finds the absentees behind stray rows by their figures, and says what only the owner can decide. */
+/** Leaves out the nameless rows that must have been there before, since they exceed what all of them have gained. */
+function withoutOldRows(rows: readonly Row[], pooled: number): Row[] {
+  const namelessDiamonds = (row: Row): number => (row.listing.handle === '' && totalsOf(row)?.diamonds) || 0;
+  const gained = rows.reduce((sum, row) => sum + namelessDiamonds(row), 0) - pooled;
+  return rows.filter((row) => gained < 0 || namelessDiamonds(row) <= gained);
+}
+
+/**
+ * Finds the absentees behind stray rows by their figures, and says what only the owner can decide. `pooled` is
+ * the diamonds that nameless rows had brought by the day before.
+ */
 export function identifyLeavers(
   strays: readonly Row[],
   absentees: readonly Absentee[],
   answers: Answers,
+  pooled: number,
 ): { identified: Map<Row, CreatorFacts>; questions: Question[] } {
   const identified = new Map<Row, CreatorFacts>();
   const openRows = new Map(strays.map((row) => [row.key, row]));
@@ -129,7 +154,7 @@ export function identifyLeavers(
   );
   for (const { row, absentee } of assumed) pair(row, absentee);
 
-  const rest = [...openRows.values()];
+  const rest = withoutOldRows([...openRows.values()], pooled);
   const questions = [
     ...assumed,
     ...[...open].filter((absentee) => absentee.justWentMissing).map((absentee) => ({ absentee, row: null })),

@@ -6,7 +6,18 @@ import { handleKey, type Amounts, type Listing } from './source-figures';
 import { HEADER_NAMES } from './vocabulary';
 
 /** Says whose row each stray is, among the known creators whom no other row lists. */
-export type Identify = (strays: Row[], missing: CreatorFacts[]) => Map<Row, CreatorFacts>;
+export type Identify = (
+  strays: Row[],
+  missing: CreatorFacts[],
+  unnamed: CreatorFacts | undefined,
+) => Map<Row, CreatorFacts>;
+
+interface Matches {
+  /** Each listed creator's row, by their id. */
+  matched: Map<string, Row>;
+  /** The id of the record that each stray went to. */
+  strayHolders: Map<Row, string>;
+}
 
 function haveSameFigures(one: Listing, other: Listing): boolean {
   return JSON.stringify([one.totals, one.lastMonth]) === JSON.stringify([other.totals, other.lastMonth]);
@@ -40,21 +51,23 @@ function together(rows: readonly Row[], model: Row): Row {
 }
 
 /**
- * Gives each listed creator's row by their id, and updates the register with what the rows say of them.
+ * Gives each row to a creator, and updates the register with what the rows say of them.
  * A stray is a row with no ID and no known handle that is a leaver's or has no name.
  */
-export function matchRows(register: CreatorRegister, rows: Row[], identify: Identify): Map<string, Row> {
+export function matchRows(register: CreatorRegister, rows: Row[], identify: Identify): Matches {
   const matched = new Map<string, Row>();
+  const strayHolders = new Map<Row, string>();
   const listedHandles = new Map<string, CreatorFacts>();
   const repeats: { row: Row; earlier: Row }[] = [];
 
-  const give = (row: Row, creator = register.newFor(row.listing, row.key)): void => {
+  const give = (row: Row, creator = register.newFor(row.listing, row.key)): string => {
     const earlier = matched.get(creator.id);
     if (!earlier) {
       register.put(described(creator, row.listing, row.stamp));
       matched.set(creator.id, row);
       if (row.listing.handle !== '') listedHandles.set(handleKey(row.listing.handle), creator);
     } else if (!haveSameFigures(earlier.listing, row.listing)) repeats.push({ row, earlier });
+    return creator.id;
   };
   const byHandle = ({ listing }: Row): CreatorFacts | undefined => {
     const listed = listedHandles.get(handleKey(listing.handle));
@@ -87,18 +100,22 @@ export function matchRows(register: CreatorRegister, rows: Row[], identify: Iden
     const identified = identify(
       strays,
       missing.filter((creator) => creator !== unnamed),
+      unnamed,
     );
     const nameless: Row[] = [];
     for (const row of strays) {
-      if (identified.has(row) || row.listing.handle !== '') give(row, identified.get(row) ?? byHandle(row));
-      else nameless.push(row);
+      if (!identified.has(row) && row.listing.handle === '') nameless.push(row);
+      else strayHolders.set(row, give(row, identified.get(row) ?? byHandle(row)));
     }
     // Once every nameless row has an owner, the unnamed leaver must give up what it held for them.
     const model = nameless[0] ?? (unnamed && strays.find(({ listing }) => listing.handle === ''));
-    if (model) give(together(nameless, model), unnamed);
+    if (model) {
+      const id = give(together(nameless, model), unnamed);
+      for (const row of nameless) strayHolders.set(row, id);
+    }
   }
 
-  if (repeats.length === 0) return matched;
+  if (repeats.length === 0) return { matched, strayHolders };
   const column = HEADER_NAMES.handle[0] ?? '';
   const cells = repeats.map(({ row: { listing }, earlier }): BadCell => ({
     row: listing.row,

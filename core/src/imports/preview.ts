@@ -1,9 +1,9 @@
-import { addMonths, monthOf, type Month } from '../calendar/dates';
+import type { Month } from '../calendar/dates';
 import { latestValue, type Reading } from '../figures/readings';
 import { runningTotals } from '../figures/running-totals';
 import type { ImportPreview, LeaverQuestion } from './api';
 import type { ImportDraft, MonthDraft } from './draft';
-import { MOST_QUESTIONS, type Question } from './leavers';
+import { MOST_QUESTIONS, sharedBy, totalsOf, type Question } from './leavers';
 import type { CreatorFacts } from './register';
 
 const MOST_NAMED = 50;
@@ -44,24 +44,19 @@ function named<Name>(names: Name[]): { count: number; handles: Name[] } {
   return { count: names.length, handles: names.filter(Boolean).slice(0, MOST_NAMED) };
 }
 
-function personOf({ id, handle, displayName }: CreatorFacts): ImportPreview['missing'][number] {
+export function personOf({ id, handle, displayName }: CreatorFacts): ImportPreview['missing'][number] {
   return { id, handle, displayName };
 }
 
-function asked({ absentee: { creator, soFar, lastMonth }, rows, assumed }: Question): LeaverQuestion {
+function asked({ absentee, rows, assumed }: Question): LeaverQuestion {
   return {
-    creator: personOf(creator),
-    diamonds: soFar.diamonds,
+    creator: personOf(absentee.creator),
+    diamonds: absentee.soFar.diamonds,
     assumed: assumed?.key ?? null,
-    rows: rows.map(({ key, listing, source }) => {
-      const month = monthOf(source.from);
-      const hasLastMonth = listing.handle !== '' && listing.lastMonth !== null;
-      const { diamonds = null, liveMinutes = null } = listing.totals.at(-1) ?? {};
-      const shared = [
-        { month, diamonds: soFar.diamonds ?? 0 },
-        { month: addMonths(month, -1), diamonds: hasLastMonth ? (lastMonth.diamonds ?? 0) : 0 },
-      ];
-      return { key, row: listing.row, handle: listing.handle, diamonds, liveMinutes, shared };
+    rows: rows.map((option) => {
+      const { diamonds = null, liveMinutes = null } = totalsOf(option) ?? {};
+      const { row, handle } = option.listing;
+      return { key: option.key, row, handle, diamonds, liveMinutes, shared: sharedBy(absentee, option) };
     }),
   };
 }

@@ -16,11 +16,12 @@ export function touchOf({ before, after }: CreatorChange): Touch {
   return [after.id, after.listedAt, before && differenceOf(before, after)];
 }
 
-/** The record of an import once another step of it has changed these months and creators. */
+/** The record of an import once another step of it has changed these months, creators and closed rosters. */
 export function undoRecordWith(
   record: UndoRecord,
   months: readonly Month[],
   later: readonly Touch[],
+  closedRows: UndoRecord['closedRows'] = [],
 ): UndoRecord {
   const touches = new Map(record.creators.map((touch) => [touch[0], touch]));
   for (const [id, listedAt, replaced] of later) {
@@ -28,9 +29,9 @@ export function undoRecordWith(
     touches.set(id, [id, listedAt, replaced && earlier && { ...replaced, ...earlier }]);
   }
   return {
-    ...record,
     months: [...new Set([...record.months, ...months])].sort(),
     creators: [...touches.values()],
+    closedRows: [...(record.closedRows ?? []), ...closedRows],
   };
 }
 

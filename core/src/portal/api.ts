@@ -44,6 +44,8 @@ const figureSources = z.object({
   refreshAt: instant.nullable(),
   uploadKey: z.object({ createdAt: instant, lastUsedAt: instant.nullable() }).nullable(),
   refusedUpload: refusedUpload.nullable(),
+  /** How many of the `questions` of `GET /imports` wait for the owner. */
+  openQuestions: z.int(),
   /** How many of the agency's creators are invented, from the stand-in or the sample export. */
   sampleCreators: z.int(),
 });

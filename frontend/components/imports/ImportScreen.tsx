@@ -9,6 +9,7 @@ import { useRead } from '@/hooks/use-read';
 import { listImports } from './endpoints';
 import { ImportHistory } from './ImportHistory';
 import { ImportPanel } from './ImportPanel';
+import { OpenQuestions } from './OpenQuestions';
 
 type Props = {
   /** Other features' notices to the owner, shown above the upload. */
@@ -18,12 +19,13 @@ type Props = {
 /** The owner's upload and history. A deputy gets the upload alone. */
 export default function ImportScreen({ notices }: Props): ReactElement {
   const { t } = useTranslation();
-  const { agency, isOwner } = useAgency();
+  const { agency, isOwner, canEdit } = useAgency();
   const history = useRead(listImports, undefined, { skip: !isOwner });
   const [applied, setApplied] = useState<ImportRecord | null>(null);
   if (!isOwner && !agency.deputy) return <Redirect href="/today" />;
 
   const isUndone = history.data?.imports.some(({ id, undoneAt }) => id === applied?.id && undoneAt !== null);
+  const questions = history.data?.questions ?? [];
   const needsPlan = history.data?.needsPlan && agency.subscriptionState === 'none';
   const seePlans = { label: t('nav.plan'), onPress: () => router.push('/plan') };
   const seeCreators = ({ through }: ImportRecord): void => {
@@ -41,6 +43,7 @@ export default function ImportScreen({ notices }: Props): ReactElement {
         />
       )}
       {isOwner && notices}
+      {canEdit && questions.length > 0 && <OpenQuestions questions={questions} />}
       {needsPlan ? (
         <Notice tone="violet" message={t('imports.needsPlan')} action={seePlans} />
       ) : (

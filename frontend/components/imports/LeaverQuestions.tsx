@@ -1,5 +1,5 @@
 import { chosenRow } from '@agency/core/imports/answers';
-import type { LeaverQuestion } from '@agency/core/imports/api';
+import type { OpenQuestion } from '@agency/core/imports/api';
 import type { Answers } from '@agency/core/imports/leavers';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,7 +9,7 @@ import { nameOf } from './name-of';
 import { PreviewSection } from './PreviewSection';
 import { ShortList } from './ShortList';
 
-type Props = { questions: LeaverQuestion[]; answers: Answers; onChange: (answers: Answers) => void };
+type Props = { questions: OpenQuestion[]; answers: Answers; onChange: (answers: Answers) => void };
 
 /** Asks which leaver's row, if any, belongs to each creator who has just gone missing. */
 export function LeaverQuestions({ questions, answers, onChange }: Props): ReactElement | null {

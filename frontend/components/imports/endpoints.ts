@@ -10,5 +10,6 @@ export const listImports = injectQuery(importsApi, 'listImports', { providesTags
 export const previewImport = injectMutation(importsApi, 'previewImport', { saves: false });
 export const applyImport = injectMutation(importsApi, 'applyImport', { invalidatesTags: FIGURES });
 export const undoImport = injectMutation(importsApi, 'undoImport', { invalidatesTags: FIGURES });
+export const answerQuestions = injectMutation(importsApi, 'answerQuestions', { invalidatesTags: RECORDS });
 export const mergeCreators = injectMutation(importsApi, 'mergeCreators', { invalidatesTags: RECORDS });
 export const deleteCreator = injectMutation(importsApi, 'deleteCreator', { invalidatesTags: RECORDS });

@@ -1,3 +1,4 @@
+import { router, usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { problemText, refusedFileName } from '@/components/imports/problem-text';
@@ -11,7 +12,14 @@ import { isolate } from '@/utils/bidi';
 import { dismissRefusedUpload, getFigureSources } from './endpoints';
 import { usePortalConnection } from './use-portal-connection';
 
-/** Tells the owner when figures have stopped arriving for a reason that only they can mend. */
+function QuestionsBanner(): ReactElement | null {
+  const { t } = useTranslation();
+  if (usePathname() === '/import') return null;
+  const answer = { label: t('imports.ask.title'), onPress: () => router.push('/import') };
+  return <Banner tone="amber" message={t('imports.ask.open')} action={answer} />;
+}
+
+/** Tells the owner when figures have stopped arriving, or may be wrong, for a reason that only they can mend. */
 export function FiguresBanner(): ReactElement | null {
   const { t } = useTranslation();
   const format = useFormat();
@@ -28,7 +36,7 @@ export function FiguresBanner(): ReactElement | null {
     if (failure) toast(failure, { tone: 'red' });
   }
 
-  const { status, problem, lastSyncAt, refusedUpload } = data;
+  const { status, problem, lastSyncAt, refusedUpload, openQuestions } = data;
   const refusal = refusedUpload && ({ code: refusedUpload.error, details: refusedUpload.details } as Failure);
   const since = lastSyncAt ? [t('portal.updatedAt', { time: format.instant(lastSyncAt) })] : [];
   return (
@@ -40,6 +48,7 @@ export function FiguresBanner(): ReactElement | null {
           action={{ label: t('portal.reconnect'), onPress: reconnect }}
         />
       )}
+      {openQuestions > 0 && <QuestionsBanner />}
       {refusedUpload && refusal && (
         <Banner
           tone="amber"

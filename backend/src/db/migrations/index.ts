@@ -20,6 +20,7 @@ import { up as measures } from './018-measures';
 import { up as cover } from './019-cover';
 import { up as mornings } from './020-mornings';
 import { up as safety } from './021-safety';
+import { up as doubts } from './022-doubts';
 
 /** Applied in order of name. A released migration is never edited: add the next number. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -44,4 +45,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '019-cover': cover,
   '020-mornings': mornings,
   '021-safety': safety,
+  '022-doubts': doubts,
 };

@@ -41,6 +41,14 @@ export interface ImportsTables {
     figures: string;
     createdAt: string;
   };
+  /** A creator whom an import found missing, and whose row a leaver's may be. It goes once they are listed. */
+  doubts: {
+    agencyId: string;
+    creatorId: string;
+    importId: string;
+    /** JSON, a `Doubt`; `null` once the owner has answered, so that the same file does not ask again. */
+    doubt: string | null;
+  };
   /** What the owner said a header means. `header` is its `wordKey`. */
   columnChoices: { agencyId: string; header: string; field: ExportField | null };
 }

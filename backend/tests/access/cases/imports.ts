@@ -62,6 +62,12 @@ export const cases = {
     input: (side) => ({ params: { id: side.importId } }),
   },
   listImports: { who: 'owner', plan: 'read' },
+  answerQuestions: {
+    who: 'owner',
+    plan: 'edit',
+    foreign: 'agency',
+    input: (side) => ({ body: { matches: [{ creatorId: side.creatorId, row: null }] } }),
+  },
   saveColumnChoices: {
     who: 'owner',
     plan: 'edit',
