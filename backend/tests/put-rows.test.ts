@@ -4,10 +4,14 @@ import { expect, test } from 'vitest';
 import { putRows } from '../src/db/put-rows';
 import { freshServer } from './support/fresh-server';
 
+/** Wide rows are sent in another form. */
+const widened = (rows) => rows.map((row) => ({ ...row, a: '', b: '', c: '', d: '', e: '' }));
+
 async function scratchTable() {
   const { admin } = (await freshServer()).services.database;
-  await sql`create table things (id integer primary key, words text, amount bigint)`.execute(admin);
-  const stored = () => admin.selectFrom('things').selectAll().orderBy('id').execute();
+  await sql`create table things (id integer primary key, words text, amount bigint, a text, b text, c text,
+    d text, e text)`.execute(admin);
+  const stored = () => admin.selectFrom('things').select(['id', 'words', 'amount']).orderBy('id').execute();
   return { admin, stored };
 }
 
@@ -23,14 +27,20 @@ test('any text and numbers come back as they were put, the later row replacing t
     .tuple(fc.constantFrom(0, 1, 2, 251), fc.array(values, { minLength: 1, maxLength: 3 }))
     .map(([length, list]) => Array.from({ length }, (_, id) => ({ id, ...list[id % list.length] })));
   await fc.assert(
-    fc.asyncProperty(rows, rows, async (first, second) => {
+    fc.asyncProperty(rows, rows, fc.constantFrom(widened, Array.from), async (first, second, shape) => {
       await admin.deleteFrom('things').execute();
-      await putRows(admin, 'things', first);
-      await putRows(admin, 'things', second, ['id']);
+      await putRows(admin, 'things', shape(first));
+      await putRows(admin, 'things', shape(second), ['id']);
       expect(await stored()).toEqual([...second, ...first.slice(second.length)]);
     }),
     { numRuns: 40 },
   );
+});
+
+test('half of a surrogate pair does not fail the write', async () => {
+  const { admin, stored } = await scratchTable();
+  await putRows(admin, 'things', widened([{ id: 1, words: '💎💎'.slice(0, 3), amount: 1 }]));
+  expect((await stored())[0].words).toMatch(/^💎\uFFFD/);
 });
 
 test.each([10, 300, 599])('a refused row at place %i fails the whole write', async (place) => {

@@ -27,10 +27,12 @@ function handleOn(pool: pg.Pool): Db {
   // A month that is newer than PostgreSQL's statistics looks like one row to it. It would keep that
   // month's rows in memory and walk them all for each creator, instead of using the key.
   const useKeys = CompiledQuery.raw('set enable_material = off');
+  // Compiling a query over a large roster takes longer than running it.
+  const neverCompile = CompiledQuery.raw('set jit = off');
   const dialect = new PostgresDialect({
     pool,
     async onCreateConnection(connection) {
-      await connection.executeQuery(useKeys);
+      for (const setting of [useKeys, neverCompile]) await connection.executeQuery(setting);
     },
   });
   return new Kysely({ dialect });

@@ -1,6 +1,7 @@
-import { Kysely, PostgresIntrospector, sql, type SelectQueryBuilder } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import { mapInBatches } from './batches';
 import type { Reader } from './database';
+import { isPostgres } from './dialect';
 
 /**
  * Selects many columns of many rows, and hands each row's values to `rowOf` in the order of `columns`. From SQLite a
@@ -13,7 +14,7 @@ export async function wideRows<Tables, From extends keyof Tables, Values extends
   rowOf: (values: Values) => Row,
 ): Promise<Row[]> {
   const refs = columns.map((column) => sql.ref(column));
-  if (db instanceof Kysely && db.introspection instanceof PostgresIntrospector) {
+  if (isPostgres(db)) {
     const rows = await query.select(refs.map((ref, index) => ref.as(`c${index}`))).execute();
     return mapInBatches(rows, (row) => rowOf(Object.values(row) as Values));
   }

@@ -64,15 +64,15 @@ async function readExports(scope: Scope, uploads: Upload[]): Promise<ReadExport[
 }
 
 /**
- * Reads the request's exports and hands them to `work`, all in one turn of the agency's, since the rows stay
+ * Reads the request's exports while `work` runs, all in one turn of the agency's, since the rows stay
  * in memory until it ends. One refused file refuses them all, and the refusal names it.
  */
 export async function withUploadedExports<Result>(
   scope: Scope,
   request: FastifyRequest,
-  work: (files: ReadExport[]) => Promise<Result>,
+  work: (reading: Promise<ReadExport[]>) => Promise<Result>,
 ): Promise<Result> {
   const uploads = await uploadedFiles(request, MOST.files);
   const contents = uploads.map(({ bytes }) => bytes);
-  return inFilesTurn(scope.agency.id, contents, async () => work(await readExports(scope, uploads)));
+  return inFilesTurn(scope.agency.id, contents, () => work(readExports(scope, uploads)));
 }

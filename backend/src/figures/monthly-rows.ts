@@ -31,6 +31,11 @@ export function areFew(creatorIds: readonly string[]): boolean {
   return creatorIds.length <= BATCH_SIZE;
 }
 
+/** At least the creators with these ids, of whom there must be some. */
+export function atLeast(creators: CreatorsQuery, ids: readonly string[]): CreatorsQuery {
+  return areFew(ids) ? creators.where('creators.id', 'in', ids) : creators;
+}
+
 /** A month's rows for at least these creators, of whom there must be some. */
 export function monthlyRows<T extends MonthlyTable>(
   { db, agency }: Scope,

@@ -6,6 +6,7 @@ import { wholeAgency, type Scope } from '../access/scope';
 import { inBatches } from '../db/batches';
 import type { Flag } from '../db/flag';
 import type { Tables } from '../db/tables/all';
+import { areFew, monthlyRows } from './monthly-rows';
 
 // Ids given here are of creators that the caller has already been let through to.
 
@@ -27,20 +28,41 @@ export function withNewestStanding(
 
 type EarlierRow = Earlier & { figuresThrough: Day | null; curve: string };
 
-/** Each creator's newest standing from before `month`. Those who have none are left out. */
+const EARLIER = [
+  'creatorId',
+  'month',
+  'figuresThrough',
+  'finishedThrough',
+  'diamonds',
+  'curve',
+  'quietDays',
+  'quietThrough',
+  'recentDaily',
+] as const;
+
+/** For at least these creators, the newest standing from before `month`. Those who have none are left out. */
 export async function earlierStandings(
   scope: Scope,
   creatorIds: readonly string[],
   month: Month,
 ): Promise<Map<string, EarlierRow>> {
-  const batches = await inBatches(creatorIds, (ids) =>
-    withNewestStanding(visibleCreators(wholeAgency(scope)).where('id', 'in', ids), addMonths(month, -1))
-      .select(['id', 'month', 'figuresThrough', 'finishedThrough', 'diamonds', 'curve'])
-      .select(['quietDays', 'quietThrough', 'recentDaily'])
-      .execute(),
-  );
-  const found = batches.flat().filter((row): row is EarlierRow & { id: string } => row.month !== null);
-  return new Map(found.map((row) => [row.id, row]));
+  const lastMonth = addMonths(month, -1);
+  const found = new Map<string, EarlierRow>();
+  // Nearly everyone has one of last month, and a pass over those is much faster than a search for each.
+  const usual = areFew(creatorIds) ? undefined : monthlyRows(scope, 'standings', lastMonth, creatorIds);
+  for (const row of (await usual?.select(EARLIER).execute()) ?? []) found.set(row.creatorId, row);
+
+  const others = creatorIds.filter((id) => !found.has(id));
+  await inBatches(others, async (ids) => {
+    const searched = withNewestStanding(
+      visibleCreators(wholeAgency(scope)).where('id', 'in', ids),
+      lastMonth,
+    );
+    for (const row of await searched.select(EARLIER).execute()) {
+      if (row.creatorId !== null) found.set(row.creatorId, row as EarlierRow);
+    }
+  });
+  return found;
 }
 
 /** Those of the creators who have figures in a month after `month`, and whether any of those show LIVE activity. */

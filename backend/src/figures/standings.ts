@@ -5,9 +5,9 @@ import { reachesBack, STANDING_RULES, standingOf } from '@agency/core/pace/stand
 import { visibleCreators } from '../access/creators';
 import { wholeAgency, type WriteScope } from '../access/scope';
 import { touchRoster } from '../agencies/agencies';
-import { inBatches } from '../db/batches';
+import { inBatches, mapInBatches } from '../db/batches';
 import type { CreatorRow } from '../db/tables/figures';
-import { deleteMonthlyRows, putMonthlyRows } from './monthly-rows';
+import { atLeast, deleteMonthlyRows, putMonthlyRows } from './monthly-rows';
 import { loadMonth } from './read-ledger';
 import { earlierStandings } from './read-standings';
 
@@ -20,12 +20,26 @@ function idsOf(creators: readonly { id: string }[]): string[] {
   return creators.map(({ id }) => id);
 }
 
-/** Every month in which the agency has figures, or had them when its standings were last written. Oldest first. */
+/** The agency's months in a table. It hops from each to the next, where `distinct` would read every row. */
+async function monthsAfter(
+  scope: WriteScope,
+  table: 'figures' | 'standings',
+  after: Month,
+): Promise<Month[]> {
+  const next = await scope.db
+    .selectFrom(table)
+    .select('month')
+    .where('agencyId', '=', scope.agency.id)
+    .where('month', '>', after)
+    .orderBy('month')
+    .limit(1)
+    .executeTakeFirst();
+  return next ? [next.month, ...(await monthsAfter(scope, table, next.month))] : [];
+}
+
+/** Every month in which the agency has figures, or had them when its standings were last written. */
 async function recordedMonths(scope: WriteScope): Promise<Month[]> {
-  const monthsOf = (table: 'figures' | 'standings'): Promise<{ month: Month }[]> =>
-    scope.db.selectFrom(table).select('month').distinct().where('agencyId', '=', scope.agency.id).execute();
-  const rows = [...(await monthsOf('figures')), ...(await monthsOf('standings'))];
-  return [...new Set(rows.map((row) => row.month))].sort();
+  return [...(await monthsAfter(scope, 'figures', '')), ...(await monthsAfter(scope, 'standings', ''))];
 }
 
 /** For those who have joined again since `month`, the joining day that they had when it ended. */
@@ -35,14 +49,15 @@ async function formerJoiningDays(
   month: Month,
 ): Promise<Map<string, Day | null>> {
   const rejoined = creators.filter(({ joinedOn }) => joinedOn !== null && monthOf(joinedOn) > month);
-  if (rejoined.length === 0) return new Map();
-  const rows = await scope.db
-    .selectFrom('closedRosters')
-    .select(['creatorId', 'joinedOn'])
-    .where('creatorId', 'in', idsOf(rejoined))
-    .where('month', '=', month)
-    .execute();
-  return new Map(rows.map((row) => [row.creatorId, row.joinedOn]));
+  const batches = await inBatches(idsOf(rejoined), (ids) =>
+    scope.db
+      .selectFrom('closedRosters')
+      .select(['creatorId', 'joinedOn'])
+      .where('creatorId', 'in', ids)
+      .where('month', '=', month)
+      .execute(),
+  );
+  return new Map(batches.flat().map((row) => [row.creatorId, row.joinedOn]));
 }
 
 /** Returns the creators whose standing in the next month can depend, through this one, on the month before. */
@@ -55,7 +70,7 @@ async function writeMonth(
   const listed = creators.filter(({ id }) => readings.has(id));
   const earlier = await earlierStandings(scope, idsOf(listed), month);
   const formerly = await formerJoiningDays(scope, listed, month);
-  const rows = listed.map(({ id, joinedOn }) => {
+  const rows = await mapInBatches(listed, ({ id, joinedOn }) => {
     const before = earlier.get(id);
     const standing = standingOf({
       month,
@@ -76,23 +91,25 @@ async function writeMonth(
   return new Set(rows.filter(reachesBack).map(({ creatorId }) => creatorId));
 }
 
-/** A month's figures also shape the month after it, a silence that runs on, and a later month of rejoining. */
-async function writeBatch(
-  scope: WriteScope,
-  ids: readonly string[],
-  changed: readonly Month[],
-): Promise<void> {
-  const creators = await visibleCreators(scope).select(['id', 'joinedOn']).where('id', 'in', ids).execute();
-  const [first = ''] = changed.toSorted();
-  const later = await scope.db
-    .selectFrom('standings')
-    .select('month')
-    .distinct()
-    .where('creatorId', 'in', ids)
-    .where('month', '>', first)
+/** In the order of their keys, so that each batch of writes touches few pages of an index. */
+async function joinersAmong(scope: WriteScope, ids: readonly string[]): Promise<Joiner[]> {
+  const wanted = new Set(ids);
+  const creators = await atLeast(visibleCreators(scope), ids)
+    .select(['id', 'joinedOn'])
+    .orderBy('id')
     .execute();
+  return creators.filter(({ id }) => wanted.has(id));
+}
+
+/** A month's figures also shape the month after it, a silence that runs on, and a later month of rejoining. */
+async function writeMonths(
+  scope: WriteScope,
+  creators: readonly Joiner[],
+  changed: readonly Month[],
+  later: readonly Month[] = [],
+): Promise<void> {
   let handedOn = new Set<string>();
-  for (const month of [...new Set([...changed, ...later.map((row) => row.month)])].sort()) {
+  for (const month of [...new Set([...changed, ...later])].sort()) {
     const everyone = changed.includes(month) || changed.includes(addMonths(month, -1));
     const outdated = creators.filter(
       ({ id, joinedOn }) => everyone || handedOn.has(id) || joinedOn?.startsWith(month),
@@ -113,8 +130,9 @@ export async function refreshStandings(
 ): Promise<void> {
   if (creatorIds.length === 0) return;
   const changed = months ?? (await recordedMonths(scope));
-  // In the order of their keys, so that each batch of writes touches few pages of an index.
-  await inBatches([...new Set(creatorIds)].sort(), (ids) => writeBatch(wholeAgency(scope), ids, changed));
+  const [first = ''] = changed.toSorted();
+  const later = await monthsAfter(scope, 'standings', first);
+  await writeMonths(wholeAgency(scope), await joinersAmong(wholeAgency(scope), creatorIds), changed, later);
   await touchRoster(scope);
 }
 
@@ -129,8 +147,9 @@ export async function stepRebuild(scope: WriteScope): Promise<boolean> {
   const after = rules?.version === STANDING_RULES ? rules.rebuiltThrough : '';
   if (after === null) return false;
 
-  const next = visibleCreators(scope).select('id').where('id', '>', after).orderBy('id').limit(REBUILD_STEP);
-  const ids = idsOf(await next.execute());
+  const next = visibleCreators(scope).select(['id', 'joinedOn']).where('id', '>', after).orderBy('id');
+  const creators = await next.limit(REBUILD_STEP).execute();
+  const ids = idsOf(creators);
   if (ids.length > 0) {
     const months = await db
       .selectFrom('figures')
@@ -139,9 +158,9 @@ export async function stepRebuild(scope: WriteScope): Promise<boolean> {
       .where('creatorId', 'in', ids)
       .execute();
     await db.deleteFrom('standings').where('creatorId', 'in', ids).execute();
-    await writeBatch(
+    await writeMonths(
       scope,
-      ids,
+      creators,
       months.map(({ month }) => month),
     );
   }

@@ -13,7 +13,7 @@ import { notFound, refuse } from '../refusal';
 import { assignByManager } from '../team/managers';
 import { afterFigures } from './after-figures';
 import { requireMayLoadFigures, writeChanges } from './apply-figures';
-import { addToDraft, changesOf, openDraft, orRefuse } from './compute';
+import { addToDraft, changesOf, openDraft, orRefuse, type ImportIdentity } from './compute';
 import { keepDoubts } from './doubts';
 import {
   advanced,
@@ -26,8 +26,15 @@ import {
   updateImport,
   type ImportWork,
 } from './history';
+import { takeDraft } from './kept-drafts';
 import { clearRefusedUpload } from './upload-key';
-import { dropPeriodsThrough, loadSources, senderOf, waitingPeriods } from './waiting-files';
+import {
+  dropPeriodsThrough,
+  loadSources,
+  senderOf,
+  waitingPeriods,
+  type WaitingPeriod,
+} from './waiting-files';
 import type { Store } from './write-step';
 
 type ApplyWork = ImportWork & { doing: 'apply' };
@@ -75,11 +82,21 @@ async function storing(reading: Scope, row: ImportRow, work: ApplyWork, draft: I
   };
 }
 
+async function draftOf(
+  scope: Scope,
+  identity: ImportIdentity,
+  { matches }: ImportChoices,
+  steps: readonly WaitingPeriod[][],
+): Promise<ImportDraft> {
+  const draft = await openDraft(scope, identity, matches);
+  for (const periods of steps) await addToDraft(scope, draft, await loadSources(scope, identity.id, periods));
+  return draft;
+}
+
 /** The next step of an import that is being applied. */
 export async function applyStep(scope: Scope, row: ImportRow, work: ApplyWork): Promise<Store> {
   const [periods = [], ...later] = stepsOf(await waitingPeriods(scope, row.id));
-  const draft = await openDraft(scope, row, work.choices.matches);
-  await addToDraft(scope, draft, await loadSources(scope, row.id, periods));
+  const draft = await draftOf(scope, row, work.choices, [periods]);
   if (later.length === 0) draft.markLeft(work.choices.markLeft);
   return storing(scope, row, work, draft);
 }
@@ -100,8 +117,8 @@ export async function beginImport(
 
   const number = await nextImportNumber(scope);
   const steps = stepsOf(waiting);
-  const draft = await openDraft(scope, { id, number }, choices.matches);
-  for (const periods of steps) await addToDraft(scope, draft, await loadSources(scope, id, periods));
+  const previewed = choices.matches.length === 0 ? takeDraft(scope, id, number) : undefined;
+  const draft = previewed ?? (await draftOf(scope, { id, number }, choices, steps));
   const chosen = [...choices.markLeft, ...choices.matches.map(({ creatorId }) => creatorId)];
   if (!chosen.every((creatorId) => draft.has(creatorId))) notFound();
   draft.markLeft(choices.markLeft);

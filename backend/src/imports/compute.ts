@@ -2,6 +2,7 @@ import { hash } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 import { addMonths, monthOf, monthsFrom } from '@agency/core/calendar/dates';
 import type { ImportChoices } from '@agency/core/imports/api';
+import type { DataPeriod } from '@agency/core/imports/cells';
 import { ImportDraft, type MonthDraft } from '@agency/core/imports/draft';
 import type { CreatorChange } from '@agency/core/imports/register';
 import { roundsOf } from '@agency/core/imports/rounds';
@@ -20,7 +21,7 @@ import { importLabels } from './labels';
 
 export interface ImportIdentity {
   id: string;
-  /** `null` for the feed and for a preview. */
+  /** `null` for the feed. */
   number: number | null;
 }
 
@@ -68,19 +69,29 @@ export async function openDraft(
   });
 }
 
-/** Adds sources, in the order of their last days, or refuses them. Returns the months that it no longer needs. */
-export async function addToDraft(
+/** Gives the draft all that figures of these periods need. Returns the changed months that it no longer does. */
+export async function holdMonths(
   scope: Scope,
   draft: ImportDraft,
-  sources: readonly SourceFigures[],
+  periods: readonly DataPeriod[],
 ): Promise<MonthDraft[]> {
-  const months = sources.flatMap(({ from, through }) =>
+  const months = periods.flatMap(({ from, through }) =>
     monthsFrom(addMonths(monthOf(from), -1), monthOf(through)),
   );
   const released = draft.release(months);
   for (const month of months) {
     if (!draft.holds(month)) draft.hold(month, await loadStoredMonth(scope, draft.knownIds(), month));
   }
+  return released;
+}
+
+/** Adds sources, in the order of their last days, or refuses them. Returns the months that it no longer needs. */
+export async function addToDraft(
+  scope: Scope,
+  draft: ImportDraft,
+  sources: readonly SourceFigures[],
+): Promise<MonthDraft[]> {
+  const released = await holdMonths(scope, draft, sources);
   for (const round of roundsOf(sources)) {
     await setImmediate();
     const matches = orRefuse(() => draft.match(round));
@@ -97,6 +108,6 @@ export async function changesOf(
 ): Promise<FigureChanges> {
   const undoableFrom = await oldestUndoable(scope, importNumber);
   const revisions: Revision[] = [];
-  for (const month of draft.release()) revisions.push(await revisionAdding(month, undoableFrom));
+  for (const month of draft.changedMonths()) revisions.push(await revisionAdding(month, undoableFrom));
   return { creators: draft.changes(), revisions, listed: [...draft.listed] };
 }

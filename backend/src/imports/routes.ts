@@ -28,11 +28,12 @@ const UPLOADER_EDITS = { who: 'uploader', plan: 'edit' } as const;
 export const importsRoutes: Route[] = [
   route('previewImport', UPLOADER_EDITS, async ({ scope, request, write }) => {
     await requireMayImport(scope);
-    const previewing = withUploadedExports(scope, request, async (files) => {
-      const preview = await previewOf(scope, files, randomUUID());
+    const previewing = withUploadedExports(scope, request, async (reading) => {
+      const preview = await previewOf(scope, reading, randomUUID());
+      const files = await reading;
       const id = await write((locked) => keepFiles(locked, preview.id, files).then(() => preview.id));
       // A repeated request is answered with the preview that was kept the first time.
-      return id === preview.id ? preview : previewOf(scope, files, id);
+      return id === preview.id ? preview : previewOf(scope, reading, id);
     });
     return scope.member.role === 'owner' ? previewing : previewing.then(previewForDeputy, refuseToDeputy);
   }),
@@ -75,14 +76,15 @@ export const importsRoutes: Route[] = [
     async ({ scope, request, services, write }) => {
       await requireMayImport(scope);
       try {
-        const id = await withUploadedExports(scope, request, (files) =>
-          write(async (locked) => {
+        const id = await withUploadedExports(scope, request, async (reading) => {
+          const files = await reading;
+          return write(async (locked) => {
             const importId = randomUUID();
             await noteKeyUse(locked, null);
             await keepFiles(locked, importId, files);
             return importId;
-          }),
-        );
+          });
+        });
         const choices = { markLeft: [], matches: [] };
         await applyImport(services, { scope, write }, { id, choices, appliedBy: null });
         return await requireImport(scope, id);

@@ -6,7 +6,7 @@ import type { Scope, WriteScope } from '../access/scope';
 import { touchCreators } from '../creators/changes';
 import { putRows } from '../db/put-rows';
 import type { StoredTargets, TargetState } from '../db/tables/targets';
-import { areFew, deleteMonthlyRows, putMonthlyRows, withMonth } from '../figures/monthly-rows';
+import { atLeast, deleteMonthlyRows, putMonthlyRows, withMonth } from '../figures/monthly-rows';
 
 export const NOTHING_SET: StoredTargets = {
   diamonds: null,
@@ -33,7 +33,7 @@ export async function storedTargets(
 ): Promise<Map<string, StoredTargets>> {
   if (creatorIds?.length === 0) return new Map();
   const everyone = visibleCreators(scope);
-  const creators = creatorIds && areFew(creatorIds) ? everyone.where('id', 'in', creatorIds) : everyone;
+  const creators = creatorIds ? atLeast(everyone, creatorIds) : everyone;
   const rows = await withMonth(creators, 'targets', month)
     .select(['id', 'diamonds', 'days', 'hours', 'diamondsState', 'daysState', 'hoursState'])
     .execute();

@@ -1,5 +1,5 @@
 import { dayIn, dayOfMonth, monthOf } from '../calendar/dates';
-import { finishedIn, type Reading, type ReadingsByCreator } from '../figures/readings';
+import { finishedIn, type Reading } from '../figures/readings';
 import { unusablePeriod } from './refusals';
 import type { CreatorFacts } from './register';
 import type { Round } from './rounds';
@@ -10,8 +10,8 @@ import type { Round } from './rounds';
  */
 export function requireDayBefore(
   round: Round,
-  held: ReadingsByCreator,
-  creators: ReadonlyMap<string, CreatorFacts>,
+  creators: Iterable<CreatorFacts>,
+  readingsOf: (creatorId: string) => Reading[],
 ): void {
   const month = monthOf(round.from);
   const eve = dayOfMonth(round.from) - 1;
@@ -19,9 +19,8 @@ export function requireDayBefore(
   let lastFinished = 0;
   // Groups may be exported apart, so that one has the whole day and another only its morning.
   const evesByGroup = new Map<string | null, Reading[]>();
-  for (const [creatorId, readings] of held) {
-    const group = creators.get(creatorId)?.portalGroup ?? null;
-    for (const reading of readings) {
+  for (const { id, portalGroup: group } of creators) {
+    for (const reading of readingsOf(id)) {
       if (reading.day > eve || reading.diamonds === null) continue;
       if (isFinished(reading)) lastFinished = Math.max(lastFinished, reading.day);
       if (reading.day === eve && !evesByGroup.get(group)?.push(reading)) evesByGroup.set(group, [reading]);

@@ -71,6 +71,11 @@ export class ImportDraft {
     this.seenBefore = new Set(inputs.known.flatMap(({ id, listedAt }) => (listedAt === null ? [] : id)));
   }
 
+  /** How many creators it holds, leavers included. */
+  get size(): number {
+    return this.register.creators.size;
+  }
+
   knownIds(): string[] {
     return this.inputs.known.map(({ id }) => id);
   }
@@ -83,17 +88,24 @@ export class ImportDraft {
     return this.months.has(month);
   }
 
-  /** Hands over the held months other than `kept`, so that a backfill holds only two at a time. */
-  release(kept: readonly Month[] = []): MonthDraft[] {
-    const released = [...this.months.values()].filter(({ month }) => !kept.includes(month));
-    for (const { month } of released) this.months.delete(month);
-    return released.filter(({ added }) => added.size > 0);
+  /** The held months that it adds to. */
+  changedMonths(): MonthDraft[] {
+    return [...this.months.values()].filter(({ added }) => added.size > 0);
+  }
+
+  /** Lets go of the months other than `kept`, so that a backfill holds only two at a time. Gives the changed ones. */
+  release(kept: readonly Month[]): MonthDraft[] {
+    const released = this.changedMonths().filter(({ month }) => !kept.includes(month));
+    for (const month of this.months.keys()) if (!kept.includes(month)) this.months.delete(month);
+    return released;
   }
 
   /** Gives the round's rows by creator, or throws a `FileRefusal`. */
   match(round: Round): [creatorId: string, row: Row][] {
     if (dayOfMonth(round.from) > 1) {
-      requireDayBefore(round, this.everyoneIn(monthOf(round.from)), this.register.creators);
+      requireDayBefore(round, this.register.creators.values(), (id) =>
+        this.storedIn(monthOf(round.from), id),
+      );
     }
     const previousDay = [...this.register.creators.values()]
       .map(listedThrough)
@@ -182,10 +194,6 @@ export class ImportDraft {
     return [...(stored.get(creatorId) ?? []), ...(added.get(creatorId) ?? [])];
   }
 
-  private everyoneIn(month: Month): ReadingsByCreator {
-    return new Map([...this.register.creators.keys()].map((id) => [id, this.storedIn(month, id)]));
-  }
-
   /** What a creator already has of the round's period, up to day number `day`. */
   private heldOf(creatorId: string, round: Round, day: number): Amounts {
     const [month, from] = [monthOf(round.from), dayOfMonth(round.from)];
@@ -257,10 +265,12 @@ export class ImportDraft {
 
   /** Whether the month's own files gave diamonds to its unnamed leaver, or to anyone who is no longer listed. */
   private mayHaveCountedLeavers(month: Month, unnamedId: string): boolean {
-    return [...this.everyoneIn(month)].some(
-      ([id, readings]) =>
+    return [...this.register.creators.keys()].some(
+      (id) =>
         (id === unnamedId || !this.newest.listed.has(id)) &&
-        readings.some(({ origin, diamonds }) => diamonds && (origin !== 'last_month' || id !== unnamedId)),
+        this.storedIn(month, id).some(
+          ({ origin, diamonds }) => diamonds && (origin !== 'last_month' || id !== unnamedId),
+        ),
     );
   }
 
