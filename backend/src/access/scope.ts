@@ -62,3 +62,9 @@ export function seenBy<S extends Scope>(agency: S, member: MembershipRow): S & {
 export function wholeAgency<S extends Scope>(scope: S): S {
   return { ...scope, agentId: null };
 }
+
+/** A caller's scope for reading, and their way to write. */
+export interface Writer {
+  scope: Scope;
+  write<Result>(work: (scope: WriteScope) => Promise<Result>): Promise<Result>;
+}

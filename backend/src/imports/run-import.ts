@@ -1,5 +1,5 @@
 import { readAgency, writeAgency } from '../access/enter';
-import type { Scope } from '../access/scope';
+import type { Scope, Writer } from '../access/scope';
 import type { Services } from '../access/services';
 import { jobId } from '../jobs/job';
 import { Refusal } from '../refusal';
@@ -8,7 +8,7 @@ import { applyStep, beginImport, type NewImport } from './apply-import';
 import { findImport, importUnderWay, updateImport, workOf } from './history';
 import { beginUndo, undoStep, undoWork } from './undo-import';
 import { dropPeriodsThrough, waitingPeriods } from './waiting-files';
-import { takeStep, type Step, type Store, type Writer } from './write-step';
+import { takeStep, type Step, type Store } from './write-step';
 
 // A backfill is applied, and undone, in short transactions. Its row says how far it has come, so anyone can go on.
 

@@ -1,15 +1,10 @@
 import { reloaded } from '../access/enter';
-import { wholeAgency, type Scope, type WriteScope } from '../access/scope';
+import { wholeAgency, type Scope, type Writer, type WriteScope } from '../access/scope';
 
 export type Store = (scope: WriteScope) => Promise<void>;
 
 /** Loads and computes, and gives back the writing that is left; `null` when there is nothing to do. */
 export type Step = (scope: Scope) => Promise<Store | null>;
-
-export interface Writer {
-  scope: Scope;
-  write<Result>(work: (scope: WriteScope) => Promise<Result>): Promise<Result>;
-}
 
 /**
  * Computes a step for the whole agency before the transaction, so that only the writing keeps others waiting.

@@ -2,38 +2,55 @@ import { randomUUID } from 'node:crypto';
 import { monthOf, type Month } from '@agency/core/calendar/dates';
 import type { Batch, TargetEdit, Undone } from '@agency/core/targets/api';
 import { FIELDS, TARGET_MEASURES } from '@agency/core/targets/measures';
-import type { WriteScope } from '../access/scope';
+import type { Scope, WriteScope } from '../access/scope';
 import { requireUnpaidRoom } from '../access/unpaid';
 import { logActivity } from '../agencies/activity';
 import { dayInZone } from '../clock';
+import { inBatches } from '../db/batches';
 import type { StoredTargets } from '../db/tables/targets';
 import { notFound, refuse } from '../refusal';
 import { carryTargets, followFigures } from './month-start';
 import { requireOpenMonth } from './open-month';
-import { changeTargets, storedTargets, type Change } from './store';
+import { outcomeOf, storedTargets, storeOutcome, type Change, type Outcome } from './store';
 
 function creatorsIn(changes: readonly { creatorId: string }[]): string[] {
   return [...new Set(changes.map(({ creatorId }) => creatorId))];
 }
 
-async function saveBatch(
-  scope: WriteScope,
-  kind: 'targets_changed' | 'targets_undone',
+/** One call's changes, worked out and not yet stored. */
+export interface DraftBatch extends Outcome {
+  id: string;
+  month: Month;
+}
+
+async function draftBatch(
+  scope: Scope,
   month: Month,
   stored: ReadonlyMap<string, StoredTargets>,
   changes: readonly Change[],
+): Promise<DraftBatch> {
+  if (changes.length > 0) await requireUnpaidRoom(scope, 'targetChanges', changes.length);
+  const id = randomUUID();
+  return { id, month, ...outcomeOf(scope, month, stored, changes, id) };
+}
+
+type BatchKind = 'targets_changed' | 'targets_undone';
+
+/** Logs a batch that has been stored, and gives the answer to its call. */
+export async function concludeBatch(
+  scope: WriteScope,
+  kind: BatchKind,
+  { id, month, rows }: DraftBatch,
 ): Promise<Batch> {
-  if (changes.length === 0) return { changed: 0, batchId: null };
-  await requireUnpaidRoom(scope, 'targetChanges', changes.length);
-  const batchId = randomUUID();
-  await changeTargets(scope, month, stored, changes, batchId);
-  const ids = creatorsIn(changes);
-  await logActivity(scope, kind, {
-    month,
-    count: ids.length,
-    creatorId: ids.length === 1 ? ids[0] : undefined,
-  });
-  return { changed: ids.length, batchId };
+  if (rows.length === 0) return { changed: 0, batchId: null };
+  const creatorId = rows.length === 1 ? rows[0]?.creatorId : undefined;
+  await logActivity(scope, kind, { month, count: rows.length, creatorId });
+  return { changed: rows.length, batchId: id };
+}
+
+async function saveBatch(scope: WriteScope, kind: BatchKind, batch: DraftBatch): Promise<Batch> {
+  await storeOutcome(scope, batch.month, batch);
+  return concludeBatch(scope, kind, batch);
 }
 
 function isStale(edit: TargetEdit, now: StoredTargets): boolean {
@@ -45,13 +62,14 @@ function isStale(edit: TargetEdit, now: StoredTargets): boolean {
   });
 }
 
-/** Sets or clears targets, all or nothing, and records who did. Each creator may appear once. */
-export async function setTargets(
-  scope: WriteScope,
+/** Each creator may appear once. */
+export async function draftEdits(
+  scope: Scope,
   month: Month,
   edits: readonly TargetEdit[],
-): Promise<Batch> {
-  const stored = await storedTargets(scope, month, creatorsIn(edits));
+): Promise<DraftBatch> {
+  const batches = await inBatches(edits, (some) => storedTargets(scope, month, creatorsIn(some)));
+  const stored = new Map(batches.flatMap((batch) => [...batch]));
   const compared = edits.map((edit) => ({ edit, now: stored.get(edit.creatorId) ?? notFound() }));
   requireOpenMonth(scope, month);
 
@@ -73,7 +91,16 @@ export async function setTargets(
       changes.push({ creatorId: edit.creatorId, measure, value, state: 'set', cause: 'edit' });
     }
   }
-  return saveBatch(scope, 'targets_changed', month, stored, changes);
+  return draftBatch(scope, month, stored, changes);
+}
+
+/** Sets or clears targets, all or nothing, and records who did. */
+export async function setTargets(
+  scope: WriteScope,
+  month: Month,
+  edits: readonly TargetEdit[],
+): Promise<Batch> {
+  return saveBatch(scope, 'targets_changed', await draftEdits(scope, month, edits));
 }
 
 /** Puts back each target of a batch that still has the value the batch gave it. */
@@ -101,7 +128,7 @@ export async function undoTargets(scope: WriteScope, batchId: string): Promise<U
     if (isBack || now[measure] !== value || (cause === 'edit' && state !== 'set')) kept.add(creatorId);
     else changes.push({ creatorId, measure, ...back, cause: 'undo' });
   }
-  const undo = await saveBatch(scope, 'targets_undone', month, stored, changes);
+  const undo = await saveBatch(scope, 'targets_undone', await draftBatch(scope, month, stored, changes));
 
   const automatic = creatorsIn(changes.filter(({ state }) => state !== 'set'));
   if (month === scope.month && automatic.length > 0) {

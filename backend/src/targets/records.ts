@@ -14,6 +14,9 @@ export async function targetHistory(scope: Scope, creatorId: string): Promise<Ta
     .selectFrom('targetChanges')
     .select(['month', 'measure', 'was as from', 'value as to', 'at', 'cause', 'actorId'])
     .where('creatorId', '=', creatorId)
+    .where(({ not, exists, selectFrom }) =>
+      not(exists(selectFrom('pendingBatches').select('id').whereRef('pendingBatches.id', '=', 'batchId'))),
+    )
     .orderBy('id', 'desc')
     .execute();
   return rows.map(({ actorId, ...change }) => ({ ...change, by: personOf(actorId)?.displayName ?? null }));

@@ -12,15 +12,16 @@ import { uploadedFiles } from '../files/uploads';
 import { RawReply } from '../http/raw-reply';
 import { pushChange } from '../live/push';
 import { clearedTargets, listBaselines } from './baselines';
-import { setTargets, undoTargets } from './edits';
+import { setTargetsInSteps } from './bulk-edits';
+import { undoTargets } from './edits';
 import { followFigures } from './month-start';
 import { targetHistory } from './records';
 import { storeTargetSettings, targetSettingsOf } from './settings';
 import { previewSheet } from './sheets';
 
 export const targetsRoutes: Route[] = [
-  route('setTargets', OWNER_EDITS, ({ body, write }) =>
-    write((scope) => setTargets(scope, body.month, body.targets)),
+  route('setTargets', OWNER_EDITS, ({ body, services, scope, write }) =>
+    setTargetsInSteps(services, { scope, write }, body.month, body.targets),
   ),
 
   route('undoTargets', OWNER_EDITS, ({ params, write }) => write((scope) => undoTargets(scope, params.id))),

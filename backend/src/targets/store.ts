@@ -1,11 +1,12 @@
 import type { Month } from '@agency/core/calendar/dates';
 import type { TargetChange } from '@agency/core/targets/api';
 import { TARGET_MEASURES, type TargetMeasure } from '@agency/core/targets/measures';
+import type { Insertable } from 'kysely';
 import { visibleCreators } from '../access/creators';
 import type { Scope, WriteScope } from '../access/scope';
 import { touchCreators } from '../creators/changes';
 import { putRows } from '../db/put-rows';
-import type { StoredTargets, TargetState } from '../db/tables/targets';
+import type { StoredTargets, TargetChangesTable, TargetState } from '../db/tables/targets';
 import { atLeast, deleteMonthlyRows, putMonthlyRows, withMonth } from '../figures/monthly-rows';
 
 export const NOTHING_SET: StoredTargets = {
@@ -81,15 +82,19 @@ export interface Change {
   cause: TargetChange['cause'];
 }
 
-/** Makes changes to the `stored` targets and adds them to the history. Those of a batch are the caller's doing. */
-export async function changeTargets(
-  scope: WriteScope,
+export interface Outcome {
+  rows: (StoredTargets & { creatorId: string })[];
+  history: Insertable<TargetChangesTable>[];
+}
+
+/** What changes make of the `stored` targets, and add to the history. Those of a batch are the caller's doing. */
+export function outcomeOf(
+  scope: Scope,
   month: Month,
   stored: ReadonlyMap<string, StoredTargets>,
   changes: readonly Change[],
-  batchId: string | null = null,
-): Promise<void> {
-  if (changes.length === 0) return;
+  batchId: string | null,
+): Outcome {
   const agencyId = scope.agency.id;
   const actorId = batchId && (scope.member?.id ?? null);
   const at = scope.now.toISOString();
@@ -118,6 +123,25 @@ export async function changeTargets(
     row[`${measure}State`] = state;
     rows.set(creatorId, row);
   }
-  await putTargets(scope, month, [...rows.values()]);
+  return { rows: [...rows.values()], history };
+}
+
+export async function storeOutcome(
+  scope: WriteScope,
+  month: Month,
+  { rows, history }: Outcome,
+): Promise<void> {
+  if (rows.length === 0) return;
+  await putTargets(scope, month, rows);
   await putRows(scope.db, 'targetChanges', history);
+}
+
+/** Makes changes that are nobody's doing. */
+export function changeTargets(
+  scope: WriteScope,
+  month: Month,
+  stored: ReadonlyMap<string, StoredTargets>,
+  changes: readonly Change[],
+): Promise<void> {
+  return storeOutcome(scope, month, outcomeOf(scope, month, stored, changes, null));
 }

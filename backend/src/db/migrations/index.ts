@@ -21,6 +21,7 @@ import { up as cover } from './019-cover';
 import { up as mornings } from './020-mornings';
 import { up as safety } from './021-safety';
 import { up as doubts } from './022-doubts';
+import { up as pendingBatches } from './023-pending-batches';
 
 /** Applied in order of name. A released migration is never edited: add the next number. */
 export const MIGRATIONS: Record<string, Migration> = {
@@ -46,4 +47,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '020-mornings': mornings,
   '021-safety': safety,
   '022-doubts': doubts,
+  '023-pending-batches': pendingBatches,
 };

@@ -32,6 +32,8 @@ export interface TargetChangesTable {
 export interface TargetsTables {
   targets: CreatorMonth & StoredTargets;
   targetChanges: TargetChangesTable;
+  /** A batch whose history is being written ahead of its targets, and does not count yet. */
+  pendingBatches: { id: string; agencyId: string; expiresAt: string };
   /** All but the id are JSON. An agency that has changed none of them has no row. */
   targetSettings: { agencyId: string; levels: string; standingRule: string; openingRules: string };
   /** The agency's own goal has no agent. */
