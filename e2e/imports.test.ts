@@ -190,7 +190,7 @@ test('after a deputy’s upload the owner is told that a leaver may count twice,
   const rows = [row(1, 'ana', 1000), row(2, 'bo', 200), row(3, 'cy', 100), row(4, 'di', 50)];
   await importFiles(owner, exportOf('2027-04-08', rows));
   const page = await app.open('/creators', { as: owner });
-  await expectPage(page.getByText('@ana')).toBeVisible();
+  await expectPage(page.getByRole('link', { name: /^ana/ })).toBeVisible();
   await importFiles(await seedDeputy(app.server, owner), exportOf('2027-04-09', [rows[0], leaver('', 250)]));
 
   await button(page, 'Who left?').click();

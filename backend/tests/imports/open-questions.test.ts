@@ -43,7 +43,8 @@ test.each(Object.keys(SENDERS).flatMap((sender) => ['', 'bo_new'].map((handle) =
       rows: [{ handle, diamonds: 250 }],
     });
 
-    for (const _tap of [1, 2]) expect(await answer(owner, [asked, asked.rows[0]])).toBe('200');
+    const tap = () => answer(owner, [asked, asked.rows[0]]);
+    expect([await tap(), await tap()]).toEqual(['200', '200']);
     const page = { params: { id: asked.creator.id } };
     expect(await owner.call('getCreator', page)).toMatchObject({
       status: 'left',
