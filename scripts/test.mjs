@@ -14,7 +14,7 @@ const STAGES = {
   },
   lint: {
     command:
-      'prettier --check --log-level warn . && depcruise core/src backend/src frontend && eslint --max-warnings 0 .',
+      'prettier --check --cache --log-level warn . && depcruise core/src backend/src frontend && eslint --max-warnings 0 .',
     patient: true,
   },
   package: { command: 'vitest run --project builds package', needsWeb: true },

@@ -6,6 +6,8 @@ import { Zip } from 'fflate';
 import { sql } from 'kysely';
 import pg from 'pg';
 import { describe, expect, onTestFinished, test } from 'vitest';
+import { openPostgres } from '../../src/db/postgres';
+import { openSqlite } from '../../src/db/sqlite';
 import { exportOf, importFiles } from '../imports/exports';
 import { consent, startWithPortal } from '../portal/test-portal';
 import { freshServer } from '../support/fresh-server';
@@ -47,6 +49,15 @@ async function writeWatcher({ DATABASE_URL, DATA_DIR }) {
   };
 }
 
+/** The same for a large batch of targets, which takes many short transactions. */
+async function batchWatcher({ DATABASE_URL, DATA_DIR }) {
+  const database = DATABASE_URL
+    ? openPostgres(DATABASE_URL, console)
+    : openSqlite(path.join(DATA_DIR, 'agency.sqlite'));
+  onTestFinished(() => database.close());
+  return () => database.reader.selectFrom('pendingBatches').select('id').executeTakeFirst();
+}
+
 /** Short transactions, such as claiming a job, do not count. */
 async function wellInsideWrite(isWriting) {
   let streak = 0;
@@ -56,9 +67,9 @@ async function wellInsideWrite(isWriting) {
 }
 
 /** Serves the data from another process, kills it well inside a write that `act` starts, and resumes here. */
-async function killDuring(server, act) {
+async function killDuring(server, act, watcher = writeWatcher) {
   await server.stop();
-  const isWriting = await writeWatcher(server.env);
+  const isWriting = await watcher(server.env);
   const process = await serveInProcess(server.env);
   const acknowledged = Promise.resolve(act()).then(
     () => true,
@@ -107,7 +118,7 @@ describe('a killed server keeps what it acknowledged and applies nothing by half
     await server.resume();
     expect(await valuesOf(owner, 'target')).toEqual([1_000]);
 
-    const acknowledged = await killDuring(server, () => setAll(2_000));
+    const acknowledged = await killDuring(server, () => setAll(2_000), batchWatcher);
     expect(acknowledged ? [[2_000]] : [[1_000], [2_000]]).toContainEqual(await valuesOf(owner, 'target'));
   });
 

@@ -2,7 +2,7 @@ import { migrate } from '../../src/db/migrate';
 import { openPostgres } from '../../src/db/postgres';
 import { createDatabase, startCluster } from './postgres';
 
-/** With TEST_DATABASE=postgres, every test server gets its own copy of one migrated database, on a throw-away cluster. */
+/** With TEST_DATABASE=postgres, every test server gets a copy of one migrated database to itself, on a throw-away cluster. */
 export default async function setup() {
   if (process.env.TEST_DATABASE !== 'postgres' || process.env.TEST_CLUSTER_URL) return undefined;
   const cluster = await startCluster();

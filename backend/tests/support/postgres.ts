@@ -46,7 +46,7 @@ export async function startCluster({ durable = false } = {}) {
     execFileSync(command, rest, { cwd: folder, stdio: 'pipe' });
   };
   const port = await freePort();
-  const options = `-p ${port} -h 127.0.0.1 -k ${folder} -N 400 ${durable ? '' : '-F -c synchronous_commit=off -c full_page_writes=off -c wal_level=minimal -c max_wal_senders=0'}`;
+  const options = `-p ${port} -h 127.0.0.1 -k ${folder} -N 400 ${durable ? '' : '-F -c synchronous_commit=off -c full_page_writes=off -c wal_level=minimal -c max_wal_senders=0 -c autovacuum=off'}`;
   const start = () => run('pg_ctl', '-D', data, '-o', options, '-l', path.join(folder, 'log'), '-w', 'start');
   const halt = () => run('pg_ctl', '-D', data, '-m', 'immediate', '-w', 'stop');
   run('initdb', '-D', data, '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync');

@@ -5,7 +5,7 @@ import { writeAgency } from '../../src/access/enter';
 import { loadConfig } from '../../src/config/config';
 import { startServer } from '../../src/server/start';
 import { clientFor } from './client';
-import { createDatabase } from './postgres';
+import { borrowDatabase } from './spare-databases';
 
 /** Day 10 of a 30-day month, as in the pace example. */
 const DEFAULT_NOW = '2027-04-10T12:00:00Z';
@@ -35,12 +35,13 @@ interface Options {
 export async function startTestServer(options: Options = {}) {
   const { clock = testClock(options.now), webDir, onDisk = false, logTo } = options;
   const ownFolder = options.env?.DATA_DIR ? undefined : mkdtempSync(path.join(tmpdir(), 'agency-test-'));
-  const cluster = options.env?.DATABASE_URL === undefined && process.env.TEST_CLUSTER_URL;
+  const onCluster = options.env?.DATABASE_URL === undefined && process.env.TEST_CLUSTER_URL;
+  let database = onCluster ? await borrowDatabase() : undefined;
   const env = {
     PORT: '0',
     LOG_LEVEL: process.env.LOG_LEVEL ?? 'silent',
     DATA_DIR: ownFolder,
-    ...(cluster && { DATABASE_URL: await createDatabase(cluster, process.env.TEST_TEMPLATE) }),
+    ...(database && { DATABASE_URL: database.url }),
     ...options.env,
   };
   const boot = () => startServer(loadConfig(env), { clock, webDir, logTo, inMemory: !onDisk });
@@ -85,6 +86,8 @@ export async function startTestServer(options: Options = {}) {
     addInstance: () => startTestServer({ ...options, clock, env: { ...env, PORT: '0' } }),
     async close() {
       await running?.close();
+      await database?.giveBack();
+      database = undefined;
       if (ownFolder) rmSync(ownFolder, { recursive: true, force: true });
     },
   };
