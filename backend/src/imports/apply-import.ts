@@ -64,11 +64,11 @@ async function storing(reading: Scope, row: ImportRow, work: ApplyWork, draft: I
   const changes = await changesOf(reading, draft, row.number);
   const months = changes.revisions.map(({ month }) => month);
   const touches = await mapInBatches(changes.creators, touchOf);
-  const doubts = doubtsOf(draft);
+  const doubts = doubtsOf(draft, work.choices.matches);
   return async (scope) => {
     const undo = undoRecordWith(undoRecordOf(row), months, touches, await writeChanges(scope, changes));
     const progress = { undo: JSON.stringify(undo), work: advanced(work) };
-    await keepDoubts(scope, row.id, doubts, work.choices.matches);
+    await keepDoubts(scope, row.id, doubts);
     await dropPeriodsThrough(scope, row.id, draft.period.through);
     await updateImport(scope, row.id, progress);
     if (progress.work !== null) return;

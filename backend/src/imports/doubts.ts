@@ -1,4 +1,4 @@
-import type { ImportChoices, OpenQuestion } from '@agency/core/imports/api';
+import type { OpenQuestion } from '@agency/core/imports/api';
 import type { Doubt, DoubtfulRow } from '@agency/core/imports/doubts';
 import { personOf } from '@agency/core/imports/preview';
 import { FACTS, type CreatorFacts } from '@agency/core/imports/register';
@@ -12,22 +12,22 @@ export interface OpenDoubt extends Doubt {
   rows: (DoubtfulRow & { holder: CreatorFacts })[];
 }
 
-/** A doubt that is already stored stays as it is, answered or not. */
+/** `null` stands for an answer, which closes a stored doubt. Otherwise a stored one stays as it is. */
 export async function keepDoubts(
   { db, agency }: WriteScope,
   importId: string,
-  doubts: ReadonlyMap<string, Doubt>,
-  answers: ImportChoices['matches'],
+  doubts: ReadonlyMap<string, Doubt | null>,
 ): Promise<void> {
-  const rows = [
-    ...[...doubts].map(([creatorId, doubt]) => ({ creatorId, doubt: JSON.stringify(doubt) })),
-    ...answers.flatMap(({ creatorId, row }) => (row === null ? { creatorId, doubt: null } : [])),
-  ];
+  const rows = [...doubts].map(([creatorId, doubt]) => {
+    return { agencyId: agency.id, creatorId, importId, doubt: doubt && JSON.stringify(doubt) };
+  });
   await inBatches(rows, (batch) =>
     db
       .insertInto('doubts')
-      .values(batch.map((row) => ({ ...row, agencyId: agency.id, importId })))
-      .onConflict((conflict) => conflict.doNothing())
+      .values(batch)
+      .onConflict((conflict) =>
+        conflict.column('creatorId').doUpdateSet({ doubt: null }).where('excluded.doubt', 'is', null),
+      )
       .execute(),
   );
 }

@@ -94,6 +94,27 @@ test('"no row is theirs" holds when the same file comes again, whether said in t
   expect(await diamondsOf(owner)).toBe(1550);
 });
 
+test('an answer in a later preview closes the open question too', async () => {
+  const { owner, load, preview, apply } = await setUp();
+  await load('2027-04-03', [ana, bo]);
+  await load('2027-04-04', [ana, leaver('', 250)]);
+  const again = await preview('2027-04-04', [ana, leaver('', 250)]);
+  await apply(again, { matches: [{ creatorId: again.questions[0].creator.id, row: null }] });
+  expect(await questionsOf(owner)).toEqual([]);
+});
+
+test('a backfill can be answered about someone who arrives in its second month', async () => {
+  const { owner, apply } = await setUp();
+  const files = [
+    exportOf('2027-03-31', [ana]),
+    exportOf('2027-04-03', [ana, bo, row(3, 'cy', 100)]),
+    exportOf('2027-04-04', [ana, leaver('', 250)]),
+  ];
+  const asked = await owner.call('previewImport', { files });
+  await apply(asked, { matches: [{ creatorId: asked.questions[0].creator.id, row: null }] });
+  expect(await questionsOf(owner)).toMatchObject([{ creator: { handle: 'cy' } }]);
+});
+
 test.each(['', 'gone'])('the row of "%s" goes to one creator only', async (handle) => {
   const { owner, load } = await setUp();
   await load('2027-04-03', [ana, bo, row(3, 'cy', 100)]);

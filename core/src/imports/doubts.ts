@@ -1,5 +1,6 @@
 import { dayOfMonth, type Day } from '../calendar/dates';
 import { MEASURES, type Reading } from '../figures/readings';
+import type { ImportChoices } from './api';
 import type { ImportDraft } from './draft';
 import { sharedBy, totalsOf } from './leavers';
 import type { Amounts } from './source-figures';
@@ -22,9 +23,13 @@ export interface Doubt {
   rows: DoubtfulRow[];
 }
 
-/** By creator: the draft's unanswered questions under which diamonds may count twice. */
-export function doubtsOf(draft: ImportDraft): Map<string, Doubt> {
-  const doubts = new Map<string, Doubt>();
+/** By creator: the draft's unanswered questions under which diamonds may count twice, and `null` for "no row". */
+export function doubtsOf(draft: ImportDraft, answers: ImportChoices['matches']): Map<string, Doubt | null> {
+  const doubts = new Map<string, Doubt | null>();
+  for (const { creatorId, row } of answers) {
+    // An answer may be about someone whom only a later step of the import adds.
+    if (row === null && draft.has(creatorId)) doubts.set(creatorId, null);
+  }
   for (const [creatorId, { absentee, assumed, rows }] of draft.questions) {
     const doubtful = rows.filter((row) => sharedBy(absentee, row).some(({ diamonds }) => diamonds > 0));
     const source = doubtful[0]?.source;
