@@ -9,15 +9,12 @@ import { readFormNumber, targetValue } from '@agency/core/targets/measures';
 import { Redirect } from 'expo-router';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import {
-  Button,
   Card,
-  IconButton,
   Loaded,
   Notice,
   NumberField,
-  Row,
   SaveButton,
   Screen,
   Text,
@@ -30,11 +27,14 @@ import { useFormat } from '@/hooks/use-format';
 import { useRead } from '@/hooks/use-read';
 import { useSavingForm } from '@/hooks/use-saving-form';
 import { useWrite } from '@/hooks/use-write';
+import { EditableRows } from './EditableRows';
 import { getTargetSettings, updateTargetSettings } from './endpoints';
 import { FieldRow } from './FieldRow';
 import { useTargetWording } from './wording';
 
 type TypedLevel = Record<keyof Level, string>;
+
+const BLANK_LEVEL: TypedLevel = { name: '', days: '', hours: '' };
 
 const levelFields = targetsApi.updateTargetSettings.body.pick({ levels: true });
 
@@ -75,33 +75,23 @@ function OwnersLevels(): ReactElement {
     return index === repeated ? t('targets.levels.repeated') : undefined;
   }
 
-  function row(level: TypedLevel, index: number): ReactElement {
-    const title = t('targets.levels.named', { name: format.number(index + 1) });
+  const titleAt = (index: number): string => t('targets.levels.named', { name: format.number(index + 1) });
+
+  function fields(level: TypedLevel, index: number, change: (level: TypedLevel) => void): ReactElement {
     const field = (part: keyof Level, label: string): ComponentProps<typeof TextField> => ({
       label,
-      'aria-label': `${title}: ${label}`,
+      'aria-label': `${titleAt(index)}: ${label}`,
       value: level[part],
       editable: canEdit,
       error: isRefused && errorIn(level, index, part),
-      onChangeText: (text) =>
-        setLevels(levels.map((each, at) => (at === index ? { ...each, [part]: text } : each))),
+      onChangeText: (text) => change({ ...level, [part]: text }),
     });
     return (
-      <Row key={index} gap={space.xs} style={styles.row}>
-        <View style={styles.fields}>
-          <FieldRow>
-            <TextField {...field('name', t('common.name'))} maxLength={LEVEL_NAME_CHARACTERS} />
-            <NumberField {...field('days', t('targets.unit.days'))} />
-            <NumberField {...field('hours', t('targets.unit.hours'))} />
-          </FieldRow>
-        </View>
-        <IconButton
-          icon="trash-outline"
-          label={`${title}: ${t('common.remove')}`}
-          disabled={!canEdit}
-          onPress={() => setLevels(levels.filter((_, at) => at !== index))}
-        />
-      </Row>
+      <FieldRow>
+        <TextField {...field('name', t('common.name'))} maxLength={LEVEL_NAME_CHARACTERS} />
+        <NumberField {...field('days', t('targets.unit.days'))} />
+        <NumberField {...field('hours', t('targets.unit.hours'))} />
+      </FieldRow>
     );
   }
 
@@ -117,13 +107,15 @@ function OwnersLevels(): ReactElement {
         {() => (
           <Card>
             <Text muted>{t('targets.levels.help')}</Text>
-            {levels.map(row)}
-            <Button
-              variant="outlined"
-              icon="add"
-              label={t('targets.levels.add')}
-              disabled={!canEdit || levels.length >= MOST_LEVELS}
-              onPress={() => setLevels([...levels, { name: '', days: '', hours: '' }])}
+            <EditableRows
+              items={levels}
+              onChange={setLevels}
+              blank={BLANK_LEVEL}
+              most={MOST_LEVELS}
+              addLabel={t('targets.levels.add')}
+              removeLabel={(index) => `${titleAt(index)}: ${t('common.remove')}`}
+              fields={fields}
+              rowStyle={styles.row}
             />
           </Card>
         )}
@@ -136,7 +128,4 @@ export default function LevelsScreen(): ReactElement {
   return useAgency().isOwner ? <OwnersLevels /> : <Redirect href="/settings" />;
 }
 
-const styles = StyleSheet.create({
-  row: { alignItems: 'flex-end' },
-  fields: { flex: 1 },
-});
+const styles = StyleSheet.create({ row: { alignItems: 'flex-end', gap: space.xs } });

@@ -7,11 +7,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
-  Button,
   Card,
   Chip,
   ChipRow,
-  IconButton,
   ListRow,
   Notice,
   NumberField,
@@ -21,11 +19,11 @@ import {
   Text,
   toast,
 } from '@/components/ui';
-import { TOUCH_TARGET } from '@/constants/theme';
 import { useAgency } from '@/hooks/use-agency';
 import { useFormat } from '@/hooks/use-format';
 import { useSavingForm } from '@/hooks/use-saving-form';
 import { useWrite } from '@/hooks/use-write';
+import { EditableRows } from './EditableRows';
 import { updateTargetSettings } from './endpoints';
 import { NewMonthCard } from './NewMonthCard';
 import { useTargetWording } from './wording';
@@ -92,39 +90,32 @@ export default function TierSettingsScreen(): ReactElement {
             />
           ))}
         </ChipRow>
-        {texts.map((text, index) => (
-          <Row key={index}>
-            <Text variant="strong" style={styles.tier}>
-              {tierAt(index)}
-            </Text>
-            <View style={styles.floor}>
-              <NumberField
-                hideLabel
-                label={tierAt(index)}
-                value={text}
-                editable={canEdit && index > 0}
-                error={errors[index]}
-                onChangeText={(typed) => setTexts(texts.map((each, at) => (at === index ? typed : each)))}
-              />
-            </View>
-            <View style={styles.remove}>
-              {index > 0 && (
-                <IconButton
-                  icon="trash-outline"
-                  label={t('targets.tiers.remove', { tier: format.number(index + 1) })}
-                  disabled={!canEdit}
-                  onPress={() => setTexts(texts.filter((_, at) => at !== index))}
+        <EditableRows
+          items={texts}
+          onChange={setTexts}
+          blank=""
+          most={MOST_TIERS}
+          addLabel={t('targets.tiers.add')}
+          removeLabel={(index) =>
+            index > 0 ? t('targets.tiers.remove', { tier: format.number(index + 1) }) : null
+          }
+          fields={(text, index, change) => (
+            <Row>
+              <Text variant="strong" style={styles.tier}>
+                {tierAt(index)}
+              </Text>
+              <View style={styles.floor}>
+                <NumberField
+                  hideLabel
+                  label={tierAt(index)}
+                  value={text}
+                  editable={canEdit && index > 0}
+                  error={errors[index]}
+                  onChangeText={change}
                 />
-              )}
-            </View>
-          </Row>
-        ))}
-        <Button
-          variant="outlined"
-          icon="add"
-          label={t('targets.tiers.add')}
-          disabled={!canEdit || texts.length >= MOST_TIERS}
-          onPress={() => setTexts([...texts, ''])}
+              </View>
+            </Row>
+          )}
         />
       </Card>
     </Screen>
@@ -134,5 +125,4 @@ export default function TierSettingsScreen(): ReactElement {
 const styles = StyleSheet.create({
   tier: { width: 92 },
   floor: { flex: 1 },
-  remove: { width: TOUCH_TARGET },
 });
