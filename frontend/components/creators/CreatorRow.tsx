@@ -3,7 +3,6 @@ import type { SortKey } from '@agency/core/roster/sort';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { nameOf } from '@/components/pace/pace-look';
-import { PaceBadge } from '@/components/pace/PaceBadge';
 import { rowFrame } from '@/components/pace/row-frame';
 import { TargetBar } from '@/components/pace/TargetBar';
 import { daysAndHoursText, useWords } from '@/components/pace/wording';
@@ -11,7 +10,7 @@ import { Text } from '@/components/ui';
 import { colors, space } from '@/constants/theme';
 import { isolate } from '@/utils/bidi';
 import { rowTags } from './creator-tags';
-import { RowButton, TagLine, TickBox, type RowProps } from './row-parts';
+import { RowShell, TagLine, TickBox, type RowLook, type RowProps } from './row-parts';
 import { SORT_LABELS, SORTED_FIGURES } from './sorted-figures';
 
 const HEIGHT = 90;
@@ -50,79 +49,72 @@ export const CreatorRow = memo(function CreatorRow(props: RowProps): ReactElemen
   const tags = rowTags(words, creator, period, coverLabel);
   if (agentLabel) tags.push({ label: isolate(agentLabel), tone: 'grey' });
 
-  // The badge is a button of its own, so it lies over the row's button and not inside it.
   return (
-    <View style={{ height, marginBottom: GAP }}>
-      <RowButton
-        id={creator.id}
-        linkMonth={props.linkMonth}
-        selected={selected}
-        onToggle={props.onToggle}
-        spoken={[
-          name,
-          reached,
-          amount,
-          aside,
-          sorted,
-          tier,
-          activity,
-          detail,
-          ...tags.map(({ label }) => label),
-        ]}
-        style={[rowFrame.plain, styles.card, selected && rowFrame.selected]}
-      >
-        <View style={styles.line}>
-          {selected !== undefined && <TickBox selected={selected} />}
-          <Text variant="rowTitle" numberOfLines={1}>
-            {isolate(name)}
-          </Text>
-          <Text variant="caption" numberOfLines={1} style={styles.lead}>
-            {tier}
-          </Text>
-          <Text variant="strong" color={colors.dark} style={styles.whole}>
-            {reached}
-          </Text>
-        </View>
-        <View style={styles.line}>
-          <Text variant="label" numberOfLines={1} style={styles.lead}>
-            {amount}
-          </Text>
-          <Text variant="caption" numberOfLines={1}>
-            {aside}
-          </Text>
-          {sorted && (
-            <Text variant="label" color={colors.dark} style={styles.whole}>
-              {sorted}
-            </Text>
-          )}
-        </View>
-        <View style={styles.line}>
-          <View style={styles.bar}>
-            <TargetBar progress={creator} period={period} />
-          </View>
-          {activity !== '' && (
-            <Text variant="caption" numberOfLines={1}>
-              {activity}
-            </Text>
-          )}
-        </View>
-        {detail !== undefined && (
-          <Text variant="caption" color={colors.dark} numberOfLines={1}>
-            {detail}
+    <RowShell
+      row={props}
+      height={height}
+      look={LOOK}
+      spoken={[
+        name,
+        reached,
+        amount,
+        aside,
+        sorted,
+        tier,
+        activity,
+        detail,
+        ...tags.map(({ label }) => label),
+      ]}
+    >
+      <View style={styles.line}>
+        {selected !== undefined && <TickBox selected={selected} />}
+        <Text variant="rowTitle" numberOfLines={1}>
+          {isolate(name)}
+        </Text>
+        <Text variant="caption" numberOfLines={1} style={styles.lead}>
+          {tier}
+        </Text>
+        <Text variant="strong" color={colors.dark} style={styles.whole}>
+          {reached}
+        </Text>
+      </View>
+      <View style={styles.line}>
+        <Text variant="label" numberOfLines={1} style={styles.lead}>
+          {amount}
+        </Text>
+        <Text variant="caption" numberOfLines={1}>
+          {aside}
+        </Text>
+        {sorted && (
+          <Text variant="label" color={colors.dark} style={styles.whole}>
+            {sorted}
           </Text>
         )}
-        <View style={WORDY.includes(shownPace(creator, period)) ? styles.besideWordy : styles.besideBadge}>
-          <TagLine tags={tags} />
-        </View>
-      </RowButton>
-      <View style={styles.badge}>
-        <PaceBadge creator={creator} period={period} style={styles.badgeTarget} />
       </View>
-    </View>
+      <View style={styles.line}>
+        <View style={styles.bar}>
+          <TargetBar progress={creator} period={period} />
+        </View>
+        {activity !== '' && (
+          <Text variant="caption" numberOfLines={1}>
+            {activity}
+          </Text>
+        )}
+      </View>
+      {detail !== undefined && (
+        <Text variant="caption" color={colors.dark} numberOfLines={1}>
+          {detail}
+        </Text>
+      )}
+      <View style={WORDY.includes(shownPace(creator, period)) ? styles.besideWordy : styles.besideBadge}>
+        <TagLine tags={tags} />
+      </View>
+    </RowShell>
   );
 });
 
 const styles = StyleSheet.create({
+  row: { marginBottom: GAP },
   card: {
     flex: 1,
     justifyContent: 'space-between',
@@ -139,3 +131,11 @@ const styles = StyleSheet.create({
   badge: { position: 'absolute', end: space.md, bottom: 0, maxWidth: '56%' },
   badgeTarget: { justifyContent: 'flex-end', paddingBottom: 4 },
 });
+
+const LOOK: RowLook = {
+  row: styles.row,
+  button: [rowFrame.plain, styles.card],
+  selected: rowFrame.selected,
+  badge: styles.badge,
+  badgeTarget: styles.badgeTarget,
+};

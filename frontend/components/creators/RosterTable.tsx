@@ -1,17 +1,16 @@
 import { runningDayNote } from '@agency/core/pace/explanation';
 import { naturalSort, type SortKey } from '@agency/core/roster/sort';
-import { memo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { nameOf } from '@/components/pace/pace-look';
-import { PaceBadge } from '@/components/pace/PaceBadge';
 import { TargetBar } from '@/components/pace/TargetBar';
 import { daysAndHoursText, useWords } from '@/components/pace/wording';
 import { Icon, Text, Touchable } from '@/components/ui';
 import { colors, radii, space, TOUCH_TARGET } from '@/constants/theme';
 import { isolate, leftToRight } from '@/utils/bidi';
 import { rowTags, type CreatorTag } from './creator-tags';
-import { RowButton, TagLine, TickBox, type RowProps } from './row-parts';
+import { RowShell, TagLine, TickBox, type RowLook, type RowProps } from './row-parts';
 import { SORT_LABELS, SORTED_FIGURES } from './sorted-figures';
 import { BADGE_WIDTH, type TableColumn } from './table-columns';
 import type { RosterQuery } from './use-roster-query';
@@ -74,13 +73,18 @@ export const RosterTableRow = memo(function RosterTableRow(
   const words = useWords();
   const height = useTableRowHeight();
   const name = nameOf(creator);
-  const labelled = (key: SortKey, text: string): string => `${words.t(SORT_LABELS[key])}: ${text}`;
-  const cells = columns.map((column) => ({ ...column, text: SORTED_FIGURES[column.key](words, creator) }));
+  const { t } = words;
+  // Apart from the creator, so that a sort does not translate them again for every row.
+  const titled = useMemo(
+    () => columns.map((column) => ({ ...column, title: t(SORT_LABELS[column.key]) })),
+    [columns, t],
+  );
+  const cells = titled.map((column) => ({ ...column, text: SORTED_FIGURES[column.key](words, creator) }));
   const hasColumn = sortKey === 'name' || columns.some(({ key }) => key === sortKey);
   // Both figures have columns. In words they explain the order of those who are short of them.
   const activity = sortKey === 'spareDays' && daysAndHoursText(words, creator);
   const leading = [
-    !hasColumn && labelled(sortKey, SORTED_FIGURES[sortKey](words, creator)),
+    !hasColumn && `${t(SORT_LABELS[sortKey])}: ${SORTED_FIGURES[sortKey](words, creator)}`,
     activity,
     detail,
   ];
@@ -90,66 +94,57 @@ export const RosterTableRow = memo(function RosterTableRow(
   ];
   // The projection has a column here, and a day that is not over can set it at odds with the badge.
   const running = runningDayNote(creator, period);
-  if (running && running !== 'lifted_today')
-    tags.push({ label: words.t(`pace.running.${running}`), tone: 'grey' });
+  if (running && running !== 'lifted_today') tags.push({ label: t(`pace.running.${running}`), tone: 'grey' });
   const about = [
     creator.handle && name !== creator.handle && leftToRight(`@${creator.handle}`),
     agentLabel && isolate(agentLabel),
   ].filter(Boolean);
 
-  // The badge is a button of its own, so it lies over the row's button and not inside it.
   return (
-    <View style={{ height }}>
-      <RowButton
-        id={creator.id}
-        linkMonth={props.linkMonth}
-        selected={selected}
-        onToggle={props.onToggle}
-        spoken={[
-          name,
-          ...cells.map(({ key, text }) => labelled(key, text)),
-          ...tags.map(({ label }) => label),
-          agentLabel,
-        ]}
-        style={[styles.line, styles.fill, selected && styles.selected]}
-      >
-        {selected !== undefined && <TickBox selected={selected} />}
-        <View style={styles.name}>
-          <View style={styles.who}>
-            <Text variant="strong" numberOfLines={1}>
-              {isolate(name)}
-            </Text>
-            <Text variant="caption" numberOfLines={1} style={styles.fill}>
-              {about.join(' · ')}
-            </Text>
-          </View>
-          <TagLine tags={tags} />
+    <RowShell
+      row={props}
+      height={height}
+      look={LOOK}
+      spoken={[
+        name,
+        ...cells.map(({ title, text }) => `${title}: ${text}`),
+        ...tags.map(({ label }) => label),
+        agentLabel,
+      ]}
+    >
+      {selected !== undefined && <TickBox selected={selected} />}
+      <View style={styles.name}>
+        <View style={styles.who}>
+          <Text variant="strong" numberOfLines={1}>
+            {isolate(name)}
+          </Text>
+          <Text variant="caption" numberOfLines={1} style={styles.fill}>
+            {about.join(' · ')}
+          </Text>
         </View>
-        {cells.map(({ key, width, text }) =>
-          key === 'reached' ? (
-            <View key={key} style={[styles.share, { width }]}>
-              <Text variant="label" color={colors.deepest} align="end">
-                {text}
-              </Text>
-              <TargetBar progress={creator} period={period} />
-            </View>
-          ) : (
-            <Text
-              key={key}
-              variant={key === 'chance' ? 'caption' : key === sortKey ? 'strong' : 'body'}
-              color={colors.text}
-              align="end"
-              style={[styles.cell, { width }]}
-            >
+        <TagLine tags={tags} />
+      </View>
+      {cells.map(({ key, width, text }) =>
+        key === 'reached' ? (
+          <View key={key} style={[styles.share, { width }]}>
+            <Text variant="label" color={colors.deepest} align="end">
               {text}
             </Text>
-          ),
-        )}
-      </RowButton>
-      <View style={styles.badge}>
-        <PaceBadge creator={creator} period={period} />
-      </View>
-    </View>
+            <TargetBar progress={creator} period={period} />
+          </View>
+        ) : (
+          <Text
+            key={key}
+            variant={key === 'chance' ? 'caption' : key === sortKey ? 'strong' : 'body'}
+            color={colors.text}
+            align="end"
+            style={[styles.cell, { width }]}
+          >
+            {text}
+          </Text>
+        ),
+      )}
+    </RowShell>
   );
 });
 
@@ -192,3 +187,5 @@ const styles = StyleSheet.create({
     paddingEnd: space.xs,
   },
 });
+
+const LOOK: RowLook = { button: [styles.line, styles.fill], selected: styles.selected, badge: styles.badge };

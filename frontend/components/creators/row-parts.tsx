@@ -4,7 +4,8 @@ import type { Creator } from '@agency/core/roster/api';
 import type { SortKey } from '@agency/core/roster/sort';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { PaceBadge } from '@/components/pace/PaceBadge';
 import { Icon, Text, Touchable } from '@/components/ui';
 import { colors } from '@/constants/theme';
 import type { CreatorTag } from './creator-tags';
@@ -26,27 +27,41 @@ export type RowProps = {
   onToggle?: (id: string) => void;
 };
 
-type ButtonProps = Pick<RowProps, 'linkMonth' | 'selected' | 'onToggle'> & {
-  id: string;
+export type RowLook = Partial<
+  Record<'row' | 'button' | 'selected' | 'badge' | 'badgeTarget', StyleProp<ViewStyle>>
+>;
+
+type ShellProps = {
+  row: RowProps;
   spoken: (string | false | null | undefined)[];
-  style: StyleProp<ViewStyle>;
+  height: number;
+  look: RowLook;
   children: ReactNode;
 };
 
-/** Opens the creator, or while selecting ticks them. */
-export function RowButton({ id, linkMonth, selected, onToggle, spoken, ...rest }: ButtonProps): ReactElement {
+/** Opens the creator, or while selecting ticks them. The badge is a button of its own, so it lies over this one. */
+export function RowShell({ row, spoken, height, look, children }: ShellProps): ReactElement {
+  const { creator, period, linkMonth, selected, onToggle } = row;
+  const { id } = creator;
   const open = (): void =>
     router.push({ pathname: '/creator/[id]', params: { id, ...(linkMonth && { month: linkMonth }) } });
   const toggle = onToggle && ((): void => onToggle(id));
   return (
-    <Touchable
-      {...rest}
-      role={selected === undefined ? 'link' : 'checkbox'}
-      aria-checked={selected}
-      accessibilityLabel={spoken.filter(Boolean).join(', ')}
-      onPress={selected === undefined ? open : toggle}
-      onLongPress={toggle}
-    />
+    <View style={[look.row, { height }]}>
+      <Touchable
+        role={selected === undefined ? 'link' : 'checkbox'}
+        aria-checked={selected}
+        accessibilityLabel={spoken.filter(Boolean).join(', ')}
+        onPress={selected === undefined ? open : toggle}
+        onLongPress={toggle}
+        style={[look.button, selected && look.selected]}
+      >
+        {children}
+      </Touchable>
+      <View style={look.badge}>
+        <PaceBadge creator={creator} period={period} style={look.badgeTarget} />
+      </View>
+    </View>
   );
 }
 
