@@ -19,7 +19,7 @@ export interface MonthParam {
 export function useMonth(): MonthParam {
   const { today } = useAgency().agency;
   const navigation = useNavigation<NavigationProp<ParamListBase>>();
-  const month = monthField.catch(monthOf(today)).parse(useLocalSearchParams().month);
+  const month = monthField.safeParse(useLocalSearchParams().month).data ?? monthOf(today);
   const unlessCurrent = (wanted: Month): Month | undefined =>
     wanted === monthOf(today) ? undefined : wanted;
   const otherMonth = unlessCurrent(month);

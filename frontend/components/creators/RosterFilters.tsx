@@ -1,5 +1,11 @@
 import type { Roster } from '@agency/core/roster/api';
-import { countViews, filterRoster, VIEWS, type ViewContext } from '@agency/core/roster/filter';
+import {
+  countViews,
+  filterRoster,
+  VIEWS,
+  type View as ViewName,
+  type ViewContext,
+} from '@agency/core/roster/filter';
 import { startTransition, useMemo, useOptimistic, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -25,12 +31,31 @@ function RosterSearch({ search, onSearch }: SearchProps): ReactElement {
   return <SearchField label={t('creators.search')} value={typed} onChangeText={type} />;
 }
 
+type ViewsProps = Pick<RosterQuery, 'setFilter'> & {
+  counts: Record<ViewName, number>;
+  view: ViewName;
+  chosen: boolean;
+};
+
+/** Apart from the search, so that a key does not redraw them. */
+function ViewChips({ counts, view, chosen, setFilter }: ViewsProps): ReactElement[] {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return VIEWS.filter((each) => each === 'all' || each === view || counts[each] > 0).map((each) => (
+    <Chip
+      key={each}
+      label={`${t(VIEW_LABELS[each])} · ${format.number(counts[each])}`}
+      selected={each === view && chosen}
+      onPress={() => setFilter({ view: each === 'all' ? undefined : each })}
+    />
+  ));
+}
+
 type Props = Pick<ViewContext, 'followUps'> & { roster: Roster; query: RosterQuery; onSelect?: () => void };
 
 /** Search, the views that hold anyone with their counts, and the filters that are on. */
 export function RosterFilters({ roster, query, followUps, onSelect }: Props): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
   const { wide } = useLayout();
   const agentName = useAgentNames();
   const [sheetOpen, setSheetOpen] = useState(false);
@@ -79,14 +104,7 @@ export function RosterFilters({ roster, query, followUps, onSelect }: Props): Re
               />
             ),
         )}
-        {VIEWS.filter((each) => each === 'all' || each === view || counts[each] > 0).map((each) => (
-          <Chip
-            key={each}
-            label={`${t(VIEW_LABELS[each])} · ${format.number(counts[each])}`}
-            selected={each === view && !pace}
-            onPress={() => setFilter({ view: each === 'all' ? undefined : each })}
-          />
-        ))}
+        <ViewChips counts={counts} view={view} chosen={!pace} setFilter={setFilter} />
       </ChipRow>
       {caption !== '' && <Text variant="caption">{caption}</Text>}
       {sheetOpen && (

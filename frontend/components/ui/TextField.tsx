@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode, Ref } from 'react';
+import { useDeferredValue, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { TextInput as PaperTextInput } from 'react-native-paper';
 import { colors, radii, space, TOUCH_TARGET } from '@/constants/theme';
@@ -19,6 +19,8 @@ type Props = FieldProps &
 // An input's sides are physical ones on phones too.
 const START = isRtl ? 'right' : 'left';
 const SIDE = 14;
+/** Our label stands above the field. Paper would animate its own, unseen, after every key. */
+const STILL = { animation: { scale: 0 } };
 
 export function TextField({
   label,
@@ -36,6 +38,7 @@ export function TextField({
       <View style={styles.box}>
         <PaperTextInput
           dense
+          theme={STILL}
           mode="outlined"
           error={!!error}
           aria-label={label}
@@ -75,7 +78,9 @@ export function NumberField({ decimal, ...rest }: Props & { decimal?: boolean })
 }
 
 export function SearchField(props: Props): ReactElement {
-  const clear = props.value ? <ClearButton onPress={() => props.onChangeText?.('')} /> : null;
+  // The first key shows before its button does.
+  const hasText = useDeferredValue(!!props.value);
+  const clear = hasText ? <ClearButton onPress={() => props.onChangeText?.('')} /> : null;
   return (
     <TextField
       hideLabel
