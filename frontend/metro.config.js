@@ -11,6 +11,7 @@ const server = process.env.EXPO_PUBLIC_SERVER_URL ?? '';
 const ICON_SETS = /vector-icons\/(MaterialCommunityIcons|Ionicons)$/;
 // Zod's messages in dozens of languages. The app words its own.
 const ZOD_LOCALES = /^\.\.\/locales\/index\.c?js$/;
+const ES_MODULE = /(\.mjs|esm\.js)$/;
 
 // The address is compiled in, so what was compiled for another must not be used again.
 config.cacheVersion += server;
@@ -31,7 +32,9 @@ config.resolver.resolveRequest = (context, name, platform) => {
     platform === 'web' && !context.dev
       ? path.join(__dirname, 'generated/icons.js')
       : '@expo/vector-icons/Ionicons';
-  return context.resolveRequest(context, ICON_SETS.test(name) ? icons : name, platform);
+  // Metro takes some re-exports for calls of `require`, and would bundle Redux Toolkit and Immer in both formats.
+  const isESMImport = context.isESMImport || ES_MODULE.test(context.originModulePath);
+  return context.resolveRequest({ ...context, isESMImport }, ICON_SETS.test(name) ? icons : name, platform);
 };
 
 module.exports = config;
