@@ -1,7 +1,8 @@
 import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
-import { useEffect, type ReactElement } from 'react';
+import { startTransition, useEffect, type ReactElement } from 'react';
+import { startUp } from '@/components/shell/start-up';
 import routeFiles from '@/generated/routes.json';
 import { fetchLaterScreensWhenIdle, laterScreen } from './later-screens';
 
@@ -20,4 +21,6 @@ function WebApp(): ReactElement {
   return <ExpoRoot context={routes} />;
 }
 
-registerRootComponent(WebApp);
+// The first calls leave before the router is loaded, and a transition lets their answers in while it draws.
+startUp();
+setTimeout(() => startTransition(() => registerRootComponent(WebApp)));

@@ -47,9 +47,11 @@ function rowsOf(columns: Record<string, Column>): Row[] {
     name,
     values: 'values' in column ? column.values : column.picks.map((place) => column.choices[place]),
   }));
-  return (lists[0]?.values ?? []).map((_, index) =>
-    Object.fromEntries(lists.map(({ name, values }) => [name, values[index]])),
-  );
+  return (lists[0]?.values ?? []).map((_, index) => {
+    const row: Row = {};
+    for (const { name, values } of lists) row[name] = values[index];
+    return row;
+  });
 }
 
 export function unpack({ rest, lists }: Packed): object {

@@ -13,7 +13,7 @@ export type OfferProps = {
   finishedThrough?: Day;
 };
 
-export default function UploadOffer({ finishedThrough }: OfferProps): ReactElement {
+export function UploadOffer({ finishedThrough }: OfferProps): ReactElement {
   const { t } = useTranslation();
   const { today, figuresThrough } = useAgency().agency;
   const flow = useImport({ onApplied: () => toast(t('imports.applied')) });

@@ -1,11 +1,7 @@
-import { lazy, Suspense, type ComponentType, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { Deferred } from '@/components/ui';
 import { useAgency } from '@/hooks/use-agency';
-import type { OfferProps } from './UploadOffer';
-
-// Most members never upload, so this is no part of the first download. Offline it could not be used anyway.
-const UploadOffer = lazy<ComponentType<OfferProps>>(() =>
-  import('./UploadOffer').catch(() => ({ default: () => null })),
-);
+import { UploadOffer, type OfferProps } from './UploadOffer';
 
 /** Offers the owner or a deputy the upload while yesterday's figures are missing. Otherwise it draws nothing. */
 export function UploadPrompt(props: OfferProps): ReactElement | null {
@@ -13,8 +9,8 @@ export function UploadPrompt(props: OfferProps): ReactElement | null {
   const mayUpload = (isOwner || agency.deputy) && allows(agency.figuresThrough === null ? 'edit' : 'paid');
   const syncs = agency.portalStatus === 'ok' || agency.portalStatus === 'syncing';
   return mayUpload && !syncs ? (
-    <Suspense>
+    <Deferred>
       <UploadOffer {...props} />
-    </Suspense>
+    </Deferred>
   ) : null;
 }

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { deliverMessage, listenToChat } from '@/components/chat/live-chat';
+import { deliverMessage } from '@/components/chat/live-chat';
 import { deliverNote } from '@/components/coaching/deliver-note';
 import { useOfflineCopy } from '@/components/offline/use-offline-copy';
 import { useOutboxSender } from '@/components/outbox/use-outbox-sender';
@@ -10,9 +10,8 @@ function deliver(entry: Queued): Promise<string | null> {
   return entry.kind === 'note' ? deliverNote(entry) : deliverMessage(entry);
 }
 
-/** What goes on whichever screen is open: live chat, the outbox, and keeping things for offline use. */
+/** What goes on whichever screen is open: the outbox, and keeping things for offline use. */
 export function Background(): null {
-  useEffect(() => listenToChat(), []);
   useEffect(() => void keepAppFiles(), []);
   useOutboxSender(deliver);
   useOfflineCopy();

@@ -4,7 +4,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PurchaseRecovery } from '@/components/billing/PurchaseRecovery';
 import { BriefingReminder } from '@/components/reminder/BriefingReminder';
-import { ToastHost } from '@/components/ui';
+import { Deferred, ToastHost } from '@/components/ui';
 import { colors } from '@/constants/theme';
 import { useOptionalAgency } from '@/hooks/use-agency';
 import { useLayout } from '@/hooks/use-layout';
@@ -23,8 +23,6 @@ export function Frame(): ReactElement {
     <KeyboardAvoidingView behavior="padding" style={[styles.frame, { paddingTop: insets.top }]}>
       <Upkeep />
       <Background />
-      <PurchaseRecovery />
-      <BriefingReminder />
       {hasAgency && wide && <TopBar />}
       <OfflineBanner />
       <LossBanner />
@@ -35,7 +33,11 @@ export function Frame(): ReactElement {
           screenLayout={({ route, children }) => <Gate route={route.name}>{children}</Gate>}
         />
       </View>
-      <ToastHost />
+      <Deferred>
+        <PurchaseRecovery />
+        <BriefingReminder />
+        <ToastHost />
+      </Deferred>
     </KeyboardAvoidingView>
   );
 }

@@ -5,12 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button, Card, Column, EmptyState, Row, Text } from '@/components/ui';
 import { space } from '@/constants/theme';
+import { useLayout } from '@/hooks/use-layout';
 import { ActionRow } from './ActionRow';
 import { useMessageText } from './use-message-text';
 
 /** Rows move when one is marked, so the second tap of a double tap would land on something else. */
 const DOUBLE_TAP_MS = 500;
 const ROWS_IN_VIEW = 3;
+const ROWS_IN_WIDE_VIEW = 5;
 
 type Props = {
   morning: Morning;
@@ -20,6 +22,7 @@ type Props = {
 
 export function ActionList({ morning: { date, actions, more }, aside }: Props): ReactElement {
   const { t } = useTranslation();
+  const { twoColumns } = useLayout();
   const messageText = useMessageText();
   const [moving, setMoving] = useState(false);
   useEffect(() => {
@@ -28,7 +31,7 @@ export function ActionList({ morning: { date, actions, more }, aside }: Props): 
   }, [moving]);
 
   // The first render draws only what a screen can show.
-  const drawn = useDeferredValue(Infinity, ROWS_IN_VIEW + 2);
+  const drawn = useDeferredValue(Infinity, twoColumns ? ROWS_IN_WIDE_VIEW : ROWS_IN_VIEW);
   const handled = actions.filter(({ status }) => status !== 'open').length;
   const seeCreators = { label: t('today.list.seeCreators'), onPress: () => router.navigate('/creators') };
   const rowOf = (item: ActionItem): ReactElement => (
@@ -62,7 +65,7 @@ export function ActionList({ morning: { date, actions, more }, aside }: Props): 
       )}
       {[
         ...actions.slice(0, ROWS_IN_VIEW).map(rowOf),
-        <Fragment key="aside">{aside}</Fragment>,
+        <Fragment key="aside">{drawn > ROWS_IN_VIEW && aside}</Fragment>,
         ...actions.slice(ROWS_IN_VIEW, drawn).map(rowOf),
       ]}
       {more > 0 && (

@@ -24,7 +24,9 @@ export function BriefingCard({ briefing, date }: Props): ReactElement {
   const headline = { compact: true, summary: briefing, period: { month: monthOf(date), today: date } };
   // After a first upload, the only known stretch is the whole month so far.
   const repeatsHeadline =
-    lastClose?.from !== lastClose?.through && lastClose?.diamonds === briefing.totals.diamonds;
+    lastClose !== null &&
+    lastClose.from !== lastClose.through &&
+    lastClose.diamonds === briefing.totals.diamonds;
   const half = twoColumns && styles.half;
   const showView = (view: string) => () => router.navigate(`/creators?view=${view}`);
 

@@ -6,6 +6,7 @@ export { Chip, ChipRow } from './Chip';
 export { ConfirmButton } from './ConfirmButton';
 export { ConfirmDialog } from './ConfirmDialog';
 export { DateField } from './DateField';
+export { Deferred } from './Deferred';
 export { Icon, type IconName } from './Icon';
 export { IconButton } from './IconButton';
 export { Column, Columns, Row } from './Layout';
