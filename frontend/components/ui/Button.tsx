@@ -29,7 +29,7 @@ const LOOKS = {
   danger: { ink: colors.card, backgroundColor: colors.error, borderColor: colors.error },
 };
 
-/** Its label wraps, which that of Paper's button cannot. */
+/** Paper's button cuts a long German label at 360 points, and in an Arabic browser clips its icon, whose margins do not mirror. */
 export function Button({
   label,
   onPress,

@@ -8,7 +8,7 @@ import { Touchable } from './Touchable';
 
 type Props = { label: string; onPress: () => void; selected?: boolean; icon?: IconName; disabled?: boolean };
 
-/** Paper's chip cuts its label to one line, is too low for a thumb, and does not tell a browser that it is selected. */
+/** Paper's chip is 34 points high to the touch, and puts `aria-pressed` on its wrapper, which axe refuses, not on its button. */
 export function Chip({ label, onPress, selected, icon, disabled }: Props): ReactElement {
   const ink = selected ? colors.card : colors.text;
   const state = Platform.OS === 'web' ? { 'aria-pressed': selected } : { 'aria-selected': selected };

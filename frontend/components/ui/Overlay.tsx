@@ -40,8 +40,8 @@ function useItsTurn(): boolean {
 }
 
 /**
- * A bottom sheet on a phone and a dialog when wide. React Native's modal traps the focus and closes on Escape,
- * neither of which Paper's dialog does.
+ * A bottom sheet on a phone and a dialog when wide. React Native's modal takes the focus, which Paper's dialog
+ * leaves on the page behind it.
  */
 export function Overlay({ title, onClose, footer, fill, children }: OverlayProps): ReactElement {
   const { t } = useTranslation();
