@@ -48,24 +48,20 @@ export const CreatorRow = memo(function CreatorRow(props: RowProps): ReactElemen
   const activity = daysAndHoursText(words, creator);
   const tags = rowTags(words, creator, period, coverLabel);
   if (agentLabel) tags.push({ label: isolate(agentLabel), tone: 'grey' });
+  const spoken = [
+    name,
+    reached,
+    amount,
+    aside,
+    sorted,
+    tier,
+    activity,
+    detail,
+    ...tags.map(({ label }) => label),
+  ];
 
   return (
-    <RowShell
-      row={props}
-      height={height}
-      look={LOOK}
-      spoken={[
-        name,
-        reached,
-        amount,
-        aside,
-        sorted,
-        tier,
-        activity,
-        detail,
-        ...tags.map(({ label }) => label),
-      ]}
-    >
+    <RowShell row={props} height={height} look={LOOK} spoken={spoken}>
       <View style={styles.line}>
         {selected !== undefined && <TickBox selected={selected} />}
         <Text variant="rowTitle" numberOfLines={1}>

@@ -99,19 +99,15 @@ export const RosterTableRow = memo(function RosterTableRow(
     creator.handle && name !== creator.handle && leftToRight(`@${creator.handle}`),
     agentLabel && isolate(agentLabel),
   ].filter(Boolean);
+  const spoken = [
+    name,
+    ...cells.map(({ title, text }) => `${title}: ${text}`),
+    ...tags.map(({ label }) => label),
+    agentLabel,
+  ];
 
   return (
-    <RowShell
-      row={props}
-      height={height}
-      look={LOOK}
-      spoken={[
-        name,
-        ...cells.map(({ title, text }) => `${title}: ${text}`),
-        ...tags.map(({ label }) => label),
-        agentLabel,
-      ]}
-    >
+    <RowShell row={props} height={height} look={LOOK} spoken={spoken}>
       {selected !== undefined && <TickBox selected={selected} />}
       <View style={styles.name}>
         <View style={styles.who}>
