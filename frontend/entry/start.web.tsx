@@ -1,4 +1,6 @@
 import '@expo/metro-runtime';
+// Sets up `import()`, with which the start fetches a language.
+import 'expo';
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import { startTransition, useEffect, type ReactElement } from 'react';
