@@ -66,6 +66,7 @@ test('after a first import the owner matches groups, also after undoing a spread
   await expectPage(page.getByText('Every creator has an agent')).toBeVisible();
   expect(await counts()).toEqual([602, 601]);
   await button(page, 'Undo').click();
+  await expectPage(page.getByText('Every creator has an agent')).toBeHidden();
 
   await page.getByRole('tab', { name: 'As in the portal' }).click();
   await button(page.getByRole('group', { name: 'Agent for Team 0' }), 'Ana').click();

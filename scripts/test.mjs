@@ -5,7 +5,7 @@ import { availableParallelism, constants, setPriority } from 'node:os';
 import { ensureServerBuilt } from './builds.mjs';
 import { ensureInstalled, EXPO_ENV, shellOptions } from './steps.mjs';
 
-// The longest come first. A `patient` stage has no time-outs, and yields the processor to those that do.
+// The longest come first, and the last spreads over every core. A `patient` stage has no time-outs, and yields the processor to those that do.
 const STAGES = {
   browser: { command: 'vitest run --project e2e', needsWeb: true },
   postgres: {
@@ -18,10 +18,10 @@ const STAGES = {
     patient: true,
   },
   package: { command: 'vitest run --project builds package', needsWeb: true },
-  screens: { command: 'npm test --silent --workspace frontend' },
-  unit: { command: 'vitest run --project core --project backend' },
   phones: { command: 'vitest run --project builds phones hermes', patient: true },
   types: { command: 'tsc && npm run --silent typecheck --workspace frontend', patient: true },
+  screens: { command: 'npm test --silent --workspace frontend' },
+  unit: { command: 'vitest run --project core --project backend' },
 };
 const WEB_BUILD = { command: 'node scripts/build.mjs' };
 
