@@ -25,9 +25,10 @@ export function onlyRepeats(added: readonly Reading[], known: readonly Reading[]
 export function withoutSuperseded(readings: Reading[], month: Month, undoableFrom: number): Reading[] {
   const settled = readings.filter(({ importNumber }) => (importNumber ?? 0) < undoableFrom);
   const rivalsOn = byLastDay(settled);
-  if (rivalsOn.every((rivals = []) => rivals.length < 2)) return readings;
+  const contested = settled.filter(({ day }) => (rivalsOn[day]?.length ?? 0) > 1);
+  if (contested.length === 0) return readings;
   // Besides those that count, the latest dated ones outdate files yet to come, and later days add to finished ones.
-  const kinds = [settled, settled.filter(({ dated }) => dated), settled.filter(finishedIn(month))];
+  const kinds = [contested, contested.filter(({ dated }) => dated), contested.filter(finishedIn(month))];
   const needed = kinds.flatMap((kind) => FIELDS.map((field) => prevailing(kind, field)));
   return readings.filter((reading) => {
     const rivals = rivalsOn[reading.day] ?? [];
