@@ -14,7 +14,7 @@ import { assignByManager } from '../team/managers';
 import { afterFigures } from './after-figures';
 import { requireMayLoadFigures, writeChanges } from './apply-figures';
 import { addToDraft, changesOf, openDraft, orRefuse, type ImportIdentity } from './compute';
-import { keepDoubts } from './doubts';
+import { keepDoubts, storedDoubts } from './doubts';
 import {
   advanced,
   findImport,
@@ -66,7 +66,9 @@ async function storing(reading: Scope, row: ImportRow, work: ApplyWork, draft: I
   const touches = await mapInBatches(changes.creators, touchOf);
   const doubts = doubtsOf(draft, work.choices.matches);
   return async (scope) => {
+    const closing = (await storedDoubts(scope)).filter(({ creatorId }) => draft.listed.has(creatorId));
     const undo = undoRecordWith(undoRecordOf(row), months, touches, await writeChanges(scope, changes));
+    undo.doubts = [...(undo.doubts ?? []), ...closing.filter(({ importId }) => importId !== row.id)];
     const progress = { undo: JSON.stringify(undo), work: advanced(work) };
     await keepDoubts(scope, row.id, doubts);
     await dropPeriodsThrough(scope, row.id, draft.period.through);

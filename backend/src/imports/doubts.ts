@@ -1,5 +1,5 @@
 import type { OpenQuestion } from '@agency/core/imports/api';
-import type { Doubt, DoubtfulRow } from '@agency/core/imports/doubts';
+import type { Doubt, DoubtfulRow, StoredDoubt } from '@agency/core/imports/doubts';
 import { personOf } from '@agency/core/imports/preview';
 import { FACTS, type CreatorFacts } from '@agency/core/imports/register';
 import { visibleCreators } from '../access/creators';
@@ -58,10 +58,7 @@ export async function dropDoubtsOfImport({ db, agency }: WriteScope, importId: s
     .execute();
 }
 
-export async function storedDoubts({
-  db,
-  agency,
-}: Scope): Promise<{ creatorId: string; importId: string; doubt: Doubt }[]> {
+export async function storedDoubts({ db, agency }: Scope): Promise<StoredDoubt[]> {
   const rows = await db
     .selectFrom('doubts')
     .select(['creatorId', 'importId', 'doubt'])

@@ -15,7 +15,7 @@ import { withOwnTargets } from '../targets/records';
 import { undoMoves } from '../team/moves';
 import { afterFigures } from './after-figures';
 import { loadFacts, rewriteFacts, type FactsChange } from './creator-facts';
-import { dropDoubtsOfImport } from './doubts';
+import { dropDoubtsOfImport, keepDoubts } from './doubts';
 import {
   advanced,
   findImport,
@@ -84,11 +84,12 @@ async function restoreClosedRosters(
 
 /** Takes back what the import did to creators, once its figures are gone. */
 async function restoreCreators(scope: WriteScope, row: ImportRow): Promise<void> {
-  const { creators, closedRows = [] } = undoRecordOf(row);
+  const { creators, closedRows = [], doubts = [] } = undoRecordOf(row);
   const touches = new Map(creators.map((touch) => [touch[0], touch]));
   const added = new Set<string>();
   const restored: FactsChange[] = [];
-  for (const creator of await loadFacts(scope)) {
+  const known = await loadFacts(scope);
+  for (const creator of known) {
     const earlier = beforeTouch(creator, touches.get(creator.id));
     if (earlier === null) added.add(creator.id);
     else if (earlier !== creator) restored.push({ before: creator, after: earlier });
@@ -103,6 +104,10 @@ async function restoreCreators(scope: WriteScope, row: ImportRow): Promise<void>
   await refreshStandings(scope, await rewriteFacts(scope, restored));
   await undoMoves(scope, row.id);
   await dropDoubtsOfImport(scope, row.id);
+  for (const { creatorId, importId, doubt } of doubts) {
+    if (known.some(({ id }) => id === creatorId))
+      await keepDoubts(scope, importId, new Map([[creatorId, doubt]]));
+  }
   await dropAdded(scope, added);
   const newStatus = restored.flatMap(({ before, after }) => (before.status === after.status ? [] : after.id));
   await retargetAfterUndo(scope, newStatus, row.appliedAt);

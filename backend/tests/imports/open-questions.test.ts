@@ -69,15 +69,19 @@ test.each(['', 'bo_new'])('undoing the import takes back the answer about "%s"',
   expect(await rosterOf(owner)).toEqual(before);
 });
 
-test('a question closes when its import is undone, or the creator is listed again', async () => {
+test('a question closes when its import is undone, or for as long as the creator is listed again', async () => {
   const { owner, load, undo } = await setUp();
   await load('2027-04-03', [ana, bo]);
   await undo(await load('2027-04-04', [ana, leaver('', 250)]));
   expect(await questionsOf(owner)).toEqual([]);
   await load('2027-04-04', [ana, leaver('', 250)]);
   expect(await questionsOf(owner)).toHaveLength(1);
-  await load('2027-04-05', [ana, bo, leaver('', 250)]);
+  const listing = await load('2027-04-05', [ana, bo, leaver('', 250)]);
   expect(await questionsOf(owner)).toEqual([]);
+  await undo(listing);
+  const [asked] = await questionsOf(owner);
+  await answer(owner, [asked, asked.rows[0]]);
+  expect(await diamondsOf(owner)).toBe(1250);
 });
 
 test('"no row is theirs" holds when the same file comes again, whether said in the preview or later', async () => {

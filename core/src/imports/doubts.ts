@@ -23,6 +23,13 @@ export interface Doubt {
   rows: DoubtfulRow[];
 }
 
+export interface StoredDoubt {
+  creatorId: string;
+  /** The import that raised it. */
+  importId: string;
+  doubt: Doubt;
+}
+
 /** By creator: the draft's unanswered questions under which diamonds may count twice, and `null` for "no row". */
 export function doubtsOf(draft: ImportDraft, answers: ImportChoices['matches']): Map<string, Doubt | null> {
   const doubts = new Map<string, Doubt | null>();

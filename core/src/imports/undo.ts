@@ -1,4 +1,5 @@
 import type { Month } from '../calendar/dates';
+import type { StoredDoubt } from './doubts';
 import { differenceOf, type CreatorChange, type CreatorFacts } from './register';
 
 /** A creator whom an import touched: the stamp that it left, and the facts that it replaced (`null` if it made them). */
@@ -10,6 +11,8 @@ export interface UndoRecord {
   creators: Touch[];
   /** The rows that it added to the rosters of closed months. */
   closedRows?: { creatorId: string; month: Month }[];
+  /** The open doubts that it closed by listing their creators. */
+  doubts?: StoredDoubt[];
 }
 
 export function touchOf({ before, after }: CreatorChange): Touch {
@@ -29,6 +32,7 @@ export function undoRecordWith(
     touches.set(id, [id, listedAt, replaced && earlier && { ...replaced, ...earlier }]);
   }
   return {
+    ...record,
     months: [...new Set([...record.months, ...months])].sort(),
     creators: [...touches.values()],
     closedRows: [...(record.closedRows ?? []), ...closedRows],
